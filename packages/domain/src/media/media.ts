@@ -1,0 +1,26 @@
+import type { Role } from '../report/party.ts';
+import type { Coordinates } from '../report/scene.ts';
+import type { Instant } from '../time.ts';
+
+export const MEDIA_KINDS = ['photo', 'video'] as const;
+export type MediaKind = (typeof MEDIA_KINDS)[number];
+
+export type MediaStatus = 'pending' | 'uploading' | 'uploaded' | 'failed';
+
+/** What a phone says about a file before it sends the bytes. */
+export interface MediaDeclaration {
+  kind: MediaKind;
+  sizeBytes: number;
+  sha256: string;
+  durationSec: number | null;
+  /** Time and place are known for a camera shot only, never for a gallery pick. */
+  takenAt: Instant | null;
+  coordinates: Coordinates | null;
+}
+
+export interface MediaItem extends MediaDeclaration {
+  id: string;
+  role: Role;
+  status: MediaStatus;
+  uploadedAt: Instant | null;
+}

@@ -1,0 +1,2 @@
+export * from './insurers.ts';
+export * from './policy.ts';

@@ -1,0 +1,105 @@
+import type { CarPlacement, ScenarioChoice } from '../sketch/placement.ts';
+import type { Circumstance } from './circumstances.ts';
+
+export const ROLES = ['A', 'B'] as const;
+export type Role = (typeof ROLES)[number];
+
+export function otherRole(role: Role): Role {
+  return role === 'A' ? 'B' : 'A';
+}
+
+export const DAMAGE_ZONES = ['front', 'rear', 'left', 'right', 'roof'] as const;
+export type DamageZone = (typeof DAMAGE_ZONES)[number];
+
+export const IMPACT_POINTS = [
+  'front_left',
+  'front',
+  'front_right',
+  'left',
+  'roof',
+  'right',
+  'rear_left',
+  'rear',
+  'rear_right',
+] as const;
+export type ImpactPoint = (typeof IMPACT_POINTS)[number];
+
+export const MAX_WITNESSES = 3;
+export const WITNESS_LIMITS = { name: 80, phone: 30, address: 200 } as const;
+
+/** Free text throughout: half of a passer-by's number is better than none. */
+export type Witness = Record<keyof typeof WITNESS_LIMITS, string>;
+
+// In these two, and in the section, a text that has not been given is the empty string.
+export const BLANK_DRIVER = {
+  licenceNo: '',
+  licenceClass: '',
+  licenceDate: '',
+  licencePlace: '',
+  phone: '',
+  email: '',
+  address: '',
+};
+export type DriverDetails = typeof BLANK_DRIVER;
+
+export const BLANK_VEHICLE = {
+  plate: '',
+  foreignPlate: false,
+  plateCountry: '',
+  greenCardNo: '',
+  make: '',
+  model: '',
+  chassisNo: '',
+  vehicleUse: '',
+  /** Empty for an insurer that was typed by name. */
+  insurerCode: '',
+  insurerName: '',
+  policyNo: '',
+  policyholder: '',
+  agencyNo: '',
+  policyStart: '',
+  policyEnd: '',
+};
+export type VehicleDetails = typeof BLANK_VEHICLE;
+
+/** The section that each driver writes about themselves. */
+export interface PartySection extends DriverDetails, VehicleDetails {
+  witnesses: Witness[];
+  scenario: ScenarioChoice | null;
+  circumstances: Circumstance[];
+  statement: string;
+  speedKmh: string;
+  brakeMarkMetres: string;
+  damageZones: DamageZone[];
+  impactPoint: ImpactPoint | null;
+  car: CarPlacement | null;
+  /** As much as this driver saw of the plate of someone who refused or drove off. */
+  otherPlate: string;
+}
+
+export const BLANK_SECTION: PartySection = {
+  ...BLANK_DRIVER,
+  ...BLANK_VEHICLE,
+  witnesses: [],
+  scenario: null,
+  circumstances: [],
+  statement: '',
+  speedKmh: '',
+  brakeMarkMetres: '',
+  damageZones: [],
+  impactPoint: null,
+  car: null,
+  otherPlate: '',
+};
+
+export function driverDetailsOf(section: PartySection): DriverDetails {
+  return partOf(section, BLANK_DRIVER);
+}
+
+export function vehicleDetailsOf(section: PartySection): VehicleDetails {
+  return partOf(section, BLANK_VEHICLE);
+}
+
+function partOf<Part extends object>(whole: Part, blank: Part): Part {
+  return Object.fromEntries(Object.entries(whole).filter(([field]) => field in blank)) as Part;
+}

@@ -1,0 +1,121 @@
+import type { MediaItem } from '../media/media.ts';
+import { HOUR, type Instant } from '../time.ts';
+import type { PartySection, Role } from './party.ts';
+import { describePlace, type Scene } from './scene.ts';
+import type { Signing } from './signed-version.ts';
+import type { ReportState, TimelineEntry } from './state.ts';
+
+/** A submission undelivered for this long is reported to both drivers and to the operator. */
+export const SUBMISSION_OVERDUE_AFTER = HOUR;
+
+export const FAULT_SHARES = [0, 50, 100] as const;
+export type FaultShare = (typeof FAULT_SHARES)[number];
+
+export const VERDICT_STATUSES = ['accepted', 'rejected'] as const;
+
+export interface Verdict {
+  status: (typeof VERDICT_STATUSES)[number];
+  reason: string | null;
+  faultShares: Record<Role, FaultShare> | null;
+  decidedAt: Instant;
+}
+
+/** What has become of a report. Only an open one can be changed. */
+export type Outcome =
+  | { kind: 'open' }
+  | { kind: 'withdrawn'; by: Role }
+  | { kind: 'submitting'; submittedAt: Instant }
+  | { kind: 'submitted'; submittedAt: Instant; insurerRef: string }
+  // An insurer that refuses a submission outright gives it no reference.
+  | { kind: 'decided'; submittedAt: Instant; insurerRef: string | null; verdict: Verdict };
+
+export interface Party {
+  role: Role;
+  fullName: string;
+  maskedId: string;
+  /** False for a driver who was entered on the other's phone and has not signed in yet. */
+  verified: boolean;
+  section: PartySection;
+  confirmedAt: Instant | null;
+}
+
+export interface Invite {
+  code: string;
+  expiresAt: Instant;
+}
+
+/** The rejected report that this one corrects, or the one that its driver left or was removed from. */
+export interface Origin {
+  kind: 'correction' | 'departure';
+  reportId: string;
+}
+
+export interface Report {
+  id: string;
+  state: ReportState;
+  /** Rises with each change of content. A confirmation names the revision that was read. */
+  revision: number;
+  /** Rises with each change of any kind. It is the report's ETag. */
+  version: number;
+  scene: Scene;
+  parties: Party[];
+  media: MediaItem[];
+  invite: Invite | null;
+  signing: Signing | null;
+  origin: Origin | null;
+  outcome: Outcome;
+  timeline: TimelineEntry[];
+  createdAt: Instant;
+  updatedAt: Instant;
+}
+
+/** A report as the API answers it to one of its drivers. */
+export interface ReportView extends Report {
+  myRole: Role;
+}
+
+/** One save of a section. The server keeps the highest `seq` that it has had from each writer. */
+export interface SectionWrite<Section> {
+  writerId: string;
+  seq: number;
+  value: Section;
+}
+
+export interface ReportSummary extends Pick<
+  Report,
+  'id' | 'state' | 'version' | 'origin' | 'createdAt'
+> {
+  occurredAt: Instant;
+  place: string;
+  vehicles: { role: Role; plate: string; foreignPlate: boolean }[];
+}
+
+type Summarised = Pick<Report, 'id' | 'state' | 'version' | 'origin' | 'createdAt' | 'scene'> & {
+  parties: Pick<Party, 'role' | 'section'>[];
+};
+
+export function summarise(report: Summarised): ReportSummary {
+  const { id, state, version, origin, createdAt, scene, parties } = report;
+  const vehicles = parties.map(({ role, section: { plate, foreignPlate } }) => ({
+    role,
+    plate,
+    foreignPlate,
+  }));
+  const place = describePlace(scene);
+  return { id, state, version, origin, createdAt, occurredAt: scene.occurredAt, place, vehicles };
+}
+
+export function partyOf<Entry extends { role: Role }>(
+  report: { parties: Entry[] },
+  role: Role,
+): Entry | undefined {
+  return report.parties.find((party) => party.role === role);
+}
+
+export function isOpen(report: Pick<Report, 'outcome'>): boolean {
+  return report.outcome.kind === 'open';
+}
+
+export function insurerRefOf({ outcome }: Pick<Report, 'outcome'>): string | null {
+  return 'insurerRef' in outcome ? outcome.insurerRef : null;
+}

@@ -1,0 +1,46 @@
+export const ROAD_LAYOUTS = [
+  'straight',
+  'junction',
+  't_junction',
+  'roundabout',
+  'car_park',
+] as const;
+export type RoadLayout = (typeof ROAD_LAYOUTS)[number];
+
+/** The sketch is a square of this many units, with its origin at the top left. */
+export const SKETCH_SIZE = 300;
+
+export interface CarPlacement {
+  /** The layout that the car was placed on. Its position means nothing on another. */
+  layout: RoadLayout;
+  x: number;
+  y: number;
+  /** Whole degrees clockwise from straight up, 0 to 359. */
+  heading: number;
+}
+
+export const SCENARIO_IDS = [
+  'rear_end',
+  'parked_car',
+  'reversing',
+  'lane_change',
+  'leaving_parking',
+  'door_opened',
+  'junction',
+  'left_turn',
+  'roundabout',
+  'overtaking',
+  'merging',
+  'oncoming',
+] as const;
+export type ScenarioId = (typeof SCENARIO_IDS)[number];
+
+export const SCENARIO_CARS = ['first', 'second'] as const;
+export type ScenarioCar = (typeof SCENARIO_CARS)[number];
+
+/** The picture that a driver chose, and which of its two cars was theirs. */
+export interface ScenarioChoice {
+  id: ScenarioId;
+  car: ScenarioCar;
+  mirrored: boolean;
+}
