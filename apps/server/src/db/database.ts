@@ -1,0 +1,49 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
+import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
+
+export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
+
+export const DATABASE_FILE = 'tutanak.sqlite';
+
+// Waiting for a lock blocks every request, so give up early and let the phone try again.
+const LOCK_TIMEOUT_MS = 250;
+
+export function openDatabase(dataDir: string): Database {
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  const client = new Sqlite(join(dataDir, DATABASE_FILE), { timeout: LOCK_TIMEOUT_MS });
+  client.pragma('journal_mode = WAL');
+  // WAL defaults to NORMAL, which can lose acknowledged writes in a power cut.
+  client.pragma('synchronous = FULL');
+  // Otherwise erased rows stay readable in the file's free pages.
+  client.pragma('secure_delete = ON');
+  const db = drizzle({ client, casing: 'snake_case' });
+
+  // With foreign keys on, a migration that rebuilds a table would delete its child rows.
+  client.pragma('foreign_keys = OFF');
+  const schemaBefore = client.pragma('schema_version', { simple: true });
+  migrate(db, { migrationsFolder: join(import.meta.dirname, 'migrations') });
+  const migrated = client.pragma('schema_version', { simple: true }) !== schemaBefore;
+  if (migrated && client.prepare('PRAGMA foreign_key_check').get()) {
+    throw new Error('A migration left rows that point at nothing. Restore the backup.');
+  }
+  client.pragma('foreign_keys = ON');
+  return db;
+}
+
+/** Runs `work` as one durable write. It must be synchronous: an await would outlive the commit. */
+export function transact<Result>(db: Database, work: () => Result): Result {
+  return db.$client.transaction(work).immediate();
+}
+
+/** Prepares a module's hot queries once per database. */
+export function prepared<Queries>(prepare: (db: Database) => Queries): (db: Database) => Queries {
+  const byDatabase = new WeakMap<Database, Queries>();
+  return (db) => {
+    const queries = byDatabase.get(db) ?? prepare(db);
+    byDatabase.set(db, queries);
+    return queries;
+  };
+}

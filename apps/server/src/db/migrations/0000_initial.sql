@@ -1,0 +1,127 @@
+CREATE TABLE `media` (
+	`report_id` text NOT NULL,
+	`id` text NOT NULL,
+	`role` text NOT NULL,
+	`kind` text NOT NULL,
+	`status` text NOT NULL,
+	`size_bytes` integer NOT NULL,
+	`sha256` text NOT NULL,
+	`duration_sec` real,
+	`taken_at` text,
+	`coordinates` text,
+	`uploaded_at` text,
+	PRIMARY KEY(`report_id`, `id`),
+	FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `quota_uses` (
+	`user_id` text NOT NULL,
+	`quota` text NOT NULL,
+	`used_at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `quota_uses_by_user` ON `quota_uses` (`user_id`,`quota`,`used_at`);--> statement-breakpoint
+CREATE INDEX `quota_uses_by_time` ON `quota_uses` (`used_at`);--> statement-breakpoint
+CREATE TABLE `agreements` (
+	`fingerprint` text PRIMARY KEY NOT NULL,
+	`report_id` text NOT NULL,
+	`agreed_at` text NOT NULL,
+	FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `agreements_by_report` ON `agreements` (`report_id`);--> statement-breakpoint
+CREATE TABLE `parties` (
+	`report_id` text NOT NULL,
+	`role` text NOT NULL,
+	`user_id` text,
+	`full_name` text NOT NULL,
+	`masked_id` text NOT NULL,
+	`verified` integer NOT NULL,
+	`confirmed_at` text,
+	`section` text NOT NULL,
+	PRIMARY KEY(`report_id`, `role`),
+	FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE set null
+);
+--> statement-breakpoint
+CREATE INDEX `parties_by_user` ON `parties` (`user_id`,`report_id`);--> statement-breakpoint
+CREATE TABLE `reports` (
+	`id` text PRIMARY KEY NOT NULL,
+	`state` text NOT NULL,
+	`revision` integer NOT NULL,
+	`version` integer NOT NULL,
+	`join_code` text,
+	`join_code_expires_at` text NOT NULL,
+	`scene` text NOT NULL,
+	`signing` text,
+	`origin` text,
+	`outcome` text NOT NULL,
+	`timeline` text NOT NULL,
+	`created_at` text NOT NULL,
+	`updated_at` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `reports_by_join_code` ON `reports` (`join_code`);--> statement-breakpoint
+CREATE TABLE `section_writes` (
+	`report_id` text NOT NULL,
+	`section` text NOT NULL,
+	`writer_id` text NOT NULL,
+	`seq` integer NOT NULL,
+	PRIMARY KEY(`report_id`, `section`, `writer_id`),
+	FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `sessions` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`refresh_token_hash` text NOT NULL,
+	`expires_at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `sessions_by_user` ON `sessions` (`user_id`);--> statement-breakpoint
+CREATE INDEX `sessions_by_expiry` ON `sessions` (`expires_at`);--> statement-breakpoint
+CREATE TABLE `sign_ins` (
+	`state` text PRIMARY KEY NOT NULL,
+	`provider_secret` text NOT NULL,
+	`code_challenge` text NOT NULL,
+	`redirect_uri` text NOT NULL,
+	`user_id` text,
+	`code_hash` text,
+	`expires_at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `sign_ins_by_code` ON `sign_ins` (`code_hash`);--> statement-breakpoint
+CREATE INDEX `sign_ins_by_expiry` ON `sign_ins` (`expires_at`);--> statement-breakpoint
+CREATE INDEX `sign_ins_by_user` ON `sign_ins` (`user_id`);--> statement-breakpoint
+CREATE TABLE `submissions` (
+	`report_id` text PRIMARY KEY NOT NULL,
+	`submitted_at` text NOT NULL,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	`next_attempt_at` text,
+	`insurer_ref` text,
+	FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `submissions_by_insurer_ref` ON `submissions` (`insurer_ref`);--> statement-breakpoint
+CREATE INDEX `submissions_by_next_attempt` ON `submissions` (`next_attempt_at`);--> statement-breakpoint
+CREATE INDEX `submissions_by_time` ON `submissions` (`submitted_at`);--> statement-breakpoint
+CREATE TABLE `verdicts` (
+	`insurer_ref` text PRIMARY KEY NOT NULL,
+	`verdict` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `users` (
+	`id` text PRIMARY KEY NOT NULL,
+	`national_id_hash` text NOT NULL,
+	`national_id_encrypted` text NOT NULL,
+	`masked_id` text NOT NULL,
+	`full_name` text NOT NULL,
+	`saved_details` text NOT NULL,
+	`created_at` text NOT NULL,
+	`deletion_requested_at` text
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `users_by_national_id` ON `users` (`national_id_hash`);

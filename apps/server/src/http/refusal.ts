@@ -1,0 +1,11 @@
+import type { ErrorCode } from '@tutanak/domain';
+
+/** An expected failure. Thrown anywhere under a route, it is answered with its code. */
+export class Refusal extends Error {
+  readonly code: ErrorCode;
+
+  constructor(code: ErrorCode, options?: ErrorOptions) {
+    super(code, options);
+    this.code = code;
+  }
+}

@@ -1,0 +1,12 @@
+import type { Services } from '../services.ts';
+
+/** For a failure that nobody expected: the operator finds it in the log and in the monitor. */
+export function reportFailure(
+  { log, monitor }: Services,
+  thrown: unknown,
+  userId: string | null,
+): void {
+  const error = thrown instanceof Error ? thrown : new Error(String(thrown));
+  log.error({ err: error, userId }, 'unexpected failure');
+  monitor.report(error, { source: 'server', userId });
+}

@@ -1,0 +1,66 @@
+import {
+  isOpen,
+  missingToConfirm,
+  missingToSubmit,
+  otherRole,
+  partyOf,
+  type ReportView,
+} from '@tutanak/domain';
+import { transact } from '../db/database.ts';
+import { Refusal } from '../http/refusal.ts';
+import { queueNotice } from '../notices/queue.ts';
+import type { Services } from '../services.ts';
+import { queueSubmission } from '../submissions/queue.ts';
+import { recordOutcome, recordProgress, updateParty } from './changes.ts';
+import { viewReport } from './load.ts';
+
+export function confirmReport(
+  services: Services,
+  userId: string,
+  reportId: string,
+  revision: number,
+): ReportView {
+  return transact(services.db, () => {
+    const report = viewRevision(services, userId, reportId, revision);
+    const { myRole } = report;
+    if (partyOf(report, myRole)?.confirmedAt) return report;
+    if (missingToConfirm(report).length > 0) throw new Refusal('report_incomplete');
+
+    updateParty(services, reportId, myRole, { confirmedAt: services.now().toISOString() });
+    if (!partyOf(report, otherRole(myRole))?.confirmedAt) {
+      queueNotice(services, 'confirmation_needed', reportId, [otherRole(myRole)]);
+    }
+    return { ...recordProgress(services, reportId), myRole };
+  });
+}
+
+/** Freezes the report and queues its one submission. A second Submit finds that done. */
+export function submitReport(
+  services: Services,
+  userId: string,
+  reportId: string,
+  revision: number,
+): ReportView {
+  return transact(services.db, () => {
+    const report = viewRevision(services, userId, reportId, revision);
+    if (!isOpen(report)) return report;
+    if (missingToSubmit(report).length > 0) throw new Refusal('report_incomplete');
+
+    const submittedAt = services.now().toISOString();
+    queueSubmission(services, reportId, submittedAt);
+    const submitting = recordOutcome(services, reportId, { kind: 'submitting', submittedAt });
+    return { ...submitting, myRole: report.myRole };
+  });
+}
+
+function viewRevision(
+  services: Services,
+  userId: string,
+  reportId: string,
+  revision: number,
+): ReportView {
+  const report = viewReport(services, userId, reportId);
+  if (report.state === 'withdrawn') throw new Refusal('report_closed');
+  if (report.revision !== revision) throw new Refusal('stale_revision');
+  return report;
+}

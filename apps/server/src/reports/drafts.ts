@@ -1,0 +1,100 @@
+import {
+  BLANK_SECTION,
+  DAY,
+  inviteFrom,
+  isInFuture,
+  type ReportView,
+  type Role,
+  type Scene,
+} from '@tutanak/domain';
+import { eq } from 'drizzle-orm';
+import { loadUser } from '../auth/users.ts';
+import { transact } from '../db/database.ts';
+import { parties, reports } from '../db/schema/reports.ts';
+import { Refusal } from '../http/refusal.ts';
+import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
+import type { Services } from '../services.ts';
+import { eraseReportFiles } from './files.ts';
+import { viewReport } from './load.ts';
+
+export interface NewDraft {
+  joinCode: string;
+  scene: Scene;
+}
+
+// Far above any driver's need. It also stops anyone from finding live codes by clashing with them.
+const NEW_REPORTS: Quota = {
+  name: 'new_report',
+  limits: [{ uses: 50, within: DAY }],
+  refusal: 'report_quota_exceeded',
+};
+
+/** The phone chooses the id, so repeating the call finds the same draft. */
+export function createDraft(
+  services: Services,
+  userId: string,
+  reportId: string,
+  { joinCode, scene }: NewDraft,
+): ReportView {
+  const { db, now } = services;
+  return transact(db, () => {
+    if (reportExists(services, reportId)) return viewReport(services, userId, reportId);
+    if (isInFuture(scene.occurredAt, now())) throw new Refusal('time_in_future');
+    requireQuota(services, userId, NEW_REPORTS);
+    if (!freeJoinCode(services, joinCode)) throw new Refusal('join_code_taken');
+
+    const createdAt = now().toISOString();
+    db.insert(reports)
+      .values({
+        id: reportId,
+        state: 'draft',
+        revision: 1,
+        version: 1,
+        joinCode,
+        joinCodeExpiresAt: inviteFrom(joinCode, now()).expiresAt,
+        scene,
+        outcome: { kind: 'open' },
+        timeline: [{ state: 'draft', at: createdAt }],
+        createdAt,
+        updatedAt: createdAt,
+      })
+      .run();
+    addParty(services, userId, reportId, 'A');
+    spendQuota(services, userId, NEW_REPORTS);
+    return viewReport(services, userId, reportId);
+  });
+}
+
+export async function deleteDraft(
+  services: Services,
+  userId: string,
+  reportId: string,
+): Promise<void> {
+  // A draft has one party, so whoever can see it is its creator.
+  if (viewReport(services, userId, reportId).state !== 'draft') throw new Refusal('not_a_draft');
+  services.db.delete(reports).where(eq(reports.id, reportId)).run();
+  await eraseReportFiles(services, reportId);
+}
+
+export function addParty(services: Services, userId: string, reportId: string, role: Role): void {
+  const { fullName, maskedId } = loadUser(services, userId);
+  services.db
+    .insert(parties)
+    .values({ reportId, role, userId, fullName, maskedId, verified: true, section: BLANK_SECTION })
+    .run();
+}
+
+export function reportExists({ db }: Services, reportId: string): boolean {
+  return (
+    db.select({ id: reports.id }).from(reports).where(eq(reports.id, reportId)).get() !== undefined
+  );
+}
+
+/** Takes the code back from a report where it has expired. False when it is still live. */
+function freeJoinCode({ db, now }: Services, code: string): boolean {
+  const holder = db.select().from(reports).where(eq(reports.joinCode, code)).get();
+  if (!holder) return true;
+  if (holder.joinCodeExpiresAt > now().toISOString()) return false;
+  db.update(reports).set({ joinCode: null }).where(eq(reports.id, holder.id)).run();
+  return true;
+}

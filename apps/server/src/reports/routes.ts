@@ -1,0 +1,82 @@
+import type { JoinRequest, PartySection, Scene, SectionWrite } from '@tutanak/domain';
+import type { FastifyInstance } from 'fastify';
+import type { Services } from '../services.ts';
+import { confirmReport, submitReport } from './agree.ts';
+import { createDraft, deleteDraft, type NewDraft } from './drafts.ts';
+import { joinReport } from './join.ts';
+import { listReports } from './list.ts';
+import { loadReport, requireParty } from './load.ts';
+import {
+  joinRequest,
+  newDraft,
+  partySection,
+  reportParams,
+  revisionRead,
+  scene,
+  sectionWrite,
+  type ReportParams,
+} from './schemas.ts';
+import { saveParty, saveScene } from './sections.ts';
+
+export async function reportRoutes(app: FastifyInstance, services: Services): Promise<void> {
+  app.get('/v1/reports', ({ caller }) => listReports(services, caller.userId));
+
+  app.get<{ Params: ReportParams }>(
+    '/v1/reports/:reportId',
+    { schema: { params: reportParams } },
+    ({ caller, params, headers }, reply) => {
+      const { role, version } = requireParty(services, caller.userId, params.reportId);
+      const etag = `"${version}"`;
+      reply.header('etag', etag);
+      if (headers['if-none-match'] === etag) return reply.status(304).send();
+      return reply.send({ ...loadReport(services, params.reportId), myRole: role });
+    },
+  );
+
+  app.put<{ Params: ReportParams; Body: NewDraft }>(
+    '/v1/reports/:reportId',
+    { schema: { params: reportParams, body: newDraft } },
+    ({ caller, params, body }) => createDraft(services, caller.userId, params.reportId, body),
+  );
+
+  app.delete<{ Params: ReportParams }>(
+    '/v1/reports/:reportId',
+    { schema: { params: reportParams } },
+    async ({ caller, params }, reply) => {
+      await deleteDraft(services, caller.userId, params.reportId);
+      return reply.status(204).send();
+    },
+  );
+
+  app.put<{ Params: ReportParams; Body: SectionWrite<Scene> }>(
+    '/v1/reports/:reportId/scene',
+    { schema: { params: reportParams, body: sectionWrite(scene) } },
+    ({ caller, params, body }) => saveScene(services, caller.userId, params.reportId, body),
+  );
+
+  app.put<{ Params: ReportParams; Body: SectionWrite<PartySection> }>(
+    '/v1/reports/:reportId/party',
+    { schema: { params: reportParams, body: sectionWrite(partySection) } },
+    ({ caller, params, body }) => saveParty(services, caller.userId, params.reportId, body),
+  );
+
+  app.post<{ Body: JoinRequest }>(
+    '/v1/joins',
+    { schema: { body: joinRequest } },
+    ({ caller, body }) => joinReport(services, caller.userId, body),
+  );
+
+  app.post<{ Params: ReportParams; Body: { revision: number } }>(
+    '/v1/reports/:reportId/confirmation',
+    { schema: { params: reportParams, body: revisionRead } },
+    ({ caller, params, body }) =>
+      confirmReport(services, caller.userId, params.reportId, body.revision),
+  );
+
+  app.post<{ Params: ReportParams; Body: { revision: number } }>(
+    '/v1/reports/:reportId/submission',
+    { schema: { params: reportParams, body: revisionRead } },
+    ({ caller, params, body }) =>
+      submitReport(services, caller.userId, params.reportId, body.revision),
+  );
+}

@@ -1,0 +1,84 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  isInFuture,
+  isOpen,
+  partyOf,
+  type PartySection,
+  type ReportView,
+  type Role,
+  type Scene,
+  type SectionWrite,
+} from '@tutanak/domain';
+import { eq, lt, sql } from 'drizzle-orm';
+import { prepared, transact } from '../db/database.ts';
+import { reports, sectionWrites } from '../db/schema/reports.ts';
+import { Refusal } from '../http/refusal.ts';
+import type { Services } from '../services.ts';
+import { recordEdit, updateParty } from './changes.ts';
+import { viewReport } from './load.ts';
+
+const raiseSeq = prepared((db) =>
+  db
+    .insert(sectionWrites)
+    .values({
+      reportId: sql.placeholder('reportId'),
+      section: sql.placeholder('section'),
+      writerId: sql.placeholder('writerId'),
+      seq: sql.placeholder('seq'),
+    })
+    .onConflictDoUpdate({
+      target: [sectionWrites.reportId, sectionWrites.section, sectionWrites.writerId],
+      set: { seq: sql`excluded.seq` },
+      setWhere: lt(sectionWrites.seq, sql`excluded.seq`),
+    })
+    .prepare(),
+);
+
+export function saveScene(
+  services: Services,
+  userId: string,
+  reportId: string,
+  write: SectionWrite<Scene>,
+): ReportView {
+  return transact(services.db, () => {
+    const report = viewReport(services, userId, reportId);
+    if (report.myRole !== 'A') throw new Refusal('not_allowed');
+    if (!admitEdit(services, report, 'scene', write)) return report;
+    if (isInFuture(write.value.occurredAt, services.now())) throw new Refusal('time_in_future');
+
+    services.db.update(reports).set({ scene: write.value }).where(eq(reports.id, reportId)).run();
+    return { ...recordEdit(services, reportId), myRole: report.myRole };
+  });
+}
+
+export function saveParty(
+  services: Services,
+  userId: string,
+  reportId: string,
+  write: SectionWrite<PartySection>,
+): ReportView {
+  return transact(services.db, () => {
+    const report = viewReport(services, userId, reportId);
+    if (!admitEdit(services, report, report.myRole, write)) return report;
+
+    updateParty(services, reportId, report.myRole, { section: write.value });
+    return { ...recordEdit(services, reportId), myRole: report.myRole };
+  });
+}
+
+/**
+ * Notes the write's `seq` and says whether it is an edit. An older, repeated or unchanged write is
+ * not, and succeeds even after Submit: its phone only needs to hear that nothing is left to send.
+ */
+function admitEdit(
+  { db }: Services,
+  report: ReportView,
+  section: 'scene' | Role,
+  { writerId, seq, value }: SectionWrite<Scene | PartySection>,
+): boolean {
+  const isNewest = raiseSeq(db).run({ reportId: report.id, section, writerId, seq }).changes > 0;
+  const stored = section === 'scene' ? report.scene : partyOf(report, section)?.section;
+  if (!isNewest || isDeepStrictEqual(value, stored)) return false;
+  if (!isOpen(report)) throw new Refusal('report_closed');
+  return true;
+}

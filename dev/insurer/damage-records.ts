@@ -1,0 +1,5 @@
+import type { DamageRecord, DamageSubject, Day } from '@tutanak/domain';
+
+export function sampleDamageRecord(_subject: DamageSubject, _today: Day): DamageRecord {
+  return { events: [], replacedParts: [], insuranceHistory: [] };
+}

@@ -1,0 +1,39 @@
+import { randomUUID } from 'node:crypto';
+import type { Verdict } from '@tutanak/domain';
+import { Webhook } from 'standardwebhooks';
+import type { Submission } from '../../apps/server/src/insurer/insurer-client.ts';
+import type { Settings } from '../../apps/server/src/services.ts';
+import { referenceFor } from './fake-insurer.ts';
+
+type Callback = Partial<Omit<Verdict, 'decidedAt'>> & { insurerRef: string };
+
+/** Rejects a report whose statement asks for it, and otherwise blames whoever hit a rear. */
+export function verdictOn({ reportId, parties }: Submission): Callback {
+  const insurerRef = referenceFor(reportId);
+  if (parties.some(({ section }) => /\b(reddet|reject)\b/i.test(section.statement))) {
+    return { insurerRef, status: 'rejected', reason: 'Sürücü beyanları hasarla uyuşmuyor.' };
+  }
+  const blamed = parties.find(({ section }) => section.circumstances.includes('hit_rear'));
+  if (!blamed) return { insurerRef, status: 'accepted', faultShares: { A: 50, B: 50 } };
+  return { insurerRef, status: 'accepted', faultShares: { A: 0, B: 0, [blamed.role]: 100 } };
+}
+
+/** Calls the server's real callback endpoint, signed as an insurer would sign it. */
+export function sendVerdict(
+  { publicUrl, callbackSecret }: Pick<Settings, 'publicUrl' | 'callbackSecret'>,
+  callback: Callback,
+): Promise<Response> {
+  const id = randomUUID();
+  const sentAt = new Date();
+  const body = JSON.stringify(callback);
+  return fetch(`${publicUrl}/v1/insurer/verdicts`, {
+    method: 'POST',
+    body,
+    headers: {
+      'content-type': 'application/json',
+      'webhook-id': id,
+      'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
+      'webhook-signature': new Webhook(callbackSecret).sign(id, sentAt, body),
+    },
+  });
+}

@@ -1,0 +1,77 @@
+import { hash } from 'node:crypto';
+import cors from '@fastify/cors';
+import type { FastifyInstance } from 'fastify';
+import { pino } from 'pino';
+import { buildServer } from '../apps/server/src/build-server.ts';
+import { openDatabase } from '../apps/server/src/db/database.ts';
+import type { Mail } from '../apps/server/src/mail/mailer.ts';
+import type { Monitor } from '../apps/server/src/monitoring/monitor.ts';
+import type { Push } from '../apps/server/src/push/push-sender.ts';
+import type { Services } from '../apps/server/src/services.ts';
+import { FakeAuthProvider } from './fake-auth.ts';
+import { FakeInsurer } from './insurer/fake-insurer.ts';
+import { Outbox } from './outbox.ts';
+
+export interface DevServices extends Services {
+  authProvider: FakeAuthProvider;
+  insurer: FakeInsurer;
+  mailer: Outbox<Mail>;
+  push: Outbox<Push>;
+  monitor: Monitor & { reports: Parameters<Monitor['report']>[] };
+}
+
+interface DevOptions {
+  dataDir: string;
+  publicUrl: string;
+  now?: () => Date;
+  logLevel?: string;
+}
+
+/** A real database, with a stand-in for every outside service and keys that protect nothing. */
+export function devServices({
+  dataDir,
+  publicUrl,
+  now = () => new Date(),
+  logLevel = 'silent',
+}: DevOptions): DevServices {
+  const reports: DevServices['monitor']['reports'] = [];
+  return {
+    settings: {
+      publicUrl,
+      dataDir,
+      appRedirectUris: ['tutanak://welcome'],
+      tokenKey: devKey('token'),
+      identityKeys: {
+        hash: devKey('hash'),
+        encryption: [{ id: 'dev', key: devKey('encryption') }],
+      },
+      callbackSecret: `whsec_${devKey('callback').toString('base64')}`,
+      minFreeDiskBytes: 0,
+      retentionYears: 10,
+      support: { phone: '+908500000000', email: 'destek@tutanak.example' },
+    },
+    db: openDatabase(dataDir),
+    now,
+    log: pino({ level: logLevel }),
+    authProvider: new FakeAuthProvider(),
+    insurer: new FakeInsurer(now),
+    mailer: new Outbox(),
+    push: new Outbox(),
+    monitor: { reports, report: (...report) => reports.push(report) },
+  };
+}
+
+/** The real server, with the fake sign-in page on it and open to the preview's origin. */
+export function buildDevServer(services: DevServices, previewUrl?: string): FastifyInstance {
+  const app = buildServer(services);
+  services.authProvider.servePage(app);
+  if (previewUrl) {
+    services.settings.appRedirectUris.push(`${previewUrl}/welcome`);
+    app.register(cors, { origin: previewUrl, methods: '*', maxAge: 600 });
+  }
+  return app;
+}
+
+function devKey(purpose: string): Buffer {
+  return hash('sha256', `development ${purpose}`, 'buffer');
+}

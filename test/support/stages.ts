@@ -1,0 +1,34 @@
+import { SECTION_A, SECTION_B } from './samples.ts';
+import type { World } from './world.ts';
+
+// Each stage takes Ayşe (A) and Burak (B) one step further through a report, over HTTP.
+
+export async function draftReport(world: World) {
+  const driverA = await world.signIn('ayse');
+  const driverB = await world.signIn('burak');
+  return { driverA, driverB, report: await driverA.startReport() };
+}
+
+export async function joinedReport(world: World) {
+  const stage = await draftReport(world);
+  return { ...stage, report: await stage.driverB.scan(stage.report) };
+}
+
+export async function completedReport(world: World) {
+  const stage = await joinedReport(world);
+  await stage.driverB.saveParty(stage.report, SECTION_B);
+  return { ...stage, report: await stage.driverA.saveParty(stage.report, SECTION_A) };
+}
+
+export async function confirmedReport(world: World) {
+  const stage = await completedReport(world);
+  await stage.driverB.confirm(stage.report);
+  return { ...stage, report: await stage.driverA.confirm(stage.report) };
+}
+
+export async function submittedReport(world: World) {
+  const stage = await confirmedReport(world);
+  await stage.driverA.submit(stage.report);
+  await world.runDueWork();
+  return { ...stage, report: await stage.driverA.read(stage.report) };
+}

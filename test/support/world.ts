@@ -1,0 +1,93 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { withCheckDigits, type NewSession, type Verdict } from '@tutanak/domain';
+import ky from 'ky';
+import { hashSecret, randomSecret } from '../../apps/server/src/auth/secrets.ts';
+import { runDueWork } from '../../apps/server/src/due-work.ts';
+import { referenceFor } from '../../dev/insurer/fake-insurer.ts';
+import { sendVerdict } from '../../dev/insurer/verdicts.ts';
+import { buildDevServer, devServices } from '../../dev/services.ts';
+import { Driver } from './driver.ts';
+
+export type World = Awaited<ReturnType<typeof openWorld>>;
+
+/** The real server on loopback, with its own SQLite file, the stand-ins and a clock to wind on. */
+export async function openWorld({ previewUrl }: { previewUrl?: string } = {}) {
+  const dataDir = await mkdtemp(join(tmpdir(), 'tutanak-'));
+  let clockAhead = 0;
+  const services = devServices({
+    dataDir,
+    publicUrl: '',
+    now: () => new Date(Date.now() + clockAhead),
+  });
+  const app = buildDevServer(services, previewUrl);
+  const url = await app.listen({ host: '127.0.0.1', port: 0 });
+  services.settings.publicUrl = url;
+  const http = ky.create({
+    baseUrl: url,
+    retry: 0,
+    timeout: false,
+    throwHttpErrors: false,
+    redirect: 'manual',
+  });
+
+  /** Plays the browser sheet: picks an identity, and gives the address that leads back to the app. */
+  async function chooseIdentity(signInUrl: string, name: string) {
+    const state = new URL(signInUrl).searchParams.get('state') ?? '';
+    const response = await http.get(await services.authProvider.callbackPath(state, name));
+    return response.headers.get('location') ?? '';
+  }
+
+  async function signInCode(name: string) {
+    const codeVerifier = randomSecret();
+    const json = { codeChallenge: hashSecret(codeVerifier), redirectUri: 'tutanak://welcome' };
+    const signIn = await http.post('/v1/auth/sign-ins', { json }).json<{ url: string }>();
+    const code = new URL(await chooseIdentity(signIn.url, name)).searchParams.get('code');
+    return { code, codeVerifier };
+  }
+
+  async function signIn(name: string) {
+    const json = await signInCode(name);
+    return new Driver(http, await http.post('/v1/auth/sessions', { json }).json<NewSession>());
+  }
+
+  /** Makes up one more person, with no policies, and gives the name to sign in with. */
+  function addIdentity(fullName = 'Yeni Sürücü') {
+    const { identities } = services.authProvider;
+    const name = `driver-${identities.size}`;
+    const nationalId = withCheckDigits(String(900_000_000 + identities.size));
+    identities.set(name, { fullName, nationalId, note: '' });
+    return name;
+  }
+
+  return {
+    app,
+    url,
+    http,
+    services,
+    chooseIdentity,
+    signInCode,
+    signIn,
+    addIdentity,
+    passTime(milliseconds: number) {
+      clockAhead += milliseconds;
+    },
+    runDueWork: () => runDueWork(services, services.now()),
+    sendVerdict: (
+      report: { id: string },
+      verdict: Partial<Verdict>,
+      callbackSecret = services.settings.callbackSecret,
+    ) =>
+      sendVerdict(
+        { publicUrl: url, callbackSecret },
+        { insurerRef: referenceFor(report.id), ...verdict },
+      ),
+    async close() {
+      app.server.closeAllConnections();
+      await app.close();
+      services.db.$client.close();
+      await rm(dataDir, { recursive: true, force: true });
+    },
+  };
+}
