@@ -8,3 +8,4 @@ export * from './scene.ts';
 export * from './signed-version.ts';
 export * from './state.ts';
 export * from './wording.ts';
+export * from './vehicles.ts';

@@ -1,0 +1,57 @@
+import type { InsuredVehicle, InsurerPolicy } from '../policy/policy.ts';
+import type { Day } from '../time.ts';
+import { parsePartyField, type PartyField } from './party-fields.ts';
+import { BLANK_VEHICLE, type VehicleDetails } from './party.ts';
+
+/** A date that was not given never counts against the policy. */
+export function coversDay({ policyStart, policyEnd }: VehicleDetails, day: Day): boolean {
+  return policyStart <= day && (policyEnd === '' || day <= policyEnd);
+}
+
+/** The vehicles that a driver can pick for an accident on `day`, last used first. */
+export function vehicleChoices(
+  policies: InsurerPolicy[],
+  remembered: VehicleDetails[],
+  day: Day,
+): VehicleDetails[] {
+  const insured = policies
+    .flatMap((policy) => (policy.vehicle ? [detailsFromPolicy(policy, policy.vehicle)] : []))
+    .sort((one, other) => other.policyEnd.localeCompare(one.policyEnd));
+  const plates = new Set([...remembered, ...insured].map(({ plate }) => plate));
+  plates.delete('');
+
+  return Array.from(plates).flatMap((plate) => {
+    const records = [...insured, ...remembered].filter((vehicle) => vehicle.plate === plate);
+    const withPolicy = records.filter(({ insurerName }) => insurerName !== '');
+    return (
+      withPolicy.find((vehicle) => coversDay(vehicle, day)) ?? withPolicy[0] ?? records.slice(0, 1)
+    );
+  });
+}
+
+/** A report names the traffic policy. Any other branch only tells which vehicle it is. */
+function detailsFromPolicy(policy: InsurerPolicy, vehicle: InsuredVehicle): VehicleDetails {
+  const identified = {
+    ...BLANK_VEHICLE,
+    plate: asIfTyped('plate', vehicle.plate),
+    make: asIfTyped('make', vehicle.make),
+    model: asIfTyped('model', vehicle.model),
+    chassisNo: asIfTyped('chassisNo', vehicle.chassisNo ?? ''),
+  };
+  if (policy.branch !== 'traffic') return identified;
+  return {
+    ...identified,
+    insurerCode: asIfTyped('insurerCode', policy.insurerCode),
+    insurerName: asIfTyped('insurerName', policy.insurerName),
+    policyNo: asIfTyped('policyNo', policy.policyNo),
+    policyholder: asIfTyped('policyholder', policy.holderName),
+    policyStart: policy.startDate,
+    policyEnd: policy.endDate,
+  };
+}
+
+/** A value that a report would refuse, such as an old short chassis number, is left out. */
+function asIfTyped(field: PartyField, text: string): string {
+  const parsed = parsePartyField(field, text, { foreignPlate: false });
+  return parsed.ok ? parsed.value : '';
+}
