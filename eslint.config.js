@@ -67,7 +67,7 @@ export default defineConfig(
     ignores: TESTS,
     rules: {
       'no-restricted-properties': ['error', ...MISSING_ON_HERMES],
-      'no-restricted-globals': ['error', 'crypto', 'Temporal', 'window', 'document'],
+      'no-restricted-globals': ['error', 'crypto', 'Temporal'],
     },
   },
 );

@@ -1,0 +1,36 @@
+import { ERROR_STATUS, SECOND, type ErrorBody } from '@tutanak/domain';
+import ky, { isHTTPError, type KyInstance, type ResponsePromise } from 'ky';
+import type { Network } from '../device/network.ts';
+import { Failure } from './failure.ts';
+
+/** It never retries: the sync loop and the queries each decide that for themselves. */
+export function createHttp({ fetch }: Network, apiUrl: string): KyInstance {
+  return ky.create({ baseUrl: apiUrl, fetch, retry: 0, timeout: 15 * SECOND });
+}
+
+// These read through ky's body shortcuts, whose time-out also covers a body that hangs.
+
+/** An answer with no content (204, 304) reads as null. */
+export async function readJson<Answer>(response: ResponsePromise): Promise<Answer> {
+  try {
+    return JSON.parse((await response.text()) || 'null') as Answer;
+  } catch (error) {
+    if (isHTTPError(error) && error.response.status === 304) return null as Answer;
+    throw toFailure(error);
+  }
+}
+
+export async function readBytes(response: ResponsePromise): Promise<Uint8Array<ArrayBuffer>> {
+  try {
+    return new Uint8Array(await response.arrayBuffer());
+  } catch (error) {
+    throw toFailure(error);
+  }
+}
+
+function toFailure(cause: unknown): Failure {
+  if (!isHTTPError<Partial<ErrorBody>>(cause)) return new Failure('offline', { cause });
+  // An answer without one of our codes came from a proxy on the way, and decides nothing.
+  const code = typeof cause.data === 'object' ? cause.data?.code : undefined;
+  return new Failure(code && code in ERROR_STATUS ? code : 'busy', { cause });
+}

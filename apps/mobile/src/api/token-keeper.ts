@@ -1,0 +1,66 @@
+import type { Tokens } from '@tutanak/domain';
+import type { KyInstance } from 'ky';
+import { createStore } from 'zustand/vanilla';
+import type { Keychain } from '../device/keychain.ts';
+import { Failure, failureCodeOf } from './failure.ts';
+import { readJson } from './http.ts';
+
+/** Keeps one user's refresh token in the keychain, and their access token in memory. */
+export class TokenKeeper {
+  /** The server no longer knows this sign-in. Drafting goes on; sending waits for a new one. */
+  readonly expired = createStore(() => false);
+  readonly #http: KyInstance;
+  readonly #keychain: Keychain;
+  readonly #secretName: string;
+  #accessToken: string | null = null;
+  #refreshing: Promise<string> | null = null;
+
+  constructor(http: KyInstance, keychain: Keychain, userId: string) {
+    this.#http = http;
+    this.#keychain = keychain;
+    this.#secretName = `refresh-token.${userId}`;
+  }
+
+  async keep({ accessToken, refreshToken }: Tokens): Promise<void> {
+    await this.#keychain.set(this.#secretName, refreshToken);
+    this.#accessToken = accessToken;
+  }
+
+  async accessToken(): Promise<string> {
+    if (this.expired.getState()) throw new Failure('unauthenticated');
+    return this.#accessToken ?? this.refresh();
+  }
+
+  /** Calls that need a refresh at the same moment share one. */
+  refresh(): Promise<string> {
+    this.#refreshing ??= this.#rotate().finally(() => {
+      this.#refreshing = null;
+    });
+    return this.#refreshing;
+  }
+
+  async discard(): Promise<void> {
+    this.expired.setState(true);
+    await Promise.allSettled([this.#refreshing]);
+    const refreshToken = await this.#keychain.get(this.#secretName);
+    await this.#keychain.remove(this.#secretName);
+    // Offline the server is not told. Nobody holds the token now, so its sign-in just expires.
+    await Promise.allSettled([this.#http.post('/v1/auth/sign-out', { json: { refreshToken } })]);
+  }
+
+  async #rotate(): Promise<string> {
+    try {
+      // A keychain that cannot be read for a moment rejects here, which is not a sign-out.
+      const refreshToken = await this.#keychain.get(this.#secretName);
+      if (refreshToken === null) throw new Failure('unauthenticated');
+      const tokens = await readJson<Tokens>(
+        this.#http.post('/v1/auth/refresh', { json: { refreshToken } }),
+      );
+      await this.keep(tokens);
+      return tokens.accessToken;
+    } catch (error) {
+      if (failureCodeOf(error) === 'unauthenticated') this.expired.setState(true);
+      throw error;
+    }
+  }
+}

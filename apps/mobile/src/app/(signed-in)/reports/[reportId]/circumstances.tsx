@@ -1,0 +1,1 @@
+export { CircumstancesScreen as default } from '../../../../features/reports/circumstances/circumstances-screen.tsx';

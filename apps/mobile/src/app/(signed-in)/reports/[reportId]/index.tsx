@@ -1,0 +1,1 @@
+export { DetailScreen as default } from '../../../../features/reports/detail/detail-screen.tsx';

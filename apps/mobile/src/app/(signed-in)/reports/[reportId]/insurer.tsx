@@ -1,0 +1,1 @@
+export { InsurerScreen as default } from '../../../../features/reports/details/insurer-screen.tsx';

@@ -1,0 +1,1 @@
+export { ReadScreen as default } from '../../../../features/reports/review/read-screen.tsx';

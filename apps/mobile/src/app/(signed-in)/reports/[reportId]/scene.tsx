@@ -1,0 +1,1 @@
+export { SceneScreen as default } from '../../../../features/reports/start/scene-screen.tsx';

@@ -1,0 +1,29 @@
+import type { ComponentType } from 'react';
+import type { DateTimePickerProps } from './date-time-picker.tsx';
+import type { Dialogs } from './dialogs.ts';
+import type { Haptics } from './haptics.ts';
+import type { Keychain } from './keychain.ts';
+import type { Location } from './location.ts';
+import type { Network } from './network.ts';
+import type { OtherApps } from './other-apps.ts';
+import type { QrScannerProps } from './qr-scanner.tsx';
+import type { SignInSheet } from './sign-in-sheet.ts';
+import type { Storage } from './storage.ts';
+
+/** The app's whole outside world. An entry point decides what to hand in. */
+export interface Device {
+  /** The phone's language, such as `tr`. */
+  languageCode: string;
+  /** From a secure generator. */
+  randomBytes: (count: number) => Uint8Array;
+  storage: Storage;
+  keychain: Keychain;
+  network: Network;
+  signInSheet: SignInSheet;
+  location: Location;
+  dialogs: Dialogs;
+  haptics: Haptics;
+  otherApps: OtherApps;
+  QrScanner: ComponentType<QrScannerProps>;
+  DateTimePicker: ComponentType<DateTimePickerProps>;
+}

@@ -1,0 +1,30 @@
+import { getRandomValues } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { PhoneDateTimePicker } from './date-time-picker.tsx';
+import type { Device } from './device.ts';
+import { phoneDialogs } from './dialogs.ts';
+import { phoneHaptics } from './haptics.ts';
+import { phoneKeychain } from './keychain.ts';
+import { phoneLocation } from './location.ts';
+import { phoneNetwork } from './network.ts';
+import { phoneOtherApps } from './other-apps.ts';
+import { PhoneQrScanner } from './qr-scanner.tsx';
+import { phoneSignInSheet } from './sign-in-sheet.ts';
+import { phoneStorage } from './storage.ts';
+
+export function phoneDevice(): Device {
+  return {
+    languageCode: getLocales()[0].languageCode ?? 'tr',
+    randomBytes: (count) => getRandomValues(new Uint8Array(count)),
+    storage: phoneStorage,
+    keychain: phoneKeychain,
+    network: phoneNetwork,
+    signInSheet: phoneSignInSheet,
+    location: phoneLocation,
+    dialogs: phoneDialogs,
+    haptics: phoneHaptics,
+    otherApps: phoneOtherApps,
+    QrScanner: PhoneQrScanner,
+    DateTimePicker: PhoneDateTimePicker,
+  };
+}

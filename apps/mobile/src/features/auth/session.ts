@@ -1,0 +1,71 @@
+import { QueryClient } from '@tanstack/react-query';
+import type { Account } from '@tutanak/domain';
+import type { KyInstance } from 'ky';
+import { createApi, type Api } from '../../api/api.ts';
+import { TokenKeeper } from '../../api/token-keeper.ts';
+import type { Device } from '../../device/device.ts';
+import type { Storage } from '../../device/storage.ts';
+import { userStorage } from '../../storage/user-storage.ts';
+import { SavedDetailsStore } from '../reports/details/saved-details-store.ts';
+import { Joining } from '../reports/join/joining.ts';
+import { ReportStore } from '../reports/sync/report-store.ts';
+import { ReportSync } from '../reports/sync/report-sync.ts';
+import { SyncLoop } from '../reports/sync/sync-loop.ts';
+
+/** All that belongs to the signed-in user. It is built anew for each, so nothing carries over. */
+export interface Session {
+  account: Account;
+  tokens: TokenKeeper;
+  api: Api;
+  storage: Storage;
+  queryClient: QueryClient;
+  reports: ReportStore;
+  reportSync: ReportSync;
+  joining: Joining;
+  savedDetails: SavedDetailsStore;
+  syncLoop: SyncLoop;
+  start(): void;
+  stop(): void;
+}
+
+export function createSession(device: Device, http: KyInstance, account: Account): Session {
+  const tokens = new TokenKeeper(http, device.keychain, account.id);
+  const api = createApi(http, tokens);
+  const storage = userStorage(device.storage, account.id);
+  // Calls are always tried, and fail fast: one bar of signal looks no different from none.
+  const queryClient = new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+      mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+
+  const syncLoop: SyncLoop = new SyncLoop(device.network, () => [
+    joining.sync(),
+    savedDetails.sync(),
+    ...reportSync.sync(),
+  ]);
+  const reports = new ReportStore(storage, device, syncLoop);
+  const reportSync = new ReportSync({ api, device, reports }, syncLoop);
+  const joining = new Joining(storage, api, reports, syncLoop);
+  const savedDetails = new SavedDetailsStore(storage, api, syncLoop);
+
+  return {
+    account,
+    tokens,
+    api,
+    storage,
+    queryClient,
+    reports,
+    reportSync,
+    joining,
+    savedDetails,
+    syncLoop,
+    start() {
+      syncLoop.start();
+    },
+    stop() {
+      syncLoop.stop();
+    },
+  };
+}

@@ -1,0 +1,73 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import Users from 'lucide-react-native/icons/users';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useRuntime } from '../../runtime.ts';
+import { Band, Button, HeaderButton, List, Notice, Row, Screen, Text } from '../../ui/index.ts';
+import { WelcomePicture } from './welcome-picture.tsx';
+
+export function WelcomeScreen(): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { auth } = useRuntime();
+  const session = useStore(auth.session);
+  const status = useStore(auth.status);
+  const { code, error } = useLocalSearchParams<{ code?: string; error?: string }>();
+
+  // On Android the sheet may have closed by now, and only the deep link brings the answer.
+  useEffect(() => {
+    if (code || error) void auth.finishSignIn({ code, error });
+  }, [auth, code, error]);
+
+  useEffect(() => {
+    if (session && !session.tokens.expired.getState()) router.dismissTo('/');
+  }, [session]);
+
+  const problem = status === 'idle' || status === 'working' ? null : status;
+  return (
+    <Screen
+      title={t('common.appName')}
+      headerAction={
+        <HeaderButton
+          label={t('auth.otherLanguage')}
+          onPress={() => i18n.changeLanguage(i18n.language === 'tr' ? 'en' : 'tr')}
+        />
+      }
+      band={
+        <Band>
+          <WelcomePicture />
+          <Text variant="title" colour="onBand">
+            {t('auth.headline')}
+          </Text>
+          <Text colour="onBandMuted">{t('auth.explanation')}</Text>
+        </Band>
+      }
+      footer={
+        <>
+          {problem && (
+            <Notice
+              tone={problem === 'cancelled' ? 'info' : 'danger'}
+              text={t(`auth.${problem}`)}
+            />
+          )}
+          <Button
+            label={t(status === 'unavailable' ? 'common.retry' : 'auth.signIn')}
+            busy={status === 'working'}
+            onPress={() => auth.signIn()}
+          />
+        </>
+      }
+    >
+      <List>
+        <Row icon={Users} title={t('auth.together')} />
+        <Row icon={WifiOff} title={t('auth.offline')} />
+        <Row icon={ScanSearch} title={t('auth.more')} />
+      </List>
+      <Text variant="caption" colour="muted" centred>
+        {t('auth.notGovernment')}
+      </Text>
+    </Screen>
+  );
+}

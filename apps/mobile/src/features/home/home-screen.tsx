@@ -1,0 +1,98 @@
+import { router } from 'expo-router';
+import CarFront from 'lucide-react-native/icons/car-front';
+import CircleUser from 'lucide-react-native/icons/circle-user';
+import FileText from 'lucide-react-native/icons/file-text';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import ScanSearch from 'lucide-react-native/icons/scan-search';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Band, HeaderButton, List, Row, Screen, Section, SPACE, Text } from '../../ui/index.ts';
+import { ExpiredNotice } from '../auth/expired-notice.tsx';
+import { useSession } from '../auth/use-session.ts';
+import { JoinBanner } from '../reports/join/join-banner.tsx';
+import { ReportCard } from '../reports/list/report-card.tsx';
+import { useReportList } from '../reports/list/use-report-list.ts';
+import { Tile } from './tile.tsx';
+
+const RECENT_REPORTS = 3;
+
+export function HomeScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { account } = useSession();
+  return (
+    <Screen
+      title={t('common.appName')}
+      headerAction={
+        <HeaderButton
+          icon={CircleUser}
+          label={t('home.profile')}
+          onPress={() => router.push('/profile')}
+        />
+      }
+      band={
+        <Band>
+          <Text colour="onBandMuted">{t('home.greeting', { name: account.fullName })}</Text>
+          <Tile
+            main
+            icon={CarFront}
+            title={t('home.newReport')}
+            hint={t('home.newReportHint')}
+            onPress={() => router.push('/start')}
+          />
+          <List>
+            <Row
+              icon={QrCode}
+              title={t('join.title')}
+              detail={t('home.joinHint')}
+              onPress={() => router.push('/join')}
+            />
+          </List>
+        </Band>
+      }
+    >
+      <ExpiredNotice />
+      <JoinBanner />
+      <View style={styles.tiles}>
+        <Tile
+          icon={ShieldCheck}
+          title={t('home.policies')}
+          hint={t('home.policiesHint')}
+          onPress={() => router.push('/policies')}
+        />
+        <Tile
+          icon={ScanSearch}
+          title={t('home.damage')}
+          hint={t('home.damageHint')}
+          onPress={() => router.push('/damage')}
+        />
+      </View>
+      <RecentReports />
+    </Screen>
+  );
+}
+
+function RecentReports(): ReactNode {
+  const { t } = useTranslation();
+  const reports = useReportList();
+  return (
+    <Section title={t('home.recent')}>
+      {reports.slice(0, RECENT_REPORTS).map((report) => (
+        <ReportCard key={report.id} report={report} />
+      ))}
+      <List>
+        <Row
+          icon={FileText}
+          title={t('reports.title')}
+          detail={reports.length === 0 ? t('reports.none') : undefined}
+          onPress={() => router.push('/reports')}
+        />
+      </List>
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
+});

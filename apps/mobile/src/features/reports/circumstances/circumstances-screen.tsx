@@ -1,0 +1,57 @@
+import { CIRCUMSTANCES } from '@tutanak/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Choice, FieldError, List, Section, toggled } from '../../../ui/index.ts';
+import { SectionField } from '../details/section-field.tsx';
+import { StepScreen, useChecked } from '../steps/step-screen.tsx';
+import { ownSection } from '../sync/document.ts';
+import { withPartyEdit } from '../sync/edits.ts';
+import { useDocument, useEditor } from '../use-report.ts';
+import { withReport } from '../with-report.tsx';
+
+export const CircumstancesScreen = withReport(CircumstancesStep, { editing: true });
+
+function CircumstancesStep(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <StepScreen step="circumstances">
+      <Section title={t('circumstances.heading')} hint={t('circumstances.hint')}>
+        <Checklist />
+      </Section>
+      <Section title={t('circumstances.statement')} hint={t('circumstances.statementHint')}>
+        <Card>
+          <SectionField field="statement" />
+        </Card>
+      </Section>
+    </StepScreen>
+  );
+}
+
+function Checklist(): ReactNode {
+  const { t } = useTranslation();
+  const { edit } = useEditor();
+  const checked = useChecked();
+  const ticked = useDocument((document) => ownSection(document).circumstances);
+  return (
+    <>
+      <FieldError error={checked && ticked.length === 0 ? t('circumstances.needed') : null} />
+      <List>
+        {CIRCUMSTANCES.map((circumstance) => (
+          <Choice
+            key={circumstance}
+            role="checkbox"
+            label={t(`circumstance.${circumstance}`)}
+            checked={ticked.includes(circumstance)}
+            onPress={() =>
+              edit((document) =>
+                withPartyEdit(document, {
+                  circumstances: toggled(CIRCUMSTANCES, ticked, circumstance),
+                }),
+              )
+            }
+          />
+        ))}
+      </List>
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { dayInIstanbul, driverDetailsOf, vehicleDetailsOf, withVehicle } from '@tutanak/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Chip, Inline, Section } from '../../../ui/index.ts';
+import { useSession } from '../../auth/use-session.ts';
+import { StepScreen, useChecked } from '../steps/step-screen.tsx';
+import { ownSection, shownReport } from '../sync/document.ts';
+import { withForeignPlate, withPartyEdit } from '../sync/edits.ts';
+import { useDocument, useEditor } from '../use-report.ts';
+import { withReport } from '../with-report.tsx';
+import { InsurerField } from './insurer-field.tsx';
+import { LicenceClassPicker } from './licence-class-picker.tsx';
+import { SectionField } from './section-field.tsx';
+import { useVehicleChoices, VehiclePicker } from './vehicle-picker.tsx';
+
+export const DetailsScreen = withReport(DetailsStep, { editing: true });
+
+function DetailsStep(): ReactNode {
+  const { t } = useTranslation();
+  const { savedDetails } = useSession();
+  const { current, edit } = useEditor();
+  const foreignPlate = useDocument((document) => ownSection(document).foreignPlate);
+
+  function remember(): void {
+    const section = ownSection(current());
+    const saved = withVehicle(savedDetails.get(), vehicleDetailsOf(section));
+    savedDetails.save({ ...saved, driver: driverDetailsOf(section) });
+  }
+
+  return (
+    <StepScreen step="details" onDone={remember}>
+      <Section title={t('details.licence')}>
+        <Card>
+          <SectionField field="licenceNo" />
+          <LicenceClass />
+          <SectionField field="licenceDate" />
+        </Card>
+      </Section>
+      <Section title={t('details.vehicle')}>
+        <KnownVehicles />
+        <Card>
+          <SectionField field="plate" />
+          <Inline>
+            <Chip
+              role="checkbox"
+              label={t('details.foreignPlate')}
+              checked={foreignPlate}
+              onPress={() => edit((document) => withForeignPlate(document, !foreignPlate))}
+            />
+          </Inline>
+          {foreignPlate && <SectionField field="plateCountry" />}
+          <SectionField field="make" />
+          <SectionField field="model" />
+        </Card>
+      </Section>
+      <Section title={t('details.policy')}>
+        <Card>
+          <InsurerField />
+          {foreignPlate && <SectionField field="greenCardNo" />}
+          <SectionField field="policyNo" />
+        </Card>
+      </Section>
+    </StepScreen>
+  );
+}
+
+function LicenceClass(): ReactNode {
+  const { edit } = useEditor();
+  const checked = useChecked();
+  const value = useDocument((document) => ownSection(document).licenceClass);
+  return (
+    <LicenceClassPicker
+      value={value}
+      checked={checked}
+      onPick={(licenceClass) => edit((document) => withPartyEdit(document, { licenceClass }))}
+    />
+  );
+}
+
+function KnownVehicles(): ReactNode {
+  const { edit } = useEditor();
+  const day = useDocument((document) => dayInIstanbul(shownReport(document).scene.occurredAt));
+  const vehicles = useVehicleChoices(day);
+  const picked = useDocument((document) =>
+    vehicles.find(({ plate }) => plate === ownSection(document).plate),
+  );
+  return (
+    <VehiclePicker
+      vehicles={vehicles}
+      day={day}
+      picked={picked}
+      onPick={(vehicle) => edit((document) => withPartyEdit(document, vehicle))}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Column,
+  FIELD_BOX,
+  FieldError,
+  Icon,
+  Inline,
+  Text,
+  Touchable,
+  useColours,
+} from '../../../ui/index.ts';
+import { useChecked } from '../steps/step-screen.tsx';
+import { ownSection } from '../sync/document.ts';
+import { useDocument, useReportId } from '../use-report.ts';
+
+export function InsurerField(): ReactNode {
+  const { t } = useTranslation();
+  const colours = useColours();
+  const reportId = useReportId();
+  const name = useDocument((document) => ownSection(document).insurerName);
+  const error = useChecked() && name === '' ? t('fault.required') : null;
+  return (
+    <Column gap="xs">
+      <Text variant="label">{t('field.insurerName')}</Text>
+      <Touchable
+        onPress={() => router.push(`/reports/${reportId}/insurer`)}
+        style={[
+          FIELD_BOX,
+          { justifyContent: 'center', borderColor: error ? colours.danger : colours.outline },
+        ]}
+      >
+        <Inline>
+          <Column fill>
+            <Text colour={name ? 'text' : 'muted'}>{name || t('insurer.choose')}</Text>
+          </Column>
+          <Icon glyph={ChevronRight} colour="muted" size={20} />
+        </Inline>
+      </Touchable>
+      <FieldError error={error} />
+    </Column>
+  );
+}

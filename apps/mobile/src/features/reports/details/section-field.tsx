@@ -1,0 +1,25 @@
+import { requiredDetails, type PartyField } from '@tutanak/domain';
+import type { ReactNode } from 'react';
+import { useChecked } from '../steps/step-screen.tsx';
+import { ownSection } from '../sync/document.ts';
+import { fieldText, withTyping } from '../sync/edits.ts';
+import { useDocument, useEditor } from '../use-report.ts';
+import { FieldInput } from './field-input.tsx';
+
+/** A field that writes straight into the report. A keystroke redraws this field alone. */
+export function SectionField({ field }: { field: PartyField }): ReactNode {
+  const { edit } = useEditor();
+  const checked = useChecked();
+  const text = useDocument((document) => fieldText(document, field));
+  const foreignPlate = useDocument((document) => ownSection(document).foreignPlate);
+  return (
+    <FieldInput
+      field={field}
+      text={text}
+      onType={(typed) => edit((document) => withTyping(document, field, typed))}
+      checked={checked}
+      required={requiredDetails({ foreignPlate }).includes(field)}
+      foreignPlate={foreignPlate}
+    />
+  );
+}

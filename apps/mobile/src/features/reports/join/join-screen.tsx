@@ -1,0 +1,82 @@
+import { parseJoinLink, type JoinRequest } from '@tutanak/domain';
+import { router, usePathname } from 'expo-router';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import type { FailureCode } from '../../../api/failure.ts';
+import { Button, EmptyState, Loading, Screen } from '../../../ui/index.ts';
+import { ExpiredNotice } from '../../auth/expired-notice.tsx';
+import { useSession } from '../../auth/use-session.ts';
+import { SafetyQuestions } from '../start/safety-questions.tsx';
+import { CodeEntry } from './code-entry.tsx';
+import { Joined } from './joined.tsx';
+
+/** Serves both "Join a report" on Home and an opened join link. */
+export function JoinScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { joining } = useSession();
+  const path = usePathname();
+  const [link] = useState(() => parseJoinLink(path));
+  // The questions were answered when the attempt under way began.
+  const [resumed] = useState(() => !link.ok && joining.isUnderWay());
+
+  const join = <Join link={link.ok ? link.value : null} />;
+  return resumed ? join : <SafetyQuestions title={t('join.title')}>{join}</SafetyQuestions>;
+}
+
+function Join({ link }: { link: JoinRequest | null }): ReactNode {
+  const { joining } = useSession();
+  const attempt = useStore(joining.attempt);
+
+  useEffect(() => {
+    if (link) joining.begin(link);
+    return () => {
+      if (!joining.isUnderWay()) joining.forget();
+    };
+  }, [joining, link]);
+
+  if (attempt?.status === 'joined') return <Joined reportId={attempt.reportId} />;
+  if (attempt?.status === 'trying') return <Trying obstacle={attempt.obstacle} />;
+  return <CodeEntry refused={attempt} />;
+}
+
+function Trying({ obstacle }: { obstacle: FailureCode | null }): ReactNode {
+  const { t } = useTranslation();
+  const { joining } = useSession();
+  const notArrived = obstacle === 'report_not_arrived';
+  return (
+    <Screen
+      title={t('join.title')}
+      footer={
+        <>
+          <Button kind="plain" label={t('join.giveUp')} onPress={() => joining.forget()} />
+          <Button
+            kind="secondary"
+            label={t('common.toHome')}
+            onPress={() => router.dismissTo('/')}
+          />
+        </>
+      }
+    >
+      <ExpiredNotice />
+      {notArrived && (
+        <EmptyState
+          icon={Hourglass}
+          title={t('failure.report_not_arrived')}
+          text={t('join.keepsTrying')}
+        />
+      )}
+      {obstacle && !notArrived && (
+        <EmptyState
+          tone="warning"
+          icon={CloudOff}
+          title={t('sync.willRetry')}
+          text={t('join.keepsTrying')}
+        />
+      )}
+      <Loading />
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { REPORT_STATES, type ReportState } from '@tutanak/domain';
+import { router } from 'expo-router';
+import FileText from 'lucide-react-native/icons/file-text';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { Button, Chip, Column, EmptyState, Inline, ListScreen, Notice } from '../../../ui/index.ts';
+import { useSession } from '../../auth/use-session.ts';
+import { ReportCard } from './report-card.tsx';
+import { useReportList } from './use-report-list.ts';
+
+export function ReportsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { reportSync, syncLoop } = useSession();
+  const obstacle = useStore(syncLoop.obstacle);
+  const reports = useReportList();
+  const [picked, setPicked] = useState<ReportState | null>(null);
+  const states = REPORT_STATES.filter((state) => reports.some((report) => report.state === state));
+  const filter = states.find((state) => state === picked);
+
+  return (
+    <ListScreen
+      title={t('reports.title')}
+      items={filter ? reports.filter(({ state }) => state === filter) : reports}
+      keyOf={({ id }) => id}
+      renderItem={(report) => <ReportCard report={report} />}
+      onRefresh={() => reportSync.refreshList()}
+      header={
+        <Column gap="md">
+          {obstacle && (
+            <Notice tone="warning" title={t('sync.willRetry')} text={t('sync.maybeOutdated')} />
+          )}
+          {states.length > 0 && (
+            <Inline wrap>
+              <Chip
+                role="radio"
+                label={t('reports.all')}
+                checked={!filter}
+                onPress={() => setPicked(null)}
+              />
+              {states.map((state) => (
+                <Chip
+                  key={state}
+                  role="radio"
+                  label={t(`state.${state}`)}
+                  checked={state === filter}
+                  onPress={() => setPicked(state)}
+                />
+              ))}
+            </Inline>
+          )}
+        </Column>
+      }
+      empty={
+        <EmptyState icon={FileText} title={t('reports.none')} text={t('reports.noneHint')}>
+          <Button label={t('home.newReport')} onPress={() => router.push('/start')} />
+        </EmptyState>
+      }
+    />
+  );
+}

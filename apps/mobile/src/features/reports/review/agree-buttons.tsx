@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { useAction } from '../../../api/use-action.ts';
+import { useDevice } from '../../../runtime.ts';
+import { Button, Column, FailureNotice, Inline, Text } from '../../../ui/index.ts';
+import { useSession } from '../../auth/use-session.ts';
+import { isDone } from '../steps/steps.ts';
+import { hasUnsentContent, shownReport } from '../sync/document.ts';
+import { useDocument } from '../use-report.ts';
+import { confirmReport, submitReport } from './agree.ts';
+import { lacking } from './lacking.ts';
+
+export function AgreeButtons(): ReactNode {
+  const { t } = useTranslation();
+  const { haptics } = useDevice();
+  const session = useSession();
+  const obstacle = useStore(session.syncLoop.obstacle);
+  const document = useDocument((whole) => whole);
+  const report = shownReport(document);
+  const confirmed = isDone(document, 'review');
+  const submitting = document.request?.kind === 'submit';
+  const [missing] = lacking(document);
+  const ready = !missing && !hasUnsentContent(document);
+
+  const confirm = useAction(async (shown: typeof report) => {
+    await confirmReport(session, shown);
+    haptics.success();
+  });
+
+  function status(): string {
+    if (submitting && obstacle) return t('review.submitQueued');
+    if (missing)
+      return t('review.waitingFor', { what: t(`missing.${missing.part}`), role: missing.role });
+    if (!ready) return t('review.unsent');
+    return t(confirmed ? 'review.bothConfirmed' : 'review.notAnAdmission');
+  }
+
+  return (
+    <>
+      <FailureNotice failure={confirmed ? null : confirm.failure} />
+      <Text variant="caption" colour="muted" centred aria-live="polite">
+        {status()}
+      </Text>
+      <Inline>
+        {!confirmed && (
+          <Column fill>
+            <Button
+              label={t('review.confirm')}
+              disabled={!ready}
+              busy={confirm.busy}
+              onPress={() => confirm.run(report)}
+            />
+          </Column>
+        )}
+        <Column fill>
+          <Button
+            label={t('review.submit')}
+            disabled={!confirmed || !ready}
+            busy={submitting}
+            onPress={() => submitReport(session, report)}
+          />
+        </Column>
+      </Inline>
+    </>
+  );
+}

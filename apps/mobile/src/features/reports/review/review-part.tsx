@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button, MIN_TARGET, SPACE, Text } from '../../../ui/index.ts';
+import { changeStep } from '../steps/navigation.ts';
+import type { Step } from '../steps/steps.ts';
+import { useReportId } from '../use-report.ts';
+
+interface ReviewPartProps {
+  step: Step;
+  editable: boolean;
+  children: ReactNode;
+}
+
+/** What one step put into the report, as a row of a `List`, with the way to change it. */
+export function ReviewPart({ step, editable, children }: ReviewPartProps): ReactNode {
+  const { t } = useTranslation();
+  const reportId = useReportId();
+  const title = t(`step.${step}`);
+  return (
+    <View style={styles.part}>
+      <View style={styles.top}>
+        <Text variant="strong" role="heading">
+          {title}
+        </Text>
+        {editable && (
+          <Button
+            kind="plain"
+            label={t('common.change')}
+            spokenLabel={`${t('common.change')}: ${title}`}
+            onPress={() => changeStep(reportId, step)}
+          />
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  part: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg },
+  top: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACE.md,
+    minHeight: MIN_TARGET,
+  },
+});

@@ -1,0 +1,16 @@
+import { isOpen, type ReportView } from '@tutanak/domain';
+import type { ReactNode } from 'react';
+import { PartyCard } from './party-card.tsx';
+import { SceneCard } from './scene-card.tsx';
+
+export function WholeReport({ report }: { report: ReportView }): ReactNode {
+  const writer = isOpen(report) ? report.myRole : null;
+  return (
+    <>
+      <SceneCard scene={report.scene} editable={writer === 'A'} />
+      {report.parties.map((party) => (
+        <PartyCard key={party.role} party={party} editable={party.role === writer} />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,130 @@
+import { useMutation } from '@tanstack/react-query';
+import {
+  formatCoordinates,
+  formatInstant,
+  hasPlace,
+  isInFuture,
+  MAX_ADDRESS_LENGTH,
+  type Scene,
+} from '@tutanak/domain';
+import Clock from 'lucide-react-native/icons/clock';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useEffect, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../../runtime.ts';
+import {
+  Button,
+  Card,
+  Column,
+  FieldError,
+  Icon,
+  Inline,
+  Text,
+  TextField,
+} from '../../../ui/index.ts';
+import { useChecked } from '../steps/step-screen.tsx';
+import { findPlace, type SceneChange } from './find-place.ts';
+
+interface SceneFieldsProps {
+  scene: Scene;
+  onChange: (change: SceneChange) => void;
+  locateAtOnce?: boolean;
+}
+
+export function SceneFields(props: SceneFieldsProps): ReactNode {
+  return (
+    <Card>
+      <TimeField {...props} />
+      <PlaceFields {...props} />
+    </Card>
+  );
+}
+
+function TimeField({ scene, onChange }: SceneFieldsProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { DateTimePicker } = useDevice();
+  const [picking, setPicking] = useState(false);
+  return (
+    <>
+      <Inline gap="md">
+        <Icon glyph={Clock} />
+        <Column fill>
+          <Text variant="strong">{formatInstant(scene.occurredAt)}</Text>
+        </Column>
+        <Button
+          kind="plain"
+          label={t(picking ? 'common.done' : 'common.change')}
+          spokenLabel={picking ? undefined : t('scene.changeTime')}
+          onPress={() => setPicking(!picking)}
+        />
+      </Inline>
+      {picking && (
+        <DateTimePicker
+          value={new Date(scene.occurredAt)}
+          language={i18n.language}
+          onChange={(picked) => onChange(() => ({ occurredAt: picked.toISOString() }))}
+          onClose={() => setPicking(false)}
+        />
+      )}
+      <FieldError
+        error={isInFuture(scene.occurredAt, new Date()) ? t('failure.time_in_future') : null}
+      />
+    </>
+  );
+}
+
+function PlaceFields({ scene, onChange, locateAtOnce = false }: SceneFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { location } = useDevice();
+  const checked = useChecked();
+  const {
+    mutate: locate,
+    isPending,
+    data: search,
+  } = useMutation({ mutationFn: () => findPlace(location, onChange) });
+  const [locateOnOpening] = useState(locateAtOnce && !hasPlace(scene));
+
+  useEffect(() => {
+    if (locateOnOpening) locate();
+  }, [locateOnOpening, locate]);
+
+  return (
+    <>
+      {scene.coordinates ? (
+        <Inline gap="md">
+          <Icon glyph={MapPin} />
+          <Column fill>
+            <Text variant="strong">{formatCoordinates(scene.coordinates)}</Text>
+          </Column>
+          <Button
+            kind="plain"
+            label={t('common.remove')}
+            spokenLabel={t('scene.removeCoordinates')}
+            onPress={() => onChange(() => ({ coordinates: null }))}
+          />
+        </Inline>
+      ) : (
+        <Button
+          kind="secondary"
+          icon={LocateFixed}
+          busy={isPending}
+          label={t(isPending ? 'scene.locating' : 'scene.locate')}
+          onPress={locate}
+        />
+      )}
+      <TextField
+        label={t('scene.address')}
+        hint={t(search && search !== 'found' ? `scene.${search}` : 'scene.addressHint')}
+        error={checked && !hasPlace(scene) ? t('scene.placeNeeded') : null}
+        value={scene.addressText}
+        onChangeText={(addressText) => onChange(() => ({ addressText }))}
+        maxLength={MAX_ADDRESS_LENGTH}
+        autoCapitalize="words"
+        multiline
+        submitBehavior="blurAndSubmit"
+        returnKeyType="done"
+      />
+    </>
+  );
+}

@@ -1,0 +1,25 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEditor, useReportId } from '../use-report.ts';
+import { nextStep, type Step } from './steps.ts';
+
+export function openStep(reportId: string, step: Step): void {
+  router.push(`/reports/${reportId}/${step}`);
+}
+
+/** Opens a step whose Continue comes straight back here. */
+export function changeStep(reportId: string, step: Step): void {
+  router.push(`/reports/${reportId}/${step}?then=back`);
+}
+
+/** Leaves Start or Join for a step, with the report's task list behind it for Back to find. */
+export function enterReport(reportId: string, step: Step): void {
+  router.replace(`/reports/${reportId}`);
+  openStep(reportId, step);
+}
+
+export function useContinue(from: Step): () => void {
+  const reportId = useReportId();
+  const { current } = useEditor();
+  const { then } = useLocalSearchParams<{ then?: string }>();
+  return () => (then === 'back' ? router.back() : openStep(reportId, nextStep(current(), from)));
+}

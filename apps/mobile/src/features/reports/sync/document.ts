@@ -1,0 +1,100 @@
+import {
+  BLANK_SECTION,
+  deriveState,
+  isOpen,
+  isSame,
+  partyOf,
+  type PartyField,
+  type PartySection,
+  type ReportContent,
+  type ReportView,
+  type Scene,
+} from '@tutanak/domain';
+import type { FailureCode } from '../../../api/failure.ts';
+
+export interface Unsent<Section> {
+  seq: number;
+  value: Section;
+}
+
+/** Text that does not parse yet. It stays on the phone, and the field is sent as empty. */
+export type HalfTyped = Partial<Record<PartyField, string>>;
+
+/** All that the phone keeps about one report. */
+export interface ReportDocument {
+  /** The server's last answer. Until there is one, the draft as it was started, with version 0. */
+  server: ReportView;
+  /** Kept beside `seq`, so that a phone that loses its count also becomes a new writer. */
+  writerId: string;
+  seq: number;
+  unsent: { scene: Unsent<Scene> | null; party: Unsent<PartySection> | null };
+  halfTyped: HalfTyped;
+  /** What the driver asked for last, until the server has done it. */
+  request: { kind: 'submit'; revision: number } | { kind: 'delete' } | null;
+  /** Why the server would not take the work. Nothing more is sent until the driver acts. */
+  refusal: FailureCode | null;
+  /** What this driver last confirmed, to show them what has changed since. */
+  confirmed: ReportContent | null;
+}
+
+export function newDocument(server: ReportView, writerId: string): ReportDocument {
+  return {
+    server,
+    writerId,
+    seq: 0,
+    unsent: { scene: null, party: null },
+    halfTyped: {},
+    request: null,
+    refusal: null,
+    confirmed: null,
+  };
+}
+
+export function isOnServer({ server }: ReportDocument): boolean {
+  return server.version > 0;
+}
+
+/** Whether the phone holds content that the server, and so the other driver, has not seen. */
+export function hasUnsentContent(document: ReportDocument): boolean {
+  const { server, unsent } = document;
+  if (!isOpen(server)) return false;
+  return !isOnServer(document) || unsent.scene !== null || unsent.party !== null;
+}
+
+export function withAnswer(document: ReportDocument, answer: ReportView): ReportDocument {
+  return answer.version > document.server.version ? { ...document, server: answer } : document;
+}
+
+const shownReports = new WeakMap<ReportDocument, ReportView>();
+
+/** The server's answer with the unsent work laid over it. One document always gives one object. */
+export function shownReport(document: ReportDocument): ReportView {
+  const report = shownReports.get(document) ?? overlay(document);
+  shownReports.set(document, report);
+  return report;
+}
+
+/** The section that this phone is writing. */
+export function ownSection(document: ReportDocument): PartySection {
+  const report = shownReport(document);
+  return partyOf(report, report.myRole)?.section ?? BLANK_SECTION;
+}
+
+function overlay({ server, unsent }: ReportDocument): ReportView {
+  if (!isOpen(server)) return server;
+  const scene = unsent.scene?.value ?? server.scene;
+  const parties = server.parties.map((party) =>
+    party.role === server.myRole && unsent.party
+      ? { ...party, section: unsent.party.value }
+      : party,
+  );
+  if (isSame([scene, parties], [server.scene, server.parties])) return server;
+
+  // The server will clear both confirmations as soon as it hears of this.
+  const edited = {
+    ...server,
+    scene,
+    parties: parties.map((party) => ({ ...party, confirmedAt: null })),
+  };
+  return { ...edited, state: deriveState(edited) };
+}

@@ -1,0 +1,118 @@
+import { isSame, summarise, type ReportSummary, type ReportView } from '@tutanak/domain';
+import { createStore } from 'zustand/vanilla';
+import type { Device } from '../../../device/device.ts';
+import { newId } from '../../../device/new-id.ts';
+import type { Storage } from '../../../device/storage.ts';
+import { stored, type Stored } from '../../../storage/stored.ts';
+import {
+  hasUnsentContent,
+  newDocument,
+  shownReport,
+  withAnswer,
+  type ReportDocument,
+} from './document.ts';
+import type { SyncLoop } from './sync-loop.ts';
+
+export interface ListedReport extends ReportSummary {
+  /** The phone holds something for this report that the server has not had yet. */
+  unsent: boolean;
+  deleted: boolean;
+}
+
+export type Change = (document: ReportDocument) => ReportDocument;
+
+/** One user's reports on this phone: a document for each, and an index for the lists. */
+export class ReportStore {
+  /** Newest first. Lists and the sync loop read this, never every document. */
+  readonly index: Stored<ListedReport[]>;
+  /** Reports that were removed while the app ran, for any screen that still shows one. */
+  readonly gone = createStore<Record<string, true>>(() => ({}));
+  readonly #documents = new Map<string, Stored<ReportDocument | null>>();
+  readonly #storage: Storage;
+  readonly #device: Device;
+  readonly #loop: SyncLoop;
+
+  constructor(storage: Storage, device: Device, loop: SyncLoop) {
+    this.#storage = storage;
+    this.#device = device;
+    this.#loop = loop;
+    this.index = stored<ListedReport[]>(storage, 'report-index', []);
+  }
+
+  /** For screens to follow. It holds null for a report that this phone has not fetched. */
+  follow(id: string): Omit<Stored<ReportDocument | null>, 'save'> {
+    return this.#stored(id);
+  }
+
+  get(id: string): ReportDocument | null {
+    return this.#stored(id).getState();
+  }
+
+  /** A change by the driver: stored at once, and sent when they pause. */
+  edit(id: string, change: Change): void {
+    this.update(id, (document) => ({ ...change(document), refusal: null }));
+    this.#loop.runAfterPause();
+  }
+
+  /** Bookkeeping, which asks for no sync. */
+  update(id: string, change: Change): void {
+    const document = this.get(id);
+    if (document) this.#save(change(document));
+  }
+
+  /** Takes in an answer from the server, or a draft that was just started. */
+  adopt(report: ReportView): void {
+    const document = this.get(report.id);
+    this.#save(document ? withAnswer(document, report) : newDocument(report, newId(this.#device)));
+  }
+
+  /** Takes in the server's list, keeping what the phone knows better. */
+  adoptList(summaries: ReportSummary[]): void {
+    const listed = new Map(this.index.getState().map((entry) => [entry.id, entry]));
+    for (const summary of summaries) {
+      const known = listed.get(summary.id);
+      const isNews = !known || (!known.unsent && summary.version > known.version);
+      if (isNews) listed.set(summary.id, { ...summary, unsent: false, deleted: false });
+    }
+    this.#saveIndex(Array.from(listed.values()));
+  }
+
+  remove(id: string): void {
+    this.gone.setState({ [id]: true });
+    this.#stored(id).save(null);
+    this.#saveIndex(this.index.getState().filter((entry) => entry.id !== id));
+  }
+
+  #save(document: ReportDocument): void {
+    const { id } = document.server;
+    if (document === this.get(id)) return;
+    const entry: ListedReport = {
+      ...summarise(shownReport(document)),
+      unsent: hasUnsentContent(document) || document.request !== null,
+      deleted: document.request?.kind === 'delete',
+    };
+    // The index goes first. Killed between the two, the app looks for unsent work once too often,
+    // and never once too seldom.
+    const index = this.index.getState();
+    if (
+      !isSame(
+        entry,
+        index.find((other) => other.id === id),
+      )
+    ) {
+      this.#saveIndex([entry, ...index.filter((other) => other.id !== id)]);
+    }
+    this.#stored(id).save(document);
+  }
+
+  #saveIndex(entries: ListedReport[]): void {
+    this.index.save(entries.sort((one, other) => (one.createdAt < other.createdAt ? 1 : -1)));
+  }
+
+  #stored(id: string): Stored<ReportDocument | null> {
+    const document =
+      this.#documents.get(id) ?? stored<ReportDocument | null>(this.#storage, `report/${id}`, null);
+    this.#documents.set(id, document);
+    return document;
+  }
+}

@@ -1,0 +1,51 @@
+import { bilingual } from './bilingual.ts';
+
+/** How to mend each thing that a domain parser can refuse. */
+export const FAULTS = bilingual(
+  {
+    fault: {
+      required: 'Bu alanı doldurun.',
+      too_long: 'Bu metin çok uzun. Kısaltın.',
+      number: '0 ile 300 arasında bir tam sayı yazın.',
+      province: 'Plaka 01 ile 81 arasında bir il koduyla başlamalı.',
+      letters: 'İl kodundan sonra 1–3 harf gelmeli. Ç, Ğ, Ö, Ş ve Ü kullanılmaz.',
+      digits: 'Plaka 2–4 rakamla bitmeli (tek harfli plakada 5 olabilir).',
+      foreign_plate: 'Plakayı 2–12 harf ve rakamla yazın.',
+      length: 'Şasi numarası 17 karakter olmalı.',
+      letter_i: 'Şasi numarasında I harfi olmaz. 1 rakamı olabilir.',
+      letter_o: 'Şasi numarasında O harfi olmaz. 0 rakamı olabilir.',
+      letter_q: 'Şasi numarasında Q harfi olmaz. 0 rakamı olabilir.',
+      characters: 'Şasi numarasında yalnızca A–Z harfleri ve rakamlar olur.',
+      phone: 'Numarayı 0532 123 45 67 gibi, yabancıysa ülke koduyla yazın.',
+      email: 'Adresi ad@example.com biçiminde, Türkçe harf kullanmadan yazın.',
+      date_format: 'Tarihi gün, ay ve dört haneli yıl olarak yazın: 12.05.2015.',
+      no_such_date: 'Takvimde böyle bir gün yok. Önce günü, sonra ayı yazın.',
+      licence_class: 'Sürücü belgenizin sınıfını seçin.',
+      code_length: 'Kod 6 karakterdir.',
+      code_characters: 'Kodda U, Türkçe harf veya işaret bulunmaz. Tekrar bakın.',
+    },
+  },
+  {
+    fault: {
+      required: 'Fill this in.',
+      too_long: 'This is too long. Shorten it.',
+      number: 'Enter a whole number from 0 to 300.',
+      province: 'A plate starts with a province code from 01 to 81.',
+      letters: 'After the province come 1–3 letters, without Ç, Ğ, Ö, Ş or Ü.',
+      digits: 'A plate ends in 2–4 digits, or 5 after a single letter.',
+      foreign_plate: 'Enter the plate as 2–12 letters and digits.',
+      length: 'A chassis number has 17 characters.',
+      letter_i: 'A chassis number has no letter I. It may be the digit 1.',
+      letter_o: 'A chassis number has no letter O. It may be the digit 0.',
+      letter_q: 'A chassis number has no letter Q. It may be the digit 0.',
+      characters: 'A chassis number has only the letters A–Z and digits.',
+      phone: 'Enter a number like 0532 123 45 67, or a foreign one with its country code.',
+      email: 'Enter an address like name@example.com, without Turkish letters.',
+      date_format: 'Enter the day, the month and a four-digit year: 12.05.2015.',
+      no_such_date: 'There is no such day. Put the day before the month.',
+      licence_class: 'Choose the class of your licence.',
+      code_length: 'The code has 6 characters.',
+      code_characters: 'The code has no U, Turkish letters or signs. Look again.',
+    },
+  },
+);

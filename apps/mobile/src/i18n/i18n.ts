@@ -1,0 +1,31 @@
+import type { Language } from '@tutanak/domain';
+import { createInstance, type i18n } from 'i18next';
+import type { Device } from '../device/device.ts';
+import { stored } from '../storage/stored.ts';
+import { wordsIn, type Words } from './words.ts';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: Words };
+  }
+}
+
+export function createI18n(language: Language): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: language,
+    resources: { tr: { translation: wordsIn('tr') }, en: { translation: wordsIn('en') } },
+    initAsync: false,
+    // Nothing here is rendered as HTML.
+    interpolation: { escapeValue: false },
+  });
+  return instance;
+}
+
+/** Follows the phone's language until the user chooses one. */
+export function startI18n({ storage, languageCode }: Device): i18n {
+  const chosen = stored<Language>(storage, 'language', languageCode === 'tr' ? 'tr' : 'en');
+  const instance = createI18n(chosen.getState());
+  instance.on('languageChanged', (language: Language) => chosen.save(language));
+  return instance;
+}

@@ -1,0 +1,26 @@
+import { REPORT_WORDING, type Language } from '@tutanak/domain';
+import { COMMON } from './common.ts';
+import { FAILURES } from './failures.ts';
+import { FAULTS } from './faults.ts';
+import { JOIN } from './join.ts';
+import { PARTY } from './party.ts';
+import { REPORTS } from './reports.ts';
+import { REVIEW } from './review.ts';
+import { START } from './start.ts';
+
+export type Words = ReturnType<typeof wordsIn>;
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- `Words` is inferred from it.
+export function wordsIn(language: Language) {
+  return {
+    ...REPORT_WORDING[language],
+    ...COMMON[language],
+    ...FAILURES[language],
+    ...FAULTS[language],
+    ...JOIN[language],
+    ...PARTY[language],
+    ...REPORTS[language],
+    ...REVIEW[language],
+    ...START[language],
+  };
+}

@@ -1,0 +1,44 @@
+import { Redirect, router, Stack, usePathname } from 'expo-router';
+import { useEffect, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { SessionProvider } from '../features/auth/session-provider.tsx';
+import { usePolicies } from '../features/policies/use-policies.ts';
+import { useRuntime } from '../runtime.ts';
+import { useStackOptions } from './use-stack-options.ts';
+
+const LINKS_THAT_SURVIVE_SIGN_IN = /^\/(join|claim)\/./;
+
+export function SignedInLayout(): ReactNode {
+  const session = useStore(useRuntime().auth.session);
+  if (!session) return <ToWelcome />;
+  return (
+    <SessionProvider key={session.account.id} session={session}>
+      <SignedInStack />
+    </SessionProvider>
+  );
+}
+
+function ToWelcome(): ReactNode {
+  const { openedLink } = useRuntime().auth;
+  const path = usePathname();
+  useEffect(() => {
+    if (LINKS_THAT_SURVIVE_SIGN_IN.test(path)) openedLink.save(path);
+  }, [openedLink, path]);
+  return <Redirect href="/welcome" />;
+}
+
+function SignedInStack(): ReactNode {
+  const { openedLink } = useRuntime().auth;
+  const stackOptions = useStackOptions();
+  // Fetched early, so that a report can be prefilled later with no signal.
+  usePolicies();
+
+  useEffect(() => {
+    const path = openedLink.getState();
+    if (!path) return;
+    openedLink.save(null);
+    router.push(path);
+  }, [openedLink]);
+
+  return <Stack screenOptions={stackOptions} />;
+}

@@ -1,0 +1,29 @@
+import type { i18n } from 'i18next';
+import { createContext, use } from 'react';
+import type { Device } from './device/device.ts';
+import { Auth } from './features/auth/auth.ts';
+import { startI18n } from './i18n/i18n.ts';
+
+/** What lives for as long as the app runs, whoever is signed in. */
+export interface Runtime {
+  device: Device;
+  apiUrl: string;
+  auth: Auth;
+  i18n: i18n;
+}
+
+export function createRuntime(device: Device, apiUrl: string): Runtime {
+  return { device, apiUrl, auth: new Auth(device, apiUrl), i18n: startI18n(device) };
+}
+
+export const RuntimeContext = createContext<Runtime | null>(null);
+
+export function useRuntime(): Runtime {
+  const runtime = use(RuntimeContext);
+  if (!runtime) throw new Error('The app was rendered without its runtime.');
+  return runtime;
+}
+
+export function useDevice(): Device {
+  return useRuntime().device;
+}

@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { Device } from './device/device.ts';
+import { createRuntime, RuntimeContext } from './runtime.ts';
+
+export function start(device: Device, apiUrl: string): void {
+  const runtime = createRuntime(device, apiUrl);
+  const routes = require.context('./app');
+
+  function Root(): ReactNode {
+    return (
+      <RuntimeContext value={runtime}>
+        <ExpoRoot context={routes} />
+      </RuntimeContext>
+    );
+  }
+  registerRootComponent(Root);
+}

@@ -1,0 +1,46 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { RADIUS, SPACE, useColours, type Colour } from './theme.ts';
+
+export function Card({
+  fill = 'card',
+  children,
+}: {
+  fill?: Colour;
+  children: ReactNode;
+}): ReactNode {
+  const colours = useColours();
+  return <View style={[styles.card, { backgroundColor: colours[fill] }]}>{children}</View>;
+}
+
+/** A card of a few rows with lines between them. A list that can grow is a `ListScreen`. */
+export function List({ children }: { children: ReactNode }): ReactNode {
+  const colours = useColours();
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <View style={[styles.list, { backgroundColor: colours.card }]}>
+      {rows.map((row, index) => (
+        <View key={row.key} style={index > 0 && { borderTopWidth: 1, borderColor: colours.line }}>
+          {row}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Carries the header's colour on into the top of a screen. */
+export function Band({ children }: { children: ReactNode }): ReactNode {
+  const colours = useColours();
+  return <View style={[styles.band, { backgroundColor: colours.band }]}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACE.lg, gap: SPACE.md, borderRadius: RADIUS },
+  list: { borderRadius: RADIUS, overflow: 'hidden' },
+  band: {
+    paddingHorizontal: SPACE.lg,
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.xl,
+    gap: SPACE.md,
+  },
+});

@@ -1,0 +1,95 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Column } from './layout.tsx';
+import { Text } from './text.tsx';
+import { MIN_TARGET, RADIUS, SPACE, TYPE, useColours } from './theme.ts';
+import { useAnnouncement } from './use-announcement.ts';
+
+export const FIELD_BOX = {
+  minHeight: MIN_TARGET,
+  paddingHorizontal: SPACE.md,
+  paddingVertical: SPACE.sm,
+  borderRadius: RADIUS,
+  borderWidth: 1.5,
+};
+
+export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
+  label: string;
+  value: string;
+  onChangeText: (text: string) => void;
+  hint?: string;
+  error?: string | null;
+}
+
+export function TextField({
+  label,
+  value,
+  onChangeText,
+  hint,
+  error = null,
+  style,
+  ...input
+}: TextFieldProps): ReactNode {
+  const colours = useColours();
+  const [focused, setFocused] = useState(false);
+  // The stored value is tidied (trimmed, in capitals), which must not happen under the cursor.
+  const [typing, setTyping] = useState<string | null>(null);
+
+  return (
+    <Column gap="xs">
+      <Text variant="label" aria-hidden>
+        {label}
+      </Text>
+      <TextInput
+        aria-label={label}
+        accessibilityHint={error ?? hint}
+        value={typing ?? value}
+        onChangeText={(text) => {
+          setTyping(text);
+          onChangeText(text);
+        }}
+        onFocus={() => setFocused(true)}
+        onBlur={() => {
+          setFocused(false);
+          setTyping(null);
+        }}
+        placeholderTextColor={colours.muted}
+        style={[
+          styles.input,
+          input.multiline && styles.multiline,
+          { color: colours.text, backgroundColor: colours.card, borderColor: colours.outline },
+          focused && { borderColor: colours.primary },
+          error !== null && { borderColor: colours.danger },
+          style,
+        ]}
+        {...input}
+      />
+      <FieldError error={error} />
+      {hint !== undefined && (
+        <Text variant="caption" colour="muted">
+          {hint}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+export function FieldError({ error }: { error: string | null }): ReactNode {
+  useAnnouncement(error);
+  return (
+    error !== null && (
+      <Text variant="label" colour="danger">
+        {error}
+      </Text>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    fontFamily: TYPE.body.fontFamily,
+    fontSize: TYPE.body.fontSize,
+    ...FIELD_BOX,
+  },
+  multiline: { minHeight: 88, textAlignVertical: 'top' },
+});
