@@ -1,0 +1,47 @@
+import type { Device } from '../../../apps/mobile/src/device/device.ts';
+import { BrowserDateTimePicker } from './date-time-picker.tsx';
+import { browserOtherApps } from './other-apps.ts';
+import { BrowserQrScanner } from './qr-scanner.tsx';
+
+const KADIKOY = { lat: 40.96634, lng: 29.06291 };
+
+export function browserDevice(): Device {
+  return {
+    languageCode: navigator.language.slice(0, 2),
+    randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
+    storage: {
+      get: (key) => localStorage.getItem(key),
+      set: (key, value) => localStorage.setItem(key, value),
+      remove: (key) => localStorage.removeItem(key),
+      keys: () => Object.keys(localStorage),
+    },
+    keychain: {
+      get: async (name) => localStorage.getItem(`keychain/${name}`),
+      set: async (name, secret) => localStorage.setItem(`keychain/${name}`, secret),
+      remove: async (name) => localStorage.removeItem(`keychain/${name}`),
+    },
+    network: {
+      fetch: (input, init) => fetch(input, init),
+      onChanceToSync(listener) {
+        addEventListener('online', listener);
+        return () => removeEventListener('online', listener);
+      },
+    },
+    signInSheet: {
+      redirectUri: `${location.origin}/welcome`,
+      // The page is left for good, and the sign-in finishes from the link that leads back.
+      open: (url) => new Promise(() => location.assign(url)),
+    },
+    location: {
+      requestPermission: async () => true,
+      current: async () => KADIKOY,
+      recent: async () => KADIKOY,
+      addressAt: async () => 'Bağdat Caddesi, Caddebostan, Kadıköy, İstanbul',
+    },
+    dialogs: { confirm: async ({ title, message }) => confirm(`${title}\n\n${message}`) },
+    haptics: { tap: () => undefined, success: () => undefined },
+    otherApps: browserOtherApps,
+    QrScanner: BrowserQrScanner,
+    DateTimePicker: BrowserDateTimePicker,
+  };
+}
