@@ -1,0 +1,20 @@
+import android from 'jest-expo/android/jest-preset.js';
+import ios from 'jest-expo/ios/jest-preset.js';
+
+// Published as ES modules only, so jest has to transform them too.
+const ES_MODULES = 'ky|uuid|lucide-react-native|@noble|@scure';
+
+function project({ watchPlugins, passWithNoTests, ...preset }) {
+  const [packages, ...others] = preset.transformIgnorePatterns;
+  return {
+    ...preset,
+    roots: ['<rootDir>/apps/mobile', '<rootDir>/test'],
+    testMatch: ['**/*.test.tsx'],
+    testEnvironment: '<rootDir>/test/app/environment.mjs',
+    setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [packages.replace('(?!(', `(?!(${ES_MODULES}|`), ...others],
+  };
+}
+
+export default { projects: [project(ios), project(android)], testTimeout: 90_000 };

@@ -1,0 +1,87 @@
+import { act, cleanup, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { ExpoRoot, router } from 'expo-router';
+import { getMockContext } from 'expo-router/testing-library';
+import { createRuntime, RuntimeContext, type Runtime } from '../../apps/mobile/src/runtime.ts';
+import { TestDevice } from '../support/device/test-device.ts';
+import type { World } from '../support/world.ts';
+
+/** The real app with its real routes, on a stand-in device. It speaks English. */
+export class Phone {
+  readonly device: TestDevice;
+  runtime: Runtime | null = null;
+  #world: World;
+
+  constructor(world: World) {
+    this.#world = world;
+    this.device = new TestDevice(world);
+  }
+
+  // expo-router's own `renderRouter` fakes the timers, under which every real request times out.
+  async open(path = '/') {
+    this.runtime = createRuntime(this.device, this.#world.url);
+    await render(
+      <RuntimeContext value={this.runtime}>
+        <ExpoRoot context={getMockContext('apps/mobile/src/app')} location={path} />
+      </RuntimeContext>,
+    );
+  }
+
+  async kill() {
+    this.runtime?.auth.session.getState()?.stop();
+    // Unmounting runs clean-ups that a killed app never would, so what they store is undone.
+    const stored = new Map(this.device.stored);
+    await cleanup();
+    this.device.stored = stored;
+  }
+
+  async restart(path = '/') {
+    await this.kill();
+    await this.open(path);
+  }
+
+  /** Opens the app, signs in from Welcome, and goes on to `path` as a link would. */
+  async signIn(name: string, path?: string) {
+    this.device.identity = name;
+    await this.open();
+    await this.tap('Sign in with e-Government');
+    await screen.findByText('Recent reports');
+    if (path) await this.restart(path);
+  }
+
+  /** Presses the control that has this name, or else starts with it, once it is enabled. */
+  async tap(name: string | RegExp, role = 'button') {
+    const start = typeof name === 'string' ? new RegExp(`^${RegExp.escape(name)}`) : name;
+    const control = await waitFor(
+      () =>
+        screen.queryByRole(role, { name, disabled: false }) ??
+        screen.getByRole(role, { name: start, disabled: false }),
+    );
+    await userEvent.press(control);
+  }
+
+  async goBack() {
+    await act(() => router.back());
+  }
+
+  async fill(label: string | RegExp, text: string) {
+    await userEvent.paste(await screen.findByLabelText(label), text);
+  }
+
+  async answerSafetyQuestions() {
+    await this.tap('No, nobody is injured');
+    await this.tap('None of these apply');
+  }
+
+  /** From Home to the first step of a new report. Gives the report's id. */
+  async startReport() {
+    await this.tap('New accident report');
+    await this.answerSafetyQuestions();
+    await screen.findByRole('radio', { name: 'Another vehicle' });
+    await this.tap('Start the report');
+    return this.runtime.auth.session.getState().reports.index.getState()[0].id;
+  }
+
+  async scan(link: string) {
+    await waitFor(() => this.device.scanner.onScan(link));
+  }
+}

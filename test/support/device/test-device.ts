@@ -1,0 +1,108 @@
+import { randomBytes } from 'node:crypto';
+import type { Device } from '../../../apps/mobile/src/device/device.ts';
+import type { World } from '../world.ts';
+
+export const HERE = { lat: 40.96634, lng: 29.06291 };
+
+/** A phone in memory. Tests set what it will do, and read what the app did to it. */
+export class TestDevice implements Device {
+  /** Who signs in when the sheet opens. Null closes the sheet. */
+  identity: string | null = null;
+  /** The answer to every "are you sure?". */
+  agrees = true;
+  stored = new Map<string, string>();
+  readonly secrets = new Map<string, string>();
+  readonly requests: string[] = [];
+  readonly questions = [];
+  /** Every address, text and file that went to another app. */
+  readonly handedOut = [];
+  /** The props of the scanner and the date picker, once they are on screen. */
+  scanner = null;
+  datePicker = null;
+  #online = true;
+  #listeners = new Set<() => void>();
+  #world: Pick<World, 'chooseIdentity'>;
+
+  constructor(world: Pick<World, 'chooseIdentity'>) {
+    this.#world = world;
+  }
+
+  goOffline() {
+    this.#online = false;
+  }
+
+  goOnline() {
+    this.#online = true;
+    this.#listeners.forEach((listener) => listener());
+  }
+
+  languageCode = 'en';
+
+  randomBytes = (count) => new Uint8Array(randomBytes(count));
+
+  storage = {
+    get: (key) => this.stored.get(key) ?? null,
+    set: (key, value) => void this.stored.set(key, value),
+    remove: (key) => void this.stored.delete(key),
+    keys: () => [...this.stored.keys()],
+  };
+
+  keychain = {
+    get: async (name) => this.secrets.get(name) ?? null,
+    set: async (name, secret) => void this.secrets.set(name, secret),
+    remove: async (name) => void this.secrets.delete(name),
+  };
+
+  network = {
+    fetch: async (input, init) => {
+      if (!this.#online) throw new TypeError('Network request failed');
+      const request = new Request(input, init);
+      this.requests.push(`${request.method} ${new URL(request.url).pathname}`);
+      return fetch(request);
+    },
+    onChanceToSync: (listener) => {
+      this.#listeners.add(listener);
+      return () => this.#listeners.delete(listener);
+    },
+  };
+
+  signInSheet = {
+    redirectUri: 'tutanak://welcome',
+    open: async (url) => this.identity && this.#world.chooseIdentity(url, this.identity),
+  };
+
+  location = {
+    requestPermission: async () => true,
+    current: async () => HERE,
+    recent: async () => null,
+    addressAt: async () => 'Bağdat Caddesi, Kadıköy, İstanbul',
+  };
+
+  dialogs = {
+    confirm: async (question) => {
+      this.questions.push(question);
+      return this.agrees;
+    },
+  };
+
+  haptics = { tap() {}, success() {} };
+
+  otherApps = {
+    open: async (url) => void this.handedOut.push(url),
+    openSettings: async () => void this.handedOut.push('settings'),
+    copy: async (text) => void this.handedOut.push(text),
+    shareText: async (text) => void this.handedOut.push(text),
+    shareFile: async (file) => void this.handedOut.push(file),
+    forgetSharedFiles() {},
+  };
+
+  QrScanner = (props) => {
+    this.scanner = props;
+    return null;
+  };
+
+  DateTimePicker = (props) => {
+    this.datePicker = props;
+    return null;
+  };
+}

@@ -1,0 +1,62 @@
+import { test } from '../browser/browser-test.ts';
+import { t } from '../browser/look.ts';
+import { answerSafetyQuestions, readInvite, typeLicence } from '../browser/report-steps.ts';
+import { SECTION_B } from '../support/samples.ts';
+
+test('a report from Welcome to the verdict', async ({ newPhone, world }) => {
+  const ayse = await newPhone();
+  await ayse.sees(t('auth.headline'));
+  await ayse.photograph('report-01-welcome');
+  await ayse.signIn('Ayşe Deneme');
+  await ayse.photograph('report-02-home');
+  await ayse.tap(t('home.newReport'));
+  await ayse.photograph('report-03-injury');
+  await ayse.tap(t('safety.injuredNo'));
+  await ayse.photograph('report-04-police');
+  await ayse.tap(t('safety.noneApply'));
+  await ayse.photograph('report-05-start');
+  await ayse.tap(t('start.start'));
+  const { code } = await readInvite(ayse);
+  await ayse.photograph('report-06-invite');
+  await ayse.tap(t('common.continue'));
+  await typeLicence(ayse, '104512', '12052015');
+  await ayse.photograph('report-07-details');
+  await ayse.tap(t('common.continue'));
+  await ayse.tap(t('circumstance.waiting_in_traffic'), 'checkbox');
+  await ayse.photograph('report-08-circumstances');
+  await ayse.tap(t('common.continue'));
+  await ayse.tap(t('carPart.rear'), 'checkbox');
+  await ayse.photograph('report-09-damage');
+  await ayse.tap(t('common.continue'));
+  await ayse.photograph('report-10-review-waiting');
+
+  const burak = await world.signIn('burak');
+  const report = await burak.confirm(await burak.saveParty(await burak.typeCode(code), SECTION_B));
+  await ayse.sees(t('review.notAnAdmission'));
+  await ayse.photograph('report-11-review');
+  await ayse.tap(t('review.confirm'));
+  await ayse.tap(t('review.submit'));
+  await ayse.sees(t('report.insurerRef'));
+  await ayse.photograph('report-12-submitted');
+  await world.sendVerdict(report, { status: 'accepted', faultShares: { A: 0, B: 100 } });
+  await ayse.sees(t('state.accepted'));
+  await ayse.photograph('report-13-accepted');
+  await ayse.keepSharedFile(t('pdf.report.share'), 'report-accepted.pdf');
+  await ayse.restart();
+  await ayse.tap(t('reports.title'));
+  await ayse.photograph('report-14-my-reports');
+});
+
+test('turning away and joining', async ({ newPhone }) => {
+  const cem = await newPhone();
+  await cem.signIn('Cem Poliçesiz');
+  await cem.tap(t('join.title'));
+  await cem.tap(t('safety.injuredYes'));
+  await cem.photograph('join-1-emergency');
+  await cem.page.goBack();
+  await answerSafetyQuestions(cem);
+  await cem.type(t('join.code'), 'abc123');
+  await cem.tap(t('join.join'));
+  await cem.sees(t('failure.join_code_invalid'));
+  await cem.photograph('join-2-wrong-code');
+});
