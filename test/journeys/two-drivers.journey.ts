@@ -8,6 +8,7 @@ test('two drivers go from sign-in to an accepted report', async ({ newPhone, wor
   await burak.signIn('Burak Örnek');
 
   await startReport(ayse);
+  await ayse.tap(t('common.continue'));
   await joinByScanning(burak, (await readInvite(ayse)).link);
   await ayse.tap(t('common.continue'));
   for (const [phone, circumstance, zone] of [

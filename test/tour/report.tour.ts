@@ -16,6 +16,7 @@ test('a report from Welcome to the verdict', async ({ newPhone, world }) => {
   await ayse.tap(t('safety.noneApply'));
   await ayse.photograph('report-05-start');
   await ayse.tap(t('start.start'));
+  await ayse.tap(t('common.continue'));
   const { code } = await readInvite(ayse);
   await ayse.photograph('report-06-invite');
   await ayse.tap(t('common.continue'));

@@ -41,6 +41,15 @@ export function browserDevice(): Device {
     dialogs: { confirm: async ({ title, message }) => confirm(`${title}\n\n${message}`) },
     haptics: { tap: () => undefined, success: () => undefined },
     otherApps: browserOtherApps,
+    notifications: {
+      permission: async () => 'granted',
+      requestPermission: async () => 'granted',
+      replaceReminders: async (reminders) => console.info('A phone would schedule', reminders),
+      pushToken: async () => 'ExponentPushToken[preview]',
+      onTap: () => () => undefined,
+    },
+    screenLock: { isOwner: async (prompt) => confirm(prompt) },
+    onUncaughtError: (listener) => addEventListener('error', ({ error }) => listener(error)),
     QrScanner: BrowserQrScanner,
     DateTimePicker: BrowserDateTimePicker,
   };

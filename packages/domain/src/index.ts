@@ -3,6 +3,7 @@ export * from './damage/index.ts';
 export * from './errors.ts';
 export * from './input/index.ts';
 export * from './media/index.ts';
+export * from './money.ts';
 export * from './policy/index.ts';
 export * from './report/index.ts';
 export * from './review/index.ts';

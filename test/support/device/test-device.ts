@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Device } from '../../../apps/mobile/src/device/device.ts';
 import type { World } from '../world.ts';
+import { TestNotifications } from './notifications.ts';
 
 export const HERE = { lat: 40.96634, lng: 29.06291 };
 
@@ -94,6 +95,17 @@ export class TestDevice implements Device {
     shareText: async (text) => void this.handedOut.push(text),
     shareFile: async (file) => void this.handedOut.push(file),
     forgetSharedFiles() {},
+  };
+
+  notifications = new TestNotifications();
+
+  screenLock = { isOwner: async () => true };
+
+  /** Call this to play an error that nothing caught. */
+  throwUncaught = null;
+
+  onUncaughtError = (listener) => {
+    this.throwUncaught = listener;
   };
 
   QrScanner = (props) => {

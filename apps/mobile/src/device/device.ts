@@ -5,10 +5,13 @@ import type { Haptics } from './haptics.ts';
 import type { Keychain } from './keychain.ts';
 import type { Location } from './location.ts';
 import type { Network } from './network.ts';
+import type { Notifications } from './notifications.ts';
 import type { OtherApps } from './other-apps.ts';
 import type { QrScannerProps } from './qr-scanner.tsx';
+import type { ScreenLock } from './screen-lock.ts';
 import type { SignInSheet } from './sign-in-sheet.ts';
 import type { Storage } from './storage.ts';
+import type { OnUncaughtError } from './uncaught-errors.ts';
 
 /** The app's whole outside world. An entry point decides what to hand in. */
 export interface Device {
@@ -24,6 +27,9 @@ export interface Device {
   dialogs: Dialogs;
   haptics: Haptics;
   otherApps: OtherApps;
+  notifications: Notifications;
+  screenLock: ScreenLock;
+  onUncaughtError: OnUncaughtError;
   QrScanner: ComponentType<QrScannerProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

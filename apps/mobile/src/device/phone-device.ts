@@ -7,10 +7,13 @@ import { phoneHaptics } from './haptics.ts';
 import { phoneKeychain } from './keychain.ts';
 import { phoneLocation } from './location.ts';
 import { phoneNetwork } from './network.ts';
+import { phoneNotifications } from './notifications.ts';
 import { phoneOtherApps } from './other-apps.ts';
 import { PhoneQrScanner } from './qr-scanner.tsx';
+import { phoneScreenLock } from './screen-lock.ts';
 import { phoneSignInSheet } from './sign-in-sheet.ts';
 import { phoneStorage } from './storage.ts';
+import { onPhoneUncaughtError } from './uncaught-errors.ts';
 
 export function phoneDevice(): Device {
   return {
@@ -24,6 +27,9 @@ export function phoneDevice(): Device {
     dialogs: phoneDialogs,
     haptics: phoneHaptics,
     otherApps: phoneOtherApps,
+    notifications: phoneNotifications,
+    screenLock: phoneScreenLock,
+    onUncaughtError: onPhoneUncaughtError,
     QrScanner: PhoneQrScanner,
     DateTimePicker: PhoneDateTimePicker,
   };

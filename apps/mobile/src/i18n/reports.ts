@@ -29,6 +29,9 @@ export const REPORTS = bilingual(
     pdf: { report: { share: 'PDF’i kaydet veya paylaş', file: 'kaza-tutanagi' } },
     step: {
       scene: 'Zaman ve yer',
+      photos: 'Fotoğraf ve video',
+      scenario: 'Ne oldu?',
+      sketch: 'Kroki',
       invite: 'Diğer sürücüyü davet et',
       details: 'Sürücü ve araç',
       circumstances: 'Kaza durumu',
@@ -95,6 +98,9 @@ export const REPORTS = bilingual(
     pdf: { report: { share: 'Save or share the PDF', file: 'accident-report' } },
     step: {
       scene: 'Time and place',
+      photos: 'Photos and video',
+      scenario: 'What happened?',
+      sketch: 'Sketch',
       invite: 'Invite the other driver',
       details: 'Driver and vehicle',
       circumstances: 'Circumstances',

@@ -6,6 +6,13 @@ import { JOIN } from './join.ts';
 import { PARTY } from './party.ts';
 import { REPORTS } from './reports.ts';
 import { REVIEW } from './review.ts';
+import { CRASH } from './crash.ts';
+import { DAMAGE } from './damage.ts';
+import { MEDIA } from './media.ts';
+import { POLICIES } from './policies.ts';
+import { PRIVACY } from './privacy.ts';
+import { PROFILE } from './profile.ts';
+import { SKETCH } from './sketch.ts';
 import { START } from './start.ts';
 
 export type Words = ReturnType<typeof wordsIn>;
@@ -21,6 +28,13 @@ export function wordsIn(language: Language) {
     ...PARTY[language],
     ...REPORTS[language],
     ...REVIEW[language],
+    ...CRASH[language],
+    ...DAMAGE[language],
+    ...MEDIA[language],
+    ...POLICIES[language],
+    ...PRIVACY[language],
+    ...PROFILE[language],
+    ...SKETCH[language],
     ...START[language],
   };
 }

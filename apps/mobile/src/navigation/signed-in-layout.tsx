@@ -3,7 +3,8 @@ import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { SessionProvider } from '../features/auth/session-provider.tsx';
 import { usePolicies } from '../features/policies/use-policies.ts';
-import { useRuntime } from '../runtime.ts';
+import { useReminders } from '../features/policies/use-reminders.ts';
+import { useDevice, useRuntime } from '../runtime.ts';
 import { useStackOptions } from './use-stack-options.ts';
 
 const LINKS_THAT_SURVIVE_SIGN_IN = /^\/(join|claim)\/./;
@@ -29,9 +30,13 @@ function ToWelcome(): ReactNode {
 
 function SignedInStack(): ReactNode {
   const { openedLink } = useRuntime().auth;
+  const { notifications } = useDevice();
   const stackOptions = useStackOptions();
   // Fetched early, so that a report can be prefilled later with no signal.
   usePolicies();
+  useReminders();
+
+  useEffect(() => notifications.onTap((path) => router.push(path)), [notifications]);
 
   useEffect(() => {
     const path = openedLink.getState();

@@ -95,7 +95,7 @@ export class Auth {
     this.#account.save(null);
     this.#switchTo(null);
     this.#device.otherApps.forgetSharedFiles();
-    await session?.tokens.discard();
+    await Promise.all([this.#device.notifications.replaceReminders([]), session?.tokens.discard()]);
   }
 
   #switchTo(session: Session | null): void {

@@ -11,6 +11,8 @@ import { StyleSheet, View } from 'react-native';
 import { Band, HeaderButton, List, Row, Screen, Section, SPACE, Text } from '../../ui/index.ts';
 import { ExpiredNotice } from '../auth/expired-notice.tsx';
 import { useSession } from '../auth/use-session.ts';
+import { RenewalBanner } from '../policies/renewal-banner.tsx';
+import { LicenceInvitation } from '../reports/details/licence-invitation.tsx';
 import { JoinBanner } from '../reports/join/join-banner.tsx';
 import { ReportCard } from '../reports/list/report-card.tsx';
 import { useReportList } from '../reports/list/use-report-list.ts';
@@ -54,6 +56,7 @@ export function HomeScreen(): ReactNode {
     >
       <ExpiredNotice />
       <JoinBanner />
+      <RenewalBanner />
       <View style={styles.tiles}>
         <Tile
           icon={ShieldCheck}
@@ -68,6 +71,7 @@ export function HomeScreen(): ReactNode {
           onPress={() => router.push('/damage')}
         />
       </View>
+      <LicenceInvitation />
       <RecentReports />
     </Screen>
   );

@@ -1,5 +1,6 @@
 import { isOpen, type ReportView } from '@tutanak/domain';
 import type { ReactNode } from 'react';
+import { MediaCard } from '../media/media-card.tsx';
 import { PartyCard } from './party-card.tsx';
 import { SceneCard } from './scene-card.tsx';
 
@@ -8,6 +9,7 @@ export function WholeReport({ report }: { report: ReportView }): ReactNode {
   return (
     <>
       <SceneCard scene={report.scene} editable={writer === 'A'} />
+      <MediaCard editable={writer !== null} />
       {report.parties.map((party) => (
         <PartyCard key={party.role} party={party} editable={party.role === writer} />
       ))}

@@ -53,7 +53,7 @@ function Start(): ReactNode {
     };
     startReport({ device, reports }, { id: reportId, driver: account, scene, section });
     if (!vehicle) reports.edit(reportId, (document) => withTyping(document, 'plate', typedPlate));
-    enterReport(reportId, 'invite');
+    enterReport(reportId, 'photos');
   }
 
   return (

@@ -1,7 +1,15 @@
 import { missingToConfirm, partyOf, type MissingPart, type PartyField } from '@tutanak/domain';
 import { shownReport, type ReportDocument } from '../sync/document.ts';
 
-const STEPS = ['scene', 'invite', 'details', 'circumstances', 'damage', 'review'] as const;
+const STEPS = [
+  'scene',
+  'photos',
+  'invite',
+  'details',
+  'circumstances',
+  'damage',
+  'review',
+] as const;
 export type Step = (typeof STEPS)[number];
 
 const ONLY_FOR_A: Step[] = ['scene', 'invite'];
@@ -14,8 +22,8 @@ export const STEP_FOR: Record<MissingPart, Step> = {
   circumstances: 'circumstances',
   damage: 'damage',
   sketch: 'damage',
-  photo: 'review',
-  video: 'review',
+  photo: 'photos',
+  video: 'photos',
   confirmation: 'review',
 };
 
@@ -39,6 +47,7 @@ export function halfTypedSteps({ halfTyped }: ReportDocument): ('details' | 'cir
 
 export function isDone(document: ReportDocument, step: Step): boolean {
   const report = shownReport(document);
+  if (step === 'photos') return report.media.length > 0;
   if (step === 'invite') return report.parties.length === 2;
   if (step === 'review') return Boolean(partyOf(report, report.myRole)?.confirmedAt);
   const lacking = missingToConfirm(report).filter(({ role }) => role === report.myRole);
