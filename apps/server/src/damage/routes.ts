@@ -1,4 +1,55 @@
+import { parseChassis, parsePlate, type DamageSubject } from '@tutanak/domain';
 import type { FastifyInstance } from 'fastify';
+import Joi from 'joi';
+import { oneOf, parsedBy, uuid } from '../http/validation.ts';
 import type { Services } from '../services.ts';
+import { deleteQuery, readQuery, savedQueries, savedQueryIds, saveQuery } from './queries.ts';
+import { runQuery } from './run-query.ts';
 
-export async function damageRoutes(_app: FastifyInstance, _services: Services): Promise<void> {}
+interface QueryParams {
+  queryId: string;
+}
+
+const queryParams = Joi.object<QueryParams>({ queryId: uuid });
+
+const subject = Joi.object<DamageSubject>({
+  inputType: oneOf(['plate', 'chassis']),
+  inputValue: Joi.string().when('inputType', {
+    is: 'plate',
+    then: parsedBy(parsePlate),
+    otherwise: parsedBy(parseChassis),
+  }),
+});
+
+export async function damageRoutes(app: FastifyInstance, services: Services): Promise<void> {
+  app.post<{ Body: DamageSubject }>(
+    '/v1/damage-queries',
+    { schema: { body: subject } },
+    ({ caller, body }) => runQuery(services, caller.userId, body),
+  );
+
+  app.get('/v1/damage-queries', ({ caller }) => savedQueries(services, caller.userId));
+
+  app.get('/v1/damage-queries/ids', ({ caller }) => savedQueryIds(services, caller.userId));
+
+  app.get<{ Params: QueryParams }>(
+    '/v1/damage-queries/:queryId',
+    { schema: { params: queryParams } },
+    ({ caller, params }) => readQuery(services, caller.userId, params.queryId),
+  );
+
+  app.put<{ Params: QueryParams }>(
+    '/v1/damage-queries/:queryId/saved',
+    { schema: { params: queryParams } },
+    ({ caller, params }) => saveQuery(services, caller.userId, params.queryId),
+  );
+
+  app.delete<{ Params: QueryParams }>(
+    '/v1/damage-queries/:queryId',
+    { schema: { params: queryParams } },
+    ({ caller, params }, reply) => {
+      deleteQuery(services, caller.userId, params.queryId);
+      return reply.status(204).send();
+    },
+  );
+}

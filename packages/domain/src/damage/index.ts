@@ -1,1 +1,2 @@
+export * from './damage-query.ts';
 export * from './damage-record.ts';

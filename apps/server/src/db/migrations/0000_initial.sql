@@ -1,3 +1,17 @@
+CREATE TABLE `damage_queries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`user_id` text NOT NULL,
+	`input_type` text NOT NULL,
+	`input_value` text NOT NULL,
+	`decoded` text,
+	`result` text NOT NULL,
+	`queried_at` text NOT NULL,
+	`saved` integer NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `damage_queries_by_user` ON `damage_queries` (`user_id`,`saved`,`queried_at`,`id`);--> statement-breakpoint
+CREATE INDEX `damage_queries_by_age` ON `damage_queries` (`saved`,`queried_at`);--> statement-breakpoint
 CREATE TABLE `media` (
 	`report_id` text NOT NULL,
 	`id` text NOT NULL,
@@ -96,6 +110,13 @@ CREATE TABLE `sign_ins` (
 CREATE UNIQUE INDEX `sign_ins_by_code` ON `sign_ins` (`code_hash`);--> statement-breakpoint
 CREATE INDEX `sign_ins_by_expiry` ON `sign_ins` (`expires_at`);--> statement-breakpoint
 CREATE INDEX `sign_ins_by_user` ON `sign_ins` (`user_id`);--> statement-breakpoint
+CREATE TABLE `signed_versions` (
+	`report_id` text PRIMARY KEY NOT NULL,
+	`claimant_hash` text,
+	`version` text NOT NULL,
+	FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `submissions` (
 	`report_id` text PRIMARY KEY NOT NULL,
 	`submitted_at` text NOT NULL,
