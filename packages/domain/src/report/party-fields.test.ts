@@ -10,7 +10,7 @@ test('a statement holds 1,000 characters, an emoji counting as one', () => {
   expect(parse('statement', 'ş'.repeat(1001))).toEqual({ ok: false, reason: 'too_long' });
 });
 
-test('what the phone accepted, the server accepts unchanged', () => {
+test('what the phone accepted, the server accepts unchanged', async () => {
   const typing = fc.oneof(
     fc.string({ unit: 'binary' }),
     fc.constantFrom('1.5.2015', '34 abc 12', '0500 123 45 67', ' b ', '050'),
@@ -22,7 +22,7 @@ test('what the phone accepted, the server accepts unchanged', () => {
     expect(parse(field, formatPartyField(field, value))).toMatchObject({ value });
   });
 
-  fc.assert(property, { seed: 1, numRuns: 2000 });
+  await fc.assert(property, { seed: 1, numRuns: 2000 });
 });
 
 test('a foreign plate needs a country and a Green Card in place of a policy number', () => {

@@ -23,7 +23,7 @@ function parseLicenceClass(typed: string): Parsed<string, 'licence_class'> {
 }
 
 function parseReference(typed: string): Parsed<string, 'too_long'> {
-  return parseLine(typed.replace(/\s/g, '').toUpperCase(), 30);
+  return parseLine(typed.replace(/[\s\p{Cc}]/gu, '').toUpperCase(), 30);
 }
 
 /** The rule of each typed field of a section, for the form and the server alike. */
