@@ -13,6 +13,9 @@ import type {
 import { sampleDamageRecord } from './damage-records.ts';
 import { samplePolicies } from './policies.ts';
 
+/** A report that names this policy is refused outright. */
+export const UNKNOWN_POLICY_NO = '000000000';
+
 export function referenceFor(reportId: string): string {
   return `KTT-${reportId.slice(0, 13).toUpperCase()}`;
 }
@@ -36,6 +39,9 @@ export class FakeInsurer extends EventEmitter<{ received: [Submission] }> implem
   }
 
   async submitReport(submission: Submission): Promise<SubmissionAnswer> {
+    if (submission.parties.some(({ section }) => section.policyNo === UNKNOWN_POLICY_NO)) {
+      return { kind: 'refused', reason: 'Poliçe bulunamadı.' };
+    }
     if (!this.submissions.has(submission.reportId)) {
       this.submissions.set(submission.reportId, submission);
       this.emit('received', submission);
