@@ -1,7 +1,7 @@
 import { addDays, type Day, type InsurerPolicy } from '@tutanak/domain';
-import { IDENTITIES } from '../identities.ts';
+import { IDENTITIES, type TestIdentity } from '../identities.ts';
 
-const { ayse, burak } = IDENTITIES;
+const { ayse, burak, deniz } = IDENTITIES;
 
 const EGEA = {
   plate: '34DNM101',
@@ -17,28 +17,65 @@ const CLIO = {
   model: 'Clio',
   year: 2022,
 };
+const PASSAT = {
+  plate: '35SNM404',
+  chassisNo: 'WVWZZZ3CZKE040404',
+  make: 'Volkswagen',
+  model: 'Passat',
+  year: 2019,
+};
+const COROLLA = { plate: '35SN405', chassisNo: null, make: 'Toyota', model: 'Corolla', year: 2008 };
 
 const ANADOLU = { insurerCode: '007', insurerName: 'Anadolu Sigorta' };
 const ALLIANZ = { insurerCode: '045', insurerName: 'Allianz Sigorta' };
+const AXA = { insurerCode: '040', insurerName: 'AXA Sigorta' };
+const SOMPO = { insurerCode: '061', insurerName: 'Sompo Sigorta' };
 
 type Product = Pick<InsurerPolicy, 'branch' | 'premiumKurus' | 'coverages'>;
 
 const TRAFFIC: Product = {
   branch: 'traffic',
   premiumKurus: 1_245_000,
-  coverages: [{ name: 'Maddi zararlar (araç başına)', limitKurus: 40_000_000 }],
+  coverages: [
+    { name: 'Maddi zararlar (araç başına)', limitKurus: 40_000_000 },
+    { name: 'Maddi zararlar (kaza başına)', limitKurus: 80_000_000 },
+    { name: 'Sağlık giderleri (kişi başına)', limitKurus: 360_000_000 },
+    { name: 'Sakatlanma ve ölüm (kişi başına)', limitKurus: 360_000_000 },
+  ],
 };
 const COMPREHENSIVE: Product = {
   branch: 'comprehensive',
   premiumKurus: 2_380_050,
-  coverages: [{ name: 'Çarpma ve çarpışma', limitKurus: 95_000_000 }],
+  coverages: [
+    { name: 'Çarpma ve çarpışma', limitKurus: 95_000_000 },
+    { name: 'Hırsızlık', limitKurus: 95_000_000 },
+    { name: 'İhtiyari mali mesuliyet', limitKurus: 500_000_000 },
+  ],
+};
+const HOME: Product = {
+  branch: 'home',
+  premiumKurus: 468_000,
+  coverages: [
+    { name: 'Bina', limitKurus: 450_000_000 },
+    { name: 'Eşya', limitKurus: 75_000_000 },
+  ],
+};
+const HEALTH: Product = {
+  branch: 'health',
+  premiumKurus: 1_890_000,
+  coverages: [
+    { name: 'Yatarak tedavi', limitKurus: 200_000_000 },
+    { name: 'Ayakta tedavi', limitKurus: 6_000_000 },
+  ],
 };
 
 type Sample = Omit<InsurerPolicy, 'id' | 'holderName' | 'startDate' | 'endDate'> & {
   daysLeft: number;
 };
 
-const SAMPLES = new Map<typeof ayse, Sample[]>([
+const TERM_DAYS = 365;
+
+const SAMPLES = new Map<TestIdentity, Sample[]>([
   [
     ayse,
     [
@@ -46,7 +83,23 @@ const SAMPLES = new Map<typeof ayse, Sample[]>([
       { ...COMPREHENSIVE, ...ANADOLU, policyNo: '700100102', vehicle: EGEA, daysLeft: 190 },
     ],
   ],
-  [burak, [{ ...TRAFFIC, ...ALLIANZ, policyNo: '450200201', vehicle: CLIO, daysLeft: 240 }]],
+  [
+    burak,
+    [
+      { ...TRAFFIC, ...ALLIANZ, policyNo: '450200201', vehicle: CLIO, daysLeft: 240 },
+      { ...HOME, ...AXA, policyNo: '400200202', vehicle: null, daysLeft: 75 },
+      { ...HEALTH, ...ALLIANZ, policyNo: '450200203', vehicle: null, daysLeft: 310 },
+    ],
+  ],
+  [
+    deniz,
+    [
+      { ...TRAFFIC, ...AXA, policyNo: '400400401', vehicle: PASSAT, daysLeft: 12 },
+      { ...TRAFFIC, ...SOMPO, policyNo: '610400402', vehicle: PASSAT, daysLeft: 12 + TERM_DAYS },
+      { ...COMPREHENSIVE, ...AXA, policyNo: '400400403', vehicle: PASSAT, daysLeft: 130 },
+      { ...TRAFFIC, ...SOMPO, policyNo: '610400404', vehicle: COROLLA, daysLeft: -15 },
+    ],
+  ],
 ]);
 
 /** Dates count from today, so that "ends in 20 days" holds on any day. */
@@ -57,7 +110,7 @@ export function samplePolicies(nationalId: string, today: Day): InsurerPolicy[] 
     ...policy,
     id: `P-${policy.policyNo}`,
     holderName: holder.fullName,
-    startDate: addDays(today, daysLeft - 365),
+    startDate: addDays(today, daysLeft - TERM_DAYS),
     endDate: addDays(today, daysLeft),
   }));
 }

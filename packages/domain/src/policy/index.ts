@@ -1,2 +1,4 @@
 export * from './insurers.ts';
 export * from './policy.ts';
+export * from './reminder.ts';
+export * from './renewal.ts';

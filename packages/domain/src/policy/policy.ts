@@ -30,11 +30,18 @@ export interface InsurerPolicy {
 
 export interface Policy extends InsurerPolicy {
   remindRenewal: boolean;
+  /** When the reminder is or was due. Null if it is off, or if the policy ends too soon for one. */
+  remindAt: Instant | null;
 }
 
 export interface PolicyList {
   policies: Policy[];
   fetchedAt: Instant;
-  /** The insurer could not be reached, so these are the policies as of `fetchedAt`. */
+  /** The insurer gave no usable answer, so these are the policies as of `fetchedAt`. */
   refreshFailed: boolean;
+}
+
+export interface ReminderChoice {
+  policyId: string;
+  remindRenewal: boolean;
 }

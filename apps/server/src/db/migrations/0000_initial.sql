@@ -28,6 +28,23 @@ CREATE TABLE `media` (
 	FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `policy_lists` (
+	`user_id` text PRIMARY KEY NOT NULL,
+	`fetched_at` text NOT NULL,
+	`empty_since` text,
+	`policies` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE TABLE `policy_reminders` (
+	`user_id` text NOT NULL,
+	`policy_id` text NOT NULL,
+	`end_date` text NOT NULL,
+	`remind_at` text,
+	PRIMARY KEY(`user_id`, `policy_id`),
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `quota_uses` (
 	`user_id` text NOT NULL,
 	`quota` text NOT NULL,

@@ -1,0 +1,116 @@
+import { HOUR } from '@tutanak/domain';
+import { policyholder } from '@tutanak/test/policyholder';
+import { test } from '@tutanak/test/server-test';
+import { expect, vi } from 'vitest';
+import { policyLists, policyReminders } from '../db/schema/policies.ts';
+import { users } from '../db/schema/users.ts';
+
+test('for 12 hours the cache answers in place of the insurer', async ({ world }) => {
+  const ayse = await policyholder(world);
+  ayse.insurerFails();
+
+  world.passTime(11.9 * HOUR);
+
+  expect(await ayse.list()).toEqual(ayse.cached);
+});
+
+test('after 12 hours the insurer is asked again', async ({ world }) => {
+  const ayse = await policyholder(world);
+  ayse.insurerAnswers([{ ...ayse.traffic, premiumKurus: 1_300_000 }]);
+
+  world.passTime(12 * HOUR);
+
+  expect((await ayse.list()).policies).toMatchObject([{ premiumKurus: 1_300_000 }]);
+});
+
+test('a refresh keeps the vehicle current', async ({ world }) => {
+  const ayse = await policyholder(world);
+  const vehicle = { ...ayse.traffic.vehicle, plate: '16YNI16' };
+  ayse.insurerAnswers([{ ...ayse.traffic, vehicle }]);
+
+  await ayse.refresh();
+
+  expect((await ayse.list()).policies).toMatchObject([{ vehicle }]);
+});
+
+test('a refresh drops what the insurer dropped', async ({ world }) => {
+  const ayse = await policyholder(world);
+  ayse.insurerAnswers([ayse.comprehensive]);
+
+  expect((await ayse.refresh()).policies).toMatchObject([ayse.comprehensive]);
+});
+
+test('when the insurer fails, the cached list is the answer', async ({ world }) => {
+  const ayse = await policyholder(world);
+  ayse.insurerFails();
+
+  world.passTime(13 * HOUR);
+
+  expect(await ayse.list()).toEqual({ ...ayse.cached, refreshFailed: true });
+});
+
+test('with nothing cached, a failing insurer does not read as no policies', async ({ world }) => {
+  const ayse = await world.signIn('ayse');
+  vi.spyOn(world.services.insurer, 'fetchPolicies').mockRejectedValue(new Error('Down.'));
+
+  await expect(ayse.call('GET', '/v1/policies')).rejects.toMatchObject({
+    code: 'insurer_unavailable',
+  });
+});
+
+test('a list that is suddenly empty does not erase the cache', async ({ world }) => {
+  const ayse = await policyholder(world);
+  ayse.insurerAnswers([]);
+
+  expect(await ayse.refresh()).toEqual({ ...ayse.cached, refreshFailed: true });
+});
+
+test('a list that is still empty 12 hours later is believed', async ({ world }) => {
+  const ayse = await policyholder(world);
+  ayse.insurerAnswers([]);
+  await ayse.refresh();
+
+  world.passTime(12 * HOUR);
+
+  expect(await ayse.list()).toMatchObject({ policies: [], refreshFailed: false });
+});
+
+test('a good answer between two empty ones starts the 12 hours again', async ({ world }) => {
+  const ayse = await policyholder(world);
+  ayse.insurerAnswers([]);
+  await ayse.refresh();
+  ayse.insurerAnswers([ayse.traffic]);
+  await ayse.refresh();
+
+  world.passTime(12 * HOUR);
+  ayse.insurerAnswers([]);
+
+  expect((await ayse.list()).policies).toMatchObject([ayse.traffic]);
+});
+
+test('a user with no policies gets an empty list, and nobody else’s', async ({ world }) => {
+  await (await world.signIn('ayse')).call('GET', '/v1/policies');
+  const cem = await world.signIn('cem');
+
+  expect(await cem.call('GET', '/v1/policies')).toMatchObject({
+    policies: [],
+    refreshFailed: false,
+  });
+});
+
+test('the 61st forced refresh in an hour is refused', async ({ world }) => {
+  const ayse = await policyholder(world);
+  await Promise.all(Array.from({ length: 60 }, ayse.refresh));
+
+  await expect(ayse.refresh()).rejects.toMatchObject({ code: 'rate_limited' });
+});
+
+test('policies and reminders are erased with their user', async ({ world }) => {
+  const { db } = world.services;
+  const ayse = await policyholder(world);
+  await ayse.remind(ayse.traffic);
+
+  db.delete(users).run();
+
+  expect([await db.$count(policyLists), await db.$count(policyReminders)]).toEqual([0, 0]);
+});

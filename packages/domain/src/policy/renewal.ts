@@ -1,0 +1,57 @@
+import { addDays, daysBetween, type Day } from '../time.ts';
+import type { InsuredVehicle, InsurerPolicy } from './policy.ts';
+
+export const RENEWAL_NOTICE_DAYS = 30;
+
+/** A `renewed` policy is still in force, and another takes over when it ends. */
+export type PolicyStatus = 'upcoming' | 'in_force' | 'due_soon' | 'renewed' | 'expired';
+
+/** `today` is the day in Istanbul. Zero is the policy's last day. */
+export function daysLeft({ endDate }: InsurerPolicy, today: Day): number {
+  return daysBetween(today, endDate);
+}
+
+export function policyStatus(
+  policy: InsurerPolicy,
+  policies: InsurerPolicy[],
+  today: Day,
+): PolicyStatus {
+  const left = daysLeft(policy, today);
+  if (left < 0) return 'expired';
+  if (today < policy.startDate) return 'upcoming';
+  if (renewalOf(policy, policies)) return 'renewed';
+  return left <= RENEWAL_NOTICE_DAYS ? 'due_soon' : 'in_force';
+}
+
+/** The one that ends first comes first. */
+export function policiesDueSoon(policies: InsurerPolicy[], today: Day): InsurerPolicy[] {
+  return policies
+    .filter((policy) => policyStatus(policy, policies, today) === 'due_soon')
+    .sort((one, other) => daysBetween(other.endDate, one.endDate));
+}
+
+/** The policy that carries this one's cover on without a gap. */
+export function renewalOf(
+  policy: InsurerPolicy,
+  policies: InsurerPolicy[],
+): InsurerPolicy | undefined {
+  const { branch, endDate, vehicle } = policy;
+  const dayAfter = addDays(endDate, 1);
+  const sameBranch = policies.filter((other) => other.branch === branch);
+  const following = sameBranch.filter(
+    (other) => other.startDate <= dayAfter && other.endDate > endDate,
+  );
+  if (vehicle) return following.find((other) => isSameVehicle(vehicle, other.vehicle));
+
+  // A record does not say which home or person it insures, so only the dates can tell. Of two
+  // that end together, neither counts as renewed until both are.
+  const takingOver = following.filter((other) => other.startDate >= endDate);
+  const endingTogether = sameBranch.filter((other) => other.endDate === endDate);
+  return takingOver.length >= endingTogether.length ? takingOver[0] : undefined;
+}
+
+/** A plate can move to another car, so the chassis number decides where both are known. */
+function isSameVehicle(one: InsuredVehicle, other: InsuredVehicle | null): boolean {
+  if (one.chassisNo && other?.chassisNo) return one.chassisNo === other.chassisNo;
+  return one.plate === other?.plate;
+}
