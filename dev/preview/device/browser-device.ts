@@ -42,7 +42,8 @@ export function browserDevice(): Device {
     haptics: { tap: () => undefined, success: () => undefined },
     otherApps: browserOtherApps,
     notifications: {
-      permission: async () => 'granted',
+      permission: async () =>
+        localStorage.getItem('preview/notifications') === 'denied' ? 'denied' : 'granted',
       requestPermission: async () => 'granted',
       replaceReminders: async (reminders) => console.info('A phone would schedule', reminders),
       pushToken: async () => 'ExponentPushToken[preview]',

@@ -32,18 +32,41 @@ ExpoNotifications.setNotificationHandler({
   }),
 });
 
+/** Android 13 and later say "denied" even before the user has been asked. */
+function permissionFrom({
+  status,
+  canAskAgain,
+}: ExpoNotifications.NotificationPermissionsStatus): NotificationPermission {
+  if (status === 'granted') return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+/** It never cancels one that is still wanted, so being killed halfway loses none. */
+async function scheduleOnly(reminders: Reminder[]): Promise<void> {
+  for (const { identifier } of await ExpoNotifications.getAllScheduledNotificationsAsync()) {
+    const isWanted = reminders.some(({ id }) => id === identifier);
+    if (!isWanted) await ExpoNotifications.cancelScheduledNotificationAsync(identifier);
+  }
+  for (const { id, title, body, path, at } of reminders) {
+    // This replaces the one that has the same identifier.
+    await ExpoNotifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { title, body, data: { path } },
+      trigger: { type: ExpoNotifications.SchedulableTriggerInputTypes.DATE, date: new Date(at) },
+    });
+  }
+}
+
+// Replacements take turns, or one under way could schedule more after a sign-out had cleared them.
+let lastReplacement = Promise.resolve();
+
 export const phoneNotifications: Notifications = {
-  permission: async () => (await ExpoNotifications.getPermissionsAsync()).status,
-  requestPermission: async () => (await ExpoNotifications.requestPermissionsAsync()).status,
-  async replaceReminders(reminders) {
-    await ExpoNotifications.cancelAllScheduledNotificationsAsync();
-    for (const { id, title, body, path, at } of reminders) {
-      await ExpoNotifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { title, body, data: { path } },
-        trigger: { type: ExpoNotifications.SchedulableTriggerInputTypes.DATE, date: new Date(at) },
-      });
-    }
+  permission: async () => permissionFrom(await ExpoNotifications.getPermissionsAsync()),
+  requestPermission: async () => permissionFrom(await ExpoNotifications.requestPermissionsAsync()),
+  replaceReminders(reminders) {
+    const replace = (): Promise<void> => scheduleOnly(reminders);
+    lastReplacement = lastReplacement.then(replace, replace);
+    return lastReplacement;
   },
   pushToken: async () => (await ExpoNotifications.getExpoPushTokenAsync()).data,
   onTap(listener) {

@@ -2,7 +2,7 @@ import { Redirect, router, Stack, usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { SessionProvider } from '../features/auth/session-provider.tsx';
-import { usePolicies } from '../features/policies/use-policies.ts';
+import { useKeepPoliciesCurrent } from '../features/policies/use-policies.ts';
 import { useReminders } from '../features/policies/use-reminders.ts';
 import { useDevice, useRuntime } from '../runtime.ts';
 import { useStackOptions } from './use-stack-options.ts';
@@ -33,7 +33,7 @@ function SignedInStack(): ReactNode {
   const { notifications } = useDevice();
   const stackOptions = useStackOptions();
   // Fetched early, so that a report can be prefilled later with no signal.
-  usePolicies();
+  useKeepPoliciesCurrent();
   useReminders();
 
   useEffect(() => notifications.onTap((path) => router.push(path)), [notifications]);

@@ -16,6 +16,7 @@ export * from './qr-code.tsx';
 export * from './role-badge.tsx';
 export * from './row.tsx';
 export * from './screen.tsx';
+export * from './switch-row.tsx';
 export * from './tag.tsx';
 export * from './text-field.tsx';
 export * from './text.tsx';

@@ -1,7 +1,8 @@
 import { HOUR } from '@tutanak/domain';
+import { INSURER_FAULTS } from '@tutanak/test/insurer-peer';
 import { policyholder } from '@tutanak/test/policyholder';
 import { test } from '@tutanak/test/server-test';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 import { policyLists, policyReminders } from '../db/schema/policies.ts';
 import { users } from '../db/schema/users.ts';
 
@@ -40,18 +41,25 @@ test('a refresh drops what the insurer dropped', async ({ world }) => {
   expect((await ayse.refresh()).policies).toMatchObject([ayse.comprehensive]);
 });
 
-test('when the insurer fails, the cached list is the answer', async ({ world }) => {
-  const ayse = await policyholder(world);
-  ayse.insurerFails();
+test.for(INSURER_FAULTS)(
+  'when the reply is %s, the cached list is the answer',
+  async (fault, { world, insurerPeer }) => {
+    const ayse = await world.signIn('ayse');
+    const cached = await ayse.call('GET', '/v1/policies');
+    insurerPeer.become(fault);
 
-  world.passTime(13 * HOUR);
+    world.passTime(13 * HOUR);
 
-  expect(await ayse.list()).toEqual({ ...ayse.cached, refreshFailed: true });
-});
+    expect(await ayse.call('GET', '/v1/policies')).toEqual({ ...cached, refreshFailed: true });
+  },
+);
 
-test('with nothing cached, a failing insurer does not read as no policies', async ({ world }) => {
+test('with nothing cached, an empty reply does not read as no policies', async ({
+  world,
+  insurerPeer,
+}) => {
   const ayse = await world.signIn('ayse');
-  vi.spyOn(world.services.insurer, 'fetchPolicies').mockRejectedValue(new Error('Down.'));
+  insurerPeer.become('empty');
 
   await expect(ayse.call('GET', '/v1/policies')).rejects.toMatchObject({
     code: 'insurer_unavailable',

@@ -1,6 +1,6 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { dayInIstanbul } from '../time.ts';
-import { daysLeft, policiesDueSoon, policyStatus, renewalOf } from './renewal.ts';
+import { daysLeft, policiesByBranch, policiesDueSoon, policyStatus, renewalOf } from './renewal.ts';
 
 const vehicle = { plate: '16KLM45', chassisNo: 'NM435600006A45045' };
 const traffic = { branch: 'traffic', startDate: '2026-03-31', endDate: '2027-03-31', vehicle };
@@ -60,6 +60,15 @@ test.each([
   ['is for another car', { vehicle: { ...vehicle, chassisNo: 'VF1RJA00X66020202' } }],
 ])('a policy that %s is no renewal', (_how, change) => {
   expect(renewalOf(traffic, [traffic, { ...traffic, ...nextYear, ...change }])).toBeUndefined();
+});
+
+test('policies are listed by branch, with the expired ones last', () => {
+  const next = { ...traffic, ...nextYear };
+  const expired = { ...traffic, endDate: '2026-03-31' };
+
+  const listed = policiesByBranch([home, expired, next, traffic], '2027-03-11').flat();
+
+  expect(listed).toEqual([traffic, next, expired, home]);
 });
 
 test('a home policy is renewed by one that starts as it ends', () => {

@@ -1,5 +1,5 @@
 import { addDays, daysBetween, type Day } from '../time.ts';
-import type { InsuredVehicle, InsurerPolicy } from './policy.ts';
+import { BRANCHES, type InsuredVehicle, type InsurerPolicy, type Policy } from './policy.ts';
 
 export const RENEWAL_NOTICE_DAYS = 30;
 
@@ -27,7 +27,21 @@ export function policyStatus(
 export function policiesDueSoon(policies: InsurerPolicy[], today: Day): InsurerPolicy[] {
   return policies
     .filter((policy) => policyStatus(policy, policies, today) === 'due_soon')
-    .sort((one, other) => daysBetween(other.endDate, one.endDate));
+    .sort(byEndDate);
+}
+
+/** A list for each branch: the next to end first, and then the expired, the latest first. */
+export function policiesByBranch(policies: Policy[], today: Day): Policy[][] {
+  return BRANCHES.map((branch) => {
+    const ofBranch = policies.filter((policy) => policy.branch === branch).sort(byEndDate);
+    const current = ofBranch.filter((policy) => daysLeft(policy, today) >= 0);
+    const expired = ofBranch.filter((policy) => daysLeft(policy, today) < 0);
+    return [...current, ...expired.reverse()];
+  });
+}
+
+function byEndDate(one: InsurerPolicy, other: InsurerPolicy): number {
+  return daysBetween(other.endDate, one.endDate);
 }
 
 /** The policy that carries this one's cover on without a gap. */

@@ -1,5 +1,29 @@
+import { policiesDueSoon } from '@tutanak/domain';
+import { router } from 'expo-router';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../ui/index.ts';
+import { policyPath } from './policy-path.ts';
+import { usePolicies } from './use-policies.ts';
+import { useToday } from './use-today.ts';
+import { policyName, timeLeft } from './wording.ts';
 
 export function RenewalBanner(): ReactNode {
-  return null;
+  const { t } = useTranslation();
+  const today = useToday();
+  const [first, ...others] = policiesDueSoon(usePolicies().data?.policies ?? [], today);
+  if (!first) return null;
+
+  const lines = [policyName(t, first)];
+  if (others.length > 0) lines.push(t('policies.moreDue', { count: others.length }));
+  return (
+    <Notice
+      tone="warning"
+      icon={CalendarClock}
+      title={timeLeft(t, first, 'due_soon', today)}
+      text={lines.join('\n')}
+      action={{ label: t('policies.see'), onPress: () => router.push(policyPath(first)) }}
+    />
+  );
 }

@@ -1,12 +1,65 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { PolicyList } from '@tutanak/domain';
+import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Policy, PolicyList, ReminderChoice } from '@tutanak/domain';
+import { useEffect } from 'react';
+import { failureCodeOf, type FailureCode } from '../../api/failure.ts';
+import { useDevice } from '../../runtime.ts';
 import { useSession } from '../auth/use-session.ts';
 
+const queryKey = ['policies'];
+const meta = { offline: true };
+
+/** The phone's copy at once, and then the server's, which decides when to ask the insurer. */
 export function usePolicies(): UseQueryResult<PolicyList> {
   const { api } = useSession();
-  return useQuery({
-    queryKey: ['policies'],
-    queryFn: () => api.get<PolicyList>('/v1/policies'),
-    meta: { offline: true },
+  return useQuery({ queryKey, meta, queryFn: () => api.get<PolicyList>('/v1/policies') });
+}
+
+/** Fetches the policies when the app opens or returns, and when the connection does. */
+export function useKeepPoliciesCurrent(): void {
+  const { network } = useDevice();
+  const { refetch } = usePolicies();
+  useEffect(() => network.onChanceToSync(() => void refetch()), [network, refetch]);
+}
+
+/** Has the server ask the insurer now, however recent its copy is. */
+export function useRefreshPolicies(): () => Promise<void> {
+  const { api, queryClient } = useSession();
+  const queryFn = (): Promise<PolicyList> => api.send('POST', '/v1/policies/refresh');
+  return async () => {
+    await queryClient.cancelQueries({ queryKey });
+    // A failure reaches the screen through `usePolicies`.
+    await queryClient.query({ queryKey, meta, queryFn }).catch(() => undefined);
+  };
+}
+
+interface ReminderSwitch {
+  isOn: boolean;
+  turn: (on: boolean) => void;
+  failure: FailureCode | null;
+}
+
+/** The switch moves at once, and moves back if the server could not be told. */
+export function useReminderSwitch(policy: Policy): ReminderSwitch {
+  const { api, queryClient } = useSession();
+  const { mutate, isPending, variables, error } = useMutation({
+    // One at a time, so that quick taps arrive in order.
+    scope: { id: 'reminder-choice' },
+    mutationFn: (choice: ReminderChoice) =>
+      api.send<Policy>('PUT', '/v1/policies/reminder', choice),
+    async onSuccess(saved) {
+      // A list that is still on its way may be from before this choice.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData<PolicyList>(queryKey, (list) => list && withPolicy(list, saved));
+    },
   });
+  return {
+    isOn: isPending ? variables.remindRenewal : policy.remindRenewal,
+    turn: (remindRenewal) => mutate({ policyId: policy.id, remindRenewal }),
+    failure: error && failureCodeOf(error),
+  };
+}
+
+function withPolicy(list: PolicyList, changed: Policy): PolicyList {
+  const policies = list.policies.map((policy) => (policy.id === changed.id ? changed : policy));
+  return { ...list, policies };
 }

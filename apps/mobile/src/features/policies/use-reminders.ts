@@ -1,1 +1,38 @@
-export function useReminders(): void {}
+import { useIsRestoring } from '@tanstack/react-query';
+import { formatDay, pendingReminders } from '@tutanak/domain';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useNotificationPermission } from '../../device/use-notification-permission.ts';
+import { useDevice } from '../../runtime.ts';
+import { policyPath } from './policy-path.ts';
+import { usePolicies } from './use-policies.ts';
+import { policyName } from './wording.ts';
+
+/** Keeps the phone's scheduled notifications in step with the user's policies and language. */
+export function useReminders(): void {
+  const { t } = useTranslation();
+  const { notifications } = useDevice();
+  const { permission, ask } = useNotificationPermission();
+  const isRestoring = useIsRestoring();
+  const { data: list } = usePolicies();
+
+  // This asks when the first reminder is turned on, and on a new phone that has some to restore.
+  const isWanted = list?.policies.some(({ remindRenewal }) => remindRenewal);
+  useEffect(() => {
+    if (isWanted && permission === 'undetermined') void ask();
+  }, [ask, isWanted, permission]);
+
+  useEffect(() => {
+    // Until the stored list has been read, it would look as if there were nothing to remind of.
+    if (isRestoring || permission !== 'granted') return;
+    void notifications.replaceReminders(
+      pendingReminders(list?.policies ?? [], new Date()).map(({ policy, at }) => ({
+        id: policy.id,
+        title: t('reminder.title'),
+        body: `${policyName(t, policy)}\n${t('policies.endsOn', { day: formatDay(policy.endDate) })}`,
+        path: policyPath(policy),
+        at,
+      })),
+    );
+  }, [isRestoring, list, notifications, permission, t]);
+}

@@ -1,0 +1,83 @@
+import { policiesByBranch, type Branch } from '@tutanak/domain';
+import CarFront from 'lucide-react-native/icons/car-front';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import House from 'lucide-react-native/icons/house';
+import Shield from 'lucide-react-native/icons/shield';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import Umbrella from 'lucide-react-native/icons/umbrella';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import {
+  Column,
+  EmptyState,
+  Icon,
+  Inline,
+  ListScreen,
+  SPACE,
+  Text,
+  type Glyph,
+} from '../../ui/index.ts';
+import { ExpiredNotice } from '../auth/expired-notice.tsx';
+import { AwaitingPolicies, LastUpdated } from './list-notices.tsx';
+import { PolicyCard } from './policy-card.tsx';
+import { usePolicies, useRefreshPolicies } from './use-policies.ts';
+import { useToday } from './use-today.ts';
+
+const BRANCH_GLYPHS: Record<Branch, Glyph> = {
+  traffic: CarFront,
+  comprehensive: ShieldCheck,
+  home: House,
+  health: HeartPulse,
+  other: Umbrella,
+};
+
+export function PoliciesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { data: list } = usePolicies();
+  const refresh = useRefreshPolicies();
+  const policies = list?.policies ?? [];
+  const rows = policiesByBranch(policies, useToday()).flatMap((ofBranch) =>
+    ofBranch.map((policy, index) => ({ policy, opensBranch: index === 0 })),
+  );
+
+  return (
+    <ListScreen
+      title={t('home.policies')}
+      items={rows}
+      keyOf={({ policy }) => policy.id}
+      renderItem={({ policy, opensBranch }) => (
+        <Column gap="md">
+          {opensBranch && <BranchHeading branch={policy.branch} />}
+          <PolicyCard policy={policy} policies={policies} />
+        </Column>
+      )}
+      onRefresh={refresh}
+      header={
+        <Column gap="md">
+          <ExpiredNotice />
+          <LastUpdated />
+        </Column>
+      }
+      empty={
+        list ? (
+          <EmptyState icon={Shield} title={t('policies.none')} text={t('policies.noneHint')} />
+        ) : (
+          <AwaitingPolicies />
+        )
+      }
+    />
+  );
+}
+
+function BranchHeading({ branch }: { branch: Branch }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={{ paddingTop: SPACE.sm }}>
+      <Inline>
+        <Icon glyph={BRANCH_GLYPHS[branch]} />
+        <Text variant="heading">{t(`policies.branch.${branch}`)}</Text>
+      </Inline>
+    </View>
+  );
+}

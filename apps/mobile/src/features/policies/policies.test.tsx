@@ -1,0 +1,91 @@
+import { act, screen } from '@testing-library/react-native';
+import { addDays, DAY, dayInIstanbul, formatInstant, HOUR } from '@tutanak/domain';
+import { phone, world } from '@tutanak/test/app';
+import { policyholder } from '@tutanak/test/policyholder';
+import { RefreshControl } from 'react-native';
+
+test('Home’s banner leads to the policy that is due', async () => {
+  await phone.signIn('ayse');
+
+  await phone.tap('20 days to renewal');
+
+  expect(await screen.findByText('700100101')).toBeOnTheScreen();
+  for (const fact of ['Anadolu Sigorta', 'Fiat Egea', '12.450,00 ₺', '400.000,00 ₺']) {
+    expect(screen.getByText(fact)).toBeOnTheScreen();
+  }
+});
+
+test('a tap copies the policy number', async () => {
+  await phone.signIn('ayse', '/policies/P-700100101');
+
+  await phone.tap('Policy number');
+
+  expect(phone.device.handedOut).toEqual(['700100101']);
+});
+
+test('a user with no policies is told so', async () => {
+  await phone.signIn('cem', '/policies');
+
+  expect(await screen.findByText('No policies found for your identity number')).toBeOnTheScreen();
+});
+
+test('pulling down asks the insurer at once', async () => {
+  const ayse = await policyholder(world);
+  await phone.signIn('ayse', '/policies');
+  await screen.findByText('Due soon');
+  ayse.insurerAnswers([{ ...ayse.traffic, endDate: dayInIstanbul(new Date()) }]);
+
+  await act(() => RefreshControl.latestRef.props.onRefresh());
+
+  expect(await screen.findByText('Ends today')).toBeOnTheScreen();
+});
+
+test('returning to the app after 12 hours brings the list up to date', async () => {
+  const ayse = await policyholder(world);
+  await phone.signIn('ayse', '/policies');
+  await screen.findByText('Due soon');
+  ayse.insurerAnswers([{ ...ayse.traffic, endDate: addDays(dayInIstanbul(new Date()), -1) }]);
+
+  world.passTime(12 * HOUR);
+  phone.device.goOnline();
+
+  expect(await screen.findByText('Expired')).toBeOnTheScreen();
+});
+
+test('when the insurer fails, the cached list shows with its time', async () => {
+  const ayse = await policyholder(world);
+  ayse.insurerFails();
+  world.passTime(DAY);
+
+  await phone.signIn('ayse', '/policies');
+
+  await screen.findByText(/could not be updated/);
+  expect(
+    screen.getByText(`Last updated ${formatInstant(ayse.cached.fetchedAt)}`),
+  ).toBeOnTheScreen();
+  expect(screen.getByText('Policy no. 700100101')).toBeOnTheScreen();
+});
+
+test('with no signal, the list outlasts a failed refresh and a restart', async () => {
+  await phone.signIn('ayse', '/policies');
+  await screen.findByText('Due soon');
+  phone.device.goOffline();
+  await phone.tap(/Refresh|Try again/);
+  await screen.findByText(/could not be updated/);
+
+  await phone.restart('/policies');
+
+  await screen.findByText(/could not be updated/);
+  expect(screen.getByText('Policy no. 700100101')).toBeOnTheScreen();
+});
+
+test('a first fetch that fails says so, and can be tried again', async () => {
+  const down = jest.spyOn(world.services.insurer, 'fetchPolicies').mockRejectedValue(new Error());
+  await phone.signIn('ayse', '/policies');
+  await screen.findByText(/The insurer cannot be reached/);
+  down.mockRestore();
+
+  await phone.tap(/Try again/);
+
+  expect(await screen.findByText('Policy no. 700100101')).toBeOnTheScreen();
+});

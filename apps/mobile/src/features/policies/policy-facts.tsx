@@ -1,0 +1,51 @@
+import { formatDay, formatMoney, type Policy } from '@tutanak/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Facts, Section, type Fact } from '../../ui/index.ts';
+
+export function PolicyFacts({ policy }: { policy: Policy }): ReactNode {
+  const { t } = useTranslation();
+  const { vehicle, coverages } = policy;
+  return (
+    <>
+      <FactsSection
+        title={t('policies.details')}
+        facts={[
+          { label: t('policies.holder'), value: policy.holderName },
+          { label: t('policies.start'), value: formatDay(policy.startDate) },
+          { label: t('policies.end'), value: formatDay(policy.endDate) },
+          { label: t('policies.premium'), value: formatMoney(policy.premiumKurus) },
+        ]}
+      />
+      {vehicle && (
+        <FactsSection
+          title={t('policies.vehicle')}
+          facts={[
+            { label: t('policies.makeAndModel'), value: `${vehicle.make} ${vehicle.model}` },
+            { label: t('policies.year'), value: String(vehicle.year) },
+            { label: t('policies.chassisNo'), value: vehicle.chassisNo ?? '' },
+          ]}
+        />
+      )}
+      {coverages.length > 0 && (
+        <FactsSection
+          title={t('policies.coverages')}
+          facts={coverages.map(({ name, limitKurus }) => ({
+            label: name,
+            value: formatMoney(limitKurus),
+          }))}
+        />
+      )}
+    </>
+  );
+}
+
+function FactsSection({ title, facts }: { title: string; facts: Fact[] }): ReactNode {
+  return (
+    <Section title={title}>
+      <Card>
+        <Facts facts={facts} />
+      </Card>
+    </Section>
+  );
+}
