@@ -8,6 +8,7 @@ import {
   type ReportSummary,
   type ReportView,
   type Scene,
+  type SignedVersionWrite,
   type Tokens,
 } from '@tutanak/domain';
 import type { KyInstance, Options } from 'ky';
@@ -107,5 +108,30 @@ export class Driver {
 
   submit({ id, revision }: Revision) {
     return this.call('POST', `/v1/reports/${id}/submission`, { revision });
+  }
+
+  renewInvite({ id }: Identified) {
+    return this.call('POST', `/v1/reports/${id}/invite`);
+  }
+
+  /** As A, removes B. As B, leaves. */
+  separate({ id }: Identified) {
+    return this.call('POST', `/v1/reports/${id}/separation`);
+  }
+
+  withdraw({ id }: Identified) {
+    return this.call('POST', `/v1/reports/${id}/withdrawal`);
+  }
+
+  correct({ id }: Identified) {
+    return this.call('POST', `/v1/reports/${id}/correction`);
+  }
+
+  sign({ id }: Identified, version: SignedVersionWrite) {
+    return this.call('PUT', `/v1/reports/${id}/signed-version`, version);
+  }
+
+  claim({ id }: Identified) {
+    return this.call('POST', '/v1/claims', { reportId: id });
   }
 }

@@ -1,4 +1,5 @@
 import { SECTION_A, SECTION_B } from './samples.ts';
+import { sampleSignedVersion } from './signing.ts';
 import type { World } from './world.ts';
 
 // Each stage takes Ayşe (A) and Burak (B) one step further through a report, over HTTP.
@@ -31,4 +32,17 @@ export async function submittedReport(world: World) {
   await stage.driverA.submit(stage.report);
   await world.runDueWork();
   return { ...stage, report: await stage.driverA.read(stage.report) };
+}
+
+export async function rejectedReport(world: World) {
+  const stage = await submittedReport(world);
+  await world.sendVerdict(stage.report, { status: 'rejected', reason: 'Poliçe numarası hatalı.' });
+  return { ...stage, report: await stage.driverA.read(stage.report) };
+}
+
+/** Both have signed on Ayşe's phone. Burak has not claimed it yet. */
+export async function signedReport(world: World) {
+  const stage = await draftReport(world);
+  const signedVersion = sampleSignedVersion(await stage.driverA.saveParty(stage.report, SECTION_A));
+  return { ...stage, signedVersion, report: await stage.driverA.sign(stage.report, signedVersion) };
 }

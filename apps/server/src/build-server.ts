@@ -11,6 +11,7 @@ import { pdfRoutes, verificationRoutes } from './pdf/routes.ts';
 import { policyRoutes } from './policies/routes.ts';
 import { reportRoutes } from './reports/routes.ts';
 import type { Services } from './services.ts';
+import { signingRoutes } from './signing/routes.ts';
 import { callbackRoutes } from './submissions/routes.ts';
 
 const MAX_BODY_BYTES = 64 * 1024;
@@ -19,6 +20,7 @@ const PUBLIC_ROUTES = [authRoutes, callbackRoutes, uploadRoutes, verificationRou
 const SIGNED_IN_ROUTES = [
   accountRoutes,
   reportRoutes,
+  signingRoutes,
   mediaRoutes,
   pdfRoutes,
   policyRoutes,

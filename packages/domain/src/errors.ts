@@ -28,6 +28,7 @@ export const ERROR_STATUS = {
   report_full: 409,
   report_signed: 409,
   signed_version_mismatch: 422,
+  not_the_signer: 404,
 
   photo_limit: 409,
   video_limit: 409,

@@ -34,6 +34,8 @@ export const FAILURES = bilingual<{ failure: Record<FailureCode, string> }>(
       report_full: 'Tutanağa başka bir sürücü katılmış. Önce onu çıkarın.',
       report_signed: 'Bu, imzalanan tutanağın parçası olduğu için değiştirilemez.',
       signed_version_mismatch: 'İmzalanan metin doğrulanamadı. Destek hattını arayın.',
+      not_the_signer:
+        'Bu tutanak başka bir kimlik numarasıyla imzalanmış. Numara yanlış yazıldıysa imzalı PDF’i diğer sürücüden isteyin.',
       photo_limit: 'Bir tutanakta iki sürücü için toplam en çok 10 fotoğraf olabilir.',
       video_limit: 'Bir tutanakta yalnızca bir video olabilir.',
       media_too_large: 'Dosya çok büyük. Fotoğraf en çok 10 MB, video en çok 100 MB olabilir.',
@@ -84,6 +86,8 @@ export const FAILURES = bilingual<{ failure: Record<FailureCode, string> }>(
       report_full: 'Another driver has joined this report. Remove them first.',
       report_signed: 'This is part of what was signed, so it cannot be changed.',
       signed_version_mismatch: 'The signed version could not be verified. Call support.',
+      not_the_signer:
+        'This report was signed with another identity number. If it was mistyped, ask the other driver for the signed PDF.',
       photo_limit: 'A report holds at most 10 photos, across both drivers.',
       video_limit: 'A report holds only one video.',
       media_too_large: 'The file is too large. A photo may be 10 MB and a video 100 MB.',

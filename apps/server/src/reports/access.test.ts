@@ -1,5 +1,6 @@
 import { sampleScene, SECTION_A } from '@tutanak/test/samples';
 import { test } from '@tutanak/test/server-test';
+import { sampleSignedVersion } from '@tutanak/test/signing';
 import { confirmedReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
 
@@ -11,6 +12,11 @@ const ATTEMPTS = {
   party: (driver, report) => driver.write(report, 'party', SECTION_A),
   confirm: (driver, report) => driver.confirm(report),
   submit: (driver, report) => driver.submit(report),
+  renewInvite: (driver, report) => driver.renewInvite(report),
+  separate: (driver, report) => driver.separate(report),
+  withdraw: (driver, report) => driver.withdraw(report),
+  correct: (driver, report) => driver.correct(report),
+  sign: (driver, report) => driver.sign(report, sampleSignedVersion(report)),
   pdf: (driver, report) => driver.call('GET', `/v1/reports/${report.id}/pdf`),
 };
 

@@ -3,6 +3,7 @@ import {
   DAY,
   inviteFrom,
   isInFuture,
+  type Origin,
   type ReportView,
   type Role,
   type Scene,
@@ -15,6 +16,7 @@ import { Refusal } from '../http/refusal.ts';
 import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
 import type { Services } from '../services.ts';
 import { eraseReportFiles } from './files.ts';
+import { freeJoinCode } from './invites.ts';
 import { viewReport } from './load.ts';
 
 export interface NewDraft {
@@ -43,22 +45,7 @@ export function createDraft(
     requireQuota(services, userId, NEW_REPORTS);
     if (!freeJoinCode(services, joinCode)) throw new Refusal('join_code_taken');
 
-    const createdAt = now().toISOString();
-    db.insert(reports)
-      .values({
-        id: reportId,
-        state: 'draft',
-        revision: 1,
-        version: 1,
-        joinCode,
-        joinCodeExpiresAt: inviteFrom(joinCode, now()).expiresAt,
-        scene,
-        outcome: { kind: 'open' },
-        timeline: [{ state: 'draft', at: createdAt }],
-        createdAt,
-        updatedAt: createdAt,
-      })
-      .run();
+    insertDraft(services, reportId, { joinCode, scene }, null);
     addParty(services, userId, reportId, 'A');
     spendQuota(services, userId, NEW_REPORTS);
     return viewReport(services, userId, reportId);
@@ -76,6 +63,31 @@ export async function deleteDraft(
   await eraseReportFiles(services, reportId);
 }
 
+export function insertDraft(
+  { db, now }: Services,
+  id: string,
+  { joinCode, scene }: NewDraft,
+  origin: Origin | null,
+): void {
+  const createdAt = now().toISOString();
+  db.insert(reports)
+    .values({
+      id,
+      state: 'draft',
+      revision: 1,
+      version: 1,
+      joinCode,
+      joinCodeExpiresAt: inviteFrom(joinCode, now()).expiresAt,
+      scene,
+      origin,
+      outcome: { kind: 'open' },
+      timeline: [{ state: 'draft', at: createdAt }],
+      createdAt,
+      updatedAt: createdAt,
+    })
+    .run();
+}
+
 export function addParty(services: Services, userId: string, reportId: string, role: Role): void {
   const { fullName, maskedId } = loadUser(services, userId);
   services.db
@@ -88,13 +100,4 @@ export function reportExists({ db }: Services, reportId: string): boolean {
   return (
     db.select({ id: reports.id }).from(reports).where(eq(reports.id, reportId)).get() !== undefined
   );
-}
-
-/** Takes the code back from a report where it has expired. False when it is still live. */
-function freeJoinCode({ db, now }: Services, code: string): boolean {
-  const holder = db.select().from(reports).where(eq(reports.joinCode, code)).get();
-  if (!holder) return true;
-  if (holder.joinCodeExpiresAt > now().toISOString()) return false;
-  db.update(reports).set({ joinCode: null }).where(eq(reports.id, holder.id)).run();
-  return true;
 }

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import type { Services } from '../services.ts';
 import { confirmReport, submitReport } from './agree.ts';
 import { createDraft, deleteDraft, type NewDraft } from './drafts.ts';
+import { renewInvite } from './invites.ts';
 import { joinReport } from './join.ts';
 import { listReports } from './list.ts';
 import { loadReport, requireParty } from './load.ts';
@@ -17,6 +18,7 @@ import {
   type ReportParams,
 } from './schemas.ts';
 import { saveParty, saveScene } from './sections.ts';
+import { correctReport, separateDrivers, withdrawReport } from './ways-out.ts';
 
 export async function reportRoutes(app: FastifyInstance, services: Services): Promise<void> {
   app.get('/v1/reports', ({ caller }) => listReports(services, caller.userId));
@@ -78,5 +80,29 @@ export async function reportRoutes(app: FastifyInstance, services: Services): Pr
     { schema: { params: reportParams, body: revisionRead } },
     ({ caller, params, body }) =>
       submitReport(services, caller.userId, params.reportId, body.revision),
+  );
+
+  app.post<{ Params: ReportParams }>(
+    '/v1/reports/:reportId/invite',
+    { schema: { params: reportParams } },
+    ({ caller, params }) => renewInvite(services, caller.userId, params.reportId),
+  );
+
+  app.post<{ Params: ReportParams }>(
+    '/v1/reports/:reportId/separation',
+    { schema: { params: reportParams } },
+    ({ caller, params }) => separateDrivers(services, caller.userId, params.reportId),
+  );
+
+  app.post<{ Params: ReportParams }>(
+    '/v1/reports/:reportId/withdrawal',
+    { schema: { params: reportParams } },
+    ({ caller, params }) => withdrawReport(services, caller.userId, params.reportId),
+  );
+
+  app.post<{ Params: ReportParams }>(
+    '/v1/reports/:reportId/correction',
+    { schema: { params: reportParams } },
+    ({ caller, params }) => correctReport(services, caller.userId, params.reportId),
   );
 }

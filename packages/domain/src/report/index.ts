@@ -1,4 +1,5 @@
 export * from './circumstances.ts';
+export * from './deadlines.ts';
 export * from './fingerprint.ts';
 export * from './join-code.ts';
 export * from './party-fields.ts';
@@ -7,5 +8,5 @@ export * from './report.ts';
 export * from './scene.ts';
 export * from './signed-version.ts';
 export * from './state.ts';
-export * from './wording.ts';
 export * from './vehicles.ts';
+export * from './wording.ts';

@@ -1,0 +1,43 @@
+import { randomBytes } from 'node:crypto';
+import { inviteFrom, isLive, makeJoinCode, type ReportView } from '@tutanak/domain';
+import { eq } from 'drizzle-orm';
+import { transact } from '../db/database.ts';
+import { reports } from '../db/schema/reports.ts';
+import { Refusal } from '../http/refusal.ts';
+import type { Services } from '../services.ts';
+import { recordProgress } from './changes.ts';
+import { viewOpenReport } from './load.ts';
+
+/** Replaces an expired code. A live one stays, since the other driver may already hold it. */
+export function renewInvite(services: Services, userId: string, reportId: string): ReportView {
+  return transact(services.db, () => {
+    const report = viewOpenReport(services, userId, reportId);
+    if (report.parties.length > 1) throw new Refusal('report_full');
+    if (isLive(report.invite, services.now())) return report;
+    replaceJoinCode(services, reportId);
+    return { ...recordProgress(services, reportId), myRole: report.myRole };
+  });
+}
+
+export function replaceJoinCode(services: Services, reportId: string): void {
+  const { code, expiresAt } = inviteFrom(unusedJoinCode(services), services.now());
+  services.db
+    .update(reports)
+    .set({ joinCode: code, joinCodeExpiresAt: expiresAt })
+    .where(eq(reports.id, reportId))
+    .run();
+}
+
+export function unusedJoinCode(services: Services): string {
+  const code = makeJoinCode(randomBytes);
+  return freeJoinCode(services, code) ? code : unusedJoinCode(services);
+}
+
+/** Takes the code back from a report where it has expired. False when it is still live. */
+export function freeJoinCode({ db, now }: Services, code: string): boolean {
+  const holder = db.select().from(reports).where(eq(reports.joinCode, code)).get();
+  if (!holder) return true;
+  if (holder.joinCodeExpiresAt > now().toISOString()) return false;
+  db.update(reports).set({ joinCode: null }).where(eq(reports.id, holder.id)).run();
+  return true;
+}

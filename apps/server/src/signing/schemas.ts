@@ -1,0 +1,49 @@
+import {
+  MAX_SIGNATURE_POINTS,
+  MEDIA_KINDS,
+  parseFullName,
+  parseNationalId,
+  SIGNATURE_BOX,
+  type Role,
+} from '@tutanak/domain';
+import Joi from 'joi';
+import { instant, oneOf, parsedBy, uuid } from '../http/validation.ts';
+import { coordinates, partySection, scene } from '../reports/schemas.ts';
+
+const sha256 = Joi.string().pattern(/^[\da-f]{64}$/);
+
+const point = Joi.array().ordered(
+  Joi.number().integer().min(0).max(SIGNATURE_BOX.width).required(),
+  Joi.number().integer().min(0).max(SIGNATURE_BOX.height).required(),
+);
+const stroke = Joi.array().min(1).max(MAX_SIGNATURE_POINTS).items(point);
+const signature = Joi.array().min(1).max(MAX_SIGNATURE_POINTS).items(stroke);
+
+const mediaItem = Joi.object({
+  id: uuid,
+  role: oneOf(['A']),
+  kind: oneOf(MEDIA_KINDS),
+  sha256,
+  takenAt: instant.allow(null),
+  coordinates: coordinates.allow(null),
+});
+
+const content = Joi.object({
+  id: uuid,
+  scene,
+  parties: Joi.array().ordered(party('A', Joi.string()), party('B', parsedBy(parseFullName))),
+  media: Joi.array().max(11).items(mediaItem.optional()).unique('id'),
+});
+
+export const signedVersionWrite = Joi.object({
+  content,
+  fingerprint: sha256,
+  signatures: Joi.object({ A: signature, B: signature }),
+  signedAt: instant,
+  nationalId: parsedBy(parseNationalId).allow(null),
+});
+
+function party(role: Role, fullName: Joi.StringSchema): Joi.ObjectSchema {
+  const maskedId = Joi.string().pattern(/^\w{2}\*{1,16}\w{2}$/);
+  return Joi.object({ role: oneOf([role]), fullName, maskedId, section: partySection }).required();
+}

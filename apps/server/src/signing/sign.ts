@@ -1,0 +1,79 @@
+import {
+  fingerprintOf,
+  maskId,
+  missingToSign,
+  partyOf,
+  signingOf,
+  type ReportContent,
+  type ReportView,
+  type SignedVersionWrite,
+} from '@tutanak/domain';
+import { eq } from 'drizzle-orm';
+import { hashNationalId } from '../auth/national-id.ts';
+import { transact } from '../db/database.ts';
+import { parties, reports } from '../db/schema/reports.ts';
+import { signedVersions } from '../db/schema/signed-versions.ts';
+import { Refusal } from '../http/refusal.ts';
+import { recordEdit } from '../reports/changes.ts';
+import { eraseMediaFilesOf } from '../reports/files.ts';
+import { viewReport } from '../reports/load.ts';
+import { moveOutSecondDriver } from '../reports/ways-out.ts';
+import type { Services } from '../services.ts';
+
+/**
+ * Takes in what two drivers signed on A's phone, perhaps long ago and with no signal. They have
+ * parted by now, so it is kept even if someone has since joined the report or withdrawn it.
+ */
+export async function saveSignedVersion(
+  services: Services,
+  userId: string,
+  reportId: string,
+  write: SignedVersionWrite,
+): Promise<ReportView> {
+  const { db, settings } = services;
+  const report = viewReport(services, userId, reportId);
+  if (report.myRole !== 'A') throw new Refusal('not_allowed');
+  if (report.signing?.fingerprint === write.fingerprint) return report;
+  if (report.signing) throw new Refusal('report_signed');
+  if ('submittedAt' in report.outcome) throw new Refusal('report_closed');
+  const guest = checkedGuest(report, write);
+
+  const { nationalId, ...version } = write;
+  const claimantHash = nationalId && hashNationalId(settings.identityKeys, nationalId);
+  const signed = transact(db, () => {
+    if (partyOf(report, 'B')) moveOutSecondDriver(services, report);
+    db.insert(parties)
+      .values({ ...guest, reportId, verified: false })
+      .run();
+    db.insert(signedVersions).values({ reportId, claimantHash, version }).run();
+    db.update(reports)
+      .set({ signing: signingOf(version, nationalId !== null), joinCode: null })
+      .where(eq(reports.id, reportId))
+      .run();
+    return recordEdit(services, reportId);
+  });
+  await eraseMediaFilesOf(services, report, 'B');
+  return { ...signed, myRole: 'A' };
+}
+
+/** Driver B as signed, once the version has been found to be whole and about this report. */
+function checkedGuest(
+  report: ReportView,
+  { content, fingerprint, nationalId }: SignedVersionWrite,
+): ReportContent['parties'][number] {
+  const owner = partyOf(report, 'A');
+  const signer = partyOf(content, 'A');
+  const guest = partyOf(content, 'B');
+  if (
+    !guest ||
+    content.id !== report.id ||
+    fingerprint !== fingerprintOf(content) ||
+    signer?.fullName !== owner?.fullName ||
+    signer?.maskedId !== owner?.maskedId ||
+    (nationalId !== null && guest.maskedId !== maskId(nationalId))
+  ) {
+    throw new Refusal('signed_version_mismatch');
+  }
+  if (missingToSign(content).length > 0) throw new Refusal('report_incomplete');
+  return guest;
+}
