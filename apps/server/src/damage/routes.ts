@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import { oneOf, parsedBy, uuid } from '../http/validation.ts';
 import type { Services } from '../services.ts';
+import { decodeChassis } from './chassis/decode-chassis.ts';
 import { deleteQuery, readQuery, savedQueries, savedQueryIds, saveQuery } from './queries.ts';
 import { runQuery } from './run-query.ts';
 
@@ -22,6 +23,13 @@ const subject = Joi.object<DamageSubject>({
 });
 
 export async function damageRoutes(app: FastifyInstance, services: Services): Promise<void> {
+  // A POST, so that the number stays out of request logs.
+  app.post<{ Body: { chassis: string } }>(
+    '/v1/chassis-decodings',
+    { schema: { body: Joi.object({ chassis: parsedBy(parseChassis) }) } },
+    ({ body }) => decodeChassis(body.chassis, services.now()),
+  );
+
   app.post<{ Body: DamageSubject }>(
     '/v1/damage-queries',
     { schema: { body: subject } },
@@ -30,7 +38,7 @@ export async function damageRoutes(app: FastifyInstance, services: Services): Pr
 
   app.get('/v1/damage-queries', ({ caller }) => savedQueries(services, caller.userId));
 
-  app.get('/v1/damage-queries/ids', ({ caller }) => savedQueryIds(services, caller.userId));
+  app.get('/v1/damage-query-ids', ({ caller }) => savedQueryIds(services, caller.userId));
 
   app.get<{ Params: QueryParams }>(
     '/v1/damage-queries/:queryId',

@@ -5,6 +5,7 @@ import { damageQueries } from '../db/schema/damage-queries.ts';
 import { Refusal } from '../http/refusal.ts';
 import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
 import type { Services } from '../services.ts';
+import { decodeChassis } from './chassis/decode-chassis.ts';
 
 const QUERY_QUOTA: Quota = {
   name: 'damage_query',
@@ -26,7 +27,7 @@ export async function runQuery(
   const query: DamageQuery = {
     id: randomUUID(),
     ...subject,
-    decoded: null,
+    decoded: subject.inputType === 'chassis' ? decodeChassis(subject.inputValue, now()) : null,
     result,
     queriedAt: now().toISOString(),
     saved: false,

@@ -3,7 +3,9 @@ import { compactCode } from './text.ts';
 
 const PROVINCES = 81;
 
-export function parsePlate(typed: string): Parsed<string, 'province' | 'letters' | 'digits'> {
+export type PlateFault = 'province' | 'letters' | 'digits';
+
+export function parsePlate(typed: string): Parsed<string, PlateFault> {
   const value = compactCode(typed).replace(/^TR/, '');
   const [, province = '', letters = '', digits = ''] = /^(\d*)(\D*)(.*)$/.exec(value) ?? [];
 

@@ -1,0 +1,89 @@
+import { DAMAGE_QUERIES_A_DAY, DAY } from '@tutanak/domain';
+import { queryChassis, queryPlate, savedQuery, USED_CARS } from '@tutanak/test/buyer';
+import { INSURER_FAULTS } from '@tutanak/test/insurer-peer';
+import { test } from '@tutanak/test/server-test';
+import { expect } from 'vitest';
+import { damageQueriesOf } from './queries.ts';
+
+function queryAtOnce(buyer, count) {
+  return Promise.allSettled(Array.from({ length: count }, () => queryPlate(buyer)));
+}
+
+test('a plate is cleaned before the insurer is asked', async ({ world, insurerPeer }) => {
+  const query = await queryPlate(await world.signIn('ayse'), 'tr 34-abc 12');
+
+  expect(insurerPeer.calls).toEqual(['GET /hub/damage?plate=34ABC12']);
+  expect(query.result.replacedParts).toContain('front bumper');
+});
+
+test('a chassis query keeps what the number says of the vehicle', async ({ world }) => {
+  const query = await queryChassis(await world.signIn('ayse'), USED_CARS.repaired.chassis);
+
+  expect(query.decoded).toEqual({ make: 'Volkswagen', model: 'Golf', year: 2019 });
+});
+
+test('a chassis number with a wrong check digit is accepted', async ({ world }) => {
+  const query = await queryChassis(await world.signIn('ayse'), '1HGCM82603A004352');
+
+  expect(query.inputValue).toBe('1HGCM82603A004352');
+});
+
+test('a malformed number is refused with its cause, unasked', async ({ world, insurerPeer }) => {
+  const buyer = await world.signIn('ayse');
+
+  await expect(queryPlate(buyer, '99 AB 123')).rejects.toMatchObject({ reason: 'province' });
+  await expect(queryChassis(buyer, '34ABC12')).rejects.toMatchObject({ reason: 'length' });
+  expect(insurerPeer.calls).toEqual([]);
+});
+
+test('a vehicle with no records is a result, not an error', async ({ world }) => {
+  const query = await queryPlate(await world.signIn('ayse'), '16 KLM 45');
+
+  expect(query.result).toEqual({ events: [], replacedParts: [], insuranceHistory: [] });
+});
+
+test.for(INSURER_FAULTS)(
+  'a reply that is %s is a failure, which adds no result and erases none',
+  async (fault, { world, insurerPeer }) => {
+    const buyer = await world.signIn('ayse');
+    const saved = await savedQuery(buyer);
+    insurerPeer.become(fault);
+
+    await expect(queryPlate(buyer)).rejects.toMatchObject({ code: 'insurer_unavailable' });
+
+    expect(damageQueriesOf(world.services, buyer.session.account.id)).toEqual([saved]);
+  },
+);
+
+test('a reply without its events is not a clean car', async ({ world, insurerPeer }) => {
+  insurerPeer.answerWith((reply) => reply.send({ replacedParts: [], insuranceHistory: [] }));
+
+  await expect(queryPlate(await world.signIn('ayse'))).rejects.toMatchObject({ status: 502 });
+});
+
+test('queries beyond the daily quota are refused, even when made at once', async ({ world }) => {
+  const answers = await queryAtOnce(await world.signIn('ayse'), DAMAGE_QUERIES_A_DAY + 1);
+
+  expect(answers.filter(({ status }) => status === 'rejected')).toMatchObject([
+    { reason: { code: 'query_quota_exceeded' } },
+  ]);
+});
+
+test('the quota is back after a day', async ({ world }) => {
+  const buyer = await world.signIn('ayse');
+  await queryAtOnce(buyer, DAMAGE_QUERIES_A_DAY);
+
+  world.passTime(DAY);
+
+  await expect(queryPlate(buyer)).resolves.toMatchObject({ inputValue: '34ABC12' });
+});
+
+test('a query that the insurer did not answer costs no quota', async ({ world, insurerPeer }) => {
+  const buyer = await world.signIn('ayse');
+  insurerPeer.become('failing');
+  await queryAtOnce(buyer, DAMAGE_QUERIES_A_DAY);
+
+  insurerPeer.recover();
+
+  await expect(queryPlate(buyer)).resolves.toMatchObject({ inputValue: '34ABC12' });
+});

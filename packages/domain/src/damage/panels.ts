@@ -1,0 +1,89 @@
+import { plainLetters } from './plain-letters.ts';
+
+/** The panels of the diagram that used-car listings show, from nose to tail. */
+export const PANELS = [
+  'front_bumper',
+  'bonnet',
+  'front_left_wing',
+  'front_right_wing',
+  'front_left_door',
+  'front_right_door',
+  'roof',
+  'rear_left_door',
+  'rear_right_door',
+  'rear_left_wing',
+  'rear_right_wing',
+  'boot_lid',
+  'rear_bumper',
+] as const;
+export type Panel = (typeof PANELS)[number];
+
+export interface ReplacedParts {
+  /** In the order of `PANELS`, which is how the diagram and the list number them. */
+  panels: Panel[];
+  /** Parts that fit no panel, in the insurer's own words. */
+  others: string[];
+}
+
+/** Every word that a panel's name can hold, in Turkish and English, by what it says. */
+const WORDS = {
+  front: ['on', 'front', 'frt', 'fl', 'fr', 'lf', 'rf'],
+  rear: ['arka', 'rear', 'back', 'quarter', 'rl', 'rr', 'lr'],
+  left: ['sol', 'left', 'lh', 'fl', 'lf', 'rl', 'lr'],
+  right: ['sag', 'right', 'rh', 'rf'],
+  bumper: ['tampon', 'tamponu', 'bumper', 'bumpercover'],
+  bonnet: ['kaput', 'kaputu', 'motorkaput', 'motorkaputu', 'bonnet', 'hood', 'enginehood'],
+  roof: ['tavan', 'tavani', 'roof'],
+  boot: ['bagaj', 'arkakapak', 'boot', 'trunk', 'tailgate', 'liftgate', 'decklid', 'hatch'],
+  wing: ['camurluk', 'camurlugu', 'wing', 'fender', 'quarter'],
+  door: ['kapi', 'kapisi', 'door'],
+  nothing: ['kapak', 'kapagi', 'lid', 'sac', 'saci', 'panel', 'komple', 'assembly', 'side', 'hand'],
+};
+
+const LONGEST_FIRST = Object.values(WORDS)
+  .flat()
+  .sort((one, other) => other.length - one.length);
+const KNOWN_WORD = new RegExp(LONGEST_FIRST.join('|'), 'g');
+
+export function sortParts(names: string[]): ReplacedParts {
+  const found = names.map(panelNamed);
+  const others = names.filter((_name, index) => !found[index]).map((name) => name.trim());
+  return {
+    panels: PANELS.filter((panel) => found.includes(panel)),
+    others: [...new Set(others)].filter((name) => name !== ''),
+  };
+}
+
+function panelNamed(name: string): Panel | null {
+  const letters = plainLetters(name);
+  const words: string[] = letters.match(KNOWN_WORD) ?? [];
+  // Any other word makes it a part on a panel, such as a door's mirror or a bumper's grille.
+  if (words.join('') !== letters) return null;
+
+  /** The one of these that the name says, or null if it says none or several. */
+  function which<Meaning extends keyof typeof WORDS>(...meanings: Meaning[]): Meaning | null {
+    const said = meanings.filter((meaning) => WORDS[meaning].some((word) => words.includes(word)));
+    return said.length === 1 ? (said[0] ?? null) : null;
+  }
+  const end = which('front', 'rear');
+  const side = which('left', 'right');
+
+  switch (which('bumper', 'bonnet', 'roof', 'boot', 'wing', 'door')) {
+    case 'bumper':
+      // With a side it is a corner piece, and not the bumper itself.
+      return end && !side ? `${end}_bumper` : null;
+    case 'bonnet':
+      // "Arka kaput" is the boot lid.
+      return end === 'rear' ? 'boot_lid' : 'bonnet';
+    case 'roof':
+      return 'roof';
+    case 'boot':
+      return 'boot_lid';
+    case 'wing':
+      return end && side && `${end}_${side}_wing`;
+    case 'door':
+      return end && side && `${end}_${side}_door`;
+    case null:
+      return null;
+  }
+}
