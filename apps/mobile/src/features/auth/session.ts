@@ -6,6 +6,7 @@ import { TokenKeeper } from '../../api/token-keeper.ts';
 import type { Device } from '../../device/device.ts';
 import type { Storage } from '../../device/storage.ts';
 import { userStorage } from '../../storage/user-storage.ts';
+import { DamageHistory } from '../damage/damage-history.ts';
 import { SavedDetailsStore } from '../reports/details/saved-details-store.ts';
 import { Joining } from '../reports/join/joining.ts';
 import { ReportStore } from '../reports/sync/report-store.ts';
@@ -23,6 +24,7 @@ export interface Session {
   reportSync: ReportSync;
   joining: Joining;
   savedDetails: SavedDetailsStore;
+  damageHistory: DamageHistory;
   syncLoop: SyncLoop;
   start(): void;
   stop(): void;
@@ -43,12 +45,14 @@ export function createSession(device: Device, http: KyInstance, account: Account
   const syncLoop: SyncLoop = new SyncLoop(device.network, () => [
     joining.sync(),
     savedDetails.sync(),
+    damageHistory.sync(),
     ...reportSync.sync(),
   ]);
   const reports = new ReportStore(storage, device, syncLoop);
   const reportSync = new ReportSync({ api, device, reports }, syncLoop);
   const joining = new Joining(storage, api, reports, syncLoop);
   const savedDetails = new SavedDetailsStore(storage, api, syncLoop);
+  const damageHistory = new DamageHistory(storage, api, syncLoop);
 
   return {
     account,
@@ -60,6 +64,7 @@ export function createSession(device: Device, http: KyInstance, account: Account
     reportSync,
     joining,
     savedDetails,
+    damageHistory,
     syncLoop,
     start() {
       syncLoop.start();

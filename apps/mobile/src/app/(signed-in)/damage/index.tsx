@@ -1,0 +1,1 @@
+export { QueryScreen as default } from '../../../features/damage/query/query-screen.tsx';

@@ -1,0 +1,84 @@
+import { amountLabel, subjectLabel, summariseDamage, type DamageQuery } from '@tutanak/domain';
+import { router } from 'expo-router';
+import Trash from 'lucide-react-native/icons/trash';
+import { useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { useDevice } from '../../../runtime.ts';
+import { Icon, Inline, RADIUS, SPACE, Tag, Touchable, useColours } from '../../../ui/index.ts';
+import { useSession } from '../../auth/use-session.ts';
+import { QueryHeading } from '../query-heading.tsx';
+import { useDamageWording } from '../use-damage-wording.ts';
+
+export function HistoryCard({ query }: { query: DamageQuery }): ReactNode {
+  const { t } = useTranslation();
+  const colours = useColours();
+  const { dialogs } = useDevice();
+  const { damageHistory } = useSession();
+  const swipeable = useRef<SwipeableMethods>(null);
+  const vehicle = subjectLabel(query);
+
+  async function askToDelete(): Promise<void> {
+    const question = t('damageHistory.delete', { returnObjects: true, vehicle });
+    const agreed = await dialogs.confirm({ ...question, cancel: t('common.cancel') });
+    if (agreed) damageHistory.delete(query.id);
+    else swipeable.current?.close();
+  }
+
+  return (
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      onSwipeableOpen={askToDelete}
+      containerStyle={styles.rounded}
+      renderRightActions={() => (
+        <View style={[styles.behind, { backgroundColor: colours.danger }]}>
+          <Icon glyph={Trash} colour="onDanger" />
+        </View>
+      )}
+    >
+      <View style={[styles.card, { backgroundColor: colours.card }]}>
+        <Touchable onPress={() => router.push(`/damage/${query.id}`)} style={styles.open}>
+          <QueryHeading query={query} />
+          <Findings query={query} />
+        </Touchable>
+        <Touchable
+          aria-label={t('damageHistory.deleteOne', { vehicle })}
+          onPress={askToDelete}
+          style={styles.delete}
+        >
+          <Icon glyph={Trash} colour="muted" />
+        </Touchable>
+      </View>
+    </Swipeable>
+  );
+}
+
+function Findings({ query }: { query: DamageQuery }): ReactNode {
+  const { language, words } = useDamageWording();
+  const summary = summariseDamage(query.result);
+  if (summary.noDamage && summary.neverInsured)
+    return <Tag tone="warning" label={words.neverInsured} />;
+  if (summary.noDamage) return <Tag tone="success" label={words.noDamage} />;
+  return (
+    <Inline wrap>
+      {summary.heavyDamage && <Tag tone="danger" label={words.heavyEvent} />}
+      <Tag
+        tone="neutral"
+        label={summary.eventCount > 0 ? `${words.eventCount}: ${summary.eventCount}` : words.parts}
+      />
+      {summary.totalKurus !== null && (
+        <Tag tone="neutral" label={amountLabel(summary.totalKurus, language)} />
+      )}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({
+  rounded: { borderRadius: RADIUS },
+  card: { flexDirection: 'row', alignItems: 'flex-start' },
+  open: { flex: 1, gap: SPACE.sm, padding: SPACE.lg, paddingRight: 0 },
+  delete: { alignItems: 'center', justifyContent: 'center', margin: SPACE.xs },
+  behind: { width: 96, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,44 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { phone, world } from '@tutanak/test/app';
+import { queryHistory, queryPlate, savedQuery } from '@tutanak/test/buyer';
+
+async function openHistoryOfOneQuery() {
+  const buyer = await world.signIn('ayse');
+  await savedQuery(buyer);
+  await phone.signIn('ayse', '/damage/history');
+  await screen.findByText('34 ABC 12');
+  return buyer;
+}
+
+test('a saved result opens offline after a restart', async () => {
+  const { id } = await queryPlate(await world.signIn('ayse'));
+  await phone.signIn('ayse', `/damage/${id}`);
+  await phone.tap('Save');
+  await screen.findByRole('button', { name: 'Saved' });
+
+  phone.device.goOffline();
+  await phone.restart('/damage/history');
+  await phone.tap(/34 ABC 12.*Queried/);
+
+  expect(await screen.findByText('Front bumper')).toBeOnTheScreen();
+});
+
+test('a query deleted offline is deleted on the server once the signal is back', async () => {
+  const buyer = await openHistoryOfOneQuery();
+  phone.device.goOffline();
+  await phone.tap('Delete: 34 ABC 12');
+  await screen.findByText('No saved queries');
+  await phone.restart();
+
+  phone.device.goOnline();
+
+  await waitFor(async () => expect(await queryHistory(buyer)).toEqual([]));
+});
+
+test('an unchanged history is not downloaded again', async () => {
+  await openHistoryOfOneQuery();
+
+  await phone.runtime.auth.session.getState().damageHistory.refresh();
+
+  expect(phone.device.requests.filter((sent) => sent === 'GET /v1/damage-queries')).toHaveLength(1);
+});
