@@ -1,4 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND } from '@tutanak/domain';
 import { eraseDue } from './account/erasure.ts';
 import { eraseExpiredSignIns } from './auth/expiry.ts';
 import { eraseUnsavedQueries } from './damage/erasure.ts';
@@ -6,14 +7,18 @@ import { reportFailure } from './monitoring/report-failure.ts';
 import { sendDueNotices } from './notices/send.ts';
 import { eraseOldQuotaUses } from './quotas/quotas.ts';
 import type { Services } from './services.ts';
-import { deliverDueSubmissions } from './submissions/deliver.ts';
+import { DELIVERIES_AT_ONCE, deliverNextSubmission } from './submissions/deliver.ts';
+import { alertOverdueSubmissions } from './submissions/overdue.ts';
 
-const PAUSE_MS = 250;
+// A job that keeps failing, on a full disk for one, must not flood the log and the monitor.
+const PAUSE_AFTER = { done: SECOND / 4, failed: 10 * SECOND };
 
+/** Rows are the queue: a job finds what is due at `now`, so a restart forgets nothing. */
 type Job = (services: Services, now: Date) => void | Promise<void>;
 
 const JOBS: Job[] = [
-  deliverDueSubmissions,
+  ...Array.from({ length: DELIVERIES_AT_ONCE }, () => deliverNextSubmission),
+  alertOverdueSubmissions,
   sendDueNotices,
   eraseDue,
   eraseUnsavedQueries,
@@ -21,30 +26,36 @@ const JOBS: Job[] = [
   eraseOldQuotaUses,
 ];
 
-/** Rows are the queue: each job finds what is due at `now`, so a restart forgets nothing. */
+/** Runs every job once, in order. */
 export async function runDueWork(services: Services, now: Date): Promise<void> {
-  for (const job of JOBS) {
-    try {
-      await job(services, now);
-    } catch (error) {
-      // Its rows stay due. One failing job must not hold up the others.
-      reportFailure(services, error, null);
-    }
-  }
+  for (const job of JOBS) await runJob(job, services, now);
 }
 
-/** Keeps running due work. The returned function stops it, once the round under way has ended. */
+/**
+ * Keeps each job running in a loop of its own, so that a slow one holds up no other.
+ * The returned function stops them, once the work under way has ended.
+ */
 export function startDueWork(services: Services): () => Promise<void> {
   let stopped = false;
-  async function work(): Promise<void> {
+  const loops = JOBS.map(async (job) => {
     while (!stopped) {
-      await runDueWork(services, services.now());
-      await sleep(PAUSE_MS);
+      const outcome = await runJob(job, services, services.now());
+      await sleep(PAUSE_AFTER[outcome]);
     }
-  }
-  const working = work();
-  return () => {
+  });
+  return async () => {
     stopped = true;
-    return working;
+    await Promise.all(loops);
   };
+}
+
+async function runJob(job: Job, services: Services, now: Date): Promise<'done' | 'failed'> {
+  try {
+    await job(services, now);
+    return 'done';
+  } catch (error) {
+    // Its rows stay due.
+    reportFailure(services, error, null);
+    return 'failed';
+  }
 }

@@ -12,8 +12,8 @@ import { day, instant } from '../http/validation.ts';
 
 // What the insurer answers, as docs/insurer.md describes it. Each schema gives the domain's shape.
 
-export const insurerRef = Joi.string().max(100);
-export const reason = Joi.string().max(2000);
+export const insurerRefText = Joi.string().max(100);
+export const reasonText = Joi.string().max(2000);
 
 const text = Joi.string().max(200);
 const code = text.custom(compactCode);
@@ -67,11 +67,11 @@ export const damageReply = Joi.object<DamageRecord>({
 });
 
 export const receiptReply = Joi.object<{ insurerRef: string; receivedAt: Instant }>({
-  insurerRef,
+  insurerRef: insurerRefText,
   receivedAt: instant,
 });
 
-export const refusalReply = Joi.object<{ reason: string }>({ reason });
+export const refusalReply = Joi.object<{ reason: string }>({ reason: reasonText });
 
 function listOf<Item>(item: Joi.Schema<Item>): Joi.ArraySchema<Item[]> {
   return Joi.array<Item[]>().items(item.optional());

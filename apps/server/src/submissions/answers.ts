@@ -7,7 +7,7 @@ import { queueNotice } from '../notices/queue.ts';
 import { recordOutcome } from '../reports/changes.ts';
 import type { Services } from '../services.ts';
 
-export type QueuedSubmission = typeof submissions.$inferSelect;
+type QueuedSubmission = typeof submissions.$inferSelect;
 
 /** The insurer's answer to a delivery. Only the first one counts. */
 export function recordAnswer(
@@ -21,6 +21,7 @@ export function recordAnswer(
       .update(submissions)
       .set({
         nextAttemptAt: null,
+        alertAt: null,
         insurerRef: answer.kind === 'received' ? answer.insurerRef : null,
       })
       .where(and(eq(submissions.reportId, reportId), isNotNull(submissions.nextAttemptAt)))

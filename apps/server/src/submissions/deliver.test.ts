@@ -1,7 +1,7 @@
 import { MINUTE } from '@tutanak/domain';
 import { test } from '@tutanak/test/server-test';
 import { confirmedReport, submittedReport } from '@tutanak/test/stages';
-import { expect, vi } from 'vitest';
+import { expect } from 'vitest';
 
 test('an acknowledged report has passed through every state', async ({ world }) => {
   const { report } = await submittedReport(world);
@@ -41,10 +41,10 @@ test('a lost acknowledgement is retried', async ({ world }) => {
   expect([...insurer.submissions.keys()]).toEqual([report.id]);
 });
 
-test('a permanent refusal reaches the drivers as a rejection', async ({ world }) => {
+test('a permanent refusal reaches the drivers as a rejection', async ({ world, insurerPeer }) => {
   const { driverA, driverB, report } = await confirmedReport(world);
   const reason = 'Poliçe bulunamadı.';
-  vi.spyOn(world.services.insurer, 'submitReport').mockResolvedValue({ kind: 'refused', reason });
+  insurerPeer.answerWith((reply) => reply.status(422).send({ reason }));
 
   await driverA.submit(report);
   await world.runDueWork();

@@ -4,6 +4,7 @@ import Joi from 'joi';
 import { Webhook } from 'standardwebhooks';
 import { Refusal } from '../http/refusal.ts';
 import { oneOf } from '../http/validation.ts';
+import { insurerRefText, reasonText } from '../insurer/replies.ts';
 import type { Services } from '../services.ts';
 import { recordVerdict } from './answers.ts';
 
@@ -12,9 +13,9 @@ type Callback = Omit<Verdict, 'decidedAt'> & { insurerRef: string };
 const faultShare = Joi.number().valid(...FAULT_SHARES);
 
 const callback = Joi.object({
-  insurerRef: Joi.string().max(100),
+  insurerRef: insurerRefText,
   status: oneOf(VERDICT_STATUSES),
-  reason: Joi.string().max(2000).empty('').allow(null).optional().default(null),
+  reason: reasonText.empty('').allow(null).optional().default(null),
   faultShares: Joi.object({ A: faultShare, B: faultShare }).allow(null).optional().default(null),
 }).unknown();
 

@@ -139,12 +139,14 @@ CREATE TABLE `submissions` (
 	`submitted_at` text NOT NULL,
 	`attempts` integer DEFAULT 0 NOT NULL,
 	`next_attempt_at` text,
+	`alert_at` text,
 	`insurer_ref` text,
 	FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `submissions_by_insurer_ref` ON `submissions` (`insurer_ref`);--> statement-breakpoint
 CREATE INDEX `submissions_by_next_attempt` ON `submissions` (`next_attempt_at`);--> statement-breakpoint
+CREATE INDEX `submissions_by_alert` ON `submissions` (`alert_at`);--> statement-breakpoint
 CREATE INDEX `submissions_by_time` ON `submissions` (`submitted_at`);--> statement-breakpoint
 CREATE TABLE `verdicts` (
 	`insurer_ref` text PRIMARY KEY NOT NULL,

@@ -12,10 +12,13 @@ export const submissions = sqliteTable(
     attempts: integer().notNull().default(0),
     /** Null once the insurer has answered. */
     nextAttemptAt: text(),
+    /** When an undelivered submission is reported. Null once it has been, or has been answered. */
+    alertAt: text(),
     insurerRef: text().unique('submissions_by_insurer_ref'),
   },
   (table) => [
     index('submissions_by_next_attempt').on(table.nextAttemptAt),
+    index('submissions_by_alert').on(table.alertAt),
     index('submissions_by_time').on(table.submittedAt),
   ],
 );
