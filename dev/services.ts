@@ -1,10 +1,10 @@
 import { hash } from 'node:crypto';
 import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
-import { pino } from 'pino';
 import { buildServer } from '../apps/server/src/build-server.ts';
 import { openDatabase } from '../apps/server/src/db/database.ts';
 import type { Mail } from '../apps/server/src/mail/mailer.ts';
+import { createLog } from '../apps/server/src/monitoring/log.ts';
 import type { Monitor } from '../apps/server/src/monitoring/monitor.ts';
 import type { Push } from '../apps/server/src/push/push-sender.ts';
 import type { Services } from '../apps/server/src/services.ts';
@@ -49,10 +49,19 @@ export function devServices({
       minFreeDiskBytes: 0,
       retentionYears: 10,
       support: { phone: '+908500000000', email: 'destek@tutanak.example' },
+      // Tests and benchmarks are faster than any phone. Their requests are counted all the same.
+      requestsPerMinute: { user: 100_000_000, address: 100_000_000 },
+      trustedProxies: ['loopback'],
+      phoneApp: {
+        id: 'example.tutanak.app',
+        appleTeamId: 'DEVTEAM000',
+        appStoreUrl: 'https://store.example/tutanak',
+        androidFingerprints: [Array(32).fill('00').join(':')],
+      },
     },
     db: openDatabase(dataDir),
     now,
-    log: pino({ level: logLevel }),
+    log: createLog(logLevel, process.stdout),
     authProvider: new FakeAuthProvider(),
     insurer: new FakeInsurer(now),
     mailer: new Outbox(),

@@ -5,6 +5,7 @@ import { withCheckDigits, type NewSession, type Verdict } from '@tutanak/domain'
 import ky from 'ky';
 import { hashSecret, randomSecret } from '../../apps/server/src/auth/secrets.ts';
 import { runDueWork } from '../../apps/server/src/due-work.ts';
+import type { Services, Settings } from '../../apps/server/src/services.ts';
 import { referenceFor } from '../../dev/insurer/fake-insurer.ts';
 import { sendVerdict } from '../../dev/insurer/verdicts.ts';
 import { buildDevServer, devServices } from '../../dev/services.ts';
@@ -12,8 +13,14 @@ import { Driver } from './driver.ts';
 
 export type World = Awaited<ReturnType<typeof openWorld>>;
 
+interface WorldOptions {
+  previewUrl?: string;
+  settings?: Partial<Settings>;
+  log?: Services['log'];
+}
+
 /** The real server on loopback, with its own SQLite file, the stand-ins and a clock to wind on. */
-export async function openWorld({ previewUrl }: { previewUrl?: string } = {}) {
+export async function openWorld({ previewUrl, settings, log }: WorldOptions = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'tutanak-'));
   let clockAhead = 0;
   const services = devServices({
@@ -21,6 +28,8 @@ export async function openWorld({ previewUrl }: { previewUrl?: string } = {}) {
     publicUrl: '',
     now: () => new Date(Date.now() + clockAhead),
   });
+  Object.assign(services.settings, settings);
+  services.log = log ?? services.log;
   const app = buildDevServer(services, previewUrl);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   services.settings.publicUrl = url;

@@ -1,12 +1,18 @@
 import helmet from '@fastify/helmet';
+import { MINUTE } from '@tutanak/domain';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { accountRoutes } from './account/routes.ts';
 import { requireSignIn } from './auth/caller.ts';
 import { authRoutes } from './auth/routes.ts';
 import { damageRoutes } from './damage/routes.ts';
 import { handleErrors } from './http/error-handler.ts';
+import { collectOpenApi, describeAsSignedIn, openApiRoutes } from './http/openapi.ts';
+import { limitEachAddress, limitEachUser } from './http/rate-limits.ts';
 import { compileValidator } from './http/validation.ts';
+import { linkRoutes } from './links/routes.ts';
 import { mediaRoutes, uploadRoutes } from './media/routes.ts';
+import { RequestLog } from './monitoring/log.ts';
+import { crashRoutes } from './monitoring/routes.ts';
 import { pdfRoutes, verificationRoutes } from './pdf/routes.ts';
 import { policyRoutes } from './policies/routes.ts';
 import { reportRoutes } from './reports/routes.ts';
@@ -15,8 +21,17 @@ import { signingRoutes } from './signing/routes.ts';
 import { callbackRoutes } from './submissions/routes.ts';
 
 const MAX_BODY_BYTES = 64 * 1024;
+// Long enough for a chunk of video to arrive over one bar of signal.
+const LONGEST_REQUEST = 5 * MINUTE;
 
-const PUBLIC_ROUTES = [authRoutes, callbackRoutes, uploadRoutes, verificationRoutes];
+const PUBLIC_ROUTES = [
+  authRoutes,
+  callbackRoutes,
+  uploadRoutes,
+  verificationRoutes,
+  linkRoutes,
+  openApiRoutes,
+];
 const SIGNED_IN_ROUTES = [
   accountRoutes,
   reportRoutes,
@@ -25,18 +40,38 @@ const SIGNED_IN_ROUTES = [
   pdfRoutes,
   policyRoutes,
   damageRoutes,
+  crashRoutes,
 ];
 
 export function buildServer(services: Services): FastifyInstance {
-  const app = Fastify({ loggerInstance: services.log, bodyLimit: MAX_BODY_BYTES });
+  const { requestsPerMinute, trustedProxies } = services.settings;
+  const app = Fastify({
+    loggerInstance: services.log,
+    logController: new RequestLog(),
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: LONGEST_REQUEST,
+    trustProxy: trustedProxies,
+  });
   app.setValidatorCompiler(compileValidator);
   handleErrors(app, services);
-  app.register(helmet);
+  collectOpenApi(app);
 
-  app.get('/health', () => ({ status: 'ok' }));
-  for (const routes of PUBLIC_ROUTES) app.register(routes, services);
+  app.get('/health', { logLevel: 'warn' }, () => ({ status: 'ok' }));
+
+  // Each group is counted apart, so that a flood of one kind leaves the others open.
+  for (const routes of PUBLIC_ROUTES) {
+    app.register(async (open) => {
+      open.register(helmet);
+      limitEachAddress(open, requestsPerMinute.address);
+      open.register(routes, services);
+    });
+  }
+
+  // A browser cannot open these, having no token, so they go without helmet's headers.
   app.register(async (signedIn) => {
     await requireSignIn(signedIn, services);
+    limitEachUser(signedIn, requestsPerMinute.user);
+    describeAsSignedIn(signedIn);
     for (const routes of SIGNED_IN_ROUTES) signedIn.register(routes, services);
   });
   return app;

@@ -3,6 +3,7 @@ import type { AuthProvider } from './auth/auth-provider.ts';
 import type { IdentityKeys } from './auth/national-id.ts';
 import type { Database } from './db/database.ts';
 import type { InsurerClient } from './insurer/insurer-client.ts';
+import type { AppIdentity } from './links/app-identity.ts';
 import type { Mailer } from './mail/mailer.ts';
 import type { Monitor } from './monitoring/monitor.ts';
 import type { PushSender } from './push/push-sender.ts';
@@ -23,6 +24,11 @@ export interface Settings {
   minFreeDiskBytes: number;
   retentionYears: number;
   support: { phone: string; email: string };
+  /** For each signed-in user, and for each address on the routes that have no user. */
+  requestsPerMinute: { user: number; address: number };
+  /** The addresses whose `X-Forwarded-For` is believed. */
+  trustedProxies: string[];
+  phoneApp: AppIdentity;
 }
 
 /** The server's whole outside world. An entry point decides what to hand in. */
@@ -35,5 +41,5 @@ export interface Services {
   insurer: InsurerClient;
   mailer: Mailer;
   push: PushSender;
-  monitor: Monitor;
+  monitor: Monitor | null;
 }

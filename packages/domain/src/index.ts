@@ -1,4 +1,5 @@
 export * from './account/index.ts';
+export * from './crash.ts';
 export * from './damage/index.ts';
 export * from './errors.ts';
 export * from './input/index.ts';

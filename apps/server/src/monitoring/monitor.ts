@@ -1,4 +1,11 @@
+import type { Crash } from '@tutanak/domain';
+
+export interface ErrorContext extends Partial<Pick<Crash, 'release' | 'occurredAt'>> {
+  source: 'server' | 'app';
+  /** All that may be said about the person. */
+  userId: string | null;
+}
+
 export interface Monitor {
-  /** The user's id is all that may be said about the person. */
-  report(error: Error, context: { source: 'server' | 'app'; userId: string | null }): void;
+  report(error: Error, context: ErrorContext): void;
 }

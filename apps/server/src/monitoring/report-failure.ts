@@ -1,3 +1,4 @@
+import { toError } from '@tutanak/domain';
 import type { Services } from '../services.ts';
 
 /** For a failure that nobody expected: the operator finds it in the log and in the monitor. */
@@ -6,7 +7,7 @@ export function reportFailure(
   thrown: unknown,
   userId: string | null,
 ): void {
-  const error = thrown instanceof Error ? thrown : new Error(String(thrown));
+  const error = toError(thrown);
   log.error({ err: error, userId }, 'unexpected failure');
-  monitor.report(error, { source: 'server', userId });
+  monitor?.report(error, { source: 'server', userId });
 }

@@ -1,0 +1,59 @@
+import type { FastifyInstance } from 'fastify';
+import { sendPage, type Page } from '../http/page.ts';
+import { joinCode, reportParams, type ReportParams } from '../reports/schemas.ts';
+import type { Services } from '../services.ts';
+import { APP_SCHEME, type AppIdentity } from './app-identity.ts';
+import { BROKEN_LINK_PAGE, CLAIM_PAGE, JOIN_PAGE } from './pages.ts';
+
+/** The pages behind the app's links, and the files that let a phone open those links in the app. */
+export async function linkRoutes(app: FastifyInstance, { settings }: Services): Promise<void> {
+  const { phoneApp } = settings;
+
+  app.get<{ Params: ReportParams & { code: string } }>(
+    '/join/:reportId/:code',
+    { schema: { params: reportParams.keys({ code: joinCode }) }, attachValidation: true },
+    ({ params: { reportId, code }, validationError }, reply) => {
+      if (validationError) return sendPage(reply.status(404), BROKEN_LINK_PAGE);
+      const links = linksTo(phoneApp, `join/${reportId}/${code}`);
+      return sendPage(reply, { ...JOIN_PAGE, code, links });
+    },
+  );
+
+  app.get<{ Params: ReportParams }>(
+    '/claim/:reportId',
+    { schema: { params: reportParams }, attachValidation: true },
+    ({ params: { reportId }, validationError }, reply) => {
+      if (validationError) return sendPage(reply.status(404), BROKEN_LINK_PAGE);
+      return sendPage(reply, { ...CLAIM_PAGE, links: linksTo(phoneApp, `claim/${reportId}`) });
+    },
+  );
+
+  if (phoneApp.appleTeamId) {
+    app.get('/.well-known/apple-app-site-association', () => appleAssociation(phoneApp));
+  }
+  if (phoneApp.androidFingerprints.length > 0) {
+    app.get('/.well-known/assetlinks.json', () => androidAssociation(phoneApp));
+  }
+}
+
+function linksTo({ id, appStoreUrl }: AppIdentity, screen: string): Page['links'] {
+  return [
+    ...(appStoreUrl ? [{ label: 'App Store', href: appStoreUrl }] : []),
+    { label: 'Google Play', href: `https://play.google.com/store/apps/details?id=${id}` },
+    { label: 'Uygulamada aç / Open in the app', href: APP_SCHEME + screen },
+  ];
+}
+
+function appleAssociation({ id, appleTeamId }: AppIdentity): object {
+  const components = [{ '/': '/join/*' }, { '/': '/claim/*' }];
+  return { applinks: { details: [{ appIDs: [`${appleTeamId}.${id}`], components }] } };
+}
+
+function androidAssociation({ id, androidFingerprints }: AppIdentity): object {
+  const target = {
+    namespace: 'android_app',
+    package_name: id,
+    sha256_cert_fingerprints: androidFingerprints,
+  };
+  return [{ relation: ['delegate_permission/common.handle_all_urls'], target }];
+}
