@@ -1,12 +1,31 @@
 import { EventEmitter } from 'node:events';
+import type { Mail, Mailer } from '../apps/server/src/mail/mailer.ts';
+import type { Push, PushSender } from '../apps/server/src/push/push-sender.ts';
 
-/** Stands in for the mail server or the push service: keeps whatever it is given. */
-export class Outbox<Message> extends EventEmitter<{ sent: [Message] }> {
+/** Keeps whatever it is given, and tells its listeners. */
+class Outbox<Message> extends EventEmitter<{ sent: [Message] }> {
   readonly sent: Message[] = [];
 
-  async send(message: Message): Promise<'sent'> {
+  protected keep(message: Message): void {
     this.sent.push(message);
     this.emit('sent', message);
+  }
+}
+
+export class MailOutbox extends Outbox<Mail> implements Mailer {
+  async send(mail: Mail): Promise<'sent'> {
+    this.keep(mail);
     return 'sent';
+  }
+}
+
+export class PushOutbox extends Outbox<Push> implements PushSender {
+  async send(push: Push): Promise<{ ticket: string }> {
+    this.keep(push);
+    return { ticket: `ticket-${this.sent.length}` };
+  }
+
+  async receipt(): Promise<'no_complaint'> {
+    return 'no_complaint';
   }
 }

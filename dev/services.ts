@@ -3,20 +3,18 @@ import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import { buildServer } from '../apps/server/src/build-server.ts';
 import { openDatabase } from '../apps/server/src/db/database.ts';
-import type { Mail } from '../apps/server/src/mail/mailer.ts';
 import { createLog } from '../apps/server/src/monitoring/log.ts';
 import type { Monitor } from '../apps/server/src/monitoring/monitor.ts';
-import type { Push } from '../apps/server/src/push/push-sender.ts';
 import type { Services } from '../apps/server/src/services.ts';
 import { FakeAuthProvider } from './fake-auth.ts';
 import { FakeInsurer } from './insurer/fake-insurer.ts';
-import { Outbox } from './outbox.ts';
+import { MailOutbox, PushOutbox } from './outbox.ts';
 
 export interface DevServices extends Services {
   authProvider: FakeAuthProvider;
   insurer: FakeInsurer;
-  mailer: Outbox<Mail>;
-  push: Outbox<Push>;
+  mailer: MailOutbox;
+  push: PushOutbox;
   monitor: Monitor & { reports: Parameters<Monitor['report']>[] };
 }
 
@@ -64,8 +62,8 @@ export function devServices({
     log: createLog(logLevel, process.stdout),
     authProvider: new FakeAuthProvider(),
     insurer: new FakeInsurer(now),
-    mailer: new Outbox(),
-    push: new Outbox(),
+    mailer: new MailOutbox(),
+    push: new PushOutbox(),
     monitor: { reports, report: (...report) => reports.push(report) },
   };
 }

@@ -6,7 +6,9 @@ export interface Push {
   path: string;
 }
 
+/** `unregistered` is final for that token. Any other failure is thrown. */
 export interface PushSender {
-  /** `unregistered` is final for that token. A failure that is worth another try is thrown. */
-  send(push: Push): Promise<'sent' | 'unregistered'>;
+  send(push: Push): Promise<{ ticket: string } | 'unregistered'>;
+  /** What Apple or Google made of a push. It can take them half an hour to say. */
+  receipt(ticket: string): Promise<'no_complaint' | 'unregistered'>;
 }
