@@ -1,1 +1,3 @@
+export * from './limits.ts';
 export * from './media.ts';
+export * from './removal.ts';

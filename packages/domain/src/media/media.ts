@@ -1,9 +1,12 @@
 import type { Role } from '../report/party.ts';
+import type { ReportView } from '../report/report.ts';
 import type { Coordinates } from '../report/scene.ts';
 import type { Instant } from '../time.ts';
 
 export const MEDIA_KINDS = ['photo', 'video'] as const;
 export type MediaKind = (typeof MEDIA_KINDS)[number];
+
+export const MEDIA_TYPES: Record<MediaKind, string> = { photo: 'image/jpeg', video: 'video/mp4' };
 
 export type MediaStatus = 'pending' | 'uploading' | 'uploaded' | 'failed';
 
@@ -23,4 +26,16 @@ export interface MediaItem extends MediaDeclaration {
   role: Role;
   status: MediaStatus;
   uploadedAt: Instant | null;
+}
+
+/** Where to PUT a file's chunks, and the byte to begin with. */
+export interface Upload {
+  url: string;
+  offset: number;
+}
+
+export interface DeclarationAnswer {
+  report: ReportView;
+  /** Null when nothing is left to send: the item has arrived, or has been dropped. */
+  upload: Upload | null;
 }

@@ -28,6 +28,13 @@ CREATE TABLE `media` (
 	FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `removed_media` (
+	`report_id` text NOT NULL,
+	`id` text NOT NULL,
+	PRIMARY KEY(`report_id`, `id`),
+	FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `policy_lists` (
 	`user_id` text PRIMARY KEY NOT NULL,
 	`fetched_at` text NOT NULL,

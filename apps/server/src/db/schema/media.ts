@@ -21,3 +21,15 @@ export const media = sqliteTable(
   },
   (table) => [primaryKey({ columns: [table.reportId, table.id] })],
 );
+
+/** Remembered so that a late or repeated declaration does not bring a removed item back. */
+export const removedMedia = sqliteTable(
+  'removed_media',
+  {
+    reportId: text()
+      .notNull()
+      .references(() => reports.id, { onDelete: 'cascade' }),
+    id: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.reportId, table.id] })],
+);

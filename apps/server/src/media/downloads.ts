@@ -1,0 +1,31 @@
+import { readFile } from 'node:fs/promises';
+import type { MediaItem } from '@tutanak/domain';
+import sharp from 'sharp';
+import { Refusal } from '../http/refusal.ts';
+import { mediaPath } from '../reports/files.ts';
+import { requireParty } from '../reports/load.ts';
+import type { Services } from '../services.ts';
+import { requireItem, type MediaKey } from './rows.ts';
+
+const THUMBNAIL_SIDE = 320;
+
+export function viewUploadedItem(services: Services, userId: string, key: MediaKey): MediaItem {
+  requireParty(services, userId, key.reportId);
+  const item = requireItem(services, key);
+  if (item.status !== 'uploaded') throw new Refusal('not_found');
+  return item;
+}
+
+/** Made when it is asked for, which is once: the other driver's phone keeps it. */
+export async function makeThumbnail(
+  services: Services,
+  userId: string,
+  key: MediaKey,
+): Promise<Buffer> {
+  if (viewUploadedItem(services, userId, key).kind !== 'photo') throw new Refusal('not_found');
+  const photo = await readFile(mediaPath(services, key.reportId, key.mediaId));
+  return sharp(photo, { failOn: 'error', autoOrient: true })
+    .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE)
+    .jpeg()
+    .toBuffer();
+}

@@ -1,0 +1,71 @@
+import {
+  appendFileSync,
+  closeSync,
+  fsyncSync,
+  mkdirSync,
+  openSync,
+  renameSync,
+  rmSync,
+  statfsSync,
+  statSync,
+} from 'node:fs';
+import { open } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { Refusal } from '../http/refusal.ts';
+import { mediaPath, reportFolder } from '../reports/files.ts';
+import type { Services } from '../services.ts';
+import type { MediaKey } from './rows.ts';
+
+// Whatever changes a file is synchronous, like the database. So no repeated chunk and no deletion
+// can come between the check of a row and the change to its file.
+
+/** Where an upload grows. Only a file that has passed every check gets the item's own name. */
+export function partialPath(services: Services, { reportId, mediaId }: MediaKey): string {
+  return `${mediaPath(services, reportId, mediaId)}.part`;
+}
+
+export function receivedBytes(services: Services, key: MediaKey): number {
+  return statSync(partialPath(services, key), { throwIfNoEntry: false })?.size ?? 0;
+}
+
+/** If the server died with a whole file unchecked, it asks for the last byte again. */
+export function resumeOffset(services: Services, key: MediaKey, sizeBytes: number): number {
+  return Math.min(receivedBytes(services, key), sizeBytes - 1);
+}
+
+export function requireDiskSpace({ settings }: Services, bytes: number): void {
+  const { bavail, bsize } = statfsSync(settings.dataDir);
+  if (bavail * bsize - bytes < settings.minFreeDiskBytes) throw new Refusal('disk_full');
+}
+
+export function appendToPartial(services: Services, key: MediaKey, bytes: Buffer): void {
+  mkdirSync(reportFolder(services, key.reportId), { recursive: true });
+  appendFileSync(partialPath(services, key), bytes);
+}
+
+export async function syncPartial(services: Services, key: MediaKey): Promise<void> {
+  await using file = await open(partialPath(services, key), 'r+');
+  await file.sync();
+}
+
+export function keepPartial(services: Services, key: MediaKey): void {
+  renameSync(partialPath(services, key), mediaPath(services, key.reportId, key.mediaId));
+  // A new name survives a power cut only once the folder that lists it has been synced.
+  const folder = reportFolder(services, key.reportId);
+  syncFolder(folder);
+  syncFolder(dirname(folder));
+}
+
+export function eraseMediaFiles(services: Services, key: MediaKey): void {
+  rmSync(partialPath(services, key), { force: true });
+  rmSync(mediaPath(services, key.reportId, key.mediaId), { force: true });
+}
+
+function syncFolder(path: string): void {
+  const descriptor = openSync(path, 'r');
+  try {
+    fsyncSync(descriptor);
+  } finally {
+    closeSync(descriptor);
+  }
+}

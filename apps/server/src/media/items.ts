@@ -1,0 +1,75 @@
+import {
+  brokenLimit,
+  freeSlots,
+  isOpen,
+  removalRefusal,
+  type DeclarationAnswer,
+  type MediaDeclaration,
+  type ReportView,
+} from '@tutanak/domain';
+import { transact } from '../db/database.ts';
+import { media } from '../db/schema/media.ts';
+import { Refusal } from '../http/refusal.ts';
+import { recordEdit, recordProgress } from '../reports/changes.ts';
+import { viewReport } from '../reports/load.ts';
+import type { Services } from '../services.ts';
+import { eraseMediaFiles, requireDiskSpace, resumeOffset } from './files.ts';
+import { findItem, markRemoved, wasRemoved, type MediaKey } from './rows.ts';
+import { signedUploadUrl } from './upload-url.ts';
+
+/** The phone chooses the id, so repeating the call only gives a fresh URL and offset. */
+export function declareItem(
+  services: Services,
+  userId: string,
+  key: MediaKey,
+  declaration: MediaDeclaration,
+): DeclarationAnswer {
+  const report = takeSlot(services, viewReport(services, userId, key.reportId), key, declaration);
+  const item = report.media.find(({ id }) => id === key.mediaId);
+  if (item && item.role !== report.myRole) throw new Refusal('not_allowed');
+  if (!item || item.status === 'uploaded') return { report, upload: null };
+
+  const offset = resumeOffset(services, key, item.sizeBytes);
+  return { report, upload: { url: signedUploadUrl(services, key), offset } };
+}
+
+function takeSlot(
+  services: Services,
+  report: ReportView,
+  key: MediaKey,
+  declaration: MediaDeclaration,
+): ReportView {
+  if (findItem(services, key) || wasRemoved(services, key)) return report;
+  if (!isOpen(report)) throw new Refusal('report_closed');
+  const broken = brokenLimit(declaration);
+  if (broken) throw new Refusal(broken);
+  if (freeSlots(report.media, declaration.kind) === 0)
+    throw new Refusal(`${declaration.kind}_limit`);
+  requireDiskSpace(services, declaration.sizeBytes);
+
+  const { id: reportId, myRole } = report;
+  return transact(services.db, () => {
+    services.db
+      .insert(media)
+      .values({ ...declaration, reportId, id: key.mediaId, role: myRole, status: 'pending' })
+      .run();
+    return { ...recordEdit(services, reportId), myRole };
+  });
+}
+
+export function removeItem(services: Services, userId: string, key: MediaKey): ReportView {
+  const report = viewReport(services, userId, key.reportId);
+  const item = findItem(services, key);
+  const refusal = item && removalRefusal(report, item);
+  if (refusal) throw new Refusal(refusal);
+
+  const changed = transact(services.db, () => {
+    markRemoved(services, key);
+    if (!item) return report;
+    // Nobody has seen an item that never arrived, so dropping it leaves confirmations standing.
+    const record = item.status === 'uploaded' ? recordEdit : recordProgress;
+    return record(services, report.id);
+  });
+  eraseMediaFiles(services, key);
+  return { ...changed, myRole: report.myRole };
+}

@@ -1,0 +1,79 @@
+import type { MediaItem } from '@tutanak/domain';
+import { Refusal } from '../http/refusal.ts';
+import type { Services } from '../services.ts';
+import { checkFile, checkFirstBytes } from './checks.ts';
+import {
+  appendToPartial,
+  eraseMediaFiles,
+  keepPartial,
+  partialPath,
+  receivedBytes,
+  requireDiskSpace,
+  syncPartial,
+} from './files.ts';
+import { recordUploadProgress, requireItem, type MediaKey } from './rows.ts';
+
+export interface Chunk {
+  start: number;
+  fileSize: number;
+  bytes: Buffer;
+}
+
+/** By path. A last chunk that is repeated waits for the checks that are already under way. */
+const finishing = new Map<string, Promise<void>>();
+
+/** Gives the offset to go on from. That is the file's size only once it is checked and on disk. */
+export async function receiveChunk(
+  services: Services,
+  key: MediaKey,
+  chunk: Chunk,
+): Promise<number> {
+  const item = requireItem(services, key);
+  if (chunk.fileSize !== item.sizeBytes) throw new Refusal('invalid_request');
+  if (item.status === 'uploaded') return item.sizeBytes;
+
+  try {
+    if (chunk.start === receivedBytes(services, key)) append(services, key, item, chunk);
+    const received = receivedBytes(services, key);
+    if (received === item.sizeBytes) await finishOnce(services, key, item);
+    return received;
+  } catch (error) {
+    // An item that was removed during its checks has lost its file, and that is no failure.
+    requireItem(services, key);
+    if (error instanceof Refusal) {
+      eraseMediaFiles(services, key);
+      recordUploadProgress(services, key, { status: 'failed' });
+    }
+    throw error;
+  }
+}
+
+function append(services: Services, key: MediaKey, item: MediaItem, { start, bytes }: Chunk): void {
+  if (start === 0) checkFirstBytes(item.kind, bytes);
+  requireDiskSpace(services, item.sizeBytes - start);
+  appendToPartial(services, key, bytes);
+
+  const isLast = start + bytes.length === item.sizeBytes;
+  if (!isLast && item.status !== 'uploading') {
+    recordUploadProgress(services, key, { status: 'uploading' });
+  }
+}
+
+function finishOnce(services: Services, key: MediaKey, item: MediaItem): Promise<void> {
+  const path = partialPath(services, key);
+  const finished =
+    finishing.get(path) ?? finish(services, key, item).finally(() => finishing.delete(path));
+  finishing.set(path, finished);
+  return finished;
+}
+
+async function finish(services: Services, key: MediaKey, item: MediaItem): Promise<void> {
+  const [{ durationSec }] = await Promise.all([
+    checkFile(partialPath(services, key), item),
+    syncPartial(services, key),
+  ]);
+  requireItem(services, key);
+  keepPartial(services, key);
+  const uploadedAt = services.now().toISOString();
+  recordUploadProgress(services, key, { status: 'uploaded', uploadedAt, durationSec });
+}

@@ -1,0 +1,18 @@
+import { isOpen, type ReportView } from '../report/report.ts';
+import type { MediaItem } from './media.ts';
+
+/**
+ * Why a driver may not take an item out of the report. They may remove their own, and drop one of
+ * the other's that has not arrived. What was signed for goes only if its owner cannot send it.
+ */
+export function removalRefusal(
+  report: Pick<ReportView, 'myRole' | 'outcome' | 'signing'>,
+  item: Pick<MediaItem, 'id' | 'role' | 'status'>,
+): 'report_closed' | 'not_allowed' | 'report_signed' | null {
+  const isOwn = item.role === report.myRole;
+  const hasArrived = item.status === 'uploaded';
+  if (!isOpen(report)) return 'report_closed';
+  if (!isOwn && hasArrived) return 'not_allowed';
+  if (isOwn && !hasArrived) return null;
+  return report.signing?.mediaIds.includes(item.id) ? 'report_signed' : null;
+}
