@@ -2,6 +2,7 @@ import {
   BLANK_SECTION,
   instantAfter,
   MINUTE,
+  scenarioDraft,
   type PartySection,
   type Scene,
 } from '@tutanak/domain';
@@ -27,10 +28,8 @@ export const SECTION_A: PartySection = {
   insurerCode: '007',
   insurerName: 'Anadolu Sigorta',
   policyNo: '700100101',
-  circumstances: ['waiting_in_traffic'],
+  ...scenarioDraft({ id: 'rear_end', car: 'second', mirrored: false }, 'tr'),
   statement: 'Kırmızı ışıkta bekliyordum.',
-  damageZones: ['rear'],
-  impactPoint: 'rear',
 };
 
 export const SECTION_B: PartySection = {
@@ -43,8 +42,6 @@ export const SECTION_B: PartySection = {
   insurerCode: '045',
   insurerName: 'Allianz Sigorta',
   policyNo: '450200201',
-  circumstances: ['hit_rear'],
+  ...scenarioDraft({ id: 'rear_end', car: 'first', mirrored: false }, 'tr'),
   statement: 'Öndeki araç durduğunda fren yaptım.',
-  damageZones: ['front'],
-  impactPoint: 'front',
 };

@@ -1,1 +1,3 @@
+export * from './changes.ts';
+export * from './doubts.ts';
 export * from './missing.ts';

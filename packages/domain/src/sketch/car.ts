@@ -1,14 +1,27 @@
-import type { DamageZone, ImpactPoint, PartySection, Role } from '../report/party.ts';
+import {
+  DAMAGE_ZONES,
+  type DamageZone,
+  type ImpactPoint,
+  type PartySection,
+  type Role,
+} from '../report/party.ts';
 import { group, path, type Drawing, type Point, type Shape } from './drawing.ts';
 
-export const ROLE_COLOURS: Record<Role, { fill: string; onFill: string; tint: string }> = {
-  A: { fill: '#1F5FBF', onFill: '#FFFFFF', tint: '#CFE0F8' },
-  B: { fill: '#F2A900', onFill: '#1D1820', tint: '#FCE9B8' },
+export interface CarColours {
+  fill: string;
+  onFill: string;
+  /** Dark enough for an arrow on asphalt. */
+  line: string;
+}
+
+export const ROLE_COLOURS: Record<Role, CarColours & { tint: string }> = {
+  A: { fill: '#1F5FBF', onFill: '#FFFFFF', line: '#174A96', tint: '#CFE0F8' },
+  B: { fill: '#F2A900', onFill: '#1D1820', line: '#8F5F00', tint: '#FCE9B8' },
 };
 
-const INK = '#2B2530';
+export const INK = '#2B2530';
+export const DAMAGE = '#D3261C';
 const GLASS = '#46505E';
-const DAMAGE = '#D3261C';
 
 // The car is 80 wide and 180 long, centred on the origin, with its nose up.
 const BODY =
@@ -45,6 +58,11 @@ export const IMPACT_SPOTS: Record<ImpactPoint, Point & { rotation: number }> = {
   front_left: { x: -34, y: -80, rotation: 315 },
   roof: { x: 0, y: 0, rotation: 0 },
 };
+
+/** The zone that a point lies in, or the two that meet at a corner. */
+export function zonesAt(point: ImpactPoint): DamageZone[] {
+  return DAMAGE_ZONES.filter((zone) => point.split('_').includes(zone));
+}
 
 export const DAMAGE_DIAGRAM = { width: 200, height: 270 } as const;
 

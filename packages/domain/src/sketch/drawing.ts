@@ -1,4 +1,7 @@
-/** A picture as data, which the screen draws as SVG and the PDF draws with pdfkit. */
+/**
+ * A picture as data, which the screen draws as SVG and the PDF draws with pdfkit. Whatever reaches
+ * past its edges is cut off.
+ */
 export interface Drawing {
   width: number;
   height: number;
@@ -40,6 +43,15 @@ export interface GroupShape extends Point {
   rotation: number;
   scale: number;
   shapes: Shape[];
+}
+
+/** The point after turning it clockwise about the origin. */
+export function turned({ x, y }: Point, degrees: number): Point {
+  const angle = (degrees * Math.PI) / 180;
+  return {
+    x: x * Math.cos(angle) - y * Math.sin(angle),
+    y: x * Math.sin(angle) + y * Math.cos(angle),
+  };
 }
 
 export function path(d: string, paint: Paint): PathShape {

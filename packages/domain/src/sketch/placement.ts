@@ -25,6 +25,7 @@ export const SCENARIO_IDS = [
   'reversing',
   'lane_change',
   'leaving_parking',
+  'car_park',
   'door_opened',
   'junction',
   'left_turn',

@@ -1,0 +1,53 @@
+import { MEDIA_KINDS, type MediaKind } from '../media/media.ts';
+import { isSame, type ReportContent } from '../report/fingerprint.ts';
+import { BLANK_SECTION, ROLES, type PartySection, type Role } from '../report/party.ts';
+import { partyOf } from '../report/report.ts';
+import { sketchDrawing } from '../sketch/sketch.ts';
+
+export const SCENE_ENTRIES = ['occurredAt', 'addressText', 'coordinates'] as const;
+export type SceneEntry = (typeof SCENE_ENTRIES)[number];
+
+/** The car's place is not among these, since it shows as a change of the sketch. */
+export type SectionEntry = Exclude<keyof PartySection, 'car'>;
+
+const SECTION_ENTRIES = Object.keys(BLANK_SECTION).filter((key) => key !== 'car') as SectionEntry[];
+
+export type ContentChange =
+  | { part: 'scene'; entry: SceneEntry }
+  | { part: 'driver'; role: Role }
+  | { part: 'section'; role: Role; entry: SectionEntry }
+  | { part: 'media'; role: Role; kind: MediaKind; added: number; removed: number }
+  | { part: 'sketch' };
+
+/** Every difference between what a driver confirmed and what the report says now. */
+export function changesBetween(before: ReportContent, after: ReportContent): ContentChange[] {
+  const changes: ContentChange[] = SCENE_ENTRIES.filter(
+    (entry) => !isSame(before.scene[entry], after.scene[entry]),
+  ).map((entry) => ({ part: 'scene', entry }));
+  for (const role of ROLES) {
+    changes.push(...partyChanges(before, after, role), ...mediaChanges(before, after, role));
+  }
+  if (!isSame(sketchDrawing(before), sketchDrawing(after))) changes.push({ part: 'sketch' });
+  return changes;
+}
+
+function partyChanges(before: ReportContent, after: ReportContent, role: Role): ContentChange[] {
+  const [was, is] = [partyOf(before, role), partyOf(after, role)];
+  if (was?.maskedId !== is?.maskedId || was?.fullName !== is?.fullName) {
+    return [{ part: 'driver', role }];
+  }
+  return SECTION_ENTRIES.filter((entry) => !isSame(was?.section[entry], is?.section[entry])).map(
+    (entry) => ({ part: 'section', role, entry }),
+  );
+}
+
+function mediaChanges(before: ReportContent, after: ReportContent, role: Role): ContentChange[] {
+  return MEDIA_KINDS.flatMap((kind): ContentChange[] => {
+    const countOnlyIn = (one: ReportContent, other: ReportContent): number =>
+      one.media
+        .filter((item) => item.role === role && item.kind === kind)
+        .filter((item) => !other.media.some(({ id }) => id === item.id)).length;
+    const [added, removed] = [countOnlyIn(after, before), countOnlyIn(before, after)];
+    return added + removed > 0 ? [{ part: 'media', role, kind, added, removed }] : [];
+  });
+}
