@@ -12,7 +12,9 @@ import { renderPdf } from './document.ts';
 
 export function reportPdf(_services: Services, report: Report): Promise<Buffer> {
   const words = REPORT_WORDING.tr;
-  return renderPdf('Kaza tutanağı', (pdf) => {
+  const title = { tr: 'Kaza tutanağı', en: 'Accident report' };
+  return renderPdf({ title, footer: [] }, (pdf) => {
+    pdf.font('regular');
     pdf.text(`${formatInstant(report.scene.occurredAt)} ${describePlace(report.scene)}`);
     pdf.text(insurerRefOf(report) ?? '');
     for (const { role, fullName, section } of report.parties) {

@@ -1,0 +1,47 @@
+import type { Drawing, LabelShape, PathShape, Shape } from '@tutanak/domain';
+import type { Block, Pdf } from './blocks.ts';
+import { setStyle } from './text.ts';
+
+/** A drawing of the domain as vectors, scaled to the width that it is given. */
+export function picture(drawing: Drawing): Block {
+  return (pdf, width) => {
+    const scale = width / drawing.width;
+    return {
+      height: drawing.height * scale,
+      draw(x, y) {
+        pdf.save().translate(x, y).scale(scale);
+        pdf.rect(0, 0, drawing.width, drawing.height).clip().lineCap('round').lineJoin('round');
+        for (const shape of drawing.shapes) drawShape(pdf, shape);
+        pdf.restore();
+      },
+    };
+  };
+}
+
+function drawShape(pdf: Pdf, shape: Shape): void {
+  pdf.save();
+  switch (shape.kind) {
+    case 'path':
+      drawPath(pdf, shape);
+      break;
+    case 'label':
+      drawLabel(pdf, shape);
+      break;
+    case 'group':
+      pdf.translate(shape.x, shape.y).rotate(shape.rotation).scale(shape.scale);
+      for (const member of shape.shapes) drawShape(pdf, member);
+  }
+  pdf.restore();
+}
+
+function drawPath(pdf: Pdf, { d, fill, stroke, strokeWidth = 1, dash, opacity }: PathShape): void {
+  if (opacity !== undefined) pdf.opacity(opacity);
+  if (dash) pdf.dash(dash[0], { space: dash[1] });
+  if (fill) pdf.path(d).fill(fill);
+  if (stroke) pdf.lineWidth(strokeWidth).path(d).stroke(stroke);
+}
+
+function drawLabel(pdf: Pdf, { text, x, y, size, fill }: LabelShape): void {
+  setStyle(pdf, { font: 'bold', size, colour: fill });
+  pdf.text(text, x - pdf.widthOfString(text) / 2, y, { lineBreak: false, baseline: 'middle' });
+}
