@@ -1,7 +1,10 @@
 import type { Device } from '../../../apps/mobile/src/device/device.ts';
 import { BrowserDateTimePicker } from './date-time-picker.tsx';
+import { browserFiles } from './files.ts';
+import { browserGallery } from './gallery.ts';
 import { browserOtherApps } from './other-apps.ts';
 import { BrowserQrScanner } from './qr-scanner.tsx';
+import { reencodeBrowserPhoto } from './reencode-photo.ts';
 
 const KADIKOY = { lat: 40.96634, lng: 29.06291 };
 
@@ -15,6 +18,9 @@ export function browserDevice(): Device {
       remove: (key) => localStorage.removeItem(key),
       keys: () => Object.keys(localStorage),
     },
+    files: browserFiles,
+    gallery: browserGallery,
+    reencodePhoto: reencodeBrowserPhoto,
     keychain: {
       get: async (name) => localStorage.getItem(`keychain/${name}`),
       set: async (name, secret) => localStorage.setItem(`keychain/${name}`, secret),

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Device } from '../../../apps/mobile/src/device/device.ts';
 import type { World } from '../world.ts';
+import { TestFiles } from './files.ts';
 import { TestNotifications } from './notifications.ts';
 
 export const HERE = { lat: 40.96634, lng: 29.06291 };
@@ -47,6 +48,18 @@ export class TestDevice implements Device {
     remove: (key) => void this.stored.delete(key),
     keys: () => [...this.stored.keys()],
   };
+
+  files = new TestFiles();
+
+  /** The sample files that the driver chooses when the gallery opens. */
+  picks = [];
+
+  gallery = {
+    pick: async () => this.picks.map((file) => this.files.capture(file)),
+    recover: async () => [],
+  };
+
+  reencodePhoto = async (uri) => uri;
 
   keychain = {
     get: async (name) => this.secrets.get(name) ?? null,

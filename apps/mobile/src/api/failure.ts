@@ -1,6 +1,6 @@
 import type { ErrorCode } from '@tutanak/domain';
 
-export type FailureCode = ErrorCode | 'offline';
+export type FailureCode = ErrorCode | 'offline' | 'phone_full';
 
 /** A call that the server refused or never answered. */
 export class Failure extends Error {

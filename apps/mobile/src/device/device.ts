@@ -1,6 +1,8 @@
 import type { ComponentType } from 'react';
 import type { DateTimePickerProps } from './date-time-picker.tsx';
 import type { Dialogs } from './dialogs.ts';
+import type { Files } from './files.ts';
+import type { Gallery } from './gallery.ts';
 import type { Haptics } from './haptics.ts';
 import type { Keychain } from './keychain.ts';
 import type { Location } from './location.ts';
@@ -8,6 +10,7 @@ import type { Network } from './network.ts';
 import type { Notifications } from './notifications.ts';
 import type { OtherApps } from './other-apps.ts';
 import type { QrScannerProps } from './qr-scanner.tsx';
+import type { ReencodePhoto } from './reencode-photo.ts';
 import type { ScreenLock } from './screen-lock.ts';
 import type { SignInSheet } from './sign-in-sheet.ts';
 import type { Storage } from './storage.ts';
@@ -20,6 +23,9 @@ export interface Device {
   /** From a secure generator. */
   randomBytes: (count: number) => Uint8Array;
   storage: Storage;
+  files: Files;
+  gallery: Gallery;
+  reencodePhoto: ReencodePhoto;
   keychain: Keychain;
   network: Network;
   signInSheet: SignInSheet;

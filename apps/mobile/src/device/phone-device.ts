@@ -3,6 +3,8 @@ import { getLocales } from 'expo-localization';
 import { PhoneDateTimePicker } from './date-time-picker.tsx';
 import type { Device } from './device.ts';
 import { phoneDialogs } from './dialogs.ts';
+import { phoneFiles } from './files.ts';
+import { phoneGallery } from './gallery.ts';
 import { phoneHaptics } from './haptics.ts';
 import { phoneKeychain } from './keychain.ts';
 import { phoneLocation } from './location.ts';
@@ -10,6 +12,7 @@ import { phoneNetwork } from './network.ts';
 import { phoneNotifications } from './notifications.ts';
 import { phoneOtherApps } from './other-apps.ts';
 import { PhoneQrScanner } from './qr-scanner.tsx';
+import { reencodePhonePhoto } from './reencode-photo.ts';
 import { phoneScreenLock } from './screen-lock.ts';
 import { phoneSignInSheet } from './sign-in-sheet.ts';
 import { phoneStorage } from './storage.ts';
@@ -20,6 +23,9 @@ export function phoneDevice(): Device {
     languageCode: getLocales()[0].languageCode ?? 'tr',
     randomBytes: (count) => getRandomValues(new Uint8Array(count)),
     storage: phoneStorage,
+    files: phoneFiles,
+    gallery: phoneGallery,
+    reencodePhoto: reencodePhonePhoto,
     keychain: phoneKeychain,
     network: phoneNetwork,
     signInSheet: phoneSignInSheet,

@@ -45,6 +45,7 @@ export const FAILURES = bilingual<{ failure: Record<FailureCode, string> }>(
       media_hash_mismatch: 'Dosya yolda bozuldu. Tekrar deneyin.',
       image_dimensions: 'Fotoğrafın boyutları kabul edilemeyecek kadar büyük.',
       upload_url_expired: 'Yüklemenin süresi doldu. Tekrar deneyin.',
+      phone_full: 'Telefonunuzda yeterli yer yok. Biraz yer açıp tekrar deneyin.',
       disk_full: 'Sunucuda şu an yer yok. Dosya telefonunuzda duruyor; daha sonra tekrar deneyin.',
       query_quota_exceeded: 'Günlük sorgu sınırına ulaştınız. Yarın tekrar deneyin.',
       email_code_wrong: 'Kod yanlış. E-postadaki altı rakamı kontrol edin.',
@@ -95,6 +96,7 @@ export const FAILURES = bilingual<{ failure: Record<FailureCode, string> }>(
       media_wrong_type: 'This file is not a supported photo or video.',
       media_damaged: 'The file is damaged or incomplete. Take it again.',
       media_hash_mismatch: 'The file was damaged on its way. Try again.',
+      phone_full: 'Your phone is nearly full. Free some space and try again.',
       image_dimensions: 'The photo’s dimensions are too large.',
       upload_url_expired: 'The upload took too long. Try again.',
       disk_full:

@@ -9,6 +9,9 @@ import { userStorage } from '../../storage/user-storage.ts';
 import { DamageHistory } from '../damage/damage-history.ts';
 import { SavedDetailsStore } from '../reports/details/saved-details-store.ts';
 import { Joining } from '../reports/join/joining.ts';
+import { MediaIntake } from '../reports/media/intake.ts';
+import { Uploader } from '../reports/media/uploader.ts';
+import { userFolder } from '../reports/media/user-files.ts';
 import { ReportStore } from '../reports/sync/report-store.ts';
 import { ReportSync } from '../reports/sync/report-sync.ts';
 import { SyncLoop } from '../reports/sync/sync-loop.ts';
@@ -22,6 +25,8 @@ export interface Session {
   queryClient: QueryClient;
   reports: ReportStore;
   reportSync: ReportSync;
+  mediaIntake: MediaIntake;
+  uploader: Uploader;
   joining: Joining;
   savedDetails: SavedDetailsStore;
   damageHistory: DamageHistory;
@@ -48,8 +53,10 @@ export function createSession(device: Device, http: KyInstance, account: Account
     damageHistory.sync(),
     ...reportSync.sync(),
   ]);
-  const reports = new ReportStore(storage, device, syncLoop);
+  const reports = new ReportStore(storage, userFolder(account.id), device, syncLoop);
   const reportSync = new ReportSync({ api, device, reports }, syncLoop);
+  const mediaIntake = new MediaIntake(storage, device, reports);
+  const uploader = new Uploader({ api, device, reports }, http);
   const joining = new Joining(storage, api, reports, syncLoop);
   const savedDetails = new SavedDetailsStore(storage, api, syncLoop);
   const damageHistory = new DamageHistory(storage, api, syncLoop);
@@ -62,15 +69,20 @@ export function createSession(device: Device, http: KyInstance, account: Account
     queryClient,
     reports,
     reportSync,
+    mediaIntake,
+    uploader,
     joining,
     savedDetails,
     damageHistory,
     syncLoop,
     start() {
       syncLoop.start();
+      uploader.start();
+      void mediaIntake.recoverPicks();
     },
     stop() {
       syncLoop.stop();
+      uploader.stop();
     },
   };
 }

@@ -11,6 +11,7 @@ import {
   type Scene,
 } from '@tutanak/domain';
 import type { FailureCode } from '../../../api/failure.ts';
+import { mediaIn, overlayMedia, type OwnMedia } from '../media/own-media.ts';
 
 export interface Unsent<Section> {
   seq: number;
@@ -29,6 +30,9 @@ export interface ReportDocument {
   seq: number;
   unsent: { scene: Unsent<Scene> | null; party: Unsent<PartySection> | null };
   halfTyped: HalfTyped;
+  media: OwnMedia[];
+  /** The ids of items that were deleted or dropped here, until the server has heard of it. */
+  removals: string[];
   /** What the driver asked for last, until the server has done it. */
   request: { kind: 'submit'; revision: number } | { kind: 'delete' } | null;
   /** Why the server would not take the work. Nothing more is sent until the driver acts. */
@@ -44,6 +48,8 @@ export function newDocument(server: ReportView, writerId: string): ReportDocumen
     seq: 0,
     unsent: { scene: null, party: null },
     halfTyped: {},
+    media: [],
+    removals: [],
     request: null,
     refusal: null,
     confirmed: null,
@@ -56,8 +62,9 @@ export function isOnServer({ server }: ReportDocument): boolean {
 
 /** Whether the phone holds content that the server, and so the other driver, has not seen. */
 export function hasUnsentContent(document: ReportDocument): boolean {
-  const { server, unsent } = document;
+  const { server, unsent, removals } = document;
   if (!isOpen(server)) return false;
+  if (removals.length > 0 || mediaIn(document, 'undeclared').length > 0) return true;
   return !isOnServer(document) || unsent.scene !== null || unsent.party !== null;
 }
 
@@ -80,7 +87,8 @@ export function ownSection(document: ReportDocument): PartySection {
   return partyOf(report, report.myRole)?.section ?? BLANK_SECTION;
 }
 
-function overlay({ server, unsent }: ReportDocument): ReportView {
+function overlay(document: ReportDocument): ReportView {
+  const { server, unsent } = document;
   if (!isOpen(server)) return server;
   const scene = unsent.scene?.value ?? server.scene;
   const parties = server.parties.map((party) =>
@@ -88,12 +96,16 @@ function overlay({ server, unsent }: ReportDocument): ReportView {
       ? { ...party, section: unsent.party.value }
       : party,
   );
-  if (isSame([scene, parties], [server.scene, server.parties])) return server;
+  const { media, isEdit } = overlayMedia(document);
+  if (!isEdit && isSame([scene, parties], [server.scene, server.parties])) {
+    return { ...server, media };
+  }
 
   // The server will clear both confirmations as soon as it hears of this.
   const edited = {
     ...server,
     scene,
+    media,
     parties: parties.map((party) => ({ ...party, confirmedAt: null })),
   };
   return { ...edited, state: deriveState(edited) };

@@ -2,6 +2,7 @@ import { inviteFrom, makeJoinCode, type ReportView } from '@tutanak/domain';
 import type { Api } from '../../../api/api.ts';
 import { failureCodeOf, isTemporary } from '../../../api/failure.ts';
 import type { Device } from '../../../device/device.ts';
+import { pushMedia } from '../media/push-media.ts';
 import { isOnServer, shownReport, withAnswer } from './document.ts';
 import { pullReport } from './pull.ts';
 import type { ReportStore } from './report-store.ts';
@@ -24,6 +25,7 @@ export async function pushReport(context: SyncContext, id: string): Promise<void
     await pushDraft(context, id);
     await pushSection(context, id, 'party');
     await pushSection(context, id, 'scene');
+    await pushMedia(context, id);
     await pushSubmission(context, id);
   } catch (error) {
     if (isTemporary(error)) throw error;

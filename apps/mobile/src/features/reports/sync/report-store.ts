@@ -4,6 +4,7 @@ import type { Device } from '../../../device/device.ts';
 import { newId } from '../../../device/new-id.ts';
 import type { Storage } from '../../../device/storage.ts';
 import { stored, type Stored } from '../../../storage/stored.ts';
+import { mediaIn } from '../media/own-media.ts';
 import {
   hasUnsentContent,
   newDocument,
@@ -29,11 +30,13 @@ export class ReportStore {
   readonly gone = createStore<Record<string, true>>(() => ({}));
   readonly #documents = new Map<string, Stored<ReportDocument | null>>();
   readonly #storage: Storage;
+  readonly #folder: string;
   readonly #device: Device;
   readonly #loop: SyncLoop;
 
-  constructor(storage: Storage, device: Device, loop: SyncLoop) {
+  constructor(storage: Storage, folder: string, device: Device, loop: SyncLoop) {
     this.#storage = storage;
+    this.#folder = folder;
     this.#device = device;
     this.#loop = loop;
     this.index = stored<ListedReport[]>(storage, 'report-index', []);
@@ -46,6 +49,11 @@ export class ReportStore {
 
   get(id: string): ReportDocument | null {
     return this.#stored(id).getState();
+  }
+
+  /** Where this phone keeps the report's photos and video. */
+  folderOf(id: string): string {
+    return `${this.#folder}/${id}`;
   }
 
   /** A change by the driver: stored at once, and sent when they pause. */
@@ -78,6 +86,8 @@ export class ReportStore {
   }
 
   remove(id: string): void {
+    // An id with no document can be anything that a link said, so it must name no folder.
+    if (this.get(id)) this.#device.files.eraseFolder(this.folderOf(id));
     this.gone.setState({ [id]: true });
     this.#stored(id).save(null);
     this.#saveIndex(this.index.getState().filter((entry) => entry.id !== id));
@@ -88,7 +98,10 @@ export class ReportStore {
     if (document === this.get(id)) return;
     const entry: ListedReport = {
       ...summarise(shownReport(document)),
-      unsent: hasUnsentContent(document) || document.request !== null,
+      unsent:
+        hasUnsentContent(document) ||
+        document.request !== null ||
+        mediaIn(document, 'sending').length > 0,
       deleted: document.request?.kind === 'delete',
     };
     // The index goes first. Killed between the two, the app looks for unsent work once too often,

@@ -1,0 +1,30 @@
+import { newId } from '../../../device/new-id.ts';
+import type { SyncContext } from '../sync/push.ts';
+import { withOwnMedia, type Transfer } from './own-media.ts';
+import { filePath } from './user-files.ts';
+
+/**
+ * Copies this phone's own files from one report into another, as new unsent items. Repeating it
+ * adds nothing, and a file that the other report already lists as this driver's gets no second slot.
+ */
+export async function copyOwnMedia(
+  { device, reports }: Pick<SyncContext, 'device' | 'reports'>,
+  fromReportId: string,
+  toReportId: string,
+): Promise<void> {
+  for (const { declaration, path: fromPath } of reports.get(fromReportId)?.media ?? []) {
+    const { sha256, kind } = declaration;
+    const target = reports.get(toReportId);
+    if (!target || target.media.some((own) => own.declaration.sha256 === sha256)) continue;
+
+    const { media, myRole } = target.server;
+    const listed = media.find((item) => item.role === myRole && item.sha256 === sha256);
+    const id = listed?.id ?? newId(device);
+    const path = filePath(reports.folderOf(toReportId), id, kind);
+    const transfer: Transfer = { kind: listed?.status === 'uploaded' ? 'ended' : 'undeclared' };
+    await device.files.copy(fromPath, path);
+    reports.edit(toReportId, (document) =>
+      withOwnMedia(document, { id, path, declaration, transfer }),
+    );
+  }
+}

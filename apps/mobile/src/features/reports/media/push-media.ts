@@ -1,0 +1,68 @@
+import type { DeclarationAnswer, ReportView } from '@tutanak/domain';
+import { failureCodeOf, isTemporary } from '../../../api/failure.ts';
+import { withAnswer } from '../sync/document.ts';
+import { pullReport } from '../sync/pull.ts';
+import type { SyncContext } from '../sync/push.ts';
+import { mediaIn, withTransfer, type OwnMedia, type Transfer } from './own-media.ts';
+
+export function mediaUrl(reportId: string, mediaId: string): string {
+  return `/v1/reports/${reportId}/media/${mediaId}`;
+}
+
+/** Tells the server which items come and go. Removals are first, since they free slots. */
+export async function pushMedia(context: SyncContext, reportId: string): Promise<void> {
+  const document = context.reports.get(reportId);
+  if (!document) return;
+  for (const mediaId of document.removals) await pushRemoval(context, reportId, mediaId);
+  for (const own of mediaIn(document, 'undeclared')) await pushDeclaration(context, reportId, own);
+}
+
+/** For an item that has its slot, this only asks where its upload stands. */
+export async function declareMedia(
+  { api, reports }: SyncContext,
+  reportId: string,
+  own: OwnMedia,
+): Promise<void> {
+  const { report, upload } = await api.send<DeclarationAnswer>(
+    'PUT',
+    mediaUrl(reportId, own.id),
+    own.declaration,
+  );
+  const transfer: Transfer = upload ? { kind: 'sending', upload } : { kind: 'ended' };
+  reports.update(reportId, (current) =>
+    withTransfer(withAnswer(current, report), own.id, transfer),
+  );
+}
+
+async function pushDeclaration(
+  context: SyncContext,
+  reportId: string,
+  own: OwnMedia,
+): Promise<void> {
+  try {
+    await declareMedia(context, reportId, own);
+  } catch (error) {
+    if (!concernsOnlyTheItem(error)) throw error;
+    const transfer: Transfer = { kind: 'turned_away', reason: failureCodeOf(error) };
+    context.reports.update(reportId, (current) => withTransfer(current, own.id, transfer));
+  }
+}
+
+async function pushRemoval(context: SyncContext, reportId: string, mediaId: string): Promise<void> {
+  const { api, reports } = context;
+  try {
+    reports.adopt(await api.send<ReportView>('DELETE', mediaUrl(reportId, mediaId)));
+  } catch (error) {
+    if (!concernsOnlyTheItem(error)) throw error;
+    // The item has arrived after all, or the report has closed. Either way it stays, and is shown.
+    await pullReport(context, reportId);
+  }
+  reports.update(reportId, (current) => ({
+    ...current,
+    removals: current.removals.filter((id) => id !== mediaId),
+  }));
+}
+
+function concernsOnlyTheItem(error: unknown): boolean {
+  return !isTemporary(error) && failureCodeOf(error) !== 'not_found';
+}
