@@ -1,6 +1,12 @@
 import { test } from '../browser/browser-test.ts';
 import { t } from '../browser/look.ts';
-import { joinByScanning, readInvite, startReport, typeLicence } from '../browser/report-steps.ts';
+import {
+  joinByScanning,
+  pickScenario,
+  readInvite,
+  startReport,
+  typeLicence,
+} from '../browser/report-steps.ts';
 
 test('two drivers go from sign-in to an accepted report', async ({ newPhone, world }) => {
   const [ayse, burak] = [await newPhone(), await newPhone()];
@@ -11,17 +17,12 @@ test('two drivers go from sign-in to an accepted report', async ({ newPhone, wor
   await ayse.tap(t('common.continue'));
   await joinByScanning(burak, (await readInvite(ayse)).link);
   await ayse.tap(t('common.continue'));
-  for (const [phone, circumstance, zone] of [
-    [ayse, 'waiting_in_traffic', 'rear'],
-    [burak, 'hit_rear', 'front'],
-  ]) {
+  for (const phone of [ayse, burak]) {
     await typeLicence(phone, '104512', '12052015');
     await phone.tap(t('common.continue'));
-    await phone.tap(t(`circumstance.${circumstance}`), 'checkbox');
-    await phone.tap(t('common.continue'));
-    await phone.tap(t(`carPart.${zone}`), 'checkbox');
-    await phone.tap(t('common.continue'));
   }
+  await pickScenario(ayse, 'rear_end', 'second');
+  await burak.tap(t('scenario.accept'));
   await burak.tap(t('review.confirm'));
   await ayse.tap(t('review.confirm'));
   await ayse.tap(t('review.submit'));

@@ -1,6 +1,12 @@
+import { scenarioTitle } from '@tutanak/domain';
 import { test } from '../browser/browser-test.ts';
-import { t } from '../browser/look.ts';
-import { answerSafetyQuestions, readInvite, typeLicence } from '../browser/report-steps.ts';
+import { LOOK, t } from '../browser/look.ts';
+import {
+  answerSafetyQuestions,
+  pickCar,
+  readInvite,
+  typeLicence,
+} from '../browser/report-steps.ts';
 import { SECTION_B } from '../support/samples.ts';
 
 test('a report from Welcome to the verdict', async ({ newPhone, world }) => {
@@ -23,11 +29,10 @@ test('a report from Welcome to the verdict', async ({ newPhone, world }) => {
   await typeLicence(ayse, '104512', '12052015');
   await ayse.photograph('report-07-details');
   await ayse.tap(t('common.continue'));
-  await ayse.tap(t('circumstance.waiting_in_traffic'), 'checkbox');
-  await ayse.photograph('report-08-circumstances');
-  await ayse.tap(t('common.continue'));
-  await ayse.tap(t('carPart.rear'), 'checkbox');
-  await ayse.photograph('report-09-damage');
+  await ayse.photograph('report-08-what-happened');
+  await ayse.tap(scenarioTitle('rear_end', LOOK.language));
+  await pickCar(ayse, 'rear_end', 'second');
+  await ayse.photograph('report-09-which-car');
   await ayse.tap(t('common.continue'));
   await ayse.photograph('report-10-review-waiting');
 

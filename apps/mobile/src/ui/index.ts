@@ -4,6 +4,7 @@ export * from './chip.tsx';
 export * from './choice.tsx';
 export * from './empty-state.tsx';
 export * from './facts.tsx';
+export * from './fold.tsx';
 export * from './fonts.ts';
 export * from './header-button.tsx';
 export * from './icon.tsx';

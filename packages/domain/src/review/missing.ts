@@ -2,7 +2,7 @@ import type { MediaKind } from '../media/media.ts';
 import { missingDetails } from '../report/party-fields.ts';
 import type { Role } from '../report/party.ts';
 import { partyOf, type Party, type Report } from '../report/report.ts';
-import { hasPlace, type Scene } from '../report/scene.ts';
+import { hasPlace } from '../report/scene.ts';
 
 export type MissingPart =
   | 'place'
@@ -26,7 +26,7 @@ type Checked = Pick<Report, 'scene' | 'parties' | 'media'>;
 export function missingToConfirm(report: Checked): Missing[] {
   const missing: Missing[] = [];
   if (!hasPlace(report.scene)) missing.push({ role: 'A', part: 'place' });
-  missing.push(...report.parties.flatMap((party) => missingFromParty(party, report.scene)));
+  missing.push(...report.parties.flatMap((party) => missingFromParty(party, report)));
   if (!partyOf(report, 'B')?.verified) missing.push({ role: 'B', part: 'second_driver' });
   return [...missing, ...missingUploads(report, 'photo')];
 }
@@ -38,12 +38,16 @@ export function missingToSubmit(report: Checked): Missing[] {
   return [...missingToConfirm(report), ...missingUploads(report, 'video'), ...confirmations];
 }
 
-function missingFromParty({ role, section }: Party, scene: Scene): Missing[] {
+function missingFromParty({ role, section }: Party, report: Checked): Missing[] {
   const parts: MissingPart[] = [];
   if (missingDetails(section).length > 0) parts.push('details');
   if (section.circumstances.length === 0) parts.push('circumstances');
   if (section.damageZones.length === 0 || section.impactPoint === null) parts.push('damage');
-  if (section.car !== null && section.car.layout !== scene.layout) parts.push('sketch');
+  // The road is not settled until driver A has said what happened, and B may be quicker.
+  const roadIsSettled = partyOf(report, 'A')?.section.circumstances.length !== 0;
+  if (roadIsSettled && section.car && section.car.layout !== report.scene.layout) {
+    parts.push('sketch');
+  }
   return parts.map((part) => ({ role, part }));
 }
 

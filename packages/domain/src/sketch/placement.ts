@@ -1,3 +1,5 @@
+import type { Role } from '../report/party.ts';
+
 export const ROAD_LAYOUTS = [
   'straight',
   'junction',
@@ -17,6 +19,26 @@ export interface CarPlacement {
   y: number;
   /** Whole degrees clockwise from straight up, 0 to 359. */
   heading: number;
+}
+
+/** How far a car's middle may go either way, so that the car stays in sight. */
+export const PLACEMENT_RANGE = [20, SKETCH_SIZE - 20] as const;
+
+/** Where a car waits, in its right-hand lane, for its driver to move it. */
+export function startingPlacement(role: Role, layout: RoadLayout): CarPlacement {
+  return { layout, y: 215, ...(role === 'A' ? { x: 174, heading: 0 } : { x: 126, heading: 180 }) };
+}
+
+/** A placement as it is stored: in sight, in whole units and whole degrees. */
+export function settledPlacement({ layout, x, y, heading }: CarPlacement): CarPlacement {
+  const [least, most] = PLACEMENT_RANGE;
+  const inSight = (value: number): number => Math.round(Math.min(Math.max(value, least), most));
+  return {
+    layout,
+    x: inSight(x),
+    y: inSight(y),
+    heading: ((Math.round(heading) % 360) + 360) % 360,
+  };
 }
 
 export const SCENARIO_IDS = [

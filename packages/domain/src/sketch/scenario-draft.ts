@@ -1,7 +1,7 @@
 import { LANGUAGES, type Language } from '../account/account.ts';
 import { isSame } from '../report/fingerprint.ts';
 import { otherRole, type PartySection, type Role } from '../report/party.ts';
-import { ROLE_COLOURS, zonesAt, type CarColours } from './car.ts';
+import { ROLE_COLOURS, zonesAt } from './car.ts';
 import { turned, type Drawing } from './drawing.ts';
 import {
   SCENARIO_CARS,
@@ -13,9 +13,13 @@ import {
 import { scenarioStatement } from './scenario-wording.ts';
 import { SCENARIOS, type Staging } from './scenarios.ts';
 import { carsOnRoad } from './sketch.ts';
-import { contactOn, type CarAccount } from './sketched-car.ts';
+import { contactOn, type CarAccount, type SketchedCar } from './sketched-car.ts';
 
 type Picture = Pick<ScenarioChoice, 'id' | 'mirrored'>;
+type CarLook = Pick<SketchedCar, 'label' | 'colours'>;
+
+/** A driver, and the car in the picture that they say was theirs. */
+type CarClaim = { role: Role; car: ScenarioCar };
 
 /** The parts of a section that a scenario fills in. */
 export type ScenarioDraft = CarAccount & Pick<PartySection, 'statement' | 'damageZones' | 'car'>;
@@ -30,7 +34,7 @@ const NO_DRAFT: ScenarioDraft = {
 };
 
 /** How the cars look until a driver has said which was theirs. */
-const UNCLAIMED: Record<ScenarioCar, { label: string; colours: CarColours }> = {
+const UNCLAIMED: Record<ScenarioCar, CarLook> = {
   first: { label: '1', colours: { fill: '#8A4A80', onFill: '#FFFFFF', line: '#5B1F52' } },
   second: { label: '2', colours: { fill: '#FAF8FB', onFill: '#1D1820', line: '#46505E' } },
 };
@@ -86,16 +90,20 @@ export function redraft(
   };
 }
 
-/** Given the driver of one car, both cars carry their drivers' letters instead of numbers. */
-export function scenarioDrawing(
-  picture: Picture,
-  driver?: { role: Role; car: ScenarioCar },
-): Drawing {
+export function scenarioCarLook(car: ScenarioCar, claim?: CarClaim): CarLook {
+  if (!claim) return UNCLAIMED[car];
+  const role = claim.car === car ? claim.role : otherRole(claim.role);
+  return { label: role, colours: ROLE_COLOURS[role] };
+}
+
+export function scenarioDrawing(picture: Picture, claim?: CarClaim): Drawing {
   const cars = SCENARIO_CARS.map((car) => {
     const choice = { ...picture, car };
-    const role = driver && (driver.car === car ? driver.role : otherRole(driver.role));
-    const look = role ? { label: role, colours: ROLE_COLOURS[role] } : UNCLAIMED[car];
-    return { account: accountOf(choice), placement: placementOf(choice), ...look };
+    return {
+      account: accountOf(choice),
+      placement: placementOf(choice),
+      ...scenarioCarLook(car, claim),
+    };
   });
   return carsOnRoad(stagingOf(picture).layout, cars);
 }

@@ -343,7 +343,10 @@ export function scenarioTitle(id: ScenarioId, language: Language): string {
   return WORDING[language][id].title;
 }
 
-export function scenarioCarName({ id, car }: ScenarioChoice, language: Language): string {
+export function scenarioCarName(
+  { id, car }: Pick<ScenarioChoice, 'id' | 'car'>,
+  language: Language,
+): string {
   return WORDING[language][id][car].name;
 }
 

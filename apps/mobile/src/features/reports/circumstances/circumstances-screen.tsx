@@ -2,12 +2,14 @@ import { CIRCUMSTANCES } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Choice, FieldError, List, Section, toggled } from '../../../ui/index.ts';
+import { OptionalFields } from '../details/optional-fields.tsx';
 import { SectionField } from '../details/section-field.tsx';
 import { StepScreen, useChecked } from '../steps/step-screen.tsx';
 import { ownSection } from '../sync/document.ts';
 import { withPartyEdit } from '../sync/edits.ts';
 import { useDocument, useEditor } from '../use-report.ts';
 import { withReport } from '../with-report.tsx';
+import { Witnesses } from './witnesses.tsx';
 
 export const CircumstancesScreen = withReport(CircumstancesStep, { editing: true });
 
@@ -23,6 +25,8 @@ function CircumstancesStep(): ReactNode {
           <SectionField field="statement" />
         </Card>
       </Section>
+      <Witnesses />
+      <OptionalFields title={t('circumstances.speed')} fields={['speedKmh', 'brakeMarkMetres']} />
     </StepScreen>
   );
 }

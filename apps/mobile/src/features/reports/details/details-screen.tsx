@@ -1,15 +1,22 @@
-import { dayInIstanbul, driverDetailsOf, vehicleDetailsOf, withVehicle } from '@tutanak/domain';
+import {
+  dayInIstanbul,
+  driverDetailsOf,
+  partyOf,
+  vehicleDetailsOf,
+  withVehicle,
+} from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Chip, Inline, Section } from '../../../ui/index.ts';
 import { useSession } from '../../auth/use-session.ts';
 import { StepScreen, useChecked } from '../steps/step-screen.tsx';
-import { ownSection, shownReport } from '../sync/document.ts';
+import { ownSection, shownReport, type ReportDocument } from '../sync/document.ts';
 import { withForeignPlate, withPartyEdit } from '../sync/edits.ts';
 import { useDocument, useEditor } from '../use-report.ts';
 import { withReport } from '../with-report.tsx';
 import { InsurerField } from './insurer-field.tsx';
 import { LicenceClassPicker } from './licence-class-picker.tsx';
+import { OptionalFields } from './optional-fields.tsx';
 import { SectionField } from './section-field.tsx';
 import { useVehicleChoices, VehiclePicker } from './vehicle-picker.tsx';
 
@@ -20,6 +27,7 @@ function DetailsStep(): ReactNode {
   const { savedDetails } = useSession();
   const { current, edit } = useEditor();
   const foreignPlate = useDocument((document) => ownSection(document).foreignPlate);
+  const ownsPhone = useDocument(writerOwnsPhone);
 
   function remember(): void {
     const section = ownSection(current());
@@ -28,16 +36,20 @@ function DetailsStep(): ReactNode {
   }
 
   return (
-    <StepScreen step="details" onDone={remember}>
+    <StepScreen step="details" onDone={ownsPhone ? remember : undefined}>
       <Section title={t('details.licence')}>
         <Card>
           <SectionField field="licenceNo" />
           <LicenceClass />
           <SectionField field="licenceDate" />
         </Card>
+        <OptionalFields
+          title={t('details.moreDriver')}
+          fields={['phone', 'email', 'address', 'licencePlace']}
+        />
       </Section>
       <Section title={t('details.vehicle')}>
-        <KnownVehicles />
+        {ownsPhone && <KnownVehicles />}
         <Card>
           <SectionField field="plate" />
           <Inline>
@@ -52,6 +64,7 @@ function DetailsStep(): ReactNode {
           <SectionField field="make" />
           <SectionField field="model" />
         </Card>
+        <OptionalFields title={t('details.moreVehicle')} fields={['chassisNo', 'vehicleUse']} />
       </Section>
       <Section title={t('details.policy')}>
         <Card>
@@ -59,9 +72,19 @@ function DetailsStep(): ReactNode {
           {foreignPlate && <SectionField field="greenCardNo" />}
           <SectionField field="policyNo" />
         </Card>
+        <OptionalFields
+          title={t('details.morePolicy')}
+          fields={['policyholder', 'policyStart', 'policyEnd', 'agencyNo']}
+        />
       </Section>
     </StepScreen>
   );
+}
+
+/** A driver who was handed the phone neither sees its owner's saved details nor adds to them. */
+function writerOwnsPhone(document: ReportDocument): boolean {
+  const report = shownReport(document);
+  return partyOf(report, report.myRole)?.verified === true;
 }
 
 function LicenceClass(): ReactNode {

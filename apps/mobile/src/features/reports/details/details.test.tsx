@@ -1,6 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { phone, world } from '@tutanak/test/app';
-import { draftReport } from '@tutanak/test/stages';
+import { completedReport, draftReport } from '@tutanak/test/stages';
 
 async function openDetails() {
   const { driverA, report } = await draftReport(world);
@@ -56,4 +56,26 @@ test('the licence is remembered for the next report', async () => {
   await phone.restart(`/reports/${await phone.startReport()}/details`);
 
   expect(await screen.findByDisplayValue('104512')).toBeOnTheScreen();
+});
+
+test('a borrowed car is typed once and offered for the next report', async () => {
+  const { report } = await completedReport(world);
+  await phone.signIn('ayse', `/reports/${report.id}/details`);
+  await phone.fill('Plate', '16 klm 45');
+  await phone.tap('Continue');
+
+  await phone.restart('/start');
+  await phone.answerSafetyQuestions();
+
+  expect(await screen.findByRole('radio', { name: /16 KLM 45/ })).toBeChecked();
+});
+
+test('a fold that is shut over a mistake names it', async () => {
+  await openDetails();
+
+  await phone.tap('Chassis number and use');
+  await phone.fill('Chassis number', 'NM4356');
+  await phone.tap('Chassis number and use');
+
+  expect(await screen.findByText('Open to mend: Chassis number')).toBeOnTheScreen();
 });

@@ -3,10 +3,9 @@ import {
   BLANK_VEHICLE,
   damageDiagram,
   formatInstant,
-  formatPartyField,
   PARTY_FIELDS,
   type Party,
-  type PartyField,
+  type SectionEntry,
 } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -26,6 +25,7 @@ import {
   useColours,
   type Fact,
 } from '../../../ui/index.ts';
+import { sectionFact } from './facts.ts';
 import { ReviewPart } from './review-part.tsx';
 
 const DETAIL_FIELDS = PARTY_FIELDS.filter(
@@ -36,13 +36,10 @@ const DETAIL_FIELDS = PARTY_FIELDS.filter(
 );
 
 export function PartyCard({ party, editable }: { party: Party; editable: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const colours = useColours();
   const { role, section, confirmedAt } = party;
-
-  function fact(field: PartyField): Fact {
-    return { label: t(`field.${field}`), value: formatPartyField(field, section[field]) };
-  }
+  const fact = (entry: SectionEntry): Fact => sectionFact(i18n, section, entry);
 
   return (
     <List>
@@ -69,13 +66,25 @@ export function PartyCard({ party, editable }: { party: Party; editable: boolean
       <ReviewPart step="details" editable={editable}>
         <Facts facts={DETAIL_FIELDS.map(fact)} />
       </ReviewPart>
+      {(editable || section.scenario) && (
+        <ReviewPart step="scenario" editable={editable}>
+          <Text>{fact('scenario').value || t('review.noScenario')}</Text>
+        </ReviewPart>
+      )}
       <ReviewPart step="circumstances" editable={editable}>
         <Column>
           {section.circumstances.map((circumstance) => (
             <Tag key={circumstance} tone="info" label={t(`circumstance.${circumstance}`)} />
           ))}
           {section.statement !== '' && <Text>{section.statement}</Text>}
-          <Facts facts={[fact('speedKmh'), fact('brakeMarkMetres'), fact('otherPlate')]} />
+          <Facts
+            facts={[
+              fact('speedKmh'),
+              fact('brakeMarkMetres'),
+              fact('otherPlate'),
+              fact('witnesses'),
+            ]}
+          />
         </Column>
       </ReviewPart>
       <ReviewPart step="damage" editable={editable}>
@@ -84,18 +93,7 @@ export function PartyCard({ party, editable }: { party: Party; editable: boolean
             <Picture drawing={damageDiagram(role, section)} />
           </View>
           <Column fill>
-            <Facts
-              facts={[
-                {
-                  label: t('damageStep.zones'),
-                  value: section.damageZones.map((zone) => t(`carPart.${zone}`)).join(', '),
-                },
-                {
-                  label: t('damageStep.impact'),
-                  value: section.impactPoint ? t(`carPart.${section.impactPoint}`) : '',
-                },
-              ]}
-            />
+            <Facts facts={[fact('damageZones'), fact('impactPoint')]} />
           </Column>
         </Inline>
       </ReviewPart>

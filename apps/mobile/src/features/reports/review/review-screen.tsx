@@ -6,6 +6,8 @@ import { SyncNotice } from '../sync/sync-notice.tsx';
 import { useReport } from '../use-report.ts';
 import { withReport } from '../with-report.tsx';
 import { AgreeButtons } from './agree-buttons.tsx';
+import { ChangeList } from './change-list.tsx';
+import { DoubtList } from './doubt-list.tsx';
 import { MissingList } from './missing-list.tsx';
 import { WholeReport } from './whole-report.tsx';
 
@@ -17,6 +19,8 @@ function Review(): ReactNode {
   return (
     <Screen title={t('step.review')} footer={isOpen(report) && <AgreeButtons />}>
       <SyncNotice />
+      <ChangeList />
+      <DoubtList />
       <MissingList />
       <WholeReport report={report} />
       <Notice tone="info" title={t('review.meaningTitle')} text={t('review.meaning')} />

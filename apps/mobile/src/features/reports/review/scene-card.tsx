@@ -1,24 +1,16 @@
-import { formatCoordinates, formatInstant, type Scene } from '@tutanak/domain';
+import { SCENE_ENTRIES, type Scene } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Facts, List } from '../../../ui/index.ts';
+import { sceneFact } from './facts.ts';
 import { ReviewPart } from './review-part.tsx';
 
 export function SceneCard({ scene, editable }: { scene: Scene; editable: boolean }): ReactNode {
-  const { t } = useTranslation();
+  const { i18n } = useTranslation();
   return (
     <List>
       <ReviewPart step="scene" editable={editable}>
-        <Facts
-          facts={[
-            { label: t('scene.time'), value: formatInstant(scene.occurredAt) },
-            { label: t('scene.address'), value: scene.addressText },
-            {
-              label: t('scene.coordinates'),
-              value: scene.coordinates ? formatCoordinates(scene.coordinates) : '',
-            },
-          ]}
-        />
+        <Facts facts={SCENE_ENTRIES.map((entry) => sceneFact(i18n, scene, entry))} />
       </ReviewPart>
     </List>
   );

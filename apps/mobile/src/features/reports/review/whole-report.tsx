@@ -3,12 +3,14 @@ import type { ReactNode } from 'react';
 import { MediaCard } from '../media/media-card.tsx';
 import { PartyCard } from './party-card.tsx';
 import { SceneCard } from './scene-card.tsx';
+import { SketchCard } from './sketch-card.tsx';
 
 export function WholeReport({ report }: { report: ReportView }): ReactNode {
   const writer = isOpen(report) ? report.myRole : null;
   return (
     <>
       <SceneCard scene={report.scene} editable={writer === 'A'} />
+      <SketchCard report={report} editable={writer !== null} />
       <MediaCard editable={writer !== null} />
       {report.parties.map((party) => (
         <PartyCard key={party.role} party={party} editable={party.role === writer} />

@@ -17,6 +17,17 @@ export function enterReport(reportId: string, step: Step): void {
   openStep(reportId, step);
 }
 
+/** Goes on to a second page of the same step, whose Continue leads where this page's would. */
+export function useTurnPage(): (page: string) => void {
+  const reportId = useReportId();
+  const { then } = useLocalSearchParams<{ then?: string }>();
+  return (page) => {
+    const address = `/reports/${reportId}/${page}`;
+    if (then === 'back') router.replace(`${address}?then=back`);
+    else router.push(address);
+  };
+}
+
 export function useContinue(from: Step): () => void {
   const reportId = useReportId();
   const { current } = useEditor();

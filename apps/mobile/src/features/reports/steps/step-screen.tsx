@@ -4,7 +4,7 @@ import { Button, FieldError, Screen } from '../../../ui/index.ts';
 import { SyncNotice } from '../sync/sync-notice.tsx';
 import { useDocument, useEditor } from '../use-report.ts';
 import { useContinue } from './navigation.ts';
-import { isDone, type Step } from './steps.ts';
+import { needsMending, type Step } from './steps.ts';
 
 const CheckedContext = createContext(false);
 
@@ -27,7 +27,7 @@ export function StepScreen({ step, onDone, children }: StepScreenProps): ReactNo
   const [checked, setChecked] = useState(false);
 
   function check(): void {
-    if (!isDone(current(), step)) return setChecked(true);
+    if (needsMending(current(), step)) return setChecked(true);
     onDone?.();
     goOn();
   }
@@ -51,6 +51,6 @@ export function StepScreen({ step, onDone, children }: StepScreenProps): ReactNo
 /** The marked field may have scrolled out of sight. */
 function StepError({ step }: { step: Step }): ReactNode {
   const { t } = useTranslation();
-  const done = useDocument((document) => isDone(document, step));
-  return <FieldError error={done ? null : t('common.mendMarked')} />;
+  const unmended = useDocument((document) => needsMending(document, step));
+  return <FieldError error={unmended ? t('common.mendMarked') : null} />;
 }

@@ -1,13 +1,15 @@
 import { missingToConfirm, partyOf, type MissingPart, type PartyField } from '@tutanak/domain';
-import { shownReport, type ReportDocument } from '../sync/document.ts';
+import { ownSection, shownReport, type ReportDocument } from '../sync/document.ts';
 
 const STEPS = [
   'scene',
   'photos',
   'invite',
   'details',
+  'scenario',
   'circumstances',
   'damage',
+  'sketch',
   'review',
 ] as const;
 export type Step = (typeof STEPS)[number];
@@ -21,7 +23,7 @@ export const STEP_FOR: Record<MissingPart, Step> = {
   details: 'details',
   circumstances: 'circumstances',
   damage: 'damage',
-  sketch: 'damage',
+  sketch: 'sketch',
   photo: 'photos',
   video: 'photos',
   confirmation: 'review',
@@ -50,10 +52,18 @@ export function isDone(document: ReportDocument, step: Step): boolean {
   if (step === 'photos') return report.media.length > 0;
   if (step === 'invite') return report.parties.length === 2;
   if (step === 'review') return Boolean(partyOf(report, report.myRole)?.confirmedAt);
+  const { scenario, circumstances, car } = ownSection(document);
+  if (step === 'scenario') return scenario !== null || circumstances.length > 0;
+  // Everyone is led to the sketch, though a report can do without it.
+  if (step === 'sketch' && car === null) return false;
+  return !needsMending(document, step);
+}
+
+/** Whether something in this step would keep its driver from confirming. */
+export function needsMending(document: ReportDocument, step: Step): boolean {
+  const report = shownReport(document);
   const lacking = missingToConfirm(report).filter(({ role }) => role === report.myRole);
-  return ![...lacking.map(({ part }) => STEP_FOR[part]), ...halfTypedSteps(document)].includes(
-    step,
-  );
+  return [...lacking.map(({ part }) => STEP_FOR[part]), ...halfTypedSteps(document)].includes(step);
 }
 
 /** The first unfinished step that follows `after`. Review comes last, finished or not. */

@@ -1,0 +1,1 @@
+export { LicenceScreen as default } from '../../features/reports/details/licence-screen.tsx';

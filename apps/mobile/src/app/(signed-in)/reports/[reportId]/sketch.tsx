@@ -1,0 +1,1 @@
+export { SketchScreen as default } from '../../../../features/reports/sketch/sketch-screen.tsx';

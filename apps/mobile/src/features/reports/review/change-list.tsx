@@ -1,0 +1,129 @@
+import {
+  changesBetween,
+  partyOf,
+  sketchDrawing,
+  type ContentChange,
+  type ReportContent,
+  type Role,
+} from '@tutanak/domain';
+import type { i18n as I18n } from 'i18next';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Card,
+  Column,
+  Facts,
+  Inline,
+  List,
+  RoleBadge,
+  Section,
+  Text,
+  type Fact,
+} from '../../../ui/index.ts';
+import { SketchPicture } from '../sketch/sketch-picture.tsx';
+import { isDone } from '../steps/steps.ts';
+import { useDocument, useReport } from '../use-report.ts';
+import { sceneFact, sectionFact } from './facts.ts';
+
+const MOMENTS = ['before', 'now'] as const;
+type Versions = Record<(typeof MOMENTS)[number], ReportContent>;
+
+/** Once an edit has cleared this driver's confirmation, they need to read only this again. */
+export function ChangeList(): ReactNode {
+  const { t } = useTranslation();
+  const now = useReport();
+  const before = useDocument((document) =>
+    isDone(document, 'review') ? null : document.confirmed,
+  );
+  if (!before) return null;
+  const changes = changesBetween(before, now);
+  if (changes.length === 0) return null;
+  return (
+    <Section title={t('changes.heading')} hint={t('changes.hint')}>
+      <List>
+        {changes.map((change) => (
+          <ChangeRow key={JSON.stringify(change)} change={change} versions={{ before, now }} />
+        ))}
+      </List>
+    </Section>
+  );
+}
+
+function ChangeRow({ change, versions }: { change: ContentChange; versions: Versions }): ReactNode {
+  const { t, i18n } = useTranslation();
+  if (change.part === 'sketch') {
+    return (
+      <Changed title={t('step.sketch')}>
+        <Inline>
+          {MOMENTS.map((moment) => (
+            <Column key={moment} gap="xs" fill>
+              <Text variant="caption" colour="muted">
+                {t(`changes.${moment}`)}
+              </Text>
+              <SketchPicture
+                drawing={sketchDrawing(versions[moment])}
+                label={t(`layout.${versions[moment].scene.layout}`)}
+              />
+            </Column>
+          ))}
+        </Inline>
+      </Changed>
+    );
+  }
+  if (change.part === 'media') {
+    const counts = (['added', 'removed'] as const).filter((way) => change[way] > 0);
+    return (
+      <Changed title={t(`changes.${change.kind}`)} role={change.role}>
+        <Facts
+          facts={counts.map((way) => ({ label: t(`changes.${way}`), value: String(change[way]) }))}
+        />
+      </Changed>
+    );
+  }
+  const facts = MOMENTS.map((moment) => ({
+    label: t(`changes.${moment}`),
+    value: factIn(i18n, versions[moment], change).value || t('changes.empty'),
+  }));
+  return (
+    <Changed
+      title={factIn(i18n, versions.now, change).label}
+      role={change.part === 'scene' ? undefined : change.role}
+    >
+      <Facts facts={facts} />
+    </Changed>
+  );
+}
+
+function factIn(
+  i18n: I18n,
+  content: ReportContent,
+  change: Exclude<ContentChange, { part: 'sketch' | 'media' }>,
+): Fact {
+  if (change.part === 'scene') return sceneFact(i18n, content.scene, change.entry);
+  const party = partyOf(content, change.role);
+  if (party && change.part === 'section') return sectionFact(i18n, party.section, change.entry);
+  return {
+    label: i18n.t('common.driver', { role: change.role }),
+    value: party ? `${party.fullName} (${party.maskedId})` : '',
+  };
+}
+
+function Changed({
+  title,
+  role,
+  children,
+}: {
+  title: string;
+  role?: Role;
+  children: ReactNode;
+}): ReactNode {
+  return (
+    <Card>
+      <Inline gap="md">
+        {role && <RoleBadge role={role} />}
+        <Text variant="strong">{title}</Text>
+      </Inline>
+      {children}
+    </Card>
+  );
+}

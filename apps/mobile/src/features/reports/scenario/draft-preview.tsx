@@ -1,0 +1,26 @@
+import type { Language, ScenarioChoice } from '@tutanak/domain';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Card, Facts, Text } from '../../../ui/index.ts';
+import { sectionFact } from '../review/facts.ts';
+import { ownSection } from '../sync/document.ts';
+import { useDocument } from '../use-report.ts';
+import { withScenario } from './with-scenario.ts';
+
+const PREVIEWED = ['circumstances', 'damageZones'] as const;
+
+/** What the driver's section would say after this choice, their own entries included. */
+export function DraftPreview({ choice }: { choice: ScenarioChoice }): ReactNode {
+  const { t, i18n } = useTranslation();
+  const document = useDocument((whole) => whole);
+  const section = ownSection(withScenario(document, choice, i18n.language as Language));
+  return (
+    <Card>
+      <Text>{section.statement}</Text>
+      <Facts facts={PREVIEWED.map((entry) => sectionFact(i18n, section, entry))} />
+      <Text variant="caption" colour="muted">
+        {t('scenario.editable')}
+      </Text>
+    </Card>
+  );
+}
