@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
 import { MINUTE } from '@tutanak/domain';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { accountRoutes } from './account/routes.ts';
+import { accountRoutes, serviceInfoRoutes } from './account/routes.ts';
 import { requireSignIn } from './auth/caller.ts';
 import { authRoutes } from './auth/routes.ts';
 import { damageRoutes } from './damage/routes.ts';
@@ -26,6 +26,7 @@ const LONGEST_REQUEST = 5 * MINUTE;
 
 const PUBLIC_ROUTES = [
   authRoutes,
+  serviceInfoRoutes,
   callbackRoutes,
   uploadRoutes,
   verificationRoutes,

@@ -1,10 +1,13 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@tutanak/domain';
-import { eraseDue } from './account/erasure.ts';
-import { eraseExpiredSignIns } from './auth/expiry.ts';
+import { eraseNextAccount } from './account/deletion.ts';
+import { eraseDueFiles } from './account/erasure.ts';
+import { eraseReportsPastRetention } from './account/retention.ts';
+import { eraseExpiredSecrets } from './auth/expiry.ts';
 import { eraseUnsavedQueries } from './damage/erasure.ts';
 import { reportFailure } from './monitoring/report-failure.ts';
-import { sendDueNotices } from './notices/send.ts';
+import { sendDueMails } from './notices/send-mails.ts';
+import { sendDuePushes } from './notices/send-pushes.ts';
 import { eraseOldQuotaUses } from './quotas/quotas.ts';
 import type { Services } from './services.ts';
 import { DELIVERIES_AT_ONCE, deliverNextSubmission } from './submissions/deliver.ts';
@@ -19,10 +22,13 @@ type Job = (services: Services, now: Date) => void | Promise<void>;
 const JOBS: Job[] = [
   ...Array.from({ length: DELIVERIES_AT_ONCE }, () => deliverNextSubmission),
   alertOverdueSubmissions,
-  sendDueNotices,
-  eraseDue,
+  eraseNextAccount,
+  eraseReportsPastRetention,
+  eraseDueFiles,
+  sendDuePushes,
+  sendDueMails,
   eraseUnsavedQueries,
-  eraseExpiredSignIns,
+  eraseExpiredSecrets,
   eraseOldQuotaUses,
 ];
 

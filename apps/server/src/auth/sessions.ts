@@ -62,7 +62,10 @@ function renewal(
   };
 }
 
-function signAccessToken({ settings, now }: Services, session: Session): Promise<string> {
+function signAccessToken(
+  { settings, now }: Services,
+  session: Pick<Session, 'id' | 'userId'>,
+): Promise<string> {
   return new SignJWT({ sid: session.id })
     .setProtectedHeader({ alg: 'HS256' })
     .setSubject(session.userId)

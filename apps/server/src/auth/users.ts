@@ -38,6 +38,10 @@ export function loadUser({ db }: Services, userId: string): User {
   return user;
 }
 
+export function updateUser({ db }: Services, userId: string, change: Partial<User>): void {
+  db.update(users).set(change).where(eq(users.id, userId)).run();
+}
+
 export function accountOf({ id, fullName, maskedId, deletionRequestedAt }: User): Account {
   return { id, fullName, maskedId, deletionRequestedAt };
 }

@@ -1,12 +1,56 @@
-import type { Role } from '@tutanak/domain';
+import type { PushTopic, Role } from '@tutanak/domain';
+import { and, eq, isNotNull } from 'drizzle-orm';
+import { loadUser, type User } from '../auth/users.ts';
+import { mails, pushes } from '../db/schema/notices.ts';
+import { sessions } from '../db/schema/sessions.ts';
+import { userIdOfParty } from '../reports/load.ts';
 import type { Services } from '../services.ts';
+import type { MailEvent, PushEvent, ReportEvent } from './events.ts';
 
-export type ReportEvent = 'confirmation_needed' | 'submitted' | 'submission_overdue' | 'verdict';
+const TOPIC_OF: Record<PushEvent, PushTopic> = {
+  confirmation_needed: 'confirmation',
+  submission_overdue: 'insurer',
+  verdict: 'insurer',
+};
 
 /** Call it inside the transaction that caused the event. */
 export function queueNotice(
-  _services: Services,
-  _event: ReportEvent,
-  _reportId: string,
-  _roles: readonly Role[],
-): void {}
+  services: Services,
+  event: ReportEvent,
+  reportId: string,
+  roles: readonly Role[],
+): void {
+  const drivers = roles
+    .flatMap((role) => userIdOfParty(services, reportId, role) ?? [])
+    .map((userId) => loadUser(services, userId))
+    .filter(({ deletionRequestedAt }) => deletionRequestedAt === null);
+  for (const user of drivers) {
+    if (event !== 'submitted') queuePushes(services, user, event, reportId);
+    if (event !== 'confirmation_needed') queueMail(services, user, event, reportId);
+  }
+}
+
+/** Does nothing for a user who has no verified address. */
+export function queueMail(
+  { db, now }: Services,
+  { id, email, language }: User,
+  event: MailEvent,
+  reportId: string | null = null,
+): void {
+  if (!email) return;
+  const userId = event === 'account_erased' ? null : id;
+  const queuedAt = now().toISOString();
+  db.insert(mails).values({ userId, email, language, reportId, event, queuedAt }).run();
+}
+
+function queuePushes({ db }: Services, user: User, event: PushEvent, reportId: string): void {
+  if (!user.pushTopics.includes(TOPIC_OF[event])) return;
+  const phones = db
+    .select({ sessionId: sessions.id })
+    .from(sessions)
+    .where(and(eq(sessions.userId, user.id), isNotNull(sessions.pushToken)))
+    .all();
+  for (const { sessionId } of phones) {
+    db.insert(pushes).values({ sessionId, reportId, event }).run();
+  }
+}

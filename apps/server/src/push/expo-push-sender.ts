@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { SECOND } from '@tutanak/domain';
+import { PUSH_CHANNEL, SECOND } from '@tutanak/domain';
 import { Expo, type ExpoPushErrorReceipt } from 'expo-server-sdk';
 import type { PushSender } from './push-sender.ts';
 
@@ -19,7 +19,15 @@ export function expoPushSender({
     async send({ token, title, body, path }) {
       // Without high priority a dozing Android phone would keep the other driver waiting.
       const sending = expo.sendPushNotificationsAsync([
-        { to: token, title, body, data: { path }, priority: 'high', sound: 'default' },
+        {
+          to: token,
+          title,
+          body,
+          data: { path },
+          priority: 'high',
+          sound: 'default',
+          channelId: PUSH_CHANNEL,
+        },
       ]);
       const [ticket] = await answerWithin(timeout, sending);
       return ticket?.status === 'ok' ? { ticket: ticket.id } : unregisteredOrThrow(ticket);

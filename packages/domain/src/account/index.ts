@@ -1,3 +1,6 @@
 export * from './account.ts';
+export * from './deletion.ts';
+export * from './email-code.ts';
+export * from './profile.ts';
 export * from './saved-details.ts';
 export * from './session.ts';

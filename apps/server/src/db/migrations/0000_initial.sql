@@ -12,6 +12,19 @@ CREATE TABLE `damage_queries` (
 --> statement-breakpoint
 CREATE INDEX `damage_queries_by_user` ON `damage_queries` (`user_id`,`saved`,`queried_at`,`id`);--> statement-breakpoint
 CREATE INDEX `damage_queries_by_age` ON `damage_queries` (`saved`,`queried_at`);--> statement-breakpoint
+CREATE TABLE `file_erasures` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`report_id` text NOT NULL,
+	`media_id` text
+);
+--> statement-breakpoint
+CREATE TABLE `kept_reports` (
+	`report_id` text PRIMARY KEY NOT NULL,
+	`since` text NOT NULL,
+	FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `kept_reports_by_time` ON `kept_reports` (`since`);--> statement-breakpoint
 CREATE TABLE `media` (
 	`report_id` text NOT NULL,
 	`id` text NOT NULL,
@@ -35,6 +48,38 @@ CREATE TABLE `removed_media` (
 	FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE TABLE `mails` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`user_id` text,
+	`email` text NOT NULL,
+	`language` text NOT NULL,
+	`report_id` text,
+	`event` text NOT NULL,
+	`queued_at` text NOT NULL,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	`due_at` text DEFAULT '1970-01-01T00:00:00.000Z' NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `mails_by_due_time` ON `mails` (`due_at`);--> statement-breakpoint
+CREATE INDEX `mails_by_user` ON `mails` (`user_id`);--> statement-breakpoint
+CREATE INDEX `mails_by_report` ON `mails` (`report_id`);--> statement-breakpoint
+CREATE TABLE `pushes` (
+	`id` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`session_id` text NOT NULL,
+	`report_id` text NOT NULL,
+	`event` text NOT NULL,
+	`ticket` text,
+	`attempts` integer DEFAULT 0 NOT NULL,
+	`due_at` text DEFAULT '1970-01-01T00:00:00.000Z' NOT NULL,
+	FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `pushes_by_due_time` ON `pushes` (`due_at`);--> statement-breakpoint
+CREATE INDEX `pushes_by_session` ON `pushes` (`session_id`);--> statement-breakpoint
+CREATE INDEX `pushes_by_report` ON `pushes` (`report_id`);--> statement-breakpoint
 CREATE TABLE `policy_lists` (
 	`user_id` text PRIMARY KEY NOT NULL,
 	`fetched_at` text NOT NULL,
@@ -114,10 +159,12 @@ CREATE TABLE `sessions` (
 	`id` text PRIMARY KEY NOT NULL,
 	`user_id` text NOT NULL,
 	`refresh_token_hash` text NOT NULL,
+	`push_token` text,
 	`expires_at` text NOT NULL,
 	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
+CREATE UNIQUE INDEX `sessions_by_push_token` ON `sessions` (`push_token`);--> statement-breakpoint
 CREATE INDEX `sessions_by_user` ON `sessions` (`user_id`);--> statement-breakpoint
 CREATE INDEX `sessions_by_expiry` ON `sessions` (`expires_at`);--> statement-breakpoint
 CREATE TABLE `sign_ins` (
@@ -160,6 +207,16 @@ CREATE TABLE `verdicts` (
 	`verdict` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `email_codes` (
+	`user_id` text PRIMARY KEY NOT NULL,
+	`email` text NOT NULL,
+	`code_hash` text NOT NULL,
+	`tries_left` integer NOT NULL,
+	`expires_at` text NOT NULL,
+	FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `email_codes_by_expiry` ON `email_codes` (`expires_at`);--> statement-breakpoint
 CREATE TABLE `users` (
 	`id` text PRIMARY KEY NOT NULL,
 	`national_id_hash` text NOT NULL,
@@ -167,8 +224,12 @@ CREATE TABLE `users` (
 	`masked_id` text NOT NULL,
 	`full_name` text NOT NULL,
 	`saved_details` text NOT NULL,
+	`email` text,
+	`language` text DEFAULT 'tr' NOT NULL,
+	`push_topics` text DEFAULT '["confirmation","insurer"]' NOT NULL,
 	`created_at` text NOT NULL,
 	`deletion_requested_at` text
 );
 --> statement-breakpoint
-CREATE UNIQUE INDEX `users_by_national_id` ON `users` (`national_id_hash`);
+CREATE UNIQUE INDEX `users_by_national_id` ON `users` (`national_id_hash`);--> statement-breakpoint
+CREATE INDEX `users_by_deletion_request` ON `users` (`deletion_requested_at`);

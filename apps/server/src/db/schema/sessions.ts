@@ -27,6 +27,7 @@ export const sessions = sqliteTable(
       .notNull()
       .references(() => users.id, { onDelete: 'cascade' }),
     refreshTokenHash: text().notNull(),
+    pushToken: text().unique('sessions_by_push_token'),
     expiresAt: text().notNull(),
   },
   (table) => [

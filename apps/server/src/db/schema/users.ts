@@ -1,13 +1,38 @@
-import type { SavedDetails } from '@tutanak/domain';
-import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { PUSH_TOPICS, type Language, type PushTopic, type SavedDetails } from '@tutanak/domain';
+import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-export const users = sqliteTable('users', {
-  id: text().primaryKey(),
-  nationalIdHash: text().notNull().unique('users_by_national_id'),
-  nationalIdEncrypted: text().notNull(),
-  maskedId: text().notNull(),
-  fullName: text().notNull(),
-  savedDetails: text({ mode: 'json' }).$type<SavedDetails>().notNull(),
-  createdAt: text().notNull(),
-  deletionRequestedAt: text(),
-});
+export const users = sqliteTable(
+  'users',
+  {
+    id: text().primaryKey(),
+    nationalIdHash: text().notNull().unique('users_by_national_id'),
+    nationalIdEncrypted: text().notNull(),
+    maskedId: text().notNull(),
+    fullName: text().notNull(),
+    savedDetails: text({ mode: 'json' }).$type<SavedDetails>().notNull(),
+    email: text(),
+    language: text().$type<Language>().notNull().default('tr'),
+    pushTopics: text({ mode: 'json' })
+      .$type<PushTopic[]>()
+      .notNull()
+      .default([...PUSH_TOPICS]),
+    createdAt: text().notNull(),
+    deletionRequestedAt: text(),
+  },
+  (table) => [index('users_by_deletion_request').on(table.deletionRequestedAt)],
+);
+
+/** The latest code that each user has asked for, with the address that it went to. */
+export const emailCodes = sqliteTable(
+  'email_codes',
+  {
+    userId: text()
+      .primaryKey()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    email: text().notNull(),
+    codeHash: text().notNull(),
+    triesLeft: integer().notNull(),
+    expiresAt: text().notNull(),
+  },
+  (table) => [index('email_codes_by_expiry').on(table.expiresAt)],
+);

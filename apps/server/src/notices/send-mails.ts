@@ -1,0 +1,51 @@
+import { dayInIstanbul } from '@tutanak/domain';
+import { eq, lte } from 'drizzle-orm';
+import { mails } from '../db/schema/notices.ts';
+import type { Mail } from '../mail/mailer.ts';
+import { reportPdf } from '../pdf/report-pdf.ts';
+import { loadReport } from '../reports/load.ts';
+import type { Services } from '../services.ts';
+import { accountMail } from './account-mail.ts';
+import { attempt } from './attempt.ts';
+import { isStillTrue } from './events.ts';
+import { reportMail } from './report-mail.ts';
+
+const MAILS_AT_ONCE = 4;
+
+type DueMail = typeof mails.$inferSelect;
+
+export async function sendDueMails(services: Services, now: Date): Promise<void> {
+  const due = services.db
+    .select()
+    .from(mails)
+    .where(lte(mails.dueAt, now.toISOString()))
+    .orderBy(mails.dueAt)
+    .limit(MAILS_AT_ONCE)
+    .all();
+  await Promise.all(due.map((mail) => attempt(services, mails, mail, () => send(services, mail))));
+}
+
+async function send(services: Services, due: DueMail): Promise<void> {
+  const { db, mailer, log } = services;
+  const mail = await compose(services, due);
+  if (mail && (await mailer.send(mail)) === 'refused') {
+    log.warn({ userId: due.userId, event: due.event }, 'mail refused');
+  }
+  db.delete(mails).where(eq(mails.id, due.id)).run();
+}
+
+/** Null when there is no longer anything to say. */
+async function compose(
+  services: Services,
+  { email: to, language, event, reportId, queuedAt }: DueMail,
+): Promise<Mail | null> {
+  if (event === 'deletion_requested' || event === 'account_erased') {
+    return { to, ...accountMail(language, event, queuedAt, services.settings), attachments: [] };
+  }
+  const report = reportId === null ? null : loadReport(services, reportId);
+  if (!report || !isStillTrue(event, report)) return null;
+
+  const filename = `tutanak-${dayInIstanbul(report.scene.occurredAt)}.pdf`;
+  const attachments = [{ filename, content: await reportPdf(services, report) }];
+  return { to, ...reportMail(language, event, report, services.settings), attachments };
+}
