@@ -1,10 +1,12 @@
 import type { Device } from '../../../apps/mobile/src/device/device.ts';
+import { BrowserCamera } from './camera.tsx';
 import { BrowserDateTimePicker } from './date-time-picker.tsx';
 import { browserFiles } from './files.ts';
 import { browserGallery } from './gallery.ts';
 import { browserOtherApps } from './other-apps.ts';
 import { BrowserQrScanner } from './qr-scanner.tsx';
 import { reencodeBrowserPhoto } from './reencode-photo.ts';
+import { BrowserVideoPlayer } from './video-player.tsx';
 
 const KADIKOY = { lat: 40.96634, lng: 29.06291 };
 
@@ -57,6 +59,8 @@ export function browserDevice(): Device {
     },
     screenLock: { isOwner: async (prompt) => confirm(prompt) },
     onUncaughtError: (listener) => addEventListener('error', ({ error }) => listener(error)),
+    Camera: BrowserCamera,
+    VideoPlayer: BrowserVideoPlayer,
     QrScanner: BrowserQrScanner,
     DateTimePicker: BrowserDateTimePicker,
   };

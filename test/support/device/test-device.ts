@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Device } from '../../../apps/mobile/src/device/device.ts';
 import type { World } from '../world.ts';
+import { TestCamera } from './camera.ts';
 import { TestFiles } from './files.ts';
 import { TestNotifications } from './notifications.ts';
 
@@ -119,6 +120,18 @@ export class TestDevice implements Device {
 
   onUncaughtError = (listener) => {
     this.throwUncaught = listener;
+  };
+
+  camera = new TestCamera(this.files);
+
+  Camera = this.camera.View;
+
+  /** The source of the video that is on screen. */
+  playing = null;
+
+  VideoPlayer = ({ source }) => {
+    this.playing = source;
+    return null;
   };
 
   QrScanner = (props) => {

@@ -1,4 +1,5 @@
 import type { ComponentType } from 'react';
+import type { CameraProps } from './camera.tsx';
 import type { DateTimePickerProps } from './date-time-picker.tsx';
 import type { Dialogs } from './dialogs.ts';
 import type { Files } from './files.ts';
@@ -15,6 +16,7 @@ import type { ScreenLock } from './screen-lock.ts';
 import type { SignInSheet } from './sign-in-sheet.ts';
 import type { Storage } from './storage.ts';
 import type { OnUncaughtError } from './uncaught-errors.ts';
+import type { VideoPlayerProps } from './video-player.tsx';
 
 /** The app's whole outside world. An entry point decides what to hand in. */
 export interface Device {
@@ -36,6 +38,8 @@ export interface Device {
   notifications: Notifications;
   screenLock: ScreenLock;
   onUncaughtError: OnUncaughtError;
+  Camera: ComponentType<CameraProps>;
+  VideoPlayer: ComponentType<VideoPlayerProps>;
   QrScanner: ComponentType<QrScannerProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

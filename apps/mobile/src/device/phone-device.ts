@@ -1,5 +1,6 @@
 import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { PhoneCamera } from './camera.tsx';
 import { PhoneDateTimePicker } from './date-time-picker.tsx';
 import type { Device } from './device.ts';
 import { phoneDialogs } from './dialogs.ts';
@@ -17,6 +18,7 @@ import { phoneScreenLock } from './screen-lock.ts';
 import { phoneSignInSheet } from './sign-in-sheet.ts';
 import { phoneStorage } from './storage.ts';
 import { onPhoneUncaughtError } from './uncaught-errors.ts';
+import { PhoneVideoPlayer } from './video-player.tsx';
 
 export function phoneDevice(): Device {
   return {
@@ -36,6 +38,8 @@ export function phoneDevice(): Device {
     notifications: phoneNotifications,
     screenLock: phoneScreenLock,
     onUncaughtError: onPhoneUncaughtError,
+    Camera: PhoneCamera,
+    VideoPlayer: PhoneVideoPlayer,
     QrScanner: PhoneQrScanner,
     DateTimePicker: PhoneDateTimePicker,
   };

@@ -1,0 +1,56 @@
+import { useTranslation } from 'react-i18next';
+import { newId } from '../../../device/new-id.ts';
+import { useDevice } from '../../../runtime.ts';
+import { useEditor } from '../use-report.ts';
+import { isInReport, type Entry } from './entries.ts';
+import { withMediaDeleted, withMediaDropped, withMediaOffered, withTransfer } from './own-media.ts';
+
+interface MediaActions {
+  /** Sends a file that failed or was left out. */
+  retry(entry: Entry): void;
+  swap(entry: Entry, replaced: Entry): void;
+  /** These two ask first, and say whether the driver agreed. */
+  drop(entry: Entry): Promise<boolean>;
+  erase(entry: Entry): Promise<boolean>;
+}
+
+export function useMediaActions(): MediaActions {
+  const { t } = useTranslation();
+  const device = useDevice();
+  const { edit } = useEditor();
+
+  function ask(about: 'drop' | 'delete'): Promise<boolean> {
+    return device.dialogs.confirm({
+      title: t(`media.${about}Title`),
+      message: t(`media.${about}Message`),
+      action: t(`media.${about}`),
+      cancel: t('common.cancel'),
+    });
+  }
+
+  return {
+    retry(entry) {
+      edit((document) =>
+        isInReport(entry)
+          ? withTransfer(document, entry.item.id, { kind: 'sending', upload: null })
+          : withMediaOffered(document, entry.item.id, newId(device)),
+      );
+    },
+    swap({ item }, replaced) {
+      edit((document) =>
+        withMediaOffered(withMediaDropped(document, replaced.item.id), item.id, newId(device)),
+      );
+    },
+    async drop({ item }) {
+      if (!(await ask('drop'))) return false;
+      edit((document) => withMediaDropped(document, item.id));
+      return true;
+    },
+    async erase({ item, path }) {
+      if (!(await ask('delete'))) return false;
+      edit((document) => withMediaDeleted(document, item.id));
+      if (path !== null) device.files.erase(path);
+      return true;
+    },
+  };
+}
