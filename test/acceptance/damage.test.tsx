@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { phone, world } from '@tutanak/test/app';
 import { queryHistory, savedQuery } from '@tutanak/test/buyer';
+import { swipeAway } from '@tutanak/test/swipe';
 
 test('acceptance 9: the result for 34ABC12 lists its events and replaced parts', async () => {
   await phone.signIn('ayse');
@@ -35,8 +36,7 @@ test('acceptance 11: a query that was swiped away is gone after a restart', asyn
   await savedQuery(buyer);
   await phone.signIn('ayse', '/damage/history');
 
-  // Nothing has a width here, so the finger's own movement is left to the browser journey.
-  await fireEvent(await screen.findByText('34 ABC 12'), 'swipeableOpen');
+  await swipeAway('34 ABC 12');
   await screen.findByText('No saved queries');
   await phone.restart('/damage/history');
 

@@ -12,6 +12,7 @@ async function query(phone, number) {
 async function photographAndSave(phone, name) {
   await phone.sees(t('damageResult.share'));
   await phone.photograph(name);
+  await phone.keepSharedFile(t('damageResult.share'), `${name}.pdf`);
   await phone.tap(t('common.save'));
   await phone.sees(t('damageResult.savedNews'));
 }

@@ -1,9 +1,16 @@
-import { parseChassis, parsePlate, type DamageSubject } from '@tutanak/domain';
+import {
+  LANGUAGES,
+  parseChassis,
+  parsePlate,
+  type DamageSubject,
+  type Language,
+} from '@tutanak/domain';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import { oneOf, parsedBy, uuid } from '../http/validation.ts';
 import type { Services } from '../services.ts';
 import { decodeChassis } from './chassis/decode-chassis.ts';
+import { damagePdf } from './damage-pdf.ts';
 import { deleteQuery, readQuery, savedQueries, savedQueryIds, saveQuery } from './queries.ts';
 import { runQuery } from './run-query.ts';
 
@@ -12,6 +19,8 @@ interface QueryParams {
 }
 
 const queryParams = Joi.object<QueryParams>({ queryId: uuid });
+
+const pdfOptions = Joi.object({ language: oneOf(LANGUAGES).optional().default('tr') });
 
 const subject = Joi.object<DamageSubject>({
   inputType: oneOf(['plate', 'chassis']),
@@ -44,6 +53,15 @@ export async function damageRoutes(app: FastifyInstance, services: Services): Pr
     '/v1/damage-queries/:queryId',
     { schema: { params: queryParams } },
     ({ caller, params }) => readQuery(services, caller.userId, params.queryId),
+  );
+
+  app.get<{ Params: QueryParams; Querystring: { language: Language } }>(
+    '/v1/damage-queries/:queryId/pdf',
+    { schema: { params: queryParams, querystring: pdfOptions } },
+    async ({ caller, params, query: { language } }, reply) => {
+      const pdf = await damagePdf(readQuery(services, caller.userId, params.queryId), language);
+      return reply.type('application/pdf').send(pdf);
+    },
   );
 
   app.put<{ Params: QueryParams }>(

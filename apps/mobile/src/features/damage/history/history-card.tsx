@@ -29,7 +29,10 @@ export function HistoryCard({ query }: { query: DamageQuery }): ReactNode {
   return (
     <Swipeable
       ref={swipeable}
+      testID={vehicle}
       overshootRight={false}
+      // A drag to the right is left to the swipe that goes back.
+      dragOffsetFromLeft={Number.MAX_SAFE_INTEGER}
       onSwipeableOpen={askToDelete}
       containerStyle={styles.rounded}
       renderRightActions={() => (

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { phone, world } from '@tutanak/test/app';
 import { queryHistory, queryPlate, savedQuery } from '@tutanak/test/buyer';
+import { swipeAway } from '@tutanak/test/swipe';
 
 async function openHistoryOfOneQuery() {
   const buyer = await world.signIn('ayse');
@@ -33,6 +34,16 @@ test('a query deleted offline is deleted on the server once the signal is back',
   phone.device.goOnline();
 
   await waitFor(async () => expect(await queryHistory(buyer)).toEqual([]));
+});
+
+test('a swipe that is not confirmed deletes nothing', async () => {
+  await openHistoryOfOneQuery();
+  phone.device.agrees = false;
+
+  await swipeAway('34 ABC 12');
+
+  expect(phone.device.questions).toMatchObject([{ message: expect.stringContaining('34 ABC 12') }]);
+  expect(screen.getByText('34 ABC 12')).toBeOnTheScreen();
 });
 
 test('an unchanged history is not downloaded again', async () => {

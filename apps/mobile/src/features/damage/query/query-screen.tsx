@@ -1,4 +1,4 @@
-import { compactCode, type DecodedChassis } from '@tutanak/domain';
+import { compactCode, decodedLabel, type DecodedChassis } from '@tutanak/domain';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactNode } from 'react';
@@ -17,6 +17,7 @@ import {
   Text,
   TextField,
 } from '../../../ui/index.ts';
+import { useAnnouncement } from '../../../ui/use-announcement.ts';
 import { useQueryForm } from './use-query-form.ts';
 
 const MAIN_BUTTON = {
@@ -82,6 +83,7 @@ export function QueryScreen(): ReactNode {
 
 function DecodedVehicle({ decoded }: { decoded: DecodedChassis }): ReactNode {
   const { t } = useTranslation();
+  useAnnouncement(`${t('damageQuery.isThisIt')} ${decodedLabel(decoded)}`);
   return (
     <Card fill="primaryTint">
       <Text variant="heading">{t('damageQuery.isThisIt')}</Text>
