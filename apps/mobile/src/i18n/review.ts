@@ -17,6 +17,7 @@ export const REVIEW = bilingual(
       submit: 'Gönder',
       confirmedAt: 'Onayladı: {{time}}',
       noScenario: 'Resim seçilmedi',
+      noWitness: 'Görgü tanığı varsa “Değiştir” ile ekleyin.',
       yes: 'Evet',
       no: 'Hayır',
       doubts: 'Bir daha bakmanızda yarar var',
@@ -33,6 +34,7 @@ export const REVIEW = bilingual(
       each_from_right: 'İki sürücü de sağdan geldiğini belirtmiş. İkisi birden doğru olamaz.',
       neither_moving: 'İki sürücü de aracının durduğunu belirtmiş. İkisi birden doğru olamaz.',
       same_car: 'İki sürücü de resimdeki aynı aracı seçmiş.',
+      different_pictures: 'Sürücüler kazayı farklı resimlerle anlatmış.',
       rear_not_touched:
         'Bir sürücü arkadan çarptığını belirtmiş, ama diğer aracın darbe noktası arkada değil.',
       impacts_apart: 'Krokide iki aracın darbe noktaları birbirine değmiyor.',
@@ -76,6 +78,7 @@ export const REVIEW = bilingual(
       submit: 'Submit',
       confirmedAt: 'Confirmed {{time}}',
       noScenario: 'No picture chosen',
+      noWitness: 'If there was a witness, add them under “Change”.',
       yes: 'Yes',
       no: 'No',
       doubts: 'Worth a second look',
@@ -91,6 +94,7 @@ export const REVIEW = bilingual(
       each_from_right: 'Each driver says they came from the right. Both cannot be true.',
       neither_moving: 'Each driver says their vehicle was standing. Both cannot be true.',
       same_car: 'Both drivers picked the same car in the picture.',
+      different_pictures: 'The drivers picked different pictures of what happened.',
       rear_not_touched:
         'One driver says they hit the other’s rear, but that car’s point of impact is not at its rear.',
       impacts_apart: 'The two points of impact do not meet on the sketch.',

@@ -51,6 +51,12 @@ test('hitting a rear that the other driver says was not touched is a doubt', () 
   ]);
 });
 
+test('two different pictures of one accident are a doubt', () => {
+  expect(doubtsWith({}, draft('lane_change', 'first'))).toEqual([
+    { kind: 'different_pictures', role: null },
+  ]);
+});
+
 test('cars that do not meet on the sketch are a doubt', () => {
   expect(doubtsWith({ car: { layout: 'straight', x: 126, y: 40, heading: 0 } })).toEqual([
     { kind: 'impacts_apart', role: null },

@@ -1,9 +1,11 @@
+import { isSame } from '../report/fingerprint.ts';
 import type { PartySection, Role } from '../report/party.ts';
 import type { Party } from '../report/report.ts';
 import type { Scene } from '../report/scene.ts';
 import { coversDay } from '../report/vehicles.ts';
 import { zonesAt } from '../sketch/car.ts';
 import { movementOf } from '../sketch/movement.ts';
+import { oppositeChoice } from '../sketch/scenario-draft.ts';
 import { impactsLieApart } from '../sketch/sketch.ts';
 import { dayInIstanbul, type Day } from '../time.ts';
 
@@ -17,6 +19,7 @@ export type DoubtKind =
   | 'neither_moving'
   | 'same_car'
   | 'rear_not_touched'
+  | 'different_pictures'
   | 'impacts_apart';
 
 /** Something that looks like a mistake. It says nothing of fault, and holds up nobody. */
@@ -66,6 +69,9 @@ function clashBetween(a: PartySection, b: PartySection): DoubtKind | null {
     return 'same_car';
   }
   if (missesRear(a, b) || missesRear(b, a)) return 'rear_not_touched';
+  if (a.scenario && b.scenario && !isSame(oppositeChoice(a.scenario), b.scenario)) {
+    return 'different_pictures';
+  }
   return null;
 }
 

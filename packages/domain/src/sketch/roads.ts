@@ -66,6 +66,12 @@ const ROADS: Record<RoadLayout, Shape[]> = {
   ],
 };
 
+/** For a straight road whose two lanes both run up the sketch. */
+export const SAME_WAY_ARROWS = path(
+  'M126 38 V12 m-6 8 l6 -8 l6 8 M174 38 V12 m-6 8 l6 -8 l6 8',
+  MARKING,
+);
+
 export function roadShapes(layout: RoadLayout): Shape[] {
   return [path(WHOLE_SKETCH, { fill: ASPHALT }), ...ROADS[layout]];
 }

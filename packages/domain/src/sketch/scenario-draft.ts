@@ -2,9 +2,10 @@ import { LANGUAGES, type Language } from '../account/account.ts';
 import { isSame } from '../report/fingerprint.ts';
 import { otherRole, type PartySection, type Role } from '../report/party.ts';
 import { ROLE_COLOURS, zonesAt } from './car.ts';
-import { turned, type Drawing } from './drawing.ts';
+import { group, turned, type Drawing } from './drawing.ts';
 import {
   SCENARIO_CARS,
+  SKETCH_SIZE,
   type CarPlacement,
   type ScenarioCar,
   type ScenarioChoice,
@@ -23,6 +24,8 @@ type CarClaim = { role: Role; car: ScenarioCar };
 
 /** The parts of a section that a scenario fills in. */
 export type ScenarioDraft = CarAccount & Pick<PartySection, 'statement' | 'damageZones' | 'car'>;
+
+const CLOSE_UP_SIZE = 244;
 
 const NO_DRAFT: ScenarioDraft = {
   scenario: null,
@@ -106,6 +109,19 @@ export function scenarioDrawing(picture: Picture, claim?: CarClaim): Drawing {
     };
   });
   return carsOnRoad(stagingOf(picture).layout, cars);
+}
+
+/** The picture cut down to the part around the cars, to be told apart from others at a glance. */
+export function scenarioCloseUp(id: ScenarioId): Drawing {
+  const picture = { id, mirrored: false };
+  const first = placementOf({ ...picture, car: 'first' });
+  const second = placementOf({ ...picture, car: 'second' });
+  const edge = (axis: 'x' | 'y'): number => {
+    const centred = (first[axis] + second[axis] - CLOSE_UP_SIZE) / 2;
+    return Math.min(Math.max(centred, 0), SKETCH_SIZE - CLOSE_UP_SIZE);
+  };
+  const shapes = [group({ x: -edge('x'), y: -edge('y') }, scenarioDrawing(picture).shapes)];
+  return { width: CLOSE_UP_SIZE, height: CLOSE_UP_SIZE, shapes };
 }
 
 function stagingOf({ id, mirrored }: Picture): Staging {

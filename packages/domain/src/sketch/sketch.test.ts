@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { BLANK_SECTION } from '../report/party.ts';
-import { scenarioDraft } from './scenario-draft.ts';
+import { SAME_WAY_ARROWS } from './roads.ts';
+import { scenarioDraft, scenarioDrawing } from './scenario-draft.ts';
 import { sketchDrawing } from './sketch.ts';
 
 function labelsIn({ shapes }) {
@@ -19,6 +20,15 @@ test.each([
   ['reversing', 'R'],
 ])('a car whose driver ticked %s is signed "%s"', (circumstance, sign) => {
   expect(labelsIn(sketchOf({ circumstances: [circumstance] }))).toEqual([sign, 'A']);
+});
+
+test('only a car that kept to the left lane makes both lanes run one way', () => {
+  const runsOneWay = (id, mirrored) =>
+    scenarioDrawing({ id, mirrored }).shapes.includes(SAME_WAY_ARROWS);
+
+  expect(runsOneWay('rear_end', true)).toBe(true);
+  expect(runsOneWay('overtaking', false)).toBe(false);
+  expect(runsOneWay('oncoming', false)).toBe(false);
 });
 
 test('a car that was placed on another layout is left out', () => {

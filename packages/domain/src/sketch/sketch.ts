@@ -3,7 +3,7 @@ import type { Scene } from '../report/scene.ts';
 import { ROLE_COLOURS } from './car.ts';
 import { group, turned, type Drawing, type Point, type Shape } from './drawing.ts';
 import { SKETCH_SIZE, type CarPlacement, type RoadLayout } from './placement.ts';
-import { roadShapes } from './roads.ts';
+import { roadShapes, SAME_WAY_ARROWS } from './roads.ts';
 import {
   bodyShapes,
   contactOn,
@@ -21,6 +21,8 @@ export interface Sketched {
 
 /** Half a car's length, so that "left side" still meets the other driver's "front right". */
 const SAME_IMPACT_WITHIN = 34;
+
+const IN_OWN_LANE = ['driving_straight', 'waiting_in_traffic', 'other_lane'] as const;
 
 /** The road with each car that has been placed on it, the way it came, and the point of impact. */
 export function sketchDrawing(report: Sketched): Drawing {
@@ -55,11 +57,24 @@ export function carsOnRoad(layout: RoadLayout, cars: SketchedCar[]): Drawing {
     });
   const shapes = [
     ...roadShapes(layout),
+    ...(layout === 'straight' && runsOneWay(cars) ? [SAME_WAY_ARROWS] : []),
     ...layer(movementShapes),
     ...layer(bodyShapes),
     ...impactsOf(cars).map(impactStar),
   ];
   return { width: SKETCH_SIZE, height: SKETCH_SIZE, shapes };
+}
+
+/** Without lane arrows, a car that kept to the left lane would seem to be on the wrong side. */
+function runsOneWay(cars: SketchedCar[]): boolean {
+  const facesUp = ({ placement }: SketchedCar): boolean =>
+    placement.heading < 45 || placement.heading > 315;
+  const wasOnWrongSide = ({ account }: SketchedCar): boolean =>
+    account.circumstances.includes('opposite_lane');
+  const keptLeftLane = ({ account, placement }: SketchedCar): boolean =>
+    placement.x < SKETCH_SIZE / 2 &&
+    IN_OWN_LANE.some((circumstance) => account.circumstances.includes(circumstance));
+  return cars.every(facesUp) && cars.some(keptLeftLane) && !cars.some(wasOnWrongSide);
 }
 
 function placedCars({ scene, parties }: Sketched): SketchedCar[] {

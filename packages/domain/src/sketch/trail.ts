@@ -20,7 +20,7 @@ function legsOf(movement: Movement, heading: number): Leg[] {
     case 'ahead':
       return [{ length: LENGTH, bend: 0 }];
     case 'reversing':
-      return [{ length: 36, bend: 0 }];
+      return [{ length: 28, bend: 0 }];
     case 'turning_left':
       return [{ length: LENGTH, bend: (heading % 90) - 90 }];
     case 'turning_right':

@@ -9,6 +9,7 @@ import {
 import type { i18n as I18n } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import {
   Card,
   Column,
@@ -80,16 +81,21 @@ function ChangeRow({ change, versions }: { change: ContentChange; versions: Vers
       </Changed>
     );
   }
-  const facts = MOMENTS.map((moment) => ({
-    label: t(`changes.${moment}`),
-    value: factIn(i18n, versions[moment], change).value || t('changes.empty'),
-  }));
   return (
     <Changed
       title={factIn(i18n, versions.now, change).label}
       role={change.part === 'scene' ? undefined : change.role}
     >
-      <Facts facts={facts} />
+      {MOMENTS.map((moment) => (
+        <View key={moment} accessible>
+          <Text variant="caption" colour="muted">
+            {t(`changes.${moment}`)}
+          </Text>
+          <Text variant={moment === 'now' ? 'strong' : 'body'}>
+            {factIn(i18n, versions[moment], change).value || t('changes.empty')}
+          </Text>
+        </View>
+      ))}
     </Changed>
   );
 }

@@ -13,6 +13,7 @@ const MENDED_AT: Record<DoubtKind, Step> = {
   impact_outside_damage: 'damage',
   each_hit_rear: 'scenario',
   same_car: 'scenario',
+  different_pictures: 'scenario',
   each_from_right: 'circumstances',
   neither_moving: 'circumstances',
   rear_not_touched: 'damage',

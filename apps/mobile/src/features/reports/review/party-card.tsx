@@ -85,6 +85,11 @@ export function PartyCard({ party, editable }: { party: Party; editable: boolean
               fact('witnesses'),
             ]}
           />
+          {editable && section.witnesses.length === 0 && (
+            <Text variant="caption" colour="muted">
+              {t('review.noWitness')}
+            </Text>
+          )}
         </Column>
       </ReviewPart>
       <ReviewPart step="damage" editable={editable}>

@@ -1,6 +1,6 @@
 import {
   SCENARIO_IDS,
-  scenarioDrawing,
+  scenarioCloseUp,
   scenarioTitle,
   type Language,
   type ScenarioId,
@@ -45,7 +45,7 @@ export function ScenarioGrid({ chosen }: { chosen: ScenarioId | undefined }): Re
 
 // The pictures come to hundreds of paths, which must not be redrawn as the other driver types.
 const ScenarioPicture = memo(function ScenarioPicture({ id }: { id: ScenarioId }): ReactNode {
-  return <Picture drawing={scenarioDrawing({ id, mirrored: false })} />;
+  return <Picture drawing={scenarioCloseUp(id)} />;
 });
 
 interface ScenarioTileProps {
