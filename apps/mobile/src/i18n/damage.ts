@@ -35,6 +35,7 @@ export const DAMAGE = bilingual(
       noneHint: 'Kaydettiğiniz sonuçlar burada durur ve internet yokken de açılır.',
       newQuery: 'Araç sorgula',
       notRefreshed: 'Liste yenilenemedi. Bu telefondaki kayıtlar gösteriliyor.',
+      atLeast: 'En az {{total}}',
       deleteOne: 'Sil: {{vehicle}}',
       delete: {
         title: 'Sorgu silinsin mi?',
@@ -77,6 +78,7 @@ export const DAMAGE = bilingual(
       noneHint: 'Results that you save are kept here, and open with no signal too.',
       newQuery: 'Query a vehicle',
       notRefreshed: 'The list could not be refreshed. This is what is on this phone.',
+      atLeast: 'At least {{total}}',
       deleteOne: 'Delete: {{vehicle}}',
       delete: {
         title: 'Delete this query?',

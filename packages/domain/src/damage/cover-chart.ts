@@ -8,7 +8,7 @@ import { DAMAGE_WORDING } from './wording.ts';
 const COVER_COLOURS = { covered: '#5B1F52', gap: '#F0A13A', event: '#C4261C' };
 
 const SIZE = { width: 320, height: 108 };
-const MARGIN = 16;
+const MARGIN = 22;
 const BAR = { top: 20, bottom: 36 };
 const KEY = { swatch: 78, label: 96 };
 const AXIS = '#5F5663';

@@ -2,7 +2,7 @@ import type { DamageEvent } from './damage-record.ts';
 import { plainLetters } from './plain-letters.ts';
 
 const EVENT_KINDS = ['collision', 'rollover', 'glass', 'fire', 'theft', 'flood', 'hail'] as const;
-export type EventKind = (typeof EVENT_KINDS)[number];
+type EventKind = (typeof EVENT_KINDS)[number];
 
 const NAMES: Record<EventKind, string[]> = {
   collision: ['collision', 'crash', 'carpma', 'carpisma', 'carpmacarpisma'],

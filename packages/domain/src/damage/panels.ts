@@ -18,14 +18,17 @@ export const PANELS = [
 ] as const;
 export type Panel = (typeof PANELS)[number];
 
-export interface ReplacedParts {
+interface ReplacedParts {
   /** In the order of `PANELS`, which is how the diagram and the list number them. */
   panels: Panel[];
   /** Parts that fit no panel, in the insurer's own words. */
   others: string[];
 }
 
-/** Every word that a panel's name can hold, in Turkish and English, by what it says. */
+/**
+ * Every word that a panel's name can hold, in Turkish and English, by what it says. FR and RR are
+ * also short for plain front and rear, so they give no side.
+ */
 const WORDS = {
   front: ['on', 'front', 'frt', 'fl', 'fr', 'lf', 'rf'],
   rear: ['arka', 'rear', 'back', 'quarter', 'rl', 'rr', 'lr'],

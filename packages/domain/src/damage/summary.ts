@@ -1,6 +1,6 @@
 import type { DamageRecord } from './damage-record.ts';
 
-export interface DamageSummary {
+interface DamageSummary {
   eventCount: number;
   /** The sum of the reported amounts. Null when none was reported, which is not the same as zero. */
   totalKurus: number | null;

@@ -2,7 +2,7 @@ import * as models from './models.ts';
 
 // The sources of these prefixes are credited in docs/chassis-numbers.md.
 
-export interface Make {
+interface Make {
   name: string;
   /** How its chassis numbers begin, with spaces between. The longest prefix that fits wins. */
   prefixes: string;

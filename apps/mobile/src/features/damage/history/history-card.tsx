@@ -1,4 +1,4 @@
-import { amountLabel, subjectLabel, summariseDamage, type DamageQuery } from '@tutanak/domain';
+import { formatMoney, subjectLabel, summariseDamage, type DamageQuery } from '@tutanak/domain';
 import { router } from 'expo-router';
 import Trash from 'lucide-react-native/icons/trash';
 import { useRef, type ReactNode } from 'react';
@@ -59,11 +59,14 @@ export function HistoryCard({ query }: { query: DamageQuery }): ReactNode {
 }
 
 function Findings({ query }: { query: DamageQuery }): ReactNode {
-  const { language, words } = useDamageWording();
+  const { t } = useTranslation();
+  const { words } = useDamageWording();
   const summary = summariseDamage(query.result);
   if (summary.noDamage && summary.neverInsured)
     return <Tag tone="warning" label={words.neverInsured} />;
   if (summary.noDamage) return <Tag tone="success" label={words.noDamage} />;
+
+  const total = summary.totalKurus === null ? null : formatMoney(summary.totalKurus);
   return (
     <Inline wrap>
       {summary.heavyDamage && <Tag tone="danger" label={words.heavyEvent} />}
@@ -71,8 +74,11 @@ function Findings({ query }: { query: DamageQuery }): ReactNode {
         tone="neutral"
         label={summary.eventCount > 0 ? `${words.eventCount}: ${summary.eventCount}` : words.parts}
       />
-      {summary.totalKurus !== null && (
-        <Tag tone="neutral" label={amountLabel(summary.totalKurus, language)} />
+      {total !== null && (
+        <Tag
+          tone="neutral"
+          label={summary.eventsWithoutAmount > 0 ? t('damageHistory.atLeast', { total }) : total}
+        />
       )}
     </Inline>
   );

@@ -12,7 +12,7 @@ import { failureCodeOf, type FailureCode } from '../../../api/failure.ts';
 import { useSession } from '../../auth/use-session.ts';
 import { damageQueryKey } from '../result/use-damage-query.ts';
 
-export type QueryStep =
+type QueryStep =
   | { kind: 'typing' }
   | { kind: 'refused'; reason: Extract<ParsedSubject, { ok: false }>['reason'] }
   | { kind: 'doubted' }
