@@ -10,6 +10,8 @@ function project({ watchPlugins, passWithNoTests, ...preset }) {
     ...preset,
     roots: ['<rootDir>/apps/mobile', '<rootDir>/test'],
     testMatch: ['**/*.test.tsx'],
+    // Part of Reanimated's published set-up: its mock does not load without it.
+    resolver: 'react-native-reanimated/jest/resolver',
     testEnvironment: '<rootDir>/test/app/environment.mjs',
     setupFilesAfterEnv: ['<rootDir>/test/app/setup.ts'],
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
