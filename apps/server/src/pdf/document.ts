@@ -1,24 +1,28 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import { box, row, type Block, type Pdf } from './blocks.ts';
+import { box, row, stack, type Block, type Pdf } from './blocks.ts';
 import { FONTS, printable } from './fonts.ts';
 import { COLOURS, TYPE } from './style.ts';
 import { bilingual, setStyle, text, type Bilingual } from './text.ts';
 
 const MARGINS = { top: 72, bottom: 60, left: 30, right: 30 };
 const HEADER_TOP = 26;
+const HEADER_ASIDE_WIDTH = 270;
 const FOOTER_GAP = 8;
+const TWO_LINES = 24;
 
 /** What every page of a document repeats. */
 export interface Letterhead {
   title: Bilingual;
   /** A few words, stamped in red beside the title. */
   stamp?: Bilingual;
+  /** The number to file the document under. It stands beside the title when no stamp does. */
+  reference?: { label: Bilingual; value: string };
   /** Up to three lines of small print, beside the page number. */
   footer: string[];
 }
 
-/** An A4 document, whose pages `write` fills with `place` and `flowText`. */
+/** An A4 document, whose pages `write` fills with the `place` functions. */
 export function renderPdf(letterhead: Letterhead, write: (pdf: Pdf) => void): Promise<Buffer> {
   const pdf = new PDFDocument({
     size: 'A4',
@@ -45,29 +49,66 @@ export function renderPdf(letterhead: Letterhead, write: (pdf: Pdf) => void): Pr
 /** Puts a block `gap` beneath the last one, or on a new page if it does not fit on this one. */
 export function place(pdf: Pdf, block: Block, gap = 0): void {
   const { height, draw } = block(pdf, contentWidth(pdf));
-  if (pdf.y > MARGINS.top) pdf.y += gap;
-  if (pdf.y + height > pdf.page.maxY()) pdf.addPage();
-  const top = pdf.y;
+  const top = makeRoom(pdf, height, gap);
   draw(MARGINS.left, top);
   pdf.y = top + height;
 }
 
-/** For text that may be longer than a page, which no block can be. */
-export function flowText(pdf: Pdf, content: string, inset = 0): void {
+/** Places a block, and beneath it a text that may run on over pages, which no block can. */
+export function placeWithText(
+  pdf: Pdf,
+  lead: Block,
+  content: string,
+  { gap = 0, inset = 0 },
+): void {
+  const { height, draw } = lead(pdf, contentWidth(pdf));
+  const top = makeRoom(pdf, height + TWO_LINES, gap);
+  draw(MARGINS.left, top);
   const width = contentWidth(pdf) - 2 * inset;
-  setStyle(pdf, TYPE.body).text(printable(content), MARGINS.left + inset, pdf.y, { width });
+  setStyle(pdf, TYPE.body).text(printable(content), MARGINS.left + inset, top + height, { width });
+}
+
+/** Places a block whole, and from the same top some lines, which may run on to the next page. */
+export function placeAlongside(pdf: Pdf, block: Block, lines: Block[], gap: number): void {
+  const { height, draw } = block(pdf, contentWidth(pdf));
+  const top = makeRoom(pdf, height, gap);
+  const { page } = pdf;
+  draw(MARGINS.left, top);
+  pdf.y = top;
+  for (const line of lines) place(pdf, line);
+  if (pdf.page === page) pdf.y = Math.max(pdf.y, top + height);
+}
+
+export function fitsOnPage(pdf: Pdf, block: Block, gap: number): boolean {
+  return pdf.y + gap + block(pdf, contentWidth(pdf)).height <= pdf.page.maxY();
+}
+
+/** Gives the top of a free space of that height, on a new page if this one has none. */
+function makeRoom(pdf: Pdf, height: number, gap: number): number {
+  if (pdf.y + gap + height > pdf.page.maxY()) pdf.addPage();
+  return pdf.y === MARGINS.top ? pdf.y : pdf.y + gap;
 }
 
 function contentWidth(pdf: Pdf): number {
   return pdf.page.width - MARGINS.left - MARGINS.right;
 }
 
-function header({ title, stamp }: Letterhead): Block {
-  const name = bilingual(title, TYPE.title);
-  if (!stamp) return name;
-  const words = bilingual(stamp, { ...TYPE.strong, colour: COLOURS.danger, align: 'center' });
-  const block = box(words, { padding: [4, 4], fill: COLOURS.dangerGround, border: COLOURS.danger });
-  return row([name, { width: 270, block }], { centred: true });
+function header(letterhead: Letterhead): Block {
+  const name = bilingual(letterhead.title, TYPE.title);
+  const block = besideTitle(letterhead);
+  return block ? row([name, { width: HEADER_ASIDE_WIDTH, block }], { centred: true }) : name;
+}
+
+function besideTitle({ stamp, reference }: Letterhead): Block | null {
+  if (stamp) {
+    const words = bilingual(stamp, { ...TYPE.strong, colour: COLOURS.danger, align: 'center' });
+    return box(words, { padding: [4, 4], fill: COLOURS.dangerGround, border: COLOURS.danger });
+  }
+  if (!reference) return null;
+  return stack([
+    text(`${reference.label.tr} / ${reference.label.en}`, { ...TYPE.label, align: 'right' }),
+    text(reference.value, { ...TYPE.strong, align: 'right' }),
+  ]);
 }
 
 function footer(letterhead: Letterhead, pageNumber: string): Block {

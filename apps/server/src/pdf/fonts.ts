@@ -16,7 +16,8 @@ const typeface = create(FONTS.regular) as Font;
 
 /** The text with each character that the font lacks spelt as its code point, as in `[U+1F697]`. */
 export function printable(text: string): string {
-  return text.replace(/[^\n]/gu, (character) => {
+  const withPlainSpaces = text.replace(/[^\S\n]/g, ' ');
+  return withPlainSpaces.replace(/\S/gu, (character) => {
     const codePoint = character.codePointAt(0) as number;
     if (typeface.hasGlyphForCodePoint(codePoint)) return character;
     return `[U+${codePoint.toString(16).toUpperCase().padStart(4, '0')}]`;

@@ -23,5 +23,6 @@ export const TYPE = {
   heading: { font: 'bold', size: 9, colour: COLOURS.brand },
   strong: { font: 'bold', size: 9, colour: COLOURS.ink },
   body: { font: 'regular', size: 9, colour: COLOURS.ink },
+  small: { font: 'regular', size: 6.5, colour: COLOURS.ink },
   label: { font: 'regular', size: 7, colour: COLOURS.muted },
 } satisfies Record<string, TextStyle>;

@@ -1,5 +1,5 @@
 import type { Language } from '@tutanak/domain';
-import { stack, type Block, type Pdf } from './blocks.ts';
+import { row, stack, type Block, type Pdf } from './blocks.ts';
 import { printable } from './fonts.ts';
 import { COLOURS, TYPE, type TextStyle } from './style.ts';
 
@@ -25,6 +25,15 @@ export function text(content: string, style: TextStyle = TYPE.body): Block {
 /** Turkish, with the English smaller beneath it. */
 export function bilingual({ tr, en }: Bilingual, style: TextStyle = TYPE.body): Block {
   return stack([text(tr, style), text(en, englishOf(style))]);
+}
+
+/** A few words of Turkish, with the English smaller after them. */
+export function bilingualLine({ tr, en }: Bilingual, style: TextStyle): Block {
+  return (pdf, width) => {
+    const turkishWidth = pdf.font(style.font, style.size).widthOfString(`${tr}  `);
+    const columns = [{ width: turkishWidth, block: text(tr, style) }, text(en, englishOf(style))];
+    return row(columns, { centred: true })(pdf, width);
+  };
 }
 
 function englishOf(style: TextStyle): TextStyle {

@@ -1,0 +1,30 @@
+import type { ReportView } from '@tutanak/domain';
+import type { Services } from '../services.ts';
+import { renderEdition } from './report/edition.ts';
+
+const SCENE_BY_A = {
+  tr: 'Kazanın zamanını, yerini ve yol tipini sürücü A girmiştir.',
+  en: 'The time, the place and the road layout were entered by driver A.',
+};
+
+/** The reader's own account and photos, for when the other driver refuses or has driven off. */
+export function oneSidedPdf(services: Services, report: ReportView): Promise<Buffer> {
+  const { id, scene, myRole } = report;
+  const parties = report.parties.filter(({ role }) => role === myRole);
+  const media = report.media.filter(({ role }) => role === myRole);
+  const ownAccount = {
+    tr: `Bu belge yalnızca sürücü ${myRole} tarafından verilen beyanı ve fotoğrafları içerir. Anlaşmalı bir tutanak değildir.`,
+    en: `This document holds only driver ${myRole}’s own account and photos. It is not an agreed report.`,
+  };
+
+  return renderEdition(services, report, {
+    title: { tr: 'Tek Taraflı Kaza Beyanı', en: 'One driver’s account of a traffic accident' },
+    stamp: {
+      tr: 'TEK TARAFLI: diğer sürücünün onayını içermez',
+      en: 'One-sided: carries no confirmation by the other driver',
+    },
+    content: { id, scene, parties, media },
+    fingerprint: null,
+    notes: [ownAccount, myRole === 'B' ? SCENE_BY_A : null],
+  });
+}

@@ -1,0 +1,159 @@
+import { formatInstant, HOUR, insurerRefOf } from '@tutanak/domain';
+import { downloadPdf, pdfPages, pdfText, pdfWords } from '@tutanak/test/pdf';
+import { test } from '@tutanak/test/server-test';
+import {
+  completedReport,
+  confirmedReport,
+  draftReport,
+  rejectedReport,
+  signedReport,
+  submittedReport,
+} from '@tutanak/test/stages';
+import { expect } from 'vitest';
+import { IDENTITIES } from '../../../../dev/identities.ts';
+
+async function textOf({ driverA, report }) {
+  return pdfText(await downloadPdf(driverA, report));
+}
+
+async function textWith(world, section) {
+  const stage = await draftReport(world);
+  await stage.driverA.saveParty(stage.report, section);
+  return textOf(stage);
+}
+
+test('each driver’s cross stands on their own side of the circumstance', async ({ world }) => {
+  const { driverA, report } = await completedReport(world);
+
+  const words = pdfWords(await downloadPdf(driverA, report)).filter(({ page }) => page === 1);
+
+  const crossesBeside = (word) => {
+    const label = words.find(({ text }) => text === word);
+    return words
+      .filter(({ text, top }) => text === 'X' && Math.abs(top - label.top) < 8)
+      .map(({ left }) => (left < label.left ? 'left' : 'right'));
+  };
+  expect(crossesBeside('Trafikte')).toEqual(['left']);
+  expect(crossesBeside('arkasına')).toEqual(['right']);
+  expect(crossesBeside('Geri')).toEqual([]);
+});
+
+test('the optional boxes of the paper form are printed', async ({ world }) => {
+  const boxes = {
+    licencePlace: 'Üsküdar',
+    email: 'ayse@example.com',
+    address: 'Lale Sokak 5',
+    chassisNo: 'WVWZZZ1KZAW000001',
+    vehicleUse: 'Hususi',
+    policyholder: 'Deneme Kiralama',
+    agencyNo: '55501',
+    plateCountry: 'Almanya',
+    greenCardNo: 'D/123/456',
+    speedKmh: '287',
+    brakeMarkMetres: '193',
+  };
+  const witness = { name: 'Cem Tanık', phone: '0532 000', address: 'Köşedeki büfe' };
+
+  const text = await textWith(world, { ...boxes, foreignPlate: true, witnesses: [witness] });
+
+  for (const value of [...Object.values(boxes), ...Object.values(witness)]) {
+    expect(text).toContain(value);
+  }
+});
+
+test('Turkish letters survive extraction', async ({ world }) => {
+  const statement = 'Pijamalı hasta yağız şoföre çabucak güvendi. ĞÜŞİÖÇI trafik 500 ₺';
+
+  expect(await textWith(world, { statement })).toContain(statement);
+});
+
+test('a character that the font lacks is spelt out and explained', async ({ world }) => {
+  const text = await textWith(world, { statement: 'Araç 🚗, adı م ve 王' });
+
+  expect(text).toContain('Araç [U+1F697], adı [U+0645] ve [U+738B]');
+  expect(text).toContain('written as their Unicode code points');
+});
+
+test('identity numbers appear only masked', async ({ world }) => {
+  const stage = await submittedReport(world);
+
+  const text = await textOf(stage);
+
+  for (const { maskedId } of stage.report.parties) expect(text).toContain(maskedId);
+  expect(text).not.toContain(IDENTITIES.ayse.nationalId);
+  expect(text).not.toContain(IDENTITIES.burak.nationalId);
+});
+
+test('each driver’s confirmation has its own time', async ({ world }) => {
+  const stage = await completedReport(world);
+  await stage.driverA.confirm(stage.report);
+  world.passTime(HOUR);
+  const { parties } = await stage.driverB.confirm(stage.report);
+
+  const text = await textOf(stage);
+
+  for (const { fullName, confirmedAt } of parties) {
+    expect(text).toContain(`${fullName} Onay zamanı Confirmed at ${formatInstant(confirmedAt)}`);
+  }
+});
+
+test('a driver who has not signed in is not called verified', async ({ world }) => {
+  expect(await textOf(await signedReport(world))).toContain('Not verified');
+});
+
+test('every page says that it is not the official form', async ({ world }) => {
+  const { driverA, report } = await submittedReport(world);
+
+  const pages = pdfPages(await downloadPdf(driverA, report));
+
+  expect(pages).toEqual(Array(2).fill(expect.stringContaining('resmî form değildir')));
+});
+
+test('a report is marked on every page until it is submitted', async ({ world }) => {
+  const { driverA, report } = await confirmedReport(world);
+
+  const pages = pdfPages(await downloadPdf(driverA, report));
+
+  expect(pages).toEqual(Array(2).fill(expect.stringContaining('Draft: not submitted')));
+});
+
+test('a submitted report has the insurer’s reference in place of the mark', async ({ world }) => {
+  const stage = await submittedReport(world);
+
+  const text = await textOf(stage);
+
+  expect(text).toContain(insurerRefOf(stage.report));
+  expect(text).not.toContain('not submitted');
+});
+
+test('a withdrawn report says so, and by whom', async ({ world }) => {
+  const stage = await completedReport(world);
+  await stage.driverB.withdraw(stage.report);
+
+  const text = await textOf(stage);
+
+  expect(text).toContain('GERİ ÇEKİLDİ');
+  expect(text).toContain('Driver B has withdrawn the report');
+});
+
+test('a rejected report gives the insurer’s reason', async ({ world }) => {
+  expect(await textOf(await rejectedReport(world))).toContain('Poliçe numarası hatalı.');
+});
+
+test('a correction names the report that it corrects', async ({ world }) => {
+  const { driverA, report } = await rejectedReport(world);
+
+  const text = await textOf({ driverA, report: await driverA.correct(report) });
+
+  expect(text).toContain(`corrects an earlier report, number ${report.id}`);
+});
+
+test.for(['pdf', 'pdf/one-sided', 'pdf/signed'])(
+  'a stranger gets no %s',
+  async (route, { world }) => {
+    const { report } = await signedReport(world);
+    const stranger = await world.signIn(world.addIdentity());
+
+    await expect(downloadPdf(stranger, report, route)).rejects.toMatchObject({ status: 404 });
+  },
+);

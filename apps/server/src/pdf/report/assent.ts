@@ -1,0 +1,108 @@
+import {
+  formatInstant,
+  path,
+  qrDrawing,
+  SIGNATURE_BOX,
+  type Drawing,
+  type Party,
+  type Role,
+  type Signature,
+  type SignedVersion,
+} from '@tutanak/domain';
+import { box, row, stack, type Block } from '../blocks.ts';
+import { picture } from '../drawing.ts';
+import { entry, field, GAP, heading, INSET, ruled } from '../form.ts';
+import { COLOURS, TYPE } from '../style.ts';
+import { bilingual, text, type Bilingual } from '../text.ts';
+import { formatFingerprint } from '../verification.ts';
+import type { PrintedParty } from './parties.ts';
+import { driverBand } from './role-band.ts';
+import { BOXES } from './words.ts';
+
+const MEANING = {
+  tr: 'Sürücüler yalnızca beyanlarının doğru kaydedildiğini teyit eder. Bu, kusurun kabulü anlamına gelmez.',
+  en: 'The drivers attest only that the record is accurate as to what each stated. It is not an admission of fault.',
+};
+const VERIFIED = { tr: 'e-Devlet girişiyle doğrulandı', en: 'Verified by e-Government sign-in' };
+const NOT_VERIFIED = { tr: 'Doğrulanmadı', en: 'Not verified' };
+const NOT_CONFIRMED = { tr: 'Onaylamadı', en: 'Has not confirmed' };
+const HOW_TO_VERIFY = {
+  tr: 'Karekod, bu parmak izini iki sürücünün de onayladığını ve onay zamanını gösteren sayfayı açar.',
+  en: 'The QR code opens a page that says that both drivers confirmed this fingerprint, and when.',
+};
+
+export function confirmations(parties: Party[]): Block {
+  const columns = parties.map((party) => {
+    const { confirmedAt } = party;
+    const time = confirmedAt
+      ? entry(formatInstant(confirmedAt), TYPE.strong)
+      : bilingual(NOT_CONFIRMED, TYPE.strong);
+    return attester(party, party.verified, field({ tr: 'Onay zamanı', en: 'Confirmed at' }, time));
+  });
+  return assent(BOXES.confirmations, columns);
+}
+
+export function signatures(version: SignedVersion): Block {
+  const time = entry(formatInstant(version.signedAt), TYPE.strong);
+  const signed = (role: Role): Block =>
+    stack([
+      ruled(box(picture(signatureDrawing(version.signatures[role])), { padding: [0, 40] })),
+      field({ tr: 'İmza zamanı', en: 'Signed at' }, time),
+    ]);
+  // Both signed on A's phone, where only A was signed in.
+  const columns = version.content.parties.map((party) =>
+    attester(party, party.role === 'A', signed(party.role)),
+  );
+  return assent(BOXES.signatures, columns);
+}
+
+export function verification(fingerprint: string, link: string): Block {
+  const words = stack(
+    [
+      text(formatFingerprint(fingerprint), { ...TYPE.strong, size: 8 }),
+      bilingual(HOW_TO_VERIFY, TYPE.small),
+    ],
+    INSET,
+  );
+  const qr = { width: 86, block: picture(qrDrawing(link)) };
+  return stack([
+    heading({ tr: 'Onaylanan içeriğin parmak izi', en: 'Fingerprint' }),
+    row([box(words, { padding: [0, INSET] }), qr], { centred: true }),
+    box(linked(text(link, TYPE.small), link), { padding: [0, INSET] }),
+  ]);
+}
+
+/** For a reader at a desk, who cannot scan their own screen. */
+function linked(block: Block, url: string): Block {
+  return (pdf, width) => {
+    const { height, draw } = block(pdf, width);
+    return {
+      height,
+      draw(x, y) {
+        draw(x, y);
+        pdf.link(x, y, width, height, url);
+      },
+    };
+  };
+}
+
+function assent(title: Bilingual, columns: Block[]): Block {
+  const meaning = box(bilingual(MEANING, TYPE.small), { padding: [3, INSET] });
+  return stack([heading(title), row(columns, { gap: GAP }), meaning]);
+}
+
+function attester({ role, fullName }: PrintedParty, verified: boolean, mark: Block): Block {
+  const identity = bilingual(verified ? VERIFIED : NOT_VERIFIED, TYPE.small);
+  return stack([
+    driverBand(role, fullName),
+    mark,
+    field({ tr: 'Kimlik', en: 'Identity' }, identity),
+  ]);
+}
+
+function signatureDrawing(signature: Signature): Drawing {
+  // Each stroke repeats its first point, so that a single tap leaves a dot.
+  const strokes = signature.map((points) => `M${points[0]} L${points.join(' ')}`);
+  const ink = path(strokes.join(' '), { stroke: COLOURS.ink, strokeWidth: 4 });
+  return { ...SIGNATURE_BOX, shapes: [ink] };
+}

@@ -1,0 +1,102 @@
+import { samplePhoto, uploadMedia } from '@tutanak/test/media';
+import { downloadPdf, pdfImages, pdfPages, pdfStrokeLengths, pdfText } from '@tutanak/test/pdf';
+import { SECTION_A, SECTION_B } from '@tutanak/test/samples';
+import { test } from '@tutanak/test/server-test';
+import { sampleSignedVersion } from '@tutanak/test/signing';
+import { completedReport, draftReport, signedReport } from '@tutanak/test/stages';
+import { expect } from 'vitest';
+
+function signed(driver, report) {
+  return downloadPdf(driver, report, 'pdf/signed');
+}
+
+/** The signed version names a photo that the server has not heard of yet. */
+async function signedAheadOfPhoto(world) {
+  const { driverA, report } = await draftReport(world);
+  const photo = await samplePhoto();
+  const media = [{ ...photo.declaration, id: photo.id, role: 'A' }];
+  await driverA.sign(report, sampleSignedVersion({ ...report, media }));
+  return { driverA, report, photo };
+}
+
+test('every page says that driver B’s identity was not verified', async ({ world }) => {
+  const { driverA, report } = await signedReport(world);
+
+  const pages = pdfPages(await signed(driverA, report));
+
+  const mark = 'Signed in person; driver B’s identity not verified';
+  expect(pages).toEqual(Array(2).fill(expect.stringContaining(mark)));
+});
+
+test('both signatures are drawn', async ({ world }) => {
+  const { driverA, report } = await draftReport(world);
+  const zigzag = (length) => [Array.from({ length }, (_, step) => [step * 2, (step % 2) * 200])];
+  const signatures = { A: zigzag(211), B: zigzag(257) };
+  await driverA.sign(report, { ...sampleSignedVersion(report), signatures });
+
+  const strokes = pdfStrokeLengths(await signed(driverA, report), 2);
+
+  expect(strokes.filter((segments) => segments > 200)).toHaveLength(2);
+});
+
+test('it carries the fingerprint that was signed', async ({ world }) => {
+  const { driverA, report, signedVersion } = await signedReport(world);
+
+  const text = pdfText(await signed(driverA, report));
+
+  expect(text.replaceAll(' ', '')).toContain(signedVersion.fingerprint);
+});
+
+test('it keeps the signed statement after A edits and withdraws', async ({ world }) => {
+  const { driverA, report } = await signedReport(world);
+  await driverA.saveParty(report, { statement: 'Sonradan değiştirdim.' });
+  await driverA.withdraw(report);
+
+  const text = pdfText(await signed(driverA, report));
+
+  expect(text).toContain(SECTION_A.statement);
+  expect(text).not.toContain('Sonradan');
+});
+
+test('driver B gets it after claiming', async ({ world }) => {
+  const { driverB, report } = await signedReport(world);
+  await driverB.claim(report);
+
+  expect(pdfText(await signed(driverB, report))).toContain(SECTION_B.statement);
+});
+
+test('a report that nobody signed has none', async ({ world }) => {
+  const { driverA, report } = await completedReport(world);
+
+  await expect(signed(driverA, report)).rejects.toMatchObject({ status: 404 });
+});
+
+test('a photo that has not arrived is listed by its hash as on its way', async ({ world }) => {
+  const { driverA, report, photo } = await signedAheadOfPhoto(world);
+
+  const text = pdfText(await signed(driverA, report));
+
+  expect(text).toContain(photo.declaration.sha256);
+  expect(text).toContain('on its way');
+});
+
+test('a signed photo is shown once it arrives', async ({ world }) => {
+  const { driverA, report, photo } = await signedAheadOfPhoto(world);
+  await uploadMedia(driverA, report, photo);
+
+  expect(pdfImages(await signed(driverA, report))).toHaveLength(1);
+});
+
+test('another picture under a signed photo’s id is not shown', async ({ world }) => {
+  const { driverA, report, photo } = await signedAheadOfPhoto(world);
+  await uploadMedia(driverA, report, { ...(await samplePhoto()), id: photo.id });
+
+  expect(pdfImages(await signed(driverA, report))).toEqual([]);
+});
+
+test('a photo added after signing is not shown', async ({ world }) => {
+  const { driverA, report } = await signedReport(world);
+  await uploadMedia(driverA, report, await samplePhoto());
+
+  expect(pdfImages(await signed(driverA, report))).toEqual([]);
+});

@@ -1,0 +1,46 @@
+import { formatInstant } from '@tutanak/domain';
+import { eq } from 'drizzle-orm';
+import { agreements } from '../db/schema/reports.ts';
+import type { Page } from '../http/page.ts';
+import type { Services } from '../services.ts';
+
+export const NO_AGREEMENT_PAGE: Page = {
+  title: { tr: 'Onay kaydı bulunamadı', en: 'No confirmation found' },
+  paragraphs: [
+    {
+      tr: 'Bu parmak izini iki sürücünün onayladığına dair bir kayıt yok. Adresi kontrol edin veya karekodu yeniden okutun.',
+      en: 'There is no record that two drivers confirmed this fingerprint. Check the address, or scan the QR code again.',
+    },
+  ],
+};
+
+export function verificationLink({ settings }: Services, fingerprint: string): string {
+  return `${settings.publicUrl}/verify/${fingerprint}`;
+}
+
+/** In groups, to be compared by eye. */
+export function formatFingerprint(fingerprint: string): string {
+  return fingerprint.replace(/.{8}(?!$)/g, '$& ');
+}
+
+/** Anyone who has seen the PDF can open it, so it says nothing of the drivers or the accident. */
+export function agreementPage({ db }: Services, fingerprint: string): Page | null {
+  const agreement = db
+    .select({ agreedAt: agreements.agreedAt })
+    .from(agreements)
+    .where(eq(agreements.fingerprint, fingerprint))
+    .get();
+  if (!agreement) return null;
+
+  const time = formatInstant(agreement.agreedAt);
+  return {
+    title: { tr: 'İki sürücü de onayladı', en: 'Confirmed by both drivers' },
+    code: formatFingerprint(fingerprint),
+    paragraphs: [
+      {
+        tr: `Bu parmak izi iki sürücü tarafından onaylanmıştır. Onay zamanı: ${time} (Türkiye saati).`,
+        en: `This fingerprint was confirmed by both drivers on ${time} (Türkiye time).`,
+      },
+    ],
+  };
+}
