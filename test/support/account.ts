@@ -31,6 +31,7 @@ export function requestDeletion(driver: Driver) {
 
 export async function eraseAccount(world: World, driver: Driver) {
   await requestDeletion(driver);
+  await world.runDueWork();
   world.passTime(DAYS_UNTIL_ERASURE * DAY);
   await world.runDueWork();
 }

@@ -55,6 +55,7 @@ export function browserDevice(): Device {
       requestPermission: async () => 'granted',
       replaceReminders: async (reminders) => console.info('A phone would schedule', reminders),
       pushToken: async () => 'ExponentPushToken[preview]',
+      stopPushes: async () => undefined,
       onTap: () => () => undefined,
     },
     screenLock: { isOwner: async (prompt) => confirm(prompt) },

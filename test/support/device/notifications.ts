@@ -22,6 +22,10 @@ export class TestNotifications {
 
   pushToken = async () => this.token;
 
+  stopPushes = async () => {
+    this.token = `ExponentPushToken[${randomUUID()}]`;
+  };
+
   onTap = (listener) => {
     this.tap = listener;
     return () => undefined;

@@ -1,4 +1,4 @@
-import type { Instant } from '@tutanak/domain';
+import { PUSH_CHANNEL, type Instant } from '@tutanak/domain';
 import * as ExpoNotifications from 'expo-notifications';
 
 export interface Reminder {
@@ -19,6 +19,8 @@ export interface Notifications {
   replaceReminders(reminders: Reminder[]): Promise<void>;
   /** Rejects without a connection. */
   pushToken(): Promise<string>;
+  /** Gives up the token, as far as the phone can, and clears what has been delivered. */
+  stopPushes(): Promise<void>;
   /** Calls back with the path of each tapped notification, also of one that launched the app. */
   onTap(listener: (path: string) => void): () => void;
 }
@@ -57,18 +59,38 @@ async function scheduleOnly(reminders: Reminder[]): Promise<void> {
   }
 }
 
+/** Android needs a channel before it asks for permission or shows a push. iOS ignores this. */
+async function openChannel(): Promise<void> {
+  const importance = ExpoNotifications.AndroidImportance.HIGH;
+  await ExpoNotifications.setNotificationChannelAsync(PUSH_CHANNEL, {
+    name: 'Tutanak',
+    importance,
+  });
+}
+
 // Replacements take turns, or one under way could schedule more after a sign-out had cleared them.
 let lastReplacement = Promise.resolve();
 
 export const phoneNotifications: Notifications = {
   permission: async () => permissionFrom(await ExpoNotifications.getPermissionsAsync()),
-  requestPermission: async () => permissionFrom(await ExpoNotifications.requestPermissionsAsync()),
+  async requestPermission() {
+    await openChannel();
+    return permissionFrom(await ExpoNotifications.requestPermissionsAsync());
+  },
   replaceReminders(reminders) {
     const replace = (): Promise<void> => scheduleOnly(reminders);
     lastReplacement = lastReplacement.then(replace, replace);
     return lastReplacement;
   },
-  pushToken: async () => (await ExpoNotifications.getExpoPushTokenAsync()).data,
+  async pushToken() {
+    await openChannel();
+    return (await ExpoNotifications.getExpoPushTokenAsync()).data;
+  },
+  async stopPushes() {
+    // On Android this needs a connection, which a sign-out must not wait for.
+    ExpoNotifications.unregisterForNotificationsAsync().catch(() => undefined);
+    await ExpoNotifications.dismissAllNotificationsAsync();
+  },
   onTap(listener) {
     function open(response: ExpoNotifications.NotificationResponse | null): void {
       const path = response?.notification.request.content.data?.path;

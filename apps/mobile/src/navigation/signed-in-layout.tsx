@@ -4,14 +4,15 @@ import { useStore } from 'zustand';
 import { SessionProvider } from '../features/auth/session-provider.tsx';
 import { useKeepPoliciesCurrent } from '../features/policies/use-policies.ts';
 import { useReminders } from '../features/policies/use-reminders.ts';
-import { useDevice, useRuntime } from '../runtime.ts';
+import { useNotices } from '../features/profile/use-notices.ts';
+import { useRuntime } from '../runtime.ts';
 import { useStackOptions } from './use-stack-options.ts';
 
 const LINKS_THAT_SURVIVE_SIGN_IN = /^\/(join|claim)\/./;
 
 export function SignedInLayout(): ReactNode {
   const session = useStore(useRuntime().auth.session);
-  if (!session) return <ToWelcome />;
+  if (!session || session.account.deletionRequestedAt) return <ToWelcome />;
   return (
     <SessionProvider key={session.account.id} session={session}>
       <SignedInStack />
@@ -30,13 +31,11 @@ function ToWelcome(): ReactNode {
 
 function SignedInStack(): ReactNode {
   const { openedLink } = useRuntime().auth;
-  const { notifications } = useDevice();
   const stackOptions = useStackOptions();
   // Fetched early, so that a report can be prefilled later with no signal.
   useKeepPoliciesCurrent();
   useReminders();
-
-  useEffect(() => notifications.onTap((path) => router.push(path)), [notifications]);
+  useNotices();
 
   useEffect(() => {
     const path = openedLink.getState();

@@ -1,10 +1,10 @@
-import { rm } from 'node:fs/promises';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { transact } from '../db/database.ts';
 import { fileErasures } from '../db/schema/erasures.ts';
 import { media } from '../db/schema/media.ts';
 import { reports } from '../db/schema/reports.ts';
-import { eraseReportFiles, mediaPath } from '../reports/files.ts';
+import { eraseMediaFiles } from '../media/files.ts';
+import { eraseReportFiles } from '../reports/files.ts';
 import type { Services } from '../services.ts';
 
 const FILES_AT_ONCE = 50;
@@ -30,9 +30,12 @@ export function eraseMediaItem({ db }: Services, reportId: string, mediaId: stri
 export async function eraseDueFiles(services: Services): Promise<void> {
   const { db } = services;
   const due = db.select().from(fileErasures).limit(FILES_AT_ONCE).all();
-  for (const { id, reportId, mediaId } of due) {
-    if (mediaId) await rm(mediaPath(services, reportId, mediaId), { force: true });
+  if (due.length === 0) return;
+
+  for (const { reportId, mediaId } of due) {
+    if (mediaId) eraseMediaFiles(services, { reportId, mediaId });
     else await eraseReportFiles(services, reportId);
-    db.delete(fileErasures).where(eq(fileErasures.id, id)).run();
   }
+  const ids = due.map(({ id }) => id);
+  eraseForGood(services, () => db.delete(fileErasures).where(inArray(fileErasures.id, ids)).run());
 }

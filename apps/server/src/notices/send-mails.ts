@@ -1,5 +1,6 @@
 import { dayInIstanbul } from '@tutanak/domain';
 import { eq, lte } from 'drizzle-orm';
+import { eraseForGood } from '../account/erasure.ts';
 import { mails } from '../db/schema/notices.ts';
 import type { Mail } from '../mail/mailer.ts';
 import { reportPdf } from '../pdf/report-pdf.ts';
@@ -31,7 +32,10 @@ async function send(services: Services, due: DueMail): Promise<void> {
   if (mail && (await mailer.send(mail)) === 'refused') {
     log.warn({ userId: due.userId, event: due.event }, 'mail refused');
   }
-  db.delete(mails).where(eq(mails.id, due.id)).run();
+  const removal = db.delete(mails).where(eq(mails.id, due.id));
+  // The address in this row is the last that is left of an erased account.
+  if (due.event === 'account_erased') eraseForGood(services, () => removal.run());
+  else removal.run();
 }
 
 /** Null when there is no longer anything to say. */

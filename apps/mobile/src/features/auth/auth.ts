@@ -12,9 +12,10 @@ import { createStore } from 'zustand/vanilla';
 import { createHttp, readJson } from '../../api/http.ts';
 import type { Device } from '../../device/device.ts';
 import { stored, type Stored } from '../../storage/stored.ts';
+import { eraseUserData } from './erase-user-data.ts';
 import { createSession, type Session } from './session.ts';
 
-export type SignInStatus = 'idle' | 'working' | 'cancelled' | SignInFailure;
+export type SignInStatus = 'idle' | 'working' | 'cancelled' | 'erased' | SignInFailure;
 
 /** What the sign-in service sends the user back with. */
 export interface SignInReturn {
@@ -31,6 +32,9 @@ export class Auth {
   readonly #account: Stored<Account | null>;
   // Stored, because Android may kill the app while its user fetches a two-factor code.
   readonly #codeVerifier: Stored<string | null>;
+  // Erased once more at the next launch or sign-in: the app may have been killed halfway, or a late
+  // reply may have been stored afterwards.
+  readonly #erasedUserId: Stored<string | null>;
   readonly #device: Device;
   readonly #http: KyInstance;
 
@@ -40,6 +44,8 @@ export class Auth {
     this.openedLink = stored<string | null>(device.storage, 'opened-link', null);
     this.#codeVerifier = stored<string | null>(device.storage, 'code-verifier', null);
     this.#account = stored<Account | null>(device.storage, 'account', null);
+    this.#erasedUserId = stored<string | null>(device.storage, 'erased-user', null);
+    this.#finishErasure();
 
     // Opening the app needs neither the network nor the keychain.
     const account = this.#account.getState();
@@ -79,6 +85,7 @@ export class Auth {
         code,
         codeVerifier,
       });
+      this.#finishErasure();
       const session = createSession(this.#device, this.#http, account);
       await session.tokens.keep(tokens);
       this.#account.save(account);
@@ -95,13 +102,49 @@ export class Auth {
     this.#account.save(null);
     this.#switchTo(null);
     this.#device.otherApps.forgetSharedFiles();
-    await Promise.all([this.#device.notifications.replaceReminders([]), session?.tokens.discard()]);
+    const { notifications } = this.#device;
+    await Promise.all([
+      notifications.replaceReminders([]),
+      notifications.stopPushes(),
+      session?.tokens.discard(),
+    ]);
+  }
+
+  async requestDeletion(): Promise<void> {
+    await this.session.getState()?.api.send('POST', '/v1/me/deletion');
+    await this.leaveForGood();
+  }
+
+  /** Signs out, and erases all that the user has on this phone. */
+  async leaveForGood(): Promise<void> {
+    const userId = this.#account.getState()?.id;
+    if (!userId) return;
+    this.#erasedUserId.save(userId);
+    const signingOut = this.signOut();
+    eraseUserData(this.#device, userId);
+    await signingOut;
+    this.status.setState('erased');
+  }
+
+  /** Takes a deletion request back. */
+  async keepAccount(): Promise<void> {
+    const account = await this.session.getState()?.api.send<Account>('DELETE', '/v1/me/deletion');
+    if (!account) return;
+    this.#account.save(account);
+    this.#switchTo(createSession(this.#device, this.#http, account));
+  }
+
+  #finishErasure(): void {
+    const userId = this.#erasedUserId.getState();
+    if (!userId) return;
+    eraseUserData(this.#device, userId);
+    this.#erasedUserId.save(null);
   }
 
   #switchTo(session: Session | null): void {
     this.session.getState()?.stop();
     this.session.setState(session, true);
-    session?.start();
+    if (session && !session.account.deletionRequestedAt) session.start();
   }
 
   #post<Answer>(path: string, json: unknown): Promise<Answer> {

@@ -7,6 +7,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../runtime.ts';
 import { Band, Button, HeaderButton, List, Notice, Row, Screen, Text } from '../../ui/index.ts';
+import { KeepAccountScreen } from './keep-account-screen.tsx';
+import { SessionProvider } from './session-provider.tsx';
 import { WelcomePicture } from './welcome-picture.tsx';
 
 export function WelcomeScreen(): ReactNode {
@@ -22,10 +24,18 @@ export function WelcomeScreen(): ReactNode {
   }, [auth, code, error]);
 
   useEffect(() => {
-    if (session && !session.tokens.expired.getState()) router.dismissTo('/');
+    if (!session || session.account.deletionRequestedAt) return;
+    if (!session.tokens.expired.getState()) router.dismissTo('/');
   }, [session]);
 
-  const problem = status === 'idle' || status === 'working' ? null : status;
+  if (session?.account.deletionRequestedAt) {
+    return (
+      <SessionProvider session={session}>
+        <KeepAccountScreen requestedAt={session.account.deletionRequestedAt} />
+      </SessionProvider>
+    );
+  }
+
   return (
     <Screen
       title={t('common.appName')}
@@ -46,11 +56,10 @@ export function WelcomeScreen(): ReactNode {
       }
       footer={
         <>
-          {problem && (
-            <Notice
-              tone={problem === 'cancelled' ? 'info' : 'danger'}
-              text={t(`auth.${problem}`)}
-            />
+          {status === 'erased' && <Notice tone="success" text={t('deletion.received')} />}
+          {status === 'cancelled' && <Notice tone="info" text={t('auth.cancelled')} />}
+          {(status === 'refused' || status === 'unavailable') && (
+            <Notice tone="danger" text={t(`auth.${status}`)} />
           )}
           <Button
             label={t(status === 'unavailable' ? 'common.retry' : 'auth.signIn')}
@@ -68,6 +77,7 @@ export function WelcomeScreen(): ReactNode {
       <Text variant="caption" colour="muted" centred>
         {t('auth.notGovernment')}
       </Text>
+      <Button kind="plain" label={t('auth.privacy')} onPress={() => router.push('/privacy')} />
     </Screen>
   );
 }

@@ -1,0 +1,66 @@
+import { DAYS_UNTIL_ERASURE } from '@tutanak/domain';
+import Archive from 'lucide-react-native/icons/archive';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../api/use-action.ts';
+import { useRuntime } from '../../runtime.ts';
+import { Button, FailureNotice, List, Notice, Row, Screen } from '../../ui/index.ts';
+import { ExpiredNotice } from '../auth/expired-notice.tsx';
+import { retentionPeriod } from './retention-period.ts';
+import { useHasUnsentWork } from './use-has-unsent-work.ts';
+import { useServiceInfo } from './use-service-info.ts';
+
+const STAGES = [
+  { stage: 'now', icon: Smartphone },
+  { stage: 'later', icon: CalendarClock },
+  { stage: 'kept', icon: Archive },
+] as const;
+
+export function DeletionScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { auth, device } = useRuntime();
+  const hasUnsentWork = useHasUnsentWork();
+  const periods = { days: DAYS_UNTIL_ERASURE, period: retentionPeriod(t, useServiceInfo().info) };
+  const request = useAction(() => auth.requestDeletion());
+
+  async function confirm(): Promise<void> {
+    const question = {
+      ...t('deletion.question', { returnObjects: true }),
+      cancel: t('common.cancel'),
+    };
+    if (await device.dialogs.confirm(question)) request.run();
+  }
+
+  return (
+    <Screen
+      title={t('deletion.title')}
+      footer={
+        <>
+          <FailureNotice failure={request.failure} />
+          <Button
+            kind="danger"
+            label={t('deletion.request')}
+            busy={request.busy}
+            onPress={confirm}
+          />
+        </>
+      }
+    >
+      <ExpiredNotice />
+      {hasUnsentWork && <Notice tone="warning" text={t('deletion.unsent')} />}
+      <List>
+        {STAGES.map(({ stage, icon }) => (
+          <Row
+            key={stage}
+            icon={icon}
+            title={t(`deletion.${stage}.title`, periods)}
+            detail={t(`deletion.${stage}.text`, periods)}
+          />
+        ))}
+      </List>
+      <Notice tone="info" text={t('deletion.saveFirst')} />
+    </Screen>
+  );
+}

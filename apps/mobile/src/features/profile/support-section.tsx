@@ -1,0 +1,47 @@
+import { formatPhone } from '@tutanak/domain';
+import Phone from 'lucide-react-native/icons/phone';
+import Send from 'lucide-react-native/icons/send';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDevice } from '../../runtime.ts';
+import { FailureNotice, List, Loading, Row, Section, showGoodNews } from '../../ui/index.ts';
+import { useServiceInfo } from './use-service-info.ts';
+
+export function SupportSection(): ReactNode {
+  const { t } = useTranslation();
+  const { otherApps } = useDevice();
+  const { info, failure, reload } = useServiceInfo();
+
+  async function reach(scheme: 'tel' | 'mailto', address: string): Promise<void> {
+    try {
+      await otherApps.open(`${scheme}:${address}`);
+    } catch {
+      // The phone has no dialler, or no mail app.
+      await otherApps.copy(address);
+      showGoodNews(t('support.copied', { address }));
+    }
+  }
+
+  return (
+    <Section title={t('support.title')}>
+      <FailureNotice failure={failure} onRetry={reload} />
+      {!info && !failure && <Loading />}
+      {info && (
+        <List>
+          <Row
+            icon={Phone}
+            title={t('support.call')}
+            detail={t('support.always', { phone: formatPhone(info.support.phone) })}
+            onPress={() => reach('tel', info.support.phone)}
+          />
+          <Row
+            icon={Send}
+            title={t('support.write')}
+            detail={info.support.email}
+            onPress={() => reach('mailto', info.support.email)}
+          />
+        </List>
+      )}
+    </Section>
+  );
+}
