@@ -2,18 +2,22 @@ import type { i18n } from 'i18next';
 import { createContext, use } from 'react';
 import type { Device } from './device/device.ts';
 import { Auth } from './features/auth/auth.ts';
+import { CrashReports } from './features/crash/crash-reports.ts';
 import { startI18n } from './i18n/i18n.ts';
 
 /** What lives for as long as the app runs, whoever is signed in. */
 export interface Runtime {
   device: Device;
   apiUrl: string;
+  crashes: CrashReports;
   auth: Auth;
   i18n: i18n;
 }
 
 export function createRuntime(device: Device, apiUrl: string): Runtime {
-  return { device, apiUrl, auth: new Auth(device, apiUrl), i18n: startI18n(device) };
+  const crashes = new CrashReports(device.storage);
+  device.onUncaughtError((error) => crashes.record(error));
+  return { device, apiUrl, crashes, auth: new Auth(device, apiUrl), i18n: startI18n(device) };
 }
 
 export const RuntimeContext = createContext<Runtime | null>(null);

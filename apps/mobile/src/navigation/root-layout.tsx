@@ -6,6 +6,7 @@ import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useCrashSending } from '../features/crash/use-crash-sending.ts';
 import { useRuntime } from '../runtime.ts';
 import { FONT_FILES, GoodNewsToast } from '../ui/index.ts';
 import { useStackOptions } from './use-stack-options.ts';
@@ -15,6 +16,7 @@ export function RootLayout(): ReactNode {
   const scheme = useColorScheme();
   const stackOptions = useStackOptions();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  useCrashSending();
   if (!fontsLoaded && !fontError) return null;
 
   return (
