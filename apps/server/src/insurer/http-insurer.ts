@@ -1,5 +1,5 @@
 import { openAsBlob } from 'node:fs';
-import { MINUTE, SECOND, type MediaKind } from '@tutanak/domain';
+import { MEDIA_TYPES, MEGABYTE, MINUTE, SECOND } from '@tutanak/domain';
 import ky from 'ky';
 import { readReply } from '../http/read-reply.ts';
 import type { InsurerClient, Submission } from './insurer-client.ts';
@@ -12,12 +12,10 @@ export interface InsurerSettings {
 
 // A lookup gives up before the phone that waits for it does. A submission may carry 200 MB.
 const TIME_LIMITS = { lookup: 8 * SECOND, submission: 5 * MINUTE };
-const MAX_REPLY_BYTES = 2 * 1024 * 1024;
+const MAX_REPLY_BYTES = 2 * MEGABYTE;
 
 /** The only answer that ends a report. A wrong key or address must never reject one. */
 const REFUSED_FOR_GOOD = 422;
-
-const MEDIA_TYPES: Record<MediaKind, string> = { photo: 'image/jpeg', video: 'video/mp4' };
 
 export function httpInsurer({ url, apiKey }: InsurerSettings, limits = TIME_LIMITS): InsurerClient {
   const http = ky.create({
