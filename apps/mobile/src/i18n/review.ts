@@ -22,6 +22,8 @@ export const REVIEW = bilingual(
       no: 'Hayır',
       doubts: 'Bir daha bakmanızda yarar var',
       doubtsHint: 'Bunlar kusurla ilgili değildir. Doğruysa yine de onaylayabilirsiniz.',
+      doubtsAbove: 'Onaylamadan önce sayfanın başındaki uyarılara bakın.',
+      changesAbove: 'Tutanak değişti. Değişenler sayfanın başında.',
       lookAt: 'Gözden geçir: {{step}}',
     },
     doubt: {
@@ -83,6 +85,8 @@ export const REVIEW = bilingual(
       no: 'No',
       doubts: 'Worth a second look',
       doubtsHint: 'None of this is about fault. If it is right, you can still confirm.',
+      doubtsAbove: 'Before you confirm, see the notes at the top.',
+      changesAbove: 'The report has changed. The changes are at the top.',
       lookAt: 'Check: {{step}}',
     },
     doubt: {

@@ -1,3 +1,4 @@
+import { doubtsAbout } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
@@ -10,6 +11,7 @@ import { hasUnsentContent, shownReport } from '../sync/document.ts';
 import { useDocument } from '../use-report.ts';
 import { confirmReport, submitReport } from './agree.ts';
 import { lacking } from './lacking.ts';
+import { changesSinceConfirming } from './since-confirming.ts';
 
 export function AgreeButtons(): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +35,11 @@ export function AgreeButtons(): ReactNode {
     if (missing)
       return t('review.waitingFor', { what: t(`missing.${missing.part}`), role: missing.role });
     if (!ready) return t('review.unsent');
-    return t(confirmed ? 'review.bothConfirmed' : 'review.notAnAdmission');
+    if (confirmed) return t('review.bothConfirmed');
+    // These two appear at the top, perhaps while the driver is reading far below.
+    if (changesSinceConfirming(document).length > 0) return t('review.changesAbove');
+    if (doubtsAbout(report).length > 0) return t('review.doubtsAbove');
+    return t('review.notAnAdmission');
   }
 
   return (

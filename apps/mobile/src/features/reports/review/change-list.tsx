@@ -1,5 +1,4 @@
 import {
-  changesBetween,
   partyOf,
   sketchDrawing,
   type ContentChange,
@@ -22,9 +21,10 @@ import {
   type Fact,
 } from '../../../ui/index.ts';
 import { SketchPicture } from '../sketch/sketch-picture.tsx';
-import { isDone } from '../steps/steps.ts';
-import { useDocument, useReport } from '../use-report.ts';
+import { shownReport } from '../sync/document.ts';
+import { useDocument } from '../use-report.ts';
 import { sceneFact, sectionFact } from './facts.ts';
+import { changesSinceConfirming } from './since-confirming.ts';
 
 const MOMENTS = ['before', 'now'] as const;
 type Versions = Record<(typeof MOMENTS)[number], ReportContent>;
@@ -32,18 +32,15 @@ type Versions = Record<(typeof MOMENTS)[number], ReportContent>;
 /** Once an edit has cleared this driver's confirmation, they need to read only this again. */
 export function ChangeList(): ReactNode {
   const { t } = useTranslation();
-  const now = useReport();
-  const before = useDocument((document) =>
-    isDone(document, 'review') ? null : document.confirmed,
-  );
-  if (!before) return null;
-  const changes = changesBetween(before, now);
-  if (changes.length === 0) return null;
+  const document = useDocument((whole) => whole);
+  const changes = changesSinceConfirming(document);
+  if (!document.confirmed || changes.length === 0) return null;
+  const versions = { before: document.confirmed, now: shownReport(document) };
   return (
     <Section title={t('changes.heading')} hint={t('changes.hint')}>
       <List>
         {changes.map((change) => (
-          <ChangeRow key={JSON.stringify(change)} change={change} versions={{ before, now }} />
+          <ChangeRow key={JSON.stringify(change)} change={change} versions={versions} />
         ))}
       </List>
     </Section>

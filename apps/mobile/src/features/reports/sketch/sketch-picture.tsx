@@ -1,6 +1,6 @@
 import type { Drawing } from '@tutanak/domain';
 import type { ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Picture, RADIUS } from '../../../ui/index.ts';
 
 interface SketchPictureProps {
@@ -11,14 +11,20 @@ interface SketchPictureProps {
 }
 
 export function SketchPicture({ drawing, label, small = false }: SketchPictureProps): ReactNode {
-  const { height } = useWindowDimensions();
   return (
-    <View style={[styles.frame, { maxWidth: height * (small ? 0.32 : 0.5) }]}>
+    <View style={[styles.frame, small && styles.small]}>
       <Picture drawing={drawing} label={label} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { width: '100%', alignSelf: 'center', borderRadius: RADIUS, overflow: 'hidden' },
+  frame: {
+    width: '100%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+  },
+  small: { width: '68%' },
 });
