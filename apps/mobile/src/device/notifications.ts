@@ -1,5 +1,8 @@
 import { PUSH_CHANNEL, type Instant } from '@tutanak/domain';
 import * as ExpoNotifications from 'expo-notifications';
+import { Platform } from 'react-native';
+
+const REMINDER_CHANNEL = 'reminders';
 
 export interface Reminder {
   id: string;
@@ -49,12 +52,23 @@ async function scheduleOnly(reminders: Reminder[]): Promise<void> {
     const isWanted = reminders.some(({ id }) => id === identifier);
     if (!isWanted) await ExpoNotifications.cancelScheduledNotificationAsync(identifier);
   }
+  if (Platform.OS === 'android' && reminders[0]) {
+    // Without a channel, the phone's settings would list reminders as "Miscellaneous".
+    await ExpoNotifications.setNotificationChannelAsync(REMINDER_CHANNEL, {
+      name: reminders[0].title,
+      importance: ExpoNotifications.AndroidImportance.DEFAULT,
+    });
+  }
   for (const { id, title, body, path, at } of reminders) {
     // This replaces the one that has the same identifier.
     await ExpoNotifications.scheduleNotificationAsync({
       identifier: id,
       content: { title, body, data: { path } },
-      trigger: { type: ExpoNotifications.SchedulableTriggerInputTypes.DATE, date: new Date(at) },
+      trigger: {
+        type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
+        date: new Date(at),
+        channelId: REMINDER_CHANNEL,
+      },
     });
   }
 }

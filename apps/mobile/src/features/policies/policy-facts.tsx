@@ -1,7 +1,7 @@
 import { formatDay, formatMoney, type Policy } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Facts, Section, type Fact } from '../../ui/index.ts';
+import { Card, Facts, List, Row, Section, type Fact } from '../../ui/index.ts';
 
 export function PolicyFacts({ policy }: { policy: Policy }): ReactNode {
   const { t } = useTranslation();
@@ -28,13 +28,18 @@ export function PolicyFacts({ policy }: { policy: Policy }): ReactNode {
         />
       )}
       {coverages.length > 0 && (
-        <FactsSection
-          title={t('policies.coverages')}
-          facts={coverages.map(({ name, limitKurus }) => ({
-            label: name,
-            value: formatMoney(limitKurus),
-          }))}
-        />
+        <Section title={t('policies.coverages')}>
+          <List>
+            {coverages.map(({ name, limitKurus }, index) => (
+              // A service such as towing has no sum, and "0,00 ₺" would read as no cover.
+              <Row
+                key={index}
+                title={name}
+                detail={limitKurus > 0 ? formatMoney(limitKurus) : ''}
+              />
+            ))}
+          </List>
+        </Section>
       )}
     </>
   );
