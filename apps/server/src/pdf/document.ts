@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { box, row, stack, type Block, type Pdf } from './blocks.ts';
-import { FONTS, printable } from './fonts.ts';
+import { printable, registerFonts } from './fonts.ts';
 import { COLOURS, TYPE } from './style.ts';
 import { bilingual, setStyle, text, type Bilingual } from './text.ts';
 
@@ -23,7 +23,10 @@ export interface Letterhead {
 }
 
 /** An A4 document, whose pages `write` fills with the `place` functions. */
-export function renderPdf(letterhead: Letterhead, write: (pdf: Pdf) => void): Promise<Buffer> {
+export async function renderPdf(
+  letterhead: Letterhead,
+  write: (pdf: Pdf) => void | Promise<void>,
+): Promise<Buffer> {
   const pdf = new PDFDocument({
     size: 'A4',
     margins: MARGINS,
@@ -31,8 +34,8 @@ export function renderPdf(letterhead: Letterhead, write: (pdf: Pdf) => void): Pr
     lang: 'tr',
     info: { Title: letterhead.title.tr, Creator: 'Tutanak' },
   });
-  for (const [name, font] of Object.entries(FONTS)) pdf.registerFont(name, font);
-  write(pdf);
+  registerFonts(pdf);
+  await write(pdf);
 
   const { count } = pdf.bufferedPageRange();
   const width = contentWidth(pdf);

@@ -1,4 +1,4 @@
-import type { FONTS } from './fonts.ts';
+import type { FontName } from './fonts.ts';
 
 export const COLOURS = {
   ink: '#1D1820',
@@ -12,7 +12,7 @@ export const COLOURS = {
 };
 
 export interface TextStyle {
-  font: keyof typeof FONTS;
+  font: FontName;
   size: number;
   colour: string;
   align?: 'left' | 'center' | 'right';

@@ -1,3 +1,4 @@
+import { setTimeout as letOthersRun } from 'node:timers/promises';
 import type { Report, ReportContent } from '@tutanak/domain';
 import type { Services } from '../../services.ts';
 import { box, stack, type Pdf } from '../blocks.ts';
@@ -40,13 +41,16 @@ export async function renderEdition(
   if (fingerprint) footer.push(`Parmak izi / Fingerprint: ${formatFingerprint(fingerprint)}`);
   const history = [withdrawalNote(report), correctionNote(report)];
 
-  return renderPdf({ ...header, footer }, (pdf) => {
+  // Setting text holds up every other request, so it is done about a page at a time.
+  return renderPdf({ ...header, footer }, async (pdf) => {
     placeNotes(pdf, [...notes, ...history, codePointNote(content)]);
     place(pdf, timeAndPlace(content.scene), GAP);
     placeWitnessesAndParties(pdf, content);
+    await letOthersRun();
     place(pdf, sketchAndDamage(content), GAP);
     placeStatements(pdf, content);
     placeClosing?.(pdf);
+    await letOthersRun();
     placeMedia(pdf, attachments);
   });
 }
