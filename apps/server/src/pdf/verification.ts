@@ -34,7 +34,7 @@ export function agreementPage({ db }: Services, fingerprint: string): Page | nul
 
   const time = formatInstant(agreement.agreedAt);
   return {
-    title: { tr: 'İki sürücü de onayladı', en: 'Confirmed by both drivers' },
+    title: { tr: `İki sürücü de onayladı: ${time}`, en: 'Confirmed by both drivers' },
     code: formatFingerprint(fingerprint),
     paragraphs: [
       {
