@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
@@ -89,6 +89,11 @@ async function deploy() {
     return new Driver(http, session);
   }
 
+  async function restart(change = {}) {
+    await server.stop();
+    Object.assign(server, await startServer({ ...env, ...change }));
+  }
+
   return {
     ...peers,
     env,
@@ -96,15 +101,18 @@ async function deploy() {
     server,
     signIn,
     signInSecrets,
-    async restart(change = {}) {
-      await server.stop();
-      Object.assign(server, await startServer({ ...env, ...change }));
-    },
+    restart,
     /** Gives the new backup's folder. */
     async backUp() {
       const command = ['apps/server/src/backup.ts', join(folder, 'backups')];
       const { stdout } = await promisify(execFile)(process.execPath, command, { env });
       return stdout.trim();
+    },
+    async restore(backup: string) {
+      await server.stop();
+      await rm(env.DATA_DIR, { recursive: true });
+      await cp(backup, env.DATA_DIR, { recursive: true });
+      await restart();
     },
     sendVerdict: (report: { id: string }) =>
       sendVerdict(

@@ -8,6 +8,7 @@ import { DATABASE_FILE } from '../db/database.ts';
 // An account is erased 14 days after the request, and must have left the backups by day 30.
 const KEPT_FOR = 14 * DAY;
 const ATTEMPTS = 5;
+const MORE_THAN_ANY_REPORT_CHANGES = 1_000_000;
 const UNFINISHED = '.unfinished';
 const BACKUP_NAME = /^tutanak-\d{8}T\d{9}Z(\.unfinished)?$/;
 
@@ -49,6 +50,7 @@ async function copyData(dataDir: string, backupDir: string, now: Date): Promise<
   const target = folder + UNFINISHED;
   await mkdir(target, { recursive: true, mode: 0o700 });
   copyDatabase(dataDir, target);
+  leapAheadOfPhones(target);
 
   const backups = await newestFirst(backupDir);
   const missing = [];
@@ -70,6 +72,18 @@ function copyDatabase(dataDir: string, target: string): void {
   const live = new Sqlite(join(dataDir, DATABASE_FILE), { readonly: true });
   live.prepare('VACUUM INTO ?').run(join(target, DATABASE_FILE));
   live.close();
+}
+
+/**
+ * By the time of a restore, phones have seen later versions and revisions. They would ignore the
+ * restored report as old, or confirm a revision number that has come to mean other content.
+ */
+function leapAheadOfPhones(dataDir: string): void {
+  const db = new Sqlite(join(dataDir, DATABASE_FILE));
+  const update = `UPDATE reports SET version = version + :leap, revision = revision + :leap
+    WHERE state NOT IN ('accepted', 'rejected', 'withdrawn')`;
+  db.prepare(update).run({ leap: MORE_THAN_ANY_REPORT_CHANGES });
+  db.close();
 }
 
 /** Plain SQL, because drizzle would hold all of the millions of rows in memory. */
