@@ -1,4 +1,4 @@
-import type { DeclarationAnswer, ReportView } from '@tutanak/domain';
+import { MEDIA_KINDS, type DeclarationAnswer, type ReportView } from '@tutanak/domain';
 import { failureCodeOf, isTemporary } from '../../../api/failure.ts';
 import { withAnswer } from '../sync/document.ts';
 import { pullReport } from '../sync/pull.ts';
@@ -9,12 +9,15 @@ export function mediaUrl(reportId: string, mediaId: string): string {
   return `/v1/reports/${reportId}/media/${mediaId}`;
 }
 
-/** Tells the server which items come and go. Removals are first, since they free slots. */
+/** Tells the server of removals first, since they free slots, then of photos, then of a video. */
 export async function pushMedia(context: SyncContext, reportId: string): Promise<void> {
   const document = context.reports.get(reportId);
   if (!document) return;
   for (const mediaId of document.removals) await pushRemoval(context, reportId, mediaId);
-  for (const own of mediaIn(document, 'undeclared')) await pushDeclaration(context, reportId, own);
+  for (const kind of MEDIA_KINDS) {
+    const added = mediaIn(document, 'undeclared').filter((own) => own.declaration.kind === kind);
+    for (const own of added) await pushDeclaration(context, reportId, own);
+  }
 }
 
 /** For an item that has its slot, this only asks where its upload stands. */

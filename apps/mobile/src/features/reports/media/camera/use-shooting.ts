@@ -1,5 +1,5 @@
 import type { MediaKind } from '@tutanak/domain';
-import { useNavigation } from 'expo-router';
+import { useNavigation, usePreventRemove } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { FailureCode } from '../../../../api/failure.ts';
 import { useAction } from '../../../../api/use-action.ts';
@@ -46,7 +46,11 @@ export function useShooting(firstKind: MediaKind, onDone: () => void): Shooting 
   // No shot waits for a fix. Asking now gives the phone a recent one by the time of the shot.
   useEffect(() => void location.current().catch(() => null), [location]);
 
+  // iOS discards a recording whose camera is taken away, so Back stops and keeps it instead.
+  const allowLeaving = usePreventRemove(recording, () => shutter?.stop());
+
   function finish(): void {
+    allowLeaving();
     // The driver may have gone back while the file was being stored.
     if (navigation.isFocused()) onDone();
   }
