@@ -1,15 +1,14 @@
-import { createHash } from 'node:crypto';
-import { open, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import {
   brokenLimit,
   MAX_PHOTO_SIDE,
-  MEGABYTE,
   type MediaDeclaration,
   type MediaKind,
 } from '@tutanak/domain';
 import { FilePathSource, Input, MP4, QTFF } from 'mediabunny';
 import sharp from 'sharp';
 import { Refusal } from '../http/refusal.ts';
+import { finalHash } from './hashing.ts';
 import { hasWholeBoxes } from './mp4-boxes.ts';
 
 /** What a JPEG begins with, and what an MP4 or QuickTime file does. */
@@ -19,9 +18,10 @@ const MAGIC_BYTES = {
 };
 
 /** Refuses a false type at its first chunk, before the driver has paid for the other 99. */
-export function checkFirstBytes(kind: MediaKind, chunk: Buffer): void {
+export function checkFirstBytes(kind: MediaKind, pieces: Buffer[]): void {
   const { at, bytes } = MAGIC_BYTES[kind];
-  if (!chunk.subarray(at, at + bytes.length).equals(bytes)) throw new Refusal('media_wrong_type');
+  const beginning = Buffer.concat(pieces, at + bytes.length);
+  if (!beginning.subarray(at).equals(bytes)) throw new Refusal('media_wrong_type');
 }
 
 /** Refuses a file that is not what was declared, and gives a video's real duration. */
@@ -29,7 +29,7 @@ export async function checkFile(
   path: string,
   declared: MediaDeclaration,
 ): Promise<Pick<MediaDeclaration, 'durationSec'>> {
-  if ((await hashFile(path)) !== declared.sha256) throw new Refusal('media_hash_mismatch');
+  if ((await finalHash(path)) !== declared.sha256) throw new Refusal('media_hash_mismatch');
   if (declared.kind === 'photo') {
     await checkPhoto(await readFile(path));
     return { durationSec: null };
@@ -39,18 +39,6 @@ export async function checkFile(
   const broken = brokenLimit({ ...declared, durationSec });
   if (broken) throw new Refusal(broken);
   return { durationSec };
-}
-
-/** Through one buffer. A stream would leave a whole video's worth of them for the collector. */
-async function hashFile(path: string): Promise<string> {
-  await using file = await open(path);
-  const hash = createHash('sha256');
-  const buffer = Buffer.alloc(MEGABYTE);
-  for (;;) {
-    const { bytesRead } = await file.read(buffer);
-    if (bytesRead === 0) return hash.digest('hex');
-    hash.update(buffer.subarray(0, bytesRead));
-  }
 }
 
 async function checkPhoto(jpeg: Buffer): Promise<void> {

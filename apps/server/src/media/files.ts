@@ -1,5 +1,4 @@
 import {
-  appendFileSync,
   closeSync,
   fsyncSync,
   mkdirSync,
@@ -8,12 +7,15 @@ import {
   rmSync,
   statfsSync,
   statSync,
+  writevSync,
 } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { Refusal } from '../http/refusal.ts';
 import { mediaPath, reportFolder } from '../reports/files.ts';
 import type { Services } from '../services.ts';
+import type { Chunk } from './chunk.ts';
+import { forgetHash, hashAsItGrows } from './hashing.ts';
 import type { MediaKey } from './rows.ts';
 
 // Whatever changes a file is synchronous, like the database. So no repeated chunk and no deletion
@@ -38,9 +40,16 @@ export function requireDiskSpace({ settings }: Services, bytes: number): void {
   if (bavail * bsize - bytes < settings.minFreeDiskBytes) throw new Refusal('disk_full');
 }
 
-export function appendToPartial(services: Services, key: MediaKey, bytes: Buffer): void {
+export function appendToPartial(services: Services, key: MediaKey, chunk: Chunk): void {
   mkdirSync(reportFolder(services, key.reportId), { recursive: true });
-  appendFileSync(partialPath(services, key), bytes);
+  const path = partialPath(services, key);
+  const descriptor = openSync(path, 'a');
+  try {
+    if (writevSync(descriptor, chunk.pieces) < chunk.length) throw new Refusal('disk_full');
+  } finally {
+    closeSync(descriptor);
+  }
+  hashAsItGrows(path, chunk.start, chunk.pieces);
 }
 
 export async function syncPartial(services: Services, key: MediaKey): Promise<void> {
@@ -57,6 +66,7 @@ export function keepPartial(services: Services, key: MediaKey): void {
 }
 
 export function eraseMediaFiles(services: Services, key: MediaKey): void {
+  forgetHash(partialPath(services, key));
   rmSync(partialPath(services, key), { force: true });
   rmSync(mediaPath(services, key.reportId, key.mediaId), { force: true });
 }

@@ -1,13 +1,14 @@
 import { resolve } from 'node:path';
 import fastifyStatic from '@fastify/static';
-import { MEDIA_TYPES, UPLOAD_CHUNK_BYTES, type MediaDeclaration } from '@tutanak/domain';
-import type { FastifyInstance } from 'fastify';
+import { MEDIA_TYPES, type MediaDeclaration } from '@tutanak/domain';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { reportFolder } from '../reports/files.ts';
 import type { Services } from '../services.ts';
+import { parseChunk, readChunkBody, type ChunkBody } from './chunk.ts';
 import { makeThumbnail, viewUploadedItem } from './downloads.ts';
 import { declareItem, removeItem } from './items.ts';
 import type { MediaKey } from './rows.ts';
-import { mediaDeclaration, mediaParams, parseChunk, uploadQuery } from './schemas.ts';
+import { mediaDeclaration, mediaParams, uploadQuery } from './schemas.ts';
 import { requireLiveUrl, type UploadQuery } from './upload-url.ts';
 import { receiveChunk } from './uploads.ts';
 
@@ -51,13 +52,15 @@ export async function mediaRoutes(app: FastifyInstance, services: Services): Pro
 /** Open to whoever holds a signed URL. */
 export async function uploadRoutes(app: FastifyInstance, services: Services): Promise<void> {
   app.removeAllContentTypeParsers();
-  app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, body, done) => done(null, body));
+  // The request outlives a refusal of its body, so that the refusal can be answered.
+  app.addContentTypeParser('*', ({ raw }: FastifyRequest) =>
+    readChunkBody(raw.iterator({ destroyOnReturn: false })),
+  );
 
-  app.put<{ Params: MediaKey; Querystring: UploadQuery; Body: Buffer | undefined }>(
+  app.put<{ Params: MediaKey; Querystring: UploadQuery; Body: ChunkBody | undefined }>(
     '/v1/uploads/:reportId/:mediaId',
     {
       schema: { params: mediaParams, querystring: uploadQuery },
-      bodyLimit: UPLOAD_CHUNK_BYTES,
       // Before the body is read, so that a stranger cannot make the server hold a megabyte.
       onRequest: async ({ params, query }) => requireLiveUrl(services, params, query),
     },

@@ -1,11 +1,7 @@
 import { MEDIA_KINDS } from '@tutanak/domain';
 import Joi from 'joi';
-import { Refusal } from '../http/refusal.ts';
 import { instant, oneOf, uuid } from '../http/validation.ts';
 import { coordinates } from '../reports/schemas.ts';
-import type { Chunk } from './uploads.ts';
-
-const CONTENT_RANGE = /^bytes (\d{1,10})-(\d{1,10})\/(\d{1,10})$/;
 
 export const mediaParams = Joi.object({ reportId: uuid, mediaId: uuid });
 
@@ -19,11 +15,3 @@ export const mediaDeclaration = Joi.object({
 });
 
 export const uploadQuery = Joi.object({ expires: Joi.string(), signature: Joi.string() });
-
-export function parseChunk(contentRange = '', bytes: Buffer = Buffer.alloc(0)): Chunk {
-  const [start = NaN, end = NaN, fileSize = NaN] =
-    CONTENT_RANGE.exec(contentRange)?.slice(1).map(Number) ?? [];
-  const describesBytes = start <= end && end < fileSize && end - start + 1 === bytes.length;
-  if (!describesBytes) throw new Refusal('invalid_request');
-  return { start, fileSize, bytes };
-}

@@ -119,6 +119,16 @@ test.for(['', 'bytes 0-9/2621440', 'bytes 0-3/4', 'bytes 2621438-2621441/2621440
   },
 );
 
+test('a chunk of more than a megabyte is refused', async ({ world }) => {
+  const { url } = await declaredVideo(world);
+
+  const response = await world.http.put(url, {
+    body: new Blob([Buffer.alloc(MEGABYTE + 1)], { type: 'video/mp4' }),
+  });
+
+  expect(await response.json()).toEqual({ code: 'too_large' });
+});
+
 test('an item that is dropped halfway takes no more chunks and leaves no file', async ({
   world,
 }) => {

@@ -2,6 +2,7 @@ import type { MediaItem } from '@tutanak/domain';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
 import { checkFile, checkFirstBytes } from './checks.ts';
+import type { Chunk } from './chunk.ts';
 import {
   appendToPartial,
   eraseMediaFiles,
@@ -12,12 +13,6 @@ import {
   syncPartial,
 } from './files.ts';
 import { recordUploadProgress, requireItem, type MediaKey } from './rows.ts';
-
-export interface Chunk {
-  start: number;
-  fileSize: number;
-  bytes: Buffer;
-}
 
 /** By path. A last chunk that is repeated waits for the checks that are already under way. */
 const finishing = new Map<string, Promise<void>>();
@@ -48,12 +43,13 @@ export async function receiveChunk(
   }
 }
 
-function append(services: Services, key: MediaKey, item: MediaItem, { start, bytes }: Chunk): void {
-  if (start === 0) checkFirstBytes(item.kind, bytes);
+function append(services: Services, key: MediaKey, item: MediaItem, chunk: Chunk): void {
+  const { start, length, pieces } = chunk;
+  if (start === 0) checkFirstBytes(item.kind, pieces);
   requireDiskSpace(services, item.sizeBytes - start);
-  appendToPartial(services, key, bytes);
+  appendToPartial(services, key, chunk);
 
-  const isLast = start + bytes.length === item.sizeBytes;
+  const isLast = start + length === item.sizeBytes;
   if (!isLast && item.status !== 'uploading') {
     recordUploadProgress(services, key, { status: 'uploading' });
   }

@@ -14,7 +14,7 @@ export const MAX_VIDEO_SECONDS = 60;
 const VIDEO_GRACE_SECONDS = 1;
 
 /** How the phone re-encodes every photo, as JPEG. */
-export const PHOTO_ENCODING = { longSide: 2048, quality: 0.7 } as const;
+export const PHOTO_ENCODING = { longSide: 2048, quality: 0.6 } as const;
 
 /** In pixels. A few bytes of JPEG can claim a size that takes gigabytes to decode. */
 export const MAX_PHOTO_SIDE = 4096;
