@@ -3,6 +3,9 @@ import { COMMON } from './common.ts';
 import { FAILURES } from './failures.ts';
 import { FAULTS } from './faults.ts';
 import { JOIN } from './join.ts';
+import { ONE_PHONE } from './one-phone.ts';
+import { PROGRESS } from './progress.ts';
+import { WAYS_OUT } from './ways-out.ts';
 import { PARTY } from './party.ts';
 import { REPORTS } from './reports.ts';
 import { REVIEW } from './review.ts';
@@ -25,6 +28,9 @@ export function wordsIn(language: Language) {
     ...FAILURES[language],
     ...FAULTS[language],
     ...JOIN[language],
+    ...ONE_PHONE[language],
+    ...PROGRESS[language],
+    ...WAYS_OUT[language],
     ...PARTY[language],
     ...REPORTS[language],
     ...REVIEW[language],

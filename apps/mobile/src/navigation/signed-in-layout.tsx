@@ -6,6 +6,7 @@ import { useKeepPoliciesCurrent } from '../features/policies/use-policies.ts';
 import { useReminders } from '../features/policies/use-reminders.ts';
 import { useNotices } from '../features/profile/use-notices.ts';
 import { useRuntime } from '../runtime.ts';
+import { GuestGate } from '../features/reports/one-phone/guest-gate.tsx';
 import { useStackOptions } from './use-stack-options.ts';
 
 const LINKS_THAT_SURVIVE_SIGN_IN = /^\/(join|claim)\/./;
@@ -44,5 +45,10 @@ function SignedInStack(): ReactNode {
     router.push(path);
   }, [openedLink]);
 
-  return <Stack screenOptions={stackOptions} />;
+  return (
+    <Stack
+      screenOptions={stackOptions}
+      screenLayout={({ route, children }) => <GuestGate route={route}>{children}</GuestGate>}
+    />
+  );
 }

@@ -24,3 +24,4 @@ export * from './text.tsx';
 export * from './theme.ts';
 export * from './toast.tsx';
 export * from './touchable.tsx';
+export * from './use-now.ts';

@@ -1,6 +1,7 @@
 import {
   MAX_SIGNATURE_POINTS,
   MEDIA_KINDS,
+  MEDIA_LIMITS,
   parseFullName,
   parseNationalId,
   SIGNATURE_BOX,
@@ -32,11 +33,15 @@ const content = Joi.object({
   id: uuid,
   scene,
   parties: Joi.array().ordered(party('A', Joi.string()), party('B', parsedBy(parseFullName))),
-  media: Joi.array().max(11).items(mediaItem.optional()).unique('id'),
+  media: Joi.array()
+    .max(MEDIA_LIMITS.photo.count + MEDIA_LIMITS.video.count)
+    .items(mediaItem.optional())
+    .unique('id'),
 });
 
 export const signedVersionWrite = Joi.object({
-  content,
+  // Checked but not tidied: the fingerprint is of the text as it was signed.
+  content: content.raw(),
   fingerprint: sha256,
   signatures: Joi.object({ A: signature, B: signature }),
   signedAt: instant,

@@ -56,6 +56,16 @@ test('content that does not match its fingerprint is refused', async ({ world })
   });
 });
 
+test('text with stray spaces keeps the fingerprint that was signed', async ({ world }) => {
+  const { driverA, report } = await draftReport(world);
+  const scene = { ...report.scene, addressText: 'Otopark,  kat -2 ' };
+  const version = sampleSignedVersion({ ...report, scene });
+
+  const { signing } = await driverA.sign(report, version);
+
+  expect(signing.fingerprint).toBe(version.fingerprint);
+});
+
 test('A cannot sign under another name', async ({ world }) => {
   const { driverA, report } = await draftReport(world);
   const version = sampleSignedVersion(report);

@@ -9,6 +9,7 @@ import {
   type SignedVersionWrite,
 } from '@tutanak/domain';
 import { eq } from 'drizzle-orm';
+import Joi from 'joi';
 import { hashNationalId } from '../auth/national-id.ts';
 import { transact } from '../db/database.ts';
 import { parties, reports } from '../db/schema/reports.ts';
@@ -17,6 +18,7 @@ import { Refusal } from '../http/refusal.ts';
 import { recordEdit } from '../reports/changes.ts';
 import { eraseMediaFilesOf } from '../reports/files.ts';
 import { viewReport } from '../reports/load.ts';
+import { partySection } from '../reports/schemas.ts';
 import { moveOutSecondDriver } from '../reports/ways-out.ts';
 import type { Services } from '../services.ts';
 
@@ -56,7 +58,7 @@ export async function saveSignedVersion(
   return { ...signed, myRole: 'A' };
 }
 
-/** Driver B as signed, once the version has been found to be whole and about this report. */
+/** Driver B, tidied, once the version has been found to be whole and about this report. */
 function checkedGuest(
   report: ReportView,
   { content, fingerprint, nationalId }: SignedVersionWrite,
@@ -75,5 +77,5 @@ function checkedGuest(
     throw new Refusal('signed_version_mismatch');
   }
   if (missingToSign(content).length > 0) throw new Refusal('report_incomplete');
-  return guest;
+  return { ...guest, section: Joi.attempt(guest.section, partySection) };
 }

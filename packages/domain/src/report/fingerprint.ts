@@ -41,6 +41,10 @@ export function fingerprintOf(report: ReportContent): string {
   return bytesToHex(sha256(utf8ToBytes(stringify(content))));
 }
 
+export function formatFingerprint(fingerprint: string): string {
+  return fingerprint.replace(/.{8}(?!$)/g, '$& ');
+}
+
 /** Whether two JSON values hold the same, whatever the order of their keys. */
 export function isSame(one: unknown, other: unknown): boolean {
   return stringify(one) === stringify(other);

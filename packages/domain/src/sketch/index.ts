@@ -5,3 +5,4 @@ export * from './qr.ts';
 export * from './scenario-draft.ts';
 export * from './scenario-wording.ts';
 export * from './sketch.ts';
+export * from './signature.ts';

@@ -17,12 +17,12 @@ import {
   SPACE,
   Text,
   type Glyph,
+  useToday,
 } from '../../ui/index.ts';
 import { ExpiredNotice } from '../auth/expired-notice.tsx';
 import { AwaitingPolicies, LastUpdated } from './list-notices.tsx';
 import { PolicyCard } from './policy-card.tsx';
 import { usePolicies, useRefreshPolicies } from './use-policies.ts';
-import { useToday } from './use-today.ts';
 
 const BRANCH_GLYPHS: Record<Branch, Glyph> = {
   traffic: CarFront,

@@ -8,8 +8,16 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Column, SPACE, Tag, Text, TONES, useColours, type Tone } from '../../ui/index.ts';
-import { useToday } from './use-today.ts';
+import {
+  Column,
+  SPACE,
+  Tag,
+  Text,
+  TONES,
+  useColours,
+  type Tone,
+  useToday,
+} from '../../ui/index.ts';
 import { timeLeft } from './wording.ts';
 
 const STATUS_TONES: Record<PolicyStatus, Tone> = {

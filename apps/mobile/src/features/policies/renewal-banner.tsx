@@ -3,10 +3,9 @@ import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../ui/index.ts';
+import { Notice, useToday } from '../../ui/index.ts';
 import { policyPath } from './policy-path.ts';
 import { usePolicies } from './use-policies.ts';
-import { useToday } from './use-today.ts';
 import { policyName, timeLeft } from './wording.ts';
 
 export function RenewalBanner(): ReactNode {

@@ -11,6 +11,16 @@ test('a rejection appears with its reason', async () => {
   expect(await screen.findByText('Poliçe iptal edilmiş.')).toBeOnTheScreen();
 });
 
+test('fault shares appear with how to object', async () => {
+  const { report } = await submittedReport(world);
+  await world.sendVerdict(report, { status: 'accepted', faultShares: { A: 0, B: 100 } });
+
+  await phone.signIn('burak', `/reports/${report.id}`);
+
+  expect(await screen.findByText('100%')).toBeOnTheScreen();
+  expect(screen.getByText(/You may object once/)).toBeOnTheScreen();
+});
+
 test('the PDF goes to the share sheet', async () => {
   const { report } = await submittedReport(world);
   await phone.signIn('ayse', `/reports/${report.id}`);

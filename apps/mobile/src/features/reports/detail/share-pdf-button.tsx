@@ -8,7 +8,7 @@ import { Button, FailureNotice, type ButtonProps } from '../../../ui/index.ts';
 import { useSession } from '../../auth/use-session.ts';
 import { useEditor } from '../use-report.ts';
 
-const PATHS = { report: 'pdf' };
+const PATHS = { report: 'pdf', oneSided: 'pdf/one-sided', signed: 'pdf/signed' };
 
 export function SharePdfButton({
   pdf,

@@ -1,16 +1,33 @@
-import { insurerRefOf, type ReportView } from '@tutanak/domain';
+import {
+  dayInIstanbul,
+  deadlineAfter,
+  formatDay,
+  insurerRefOf,
+  isOpen,
+  otherRole,
+  partyOf,
+  type ReportView,
+} from '@tutanak/domain';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Notice, Text } from '../../../ui/index.ts';
+import { Card, Column, Notice, Text, useNow } from '../../../ui/index.ts';
 import { StateTag } from '../list/state-tag.tsx';
+import { whatNext } from './what-next.ts';
 
 export function StatusCard({ report }: { report: ReportView }): ReactNode {
   const { t } = useTranslation();
-  const { outcome } = report;
+  const now = useNow();
+  const next = whatNext(report, now);
+  const name = partyOf(report, otherRole(report.myRole))?.fullName;
   const insurerRef = insurerRefOf(report);
   return (
     <Card>
       <StateTag state={report.state} />
+      <Column gap="xs">
+        <Text variant="heading">{t(`next.${next}.title`, { name })}</Text>
+        <Text colour="muted">{t(`next.${next}.text`)}</Text>
+      </Column>
       {insurerRef !== null && (
         <Column gap="xs">
           <Text variant="caption" colour="muted">
@@ -21,9 +38,20 @@ export function StatusCard({ report }: { report: ReportView }): ReactNode {
           </Text>
         </Column>
       )}
-      {outcome.kind === 'decided' && outcome.verdict.reason !== null && (
-        <Notice tone="neutral" title={t('report.reason')} text={outcome.verdict.reason} />
-      )}
+      {(isOpen(report) || next === 'overdue') && <HandInPeriod report={report} now={now} />}
     </Card>
+  );
+}
+
+function HandInPeriod({ report, now }: { report: ReportView; now: Date }): ReactNode {
+  const { t } = useTranslation();
+  const lastDay = deadlineAfter(report.scene.occurredAt);
+  const passed = lastDay < dayInIstanbul(now);
+  return (
+    <Notice
+      tone={passed ? 'warning' : 'neutral'}
+      icon={CalendarClock}
+      text={t(passed ? 'handIn.passed' : 'handIn.by', { day: formatDay(lastDay) })}
+    />
   );
 }

@@ -45,7 +45,7 @@ export function TaskList(): ReactNode {
 function OtherDriver({ report }: { report: ReportView }): ReactNode {
   const { t } = useTranslation();
   const other = partyOf(report, otherRole(report.myRole));
-  if (!other) return null;
+  if (!other?.verified) return null;
   const left = missingToSubmit(report)
     .filter(({ role }) => role === other.role)
     .map(({ part }) => t(`missing.${part}`));

@@ -6,8 +6,14 @@ import { fieldText, withTyping } from '../sync/edits.ts';
 import { useDocument, useEditor } from '../use-report.ts';
 import { FieldInput } from './field-input.tsx';
 
+interface SectionFieldProps {
+  field: PartyField;
+  /** For a field that a report can otherwise do without. */
+  required?: boolean;
+}
+
 /** A field that writes straight into the report. A keystroke redraws this field alone. */
-export function SectionField({ field }: { field: PartyField }): ReactNode {
+export function SectionField({ field, required }: SectionFieldProps): ReactNode {
   const { edit } = useEditor();
   const checked = useChecked();
   const text = useDocument((document) => fieldText(document, field));
@@ -18,7 +24,7 @@ export function SectionField({ field }: { field: PartyField }): ReactNode {
       text={text}
       onType={(typed) => edit((document) => withTyping(document, field, typed))}
       checked={checked}
-      required={requiredDetails({ foreignPlate }).includes(field)}
+      required={required ?? requiredDetails({ foreignPlate }).includes(field)}
       foreignPlate={foreignPlate}
     />
   );

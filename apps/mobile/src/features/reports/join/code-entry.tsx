@@ -1,4 +1,4 @@
-import { isSame, parseJoinCode, parseJoinLink } from '@tutanak/domain';
+import { isSame, parseJoinCode } from '@tutanak/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,7 @@ import {
   useColours,
 } from '../../../ui/index.ts';
 import { useSession } from '../../auth/use-session.ts';
-import type { JoinAttempt } from './joining.ts';
+import { admissionIn, type JoinAttempt } from './joining.ts';
 
 type Refused = Extract<JoinAttempt, { status: 'refused' }> | null;
 
@@ -68,12 +68,12 @@ function Scanner({ refused }: { refused: Refused }): ReactNode {
   const [strangeCode, setStrangeCode] = useState(false);
 
   function read(text: string): void {
-    const link = parseJoinLink(text);
-    if (!link.ok) return setStrangeCode(true);
+    const link = admissionIn(text);
+    if (!link) return setStrangeCode(true);
     // The camera is probably still pointing at the link that was just refused.
-    if (joining.isUnderWay() || isSame(link.value, refused?.request)) return;
+    if (joining.isUnderWay() || isSame(link, refused?.request)) return;
     haptics.tap();
-    joining.begin(link.value);
+    joining.begin(link);
   }
 
   const toSettings = { label: t('common.openSettings'), onPress: otherApps.openSettings };

@@ -1,13 +1,17 @@
-import { formatInstant, joinLink, partyOf, type Invite } from '@tutanak/domain';
+import { partyOf, type Party } from '@tutanak/domain';
+import { router } from 'expo-router';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRuntime } from '../../../runtime.ts';
-import { Button, Card, EmptyState, QrCode, Screen, Section, Text } from '../../../ui/index.ts';
+import { Button, EmptyState, FailureNotice, Screen } from '../../../ui/index.ts';
+import { OnePhonePlan } from '../one-phone/one-phone-plan.tsx';
+import { SignedVersionCard } from '../one-phone/signed-version-card.tsx';
 import { useContinue } from '../steps/navigation.ts';
 import { SyncNotice } from '../sync/sync-notice.tsx';
-import { useReport, useReportId } from '../use-report.ts';
+import { useReport } from '../use-report.ts';
+import { useSeparation } from '../ways-out/use-separation.ts';
 import { withReport } from '../with-report.tsx';
+import { InviteCode } from './invite-code.tsx';
 
 export const InviteScreen = withReport(InviteStep, { editing: true });
 
@@ -15,47 +19,54 @@ function InviteStep(): ReactNode {
   const { t } = useTranslation();
   const report = useReport();
   const goOn = useContinue('invite');
-  const joined = partyOf(report, 'B');
   return (
     <Screen
       title={t('step.invite')}
-      footer={<Button label={t('common.continue')} onPress={goOn} />}
+      footer={
+        <>
+          {!partyOf(report, 'B') && (
+            <Button
+              kind="plain"
+              label={t('onePhone.entry')}
+              onPress={() => router.push(`/reports/${report.id}/one-phone`)}
+            />
+          )}
+          <Button label={t('common.continue')} onPress={goOn} />
+        </>
+      }
     >
       <SyncNotice />
-      {joined && (
-        <EmptyState
-          tone="success"
-          icon={UserCheck}
-          title={t('invite.joined', { name: joined.fullName })}
-          text={joined.maskedId}
-        />
-      )}
-      {!joined && report.invite && <InviteCode invite={report.invite} />}
+      <SecondDriver />
     </Screen>
   );
 }
 
-function InviteCode({ invite: { code, expiresAt } }: { invite: Invite }): ReactNode {
+function SecondDriver(): ReactNode {
+  const report = useReport();
+  const second = partyOf(report, 'B');
+  if (!second) return <InviteCode />;
+  if (report.signing) return <SignedVersionCard signing={report.signing} />;
+  return second.verified ? <JoinedDriver driver={second} /> : <OnePhonePlan />;
+}
+
+function JoinedDriver({ driver }: { driver: Party }): ReactNode {
   const { t } = useTranslation();
-  const link = joinLink(useRuntime().apiUrl, useReportId(), code);
+  const removal = useSeparation();
   return (
-    <Section title={t('invite.heading')} hint={t('invite.hint')}>
-      <Card>
-        <QrCode text={link} label={t('invite.qr')} />
-        <Text
-          variant="display"
-          centred
-          selectable
-          aria-label={t('invite.spokenCode', { code: Array.from(code).join(' ') })}
-          maxFontSizeMultiplier={1.3}
-          style={{ letterSpacing: 6 }}
-        >
-          {code}
-        </Text>
-        <Text variant="caption" colour="muted" centred>
-          {t('invite.validUntil', { time: formatInstant(expiresAt) })}
-        </Text>
-      </Card>
-    </Section>
+    <>
+      <EmptyState
+        tone="success"
+        icon={UserCheck}
+        title={t('invite.joined', { name: driver.fullName })}
+        text={driver.maskedId}
+      />
+      <FailureNotice failure={removal.failure} />
+      <Button
+        kind="plainDanger"
+        label={t('invite.wrongPerson')}
+        busy={removal.busy}
+        onPress={removal.run}
+      />
+    </>
   );
 }

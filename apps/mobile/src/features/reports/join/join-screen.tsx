@@ -1,4 +1,3 @@
-import { parseJoinLink, type JoinRequest } from '@tutanak/domain';
 import { router, usePathname } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -12,21 +11,22 @@ import { useSession } from '../../auth/use-session.ts';
 import { SafetyQuestions } from '../start/safety-questions.tsx';
 import { CodeEntry } from './code-entry.tsx';
 import { Joined } from './joined.tsx';
+import { admissionIn, type Admission } from './joining.ts';
 
-/** Serves both "Join a report" on Home and an opened join link. */
+/** Serves "Join a report" on Home, and an opened join or claim link. */
 export function JoinScreen(): ReactNode {
   const { t } = useTranslation();
   const { joining } = useSession();
   const path = usePathname();
-  const [link] = useState(() => parseJoinLink(path));
-  // The questions were answered when the attempt under way began.
-  const [resumed] = useState(() => !link.ok && joining.isUnderWay());
+  const [link] = useState(() => admissionIn(path));
+  // The questions were answered before signing, or when the attempt under way began.
+  const [answered] = useState(() => (link ? link.code === null : joining.isUnderWay()));
 
-  const join = <Join link={link.ok ? link.value : null} />;
-  return resumed ? join : <SafetyQuestions title={t('join.title')}>{join}</SafetyQuestions>;
+  const join = <Join link={link} />;
+  return answered ? join : <SafetyQuestions title={t('join.title')}>{join}</SafetyQuestions>;
 }
 
-function Join({ link }: { link: JoinRequest | null }): ReactNode {
+function Join({ link }: { link: Admission | null }): ReactNode {
   const { joining } = useSession();
   const attempt = useStore(joining.attempt);
 

@@ -1,6 +1,8 @@
 import {
   instantAfter,
   JOIN_CODE_LIFETIME,
+  parseClaimLink,
+  parseJoinLink,
   type Instant,
   type JoinRequest,
   type ReportView,
@@ -12,9 +14,19 @@ import { stored, type Stored } from '../../../storage/stored.ts';
 import type { ReportStore } from '../sync/report-store.ts';
 import type { SyncLoop } from '../sync/sync-loop.ts';
 
+/** A way into a report: its code, or else the claim of the driver who signed it on another phone. */
+export type Admission = JoinRequest | { code: null; reportId: string };
+
+export function admissionIn(link: string): Admission | null {
+  const join = parseJoinLink(link);
+  if (join.ok) return join.value;
+  const claim = parseClaimLink(link);
+  return claim.ok ? { code: null, reportId: claim.value } : null;
+}
+
 export type JoinAttempt =
-  | { status: 'trying'; request: JoinRequest; until: Instant; obstacle: FailureCode | null }
-  | { status: 'refused'; request: JoinRequest; reason: FailureCode }
+  | { status: 'trying'; request: Admission; until: Instant; obstacle: FailureCode | null }
+  | { status: 'refused'; request: Admission; reason: FailureCode }
   | { status: 'joined'; reportId: string };
 
 /** The driver's attempt to join a report, which carries on through lost signal and restarts. */
@@ -31,7 +43,7 @@ export class Joining {
     this.#loop = loop;
   }
 
-  begin(request: JoinRequest): void {
+  begin(request: Admission): void {
     const until = instantAfter(new Date(), JOIN_CODE_LIFETIME);
     this.attempt.save({ status: 'trying', request, until, obstacle: null });
     this.#loop.runSoon();
@@ -51,11 +63,12 @@ export class Joining {
     if (attempt?.status !== 'trying') return;
     const { request, until } = attempt;
     if (until < new Date().toISOString()) {
-      return this.attempt.save({ status: 'refused', request, reason: 'join_code_invalid' });
+      const reason = request.code === null ? 'report_not_arrived' : 'join_code_invalid';
+      return this.attempt.save({ status: 'refused', request, reason });
     }
 
     try {
-      const report = await this.#api.send<ReportView>('POST', '/v1/joins', request);
+      const report = await this.#send(request);
       this.#reports.adopt(report);
       this.attempt.save({ status: 'joined', reportId: report.id });
     } catch (error) {
@@ -67,5 +80,11 @@ export class Joining {
       );
       if (isTemporary(error)) throw error;
     }
+  }
+
+  #send({ code, reportId }: Admission): Promise<ReportView> {
+    return code === null
+      ? this.#api.send('POST', '/v1/claims', { reportId })
+      : this.#api.send('POST', '/v1/joins', { code, reportId });
   }
 }

@@ -1,4 +1,4 @@
-import { formatInstant } from '@tutanak/domain';
+import { formatInstant, type ReportSummary } from '@tutanak/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -21,16 +21,24 @@ export function ReportCard({ report }: { report: ListedReport }): ReactNode {
             />
           )}
         </Inline>
-        <Column gap="xs">
-          <Text variant="strong">{formatInstant(report.occurredAt)}</Text>
-          {report.place !== '' && (
-            <Text variant="caption" colour="muted" numberOfLines={2}>
-              {report.place}
-            </Text>
-          )}
-        </Column>
-        <Vehicles vehicles={report.vehicles} />
+        <ReportFacts report={report} />
       </Card>
     </Touchable>
+  );
+}
+
+export function ReportFacts({ report }: { report: ReportSummary }): ReactNode {
+  return (
+    <>
+      <Column gap="xs">
+        <Text variant="strong">{formatInstant(report.occurredAt)}</Text>
+        {report.place !== '' && (
+          <Text variant="caption" colour="muted" numberOfLines={2}>
+            {report.place}
+          </Text>
+        )}
+      </Column>
+      <Vehicles vehicles={report.vehicles} />
+    </>
   );
 }

@@ -2,8 +2,9 @@ import { isOpen } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Notice, Screen } from '../../../ui/index.ts';
+import { SigningButtons } from '../one-phone/signing-buttons.tsx';
 import { SyncNotice } from '../sync/sync-notice.tsx';
-import { useReport } from '../use-report.ts';
+import { useDocument, useReport } from '../use-report.ts';
 import { withReport } from '../with-report.tsx';
 import { AgreeButtons } from './agree-buttons.tsx';
 import { ChangeList } from './change-list.tsx';
@@ -16,8 +17,10 @@ export const ReviewScreen = withReport(Review, { editing: true });
 function Review(): ReactNode {
   const { t } = useTranslation();
   const report = useReport();
+  const onOnePhone = useDocument(({ handover }) => handover !== null);
+  const buttons = onOnePhone ? <SigningButtons /> : <AgreeButtons />;
   return (
-    <Screen title={t('step.review')} footer={isOpen(report) && <AgreeButtons />}>
+    <Screen title={t('step.review')} footer={isOpen(report) && buttons}>
       <SyncNotice />
       <ChangeList />
       <DoubtList />

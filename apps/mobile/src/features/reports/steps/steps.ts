@@ -1,10 +1,17 @@
-import { missingToConfirm, partyOf, type MissingPart, type PartyField } from '@tutanak/domain';
-import { ownSection, shownReport, type ReportDocument } from '../sync/document.ts';
+import {
+  missingToConfirm,
+  partyOf,
+  type MissingPart,
+  type PartyField,
+  type Role,
+} from '@tutanak/domain';
+import { isLent, ownSection, shownReport, type ReportDocument } from '../sync/document.ts';
 
 const STEPS = [
   'scene',
   'photos',
   'invite',
+  'identity',
   'details',
   'scenario',
   'circumstances',
@@ -14,7 +21,12 @@ const STEPS = [
 ] as const;
 export type Step = (typeof STEPS)[number];
 
-const ONLY_FOR_A: Step[] = ['scene', 'invite'];
+/** A guest is driver B on driver A's phone. */
+const NOT_FOR: Record<Role | 'guest', Step[]> = {
+  A: ['identity'],
+  B: ['scene', 'invite', 'identity'],
+  guest: ['scene', 'invite', 'photos'],
+};
 
 /** Where each thing that a report can lack is mended. */
 export const STEP_FOR: Record<MissingPart, Step> = {
@@ -36,8 +48,8 @@ const CIRCUMSTANCE_FIELDS: string[] = [
 ] satisfies PartyField[];
 
 export function stepsOf(document: ReportDocument): Step[] {
-  const { myRole } = shownReport(document);
-  return STEPS.filter((step) => myRole === 'A' || !ONLY_FOR_A.includes(step));
+  const writer = isLent(document) ? 'guest' : document.server.myRole;
+  return STEPS.filter((step) => !NOT_FOR[writer].includes(step));
 }
 
 /** The steps that hold text which does not parse. */
@@ -61,6 +73,10 @@ export function isDone(document: ReportDocument, step: Step): boolean {
 
 /** Whether something in this step would keep its driver from confirming. */
 export function needsMending(document: ReportDocument, step: Step): boolean {
+  if (step === 'identity') {
+    const guest = document.handover?.guest;
+    return !guest?.fullName || !guest.maskedId || !guest.section.phone;
+  }
   const report = shownReport(document);
   const lacking = missingToConfirm(report).filter(({ role }) => role === report.myRole);
   return [...lacking.map(({ part }) => STEP_FOR[part]), ...halfTypedSteps(document)].includes(step);
@@ -71,4 +87,10 @@ export function nextStep(document: ReportDocument, after?: Step): Step {
   const steps = stepsOf(document);
   const following = after ? steps.slice(steps.indexOf(after) + 1) : steps;
   return following.find((step) => !isDone(document, step)) ?? 'review';
+}
+
+/** A driver who skipped the photos and went on to tell what happened is not sent back to them. */
+export function stepToResume(document: ReportDocument): Step {
+  const step = nextStep(document);
+  return step === 'photos' && isDone(document, 'scenario') ? nextStep(document, step) : step;
 }

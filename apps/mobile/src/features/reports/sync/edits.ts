@@ -6,7 +6,8 @@ import {
   type PartySection,
   type Scene,
 } from '@tutanak/domain';
-import { ownSection, shownReport, type ReportDocument } from './document.ts';
+import { withGuest } from '../one-phone/handover.ts';
+import { isLent, ownSection, shownReport, type ReportDocument } from './document.ts';
 
 export function withSceneEdit(document: ReportDocument, change: Partial<Scene>): ReportDocument {
   const { scene } = shownReport(document);
@@ -26,6 +27,7 @@ export function withPartyEdit(
     Object.entries(document.halfTyped).filter(([field]) => !(field in change)),
   );
   if (isSame(value, section)) return { ...document, halfTyped };
+  if (isLent(document)) return withGuest({ ...document, halfTyped }, { section: value });
   const seq = document.seq + 1;
   return { ...document, halfTyped, seq, unsent: { ...document.unsent, party: { seq, value } } };
 }

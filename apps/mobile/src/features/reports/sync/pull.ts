@@ -1,14 +1,17 @@
 import type { ReportView } from '@tutanak/domain';
 import { failureCodeOf } from '../../../api/failure.ts';
+import { followDeparture } from '../ways-out/departure.ts';
 import type { SyncContext } from './push.ts';
 
-export async function pullReport({ api, reports }: SyncContext, id: string): Promise<void> {
+export async function pullReport(context: SyncContext, id: string): Promise<void> {
+  const { api, reports } = context;
   const headers = { 'if-none-match': `"${reports.get(id)?.server.version ?? 0}"` };
   try {
     const changed = await api.get<ReportView | null>(`/v1/reports/${id}`, { headers });
     if (changed) reports.adopt(changed);
   } catch (error) {
     if (failureCodeOf(error) !== 'not_found') throw error;
+    await followDeparture(context, id);
     reports.remove(id);
   }
 }

@@ -3,7 +3,8 @@ import type { Api } from '../../../api/api.ts';
 import { failureCodeOf, isTemporary } from '../../../api/failure.ts';
 import type { Device } from '../../../device/device.ts';
 import { pushMedia } from '../media/push-media.ts';
-import { isOnServer, shownReport, withAnswer } from './document.ts';
+import { pushSigning } from '../one-phone/push-signing.ts';
+import { isOnServer, shownReport, withAnswer, type ReportDocument } from './document.ts';
 import { pullReport } from './pull.ts';
 import type { ReportStore } from './report-store.ts';
 
@@ -19,10 +20,17 @@ export interface SyncContext {
 export async function pushReport(context: SyncContext, id: string): Promise<void> {
   const document = context.reports.get(id);
   if (!document) return pullReport(context, id);
-  if (document.refusal) return;
+  if (!document.refusal) await pushWork(context, document);
+  // Apart from the rest, so that work which is refused does not bar the way out.
+  await pushWithdrawal(context, id);
+}
+
+async function pushWork(context: SyncContext, document: ReportDocument): Promise<void> {
+  const { id } = document.server;
   try {
     if (document.request?.kind === 'delete') return await pushDeletion(context, id);
     await pushDraft(context, id);
+    await pushSigning(context, id);
     await pushSection(context, id, 'party');
     await pushSection(context, id, 'scene');
     await pushMedia(context, id);
@@ -33,7 +41,7 @@ export async function pushReport(context: SyncContext, id: string): Promise<void
     if (isOnServer(document)) await pullReport(context, id);
     context.reports.update(id, (current) => ({
       ...current,
-      request: null,
+      request: current.request?.kind === 'withdraw' ? current.request : null,
       refusal: failureCodeOf(error),
     }));
   }
@@ -84,6 +92,20 @@ async function pushSubmission({ api, reports }: SyncContext, id: string): Promis
     revision: request.revision,
   });
   reports.update(id, (current) => ({ ...withAnswer(current, answer), request: null }));
+}
+
+async function pushWithdrawal(context: SyncContext, id: string): Promise<void> {
+  const { api, reports } = context;
+  const document = reports.get(id);
+  if (document?.request?.kind !== 'withdraw' || !isOnServer(document)) return;
+  try {
+    reports.adopt(await api.send<ReportView>('POST', `/v1/reports/${id}/withdrawal`));
+  } catch (error) {
+    if (isTemporary(error)) throw error;
+    // The other driver was first, with Submit or a removal.
+    await pullReport(context, id);
+  }
+  reports.update(id, (current) => ({ ...current, request: null }));
 }
 
 async function pushDeletion({ api, reports }: SyncContext, id: string): Promise<void> {

@@ -7,6 +7,7 @@ import { stored, type Stored } from '../../../storage/stored.ts';
 import { mediaIn } from '../media/own-media.ts';
 import {
   hasUnsentContent,
+  isLent,
   newDocument,
   shownReport,
   withAnswer,
@@ -18,9 +19,15 @@ export interface ListedReport extends ReportSummary {
   /** The phone holds something for this report that the server has not had yet. */
   unsent: boolean;
   deleted: boolean;
+  /** The other driver is holding the phone, to fill in this report. */
+  lent: boolean;
 }
 
 export type Change = (document: ReportDocument) => ReportDocument;
+
+export function storedIndex(storage: Storage): Stored<ListedReport[]> {
+  return stored<ListedReport[]>(storage, 'report-index', []);
+}
 
 /** One user's reports on this phone: a document for each, and an index for the lists. */
 export class ReportStore {
@@ -39,7 +46,7 @@ export class ReportStore {
     this.#folder = folder;
     this.#device = device;
     this.#loop = loop;
-    this.index = stored<ListedReport[]>(storage, 'report-index', []);
+    this.index = storedIndex(storage);
   }
 
   /** For screens to follow. It holds null for a report that this phone has not fetched. */
@@ -80,7 +87,8 @@ export class ReportStore {
     for (const summary of summaries) {
       const known = listed.get(summary.id);
       const isNews = !known || (!known.unsent && summary.version > known.version);
-      if (isNews) listed.set(summary.id, { ...summary, unsent: false, deleted: false });
+      if (isNews)
+        listed.set(summary.id, { ...summary, unsent: false, deleted: false, lent: false });
     }
     this.#saveIndex(Array.from(listed.values()));
   }
@@ -103,6 +111,7 @@ export class ReportStore {
         document.request !== null ||
         mediaIn(document, 'sending').length > 0,
       deleted: document.request?.kind === 'delete',
+      lent: isLent(document),
     };
     // The index goes first. Killed between the two, the app looks for unsent work once too often,
     // and never once too seldom.

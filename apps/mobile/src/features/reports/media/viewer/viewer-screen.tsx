@@ -16,6 +16,8 @@ import {
   SPACE,
   Text,
 } from '../../../../ui/index.ts';
+import { isLent } from '../../sync/document.ts';
+import { useDocument } from '../../use-report.ts';
 import { withReport } from '../../with-report.tsx';
 import { BottomPanel } from '../bottom-panel.tsx';
 import { useEntries, type Entry } from '../entries.ts';
@@ -30,6 +32,7 @@ function Viewer(): ReactNode {
   const { t } = useTranslation();
   const { mediaId } = useLocalSearchParams<{ mediaId: string }>();
   const entries = useEntries();
+  const lent = useDocument(isLent);
   const index = entries.findIndex(({ item }) => item.id === mediaId);
   const [previous, entry, next] = [entries[index - 1], entries[index], entries[index + 1]];
 
@@ -65,7 +68,7 @@ function Viewer(): ReactNode {
       </View>
       <BottomPanel>
         <Caption entry={entry} />
-        <EntryActions entry={entry} />
+        {!lent && <EntryActions entry={entry} />}
       </BottomPanel>
     </>
   );

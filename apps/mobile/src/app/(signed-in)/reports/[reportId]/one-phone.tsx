@@ -1,0 +1,1 @@
+export { OnePhoneScreen as default } from '../../../../features/reports/one-phone/one-phone-screen.tsx';

@@ -1,0 +1,1 @@
+export { ReceiptScreen as default } from '../../../../features/reports/one-phone/receipt-screen.tsx';

@@ -1,0 +1,62 @@
+import { fingerprintOf, partyOf } from '@tutanak/domain';
+import { SECTION_A, SECTION_B } from '@tutanak/test/samples';
+import { test } from '@tutanak/test/server-test';
+import { sampleSignature } from '@tutanak/test/signing';
+import { draftReport } from '@tutanak/test/stages';
+import { expect } from 'vitest';
+import { newDocument, shownReport } from '../sync/document.ts';
+import { fieldText, withPartyEdit, withTyping } from '../sync/edits.ts';
+import { withGuest, withHandover, withHolder, withSignature } from './handover.ts';
+
+const sign = (document) => withSignature(document, sampleSignature(3), new Date());
+
+async function lent(world) {
+  const { driverA, report } = await draftReport(world);
+  const document = newDocument(await driverA.saveParty(report, SECTION_A), 'writer');
+  const inHand = withHolder(withHandover(document), 'B');
+  return withGuest(inHand, { fullName: 'Burak Örnek', maskedId: '22*******20' });
+}
+
+async function signedByGuest(world) {
+  return withHolder(sign(withPartyEdit(await lent(world), SECTION_B)), 'A');
+}
+
+test('what the guest enters goes into B’s section alone', async ({ world }) => {
+  const document = withPartyEdit(await lent(world), SECTION_B);
+
+  const sections = shownReport(document).parties.map(({ section }) => section);
+  expect(sections).toEqual([SECTION_A, SECTION_B]);
+});
+
+test('half-typed text stays with the driver who typed it', async ({ world }) => {
+  const withOwner = withHolder(withTyping(await lent(world), 'plate', '06 OR'), 'A');
+
+  expect(fieldText(withOwner, 'plate')).toBe('34 DNM 101');
+  expect(fieldText(withHolder(withOwner, 'B'), 'plate')).toBe('06 OR');
+});
+
+test('the second signature freezes what both have read', async ({ world }) => {
+  const document = await signedByGuest(world);
+
+  const { signing } = shownReport(sign(document));
+
+  expect(signing.fingerprint).toBe(fingerprintOf(shownReport(document)));
+});
+
+test('an edit after B’s signature voids it', async ({ world }) => {
+  const edited = withPartyEdit(await signedByGuest(world), { statement: 'Sonradan ekledim.' });
+
+  expect(shownReport(sign(edited)).signing).toBeNull();
+});
+
+test('an edit after both signatures leaves the signed version as it was', async ({ world }) => {
+  const edited = withPartyEdit(sign(await signedByGuest(world)), { statement: 'Sonradan.' });
+
+  expect(partyOf(edited.unsentSigning.version.content, 'A').section).toEqual(SECTION_A);
+});
+
+test('what a visitor signs cannot be claimed', async ({ world }) => {
+  const document = withGuest(await signedByGuest(world), { idKind: 'passport' });
+
+  expect(shownReport(sign(document)).signing.claimable).toBe(false);
+});

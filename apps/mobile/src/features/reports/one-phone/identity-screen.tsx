@@ -1,0 +1,126 @@
+import { maskId, parseFullName, parseNationalId, parsePassportNo } from '@tutanak/domain';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAction } from '../../../api/use-action.ts';
+import { useDevice } from '../../../runtime.ts';
+import { Card, Chip, FailureNotice, Inline, TextField } from '../../../ui/index.ts';
+import { SectionField } from '../details/section-field.tsx';
+import { SafetyQuestions } from '../start/safety-questions.tsx';
+import { StepScreen, useChecked } from '../steps/step-screen.tsx';
+import type { Guest } from '../sync/document.ts';
+import { useDocument, useEditor, useReportId } from '../use-report.ts';
+import { withReport } from '../with-report.tsx';
+import { guestIdEntry } from './guest-id.ts';
+import { withGuest } from './handover.ts';
+
+const ID_PARSERS = { national_id: parseNationalId, passport: parsePassportNo };
+
+export const IdentityScreen = withReport(IdentityStep, { editing: true });
+
+function IdentityStep(): ReactNode {
+  const { t } = useTranslation();
+  const { current, edit } = useEditor();
+  const [isFirstVisit] = useState(() => !current().handover?.guest.fullName);
+  const idKind = useDocument(({ handover }) => handover?.guest.idKind ?? 'national_id');
+  const otherKind = idKind === 'passport' ? 'national_id' : 'passport';
+
+  const form = (
+    <StepScreen step="identity">
+      <Card>
+        <NameField />
+        <SectionField field="phone" required />
+        <NumberField key={idKind} idKind={idKind} />
+        <Inline>
+          <Chip
+            role="checkbox"
+            label={t('identity.visitor')}
+            checked={idKind === 'passport'}
+            onPress={() =>
+              edit((document) => withGuest(document, { idKind: otherKind, maskedId: '' }))
+            }
+          />
+        </Inline>
+      </Card>
+    </StepScreen>
+  );
+  return isFirstVisit ? <SafetyQuestions title={t('report.title')}>{form}</SafetyQuestions> : form;
+}
+
+function NameField(): ReactNode {
+  const { t } = useTranslation();
+  const { current, edit } = useEditor();
+  const checked = useChecked();
+  const [typed, setTyped] = useState(() => current().handover?.guest.fullName ?? '');
+  const name = parseFullName(typed);
+
+  function type(text: string): void {
+    setTyped(text);
+    const parsed = parseFullName(text);
+    edit((document) => withGuest(document, { fullName: parsed.ok ? parsed.value : '' }));
+  }
+
+  return (
+    <TextField
+      label={t('identity.fullName')}
+      value={typed}
+      onChangeText={type}
+      error={checked && !name.ok ? t(`fault.${name.reason}`) : null}
+      autoCapitalize="words"
+      autoCorrect={false}
+    />
+  );
+}
+
+/** Write-only: the number goes to the keychain, and the report gets its masked form. */
+function NumberField({ idKind }: Pick<Guest, 'idKind'>): ReactNode {
+  const { t } = useTranslation();
+  const { keychain } = useDevice();
+  const { edit } = useEditor();
+  const entry = guestIdEntry(useReportId());
+  const checked = useChecked();
+  const saved = useDocument(({ handover }) => handover?.guest.maskedId);
+  const [typed, setTyped] = useState('');
+  const number = ID_PARSERS[idKind](typed);
+
+  function saveMasked(maskedId: string): void {
+    edit((document) => withGuest(document, { maskedId }));
+  }
+
+  const keep = useAction(async (nationalId: string) => {
+    try {
+      await keychain.set(entry, nationalId);
+    } catch (error) {
+      // Signed without its number, the report could never be claimed.
+      saveMasked('');
+      throw error;
+    }
+  });
+
+  function type(text: string): void {
+    setTyped(text);
+    const parsed = ID_PARSERS[idKind](text);
+    saveMasked(parsed.ok ? maskId(parsed.value) : '');
+    if (parsed.ok && idKind === 'national_id') keep.run(parsed.value);
+  }
+
+  return (
+    <>
+      <TextField
+        label={t(`identity.${idKind}`)}
+        value={typed}
+        onChangeText={type}
+        error={checked && !saved && !number.ok ? t(`fault.${number.reason}`) : null}
+        hint={
+          saved && typed === ''
+            ? t('identity.saved', { number: saved })
+            : t(`identity.hint.${idKind}`)
+        }
+        inputMode={idKind === 'passport' ? 'text' : 'numeric'}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <FailureNotice failure={keep.failure} onRetry={() => type(typed)} />
+    </>
+  );
+}

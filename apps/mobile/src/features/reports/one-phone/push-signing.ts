@@ -1,0 +1,18 @@
+import type { ReportView, SignedVersionWrite } from '@tutanak/domain';
+import { withAnswer } from '../sync/document.ts';
+import type { SyncContext } from '../sync/push.ts';
+import { guestIdEntry } from './guest-id.ts';
+
+export async function pushSigning(
+  { api, device, reports }: SyncContext,
+  id: string,
+): Promise<void> {
+  const unsent = reports.get(id)?.unsentSigning;
+  if (!unsent) return;
+  const nationalId = unsent.claimable ? await device.keychain.get(guestIdEntry(id)) : null;
+  const write: SignedVersionWrite = { ...unsent.version, nationalId };
+  const answer = await api.send<ReportView>('PUT', `/v1/reports/${id}/signed-version`, write);
+  // First, so that no kill leaves the number behind. A repeat is known by its fingerprint alone.
+  await device.keychain.remove(guestIdEntry(id));
+  reports.update(id, (current) => ({ ...withAnswer(current, answer), unsentSigning: null }));
+}

@@ -1,0 +1,60 @@
+import { claimLink, formatFingerprint, formatInstant, partyOf, summarise } from '@tutanak/domain';
+import { Redirect, router } from 'expo-router';
+import Share from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../../runtime.ts';
+import { Button, Card, Column, Facts, QrCode, Screen, Section, Text } from '../../../ui/index.ts';
+import { Vehicles } from '../list/vehicles.tsx';
+import { useReport } from '../use-report.ts';
+import { withReport } from '../with-report.tsx';
+
+export const ReceiptScreen = withReport(Receipt);
+
+/** All that driver B needs fits in one photo: it may be the only thing that they leave with. */
+function Receipt(): ReactNode {
+  const { t } = useTranslation();
+  const { apiUrl, device } = useRuntime();
+  const report = useReport();
+  const { signing } = report;
+  const owner = partyOf(report, 'A');
+  if (!signing || !owner) return <Redirect href={`/reports/${report.id}/review`} />;
+
+  const link = claimLink(apiUrl, report.id);
+  return (
+    <Screen title={t('receipt.title')}>
+      <Section title={t('receipt.heading')}>
+        <Card>
+          <Vehicles vehicles={summarise(report).vehicles} />
+          <Facts
+            facts={[
+              { label: t('common.driver', { role: 'A' }), value: owner.fullName },
+              { label: t('field.insurerName'), value: owner.section.insurerName },
+              { label: t('field.policyNo'), value: owner.section.policyNo },
+              { label: t('receipt.signedAt'), value: formatInstant(signing.signedAt) },
+            ]}
+          />
+          <Column gap="xs">
+            <Text variant="caption" colour="muted">
+              {t('receipt.fingerprint')}
+            </Text>
+            <Text variant="label">{formatFingerprint(signing.fingerprint)}</Text>
+          </Column>
+          {signing.claimable && <QrCode text={link} label={t('receipt.qr')} />}
+          <Text variant="caption" centred>
+            {t(signing.claimable ? 'receipt.claim' : 'receipt.visitor')}
+          </Text>
+        </Card>
+      </Section>
+      <Button label={t('common.done')} onPress={() => router.back()} />
+      {signing.claimable && (
+        <Button
+          kind="plain"
+          icon={Share}
+          label={t('invite.sendLink')}
+          onPress={() => device.otherApps.shareText(t('receipt.message', { link }))}
+        />
+      )}
+    </Screen>
+  );
+}

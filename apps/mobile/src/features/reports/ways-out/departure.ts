@@ -1,0 +1,27 @@
+import type { ReportSummary, ReportView } from '@tutanak/domain';
+import { copyOwnMedia } from '../media/copy-own-media.ts';
+import { withPartyEdit } from '../sync/edits.ts';
+import type { SyncContext } from '../sync/push.ts';
+
+/** The report that a driver's work was moved to when they left, or were removed from, this one. */
+export function successorOf(reportId: string, newestFirst: ReportSummary[]): string | undefined {
+  return newestFirst.find(
+    ({ origin }) => origin?.kind === 'departure' && origin.reportId === reportId,
+  )?.id;
+}
+
+/** The server has moved what it had of this driver's work. This moves what only the phone has. */
+export async function followDeparture(context: SyncContext, reportId: string): Promise<void> {
+  const { api, reports } = context;
+  const ownId = successorOf(reportId, await api.get<ReportSummary[]>('/v1/reports'));
+  if (!ownId) return;
+  reports.adopt(await api.get<ReportView>(`/v1/reports/${ownId}`));
+  await copyOwnMedia(context, reportId, ownId);
+
+  const left = reports.get(reportId);
+  if (!left) return;
+  reports.edit(ownId, (own) => ({
+    ...withPartyEdit(own, left.unsent.party?.value ?? {}),
+    halfTyped: left.halfTyped,
+  }));
+}

@@ -1,0 +1,28 @@
+import { partyOf, type ReportView } from '@tutanak/domain';
+import { useTranslation } from 'react-i18next';
+import { useAction, type Action } from '../../../api/use-action.ts';
+import { useDevice } from '../../../runtime.ts';
+import { useSession } from '../../auth/use-session.ts';
+import { useEditor } from '../use-report.ts';
+
+/** A removes B, or B leaves, after being asked whether they are sure. */
+export function useSeparation(): Action<void> {
+  const { t } = useTranslation();
+  const { dialogs } = useDevice();
+  const { api, reportSync, syncLoop } = useSession();
+  const { current } = useEditor();
+
+  return useAction(async () => {
+    const report = current().server;
+    const question = t(report.myRole === 'A' ? 'waysOut.remove' : 'waysOut.leave', {
+      name: partyOf(report, 'B')?.fullName,
+      returnObjects: true,
+    });
+    if (!(await dialogs.confirm({ ...question, cancel: t('common.cancel') }))) return;
+    await reportSync.act(report.id, () =>
+      api.send<ReportView>('POST', `/v1/reports/${report.id}/separation`),
+    );
+    // B's phone now finds the report gone, just as if B had been removed.
+    await syncLoop.run();
+  });
+}

@@ -1,0 +1,60 @@
+import { readdir } from 'node:fs/promises';
+import { mediaUrl, samplePhoto, uploadMedia } from '@tutanak/test/media';
+import { test } from '@tutanak/test/server-test';
+import { completedReport } from '@tutanak/test/stages';
+import { expect } from 'vitest';
+import { reportFolder } from './files.ts';
+
+async function photographedReport(world) {
+  const stage = await completedReport(world);
+  const [photoOfA, photoOfB] = [await samplePhoto(), await samplePhoto()];
+  await uploadMedia(stage.driverA, stage.report, photoOfA);
+  const report = await uploadMedia(stage.driverB, stage.report, photoOfB);
+  return { ...stage, report, photoOfA, photoOfB };
+}
+
+async function download(driver, report, photo) {
+  const response = await driver.request('GET', mediaUrl(report, photo));
+  return response.ok ? Buffer.from(await response.arrayBuffer()) : response.status;
+}
+
+test('a removed driver finds their photo in their own report', async ({ world }) => {
+  const { driverA, driverB, report, photoOfB } = await photographedReport(world);
+
+  await driverA.separate(report);
+  await world.runDueWork();
+
+  const [own] = await driverB.list();
+  expect(await download(driverB, own, photoOfB)).toEqual(photoOfB.bytes);
+});
+
+test('a removed driver can reach the other’s photo through neither report', async ({ world }) => {
+  const { driverA, driverB, report, photoOfA } = await photographedReport(world);
+
+  await driverA.separate(report);
+
+  const [own] = await driverB.list();
+  expect(await download(driverB, report, photoOfA)).toBe(404);
+  expect(await download(driverB, own, photoOfA)).toBe(404);
+});
+
+test('a driver who leaves takes their photo out of the report', async ({ world }) => {
+  const { driverB, report, photoOfA } = await photographedReport(world);
+
+  await driverB.separate(report);
+  await world.runDueWork();
+
+  expect(await readdir(reportFolder(world.services, report.id))).toEqual([photoOfA.id]);
+});
+
+test('a correction carries the other driver’s photo over too', async ({ world }) => {
+  const { driverA, driverB, report, photoOfB } = await photographedReport(world);
+  await driverB.confirm(report);
+  await driverA.submit(await driverA.confirm(report));
+  await world.runDueWork();
+  await world.sendVerdict(report, { status: 'rejected' });
+
+  const correction = await driverA.correct(report);
+
+  expect(await download(driverA, correction, photoOfB)).toEqual(photoOfB.bytes);
+});
