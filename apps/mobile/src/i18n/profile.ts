@@ -76,7 +76,7 @@ export const PROFILE = bilingual(
       },
       later: {
         title: '{{days}} gün sonra',
-        text: 'Hesabınız, taslaklarınız, fotoğrafları, poliçe kopyalarınız ve sorgularınız sunucudan silinir. O güne kadar giriş yaparak vazgeçebilirsiniz.',
+        text: 'Hesabınız, fotoğraflarıyla birlikte taslaklarınız, poliçe kopyalarınız ve sorgularınız sunucudan silinir. O güne kadar giriş yaparak vazgeçebilirsiniz.',
       },
       kept: {
         title: 'Saklananlar',

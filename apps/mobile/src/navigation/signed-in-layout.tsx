@@ -12,10 +12,11 @@ import { useStackOptions } from './use-stack-options.ts';
 const LINKS_THAT_SURVIVE_SIGN_IN = /^\/(join|claim)\/./;
 
 export function SignedInLayout(): ReactNode {
-  const session = useStore(useRuntime().auth.session);
+  const { auth } = useRuntime();
+  const session = useStore(auth.session);
   if (!session || session.account.deletionRequestedAt) return <ToWelcome />;
   return (
-    <SessionProvider key={session.account.id} session={session}>
+    <SessionProvider key={auth.sessionNumber} session={session}>
       <SignedInStack />
     </SessionProvider>
   );

@@ -26,6 +26,8 @@ export interface SignInReturn {
 /** Who is signed in on this phone, and signing in and out. */
 export class Auth {
   readonly session = createStore<Session | null>(() => null);
+  /** Rises with each session, also when the same user signs in again. */
+  sessionNumber = 0;
   readonly status = createStore<SignInStatus>(() => 'idle');
   /** A link that was opened while signed out, to go on to afterwards. */
   readonly openedLink: Stored<string | null>;
@@ -143,6 +145,7 @@ export class Auth {
 
   #switchTo(session: Session | null): void {
     this.session.getState()?.stop();
+    this.sessionNumber += 1;
     this.session.setState(session, true);
     if (session && !session.account.deletionRequestedAt) session.start();
   }

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { DAY, HOUR } from '@tutanak/domain';
 import { phone, world } from '@tutanak/test/app';
+import { policyholder } from '@tutanak/test/policyholder';
 import { draftReport } from '@tutanak/test/stages';
 
 test('closing the sheet says that the sign-in was cancelled', async () => {
@@ -71,6 +72,7 @@ test('a report drafted after the sign-in expired is sent after the next one', as
   world.passTime(181 * DAY);
   await phone.restart();
   const id = await phone.startReport();
+  await phone.restart();
 
   await phone.tap(/Sign in again/);
   await phone.tap('Sign in with e-Government');
@@ -79,4 +81,17 @@ test('a report drafted after the sign-in expired is sent after the next one', as
   await waitFor(async () =>
     expect((await driver.read({ id })).parties[0].section.plate).toBe('34DNM101'),
   );
+});
+
+test('signing in again catches up with what changed meanwhile', async () => {
+  await phone.signIn('ayse');
+  phone.device.secrets.clear();
+  await phone.restart();
+  await phone.tap(/Sign in again/);
+  const ayse = await policyholder(world);
+  await ayse.remind(ayse.comprehensive);
+
+  await phone.tap('Sign in with e-Government');
+
+  await waitFor(() => expect(phone.device.notifications.reminders).toHaveLength(1));
 });
