@@ -1,0 +1,88 @@
+import { hash } from 'node:crypto';
+import {
+  fingerprintOf,
+  isOpen,
+  isSame,
+  partyOf,
+  type MediaItem,
+  type ReportView,
+} from '@tutanak/domain';
+import type { InsurerPeer } from '../support/insurer-peer.ts';
+import { mediaUrl } from '../support/media.ts';
+import type { SimulatedDriver } from './simulated-driver.ts';
+
+// Each check holds the server's report against what a driver did, and yields a line for each loss.
+
+export function* lostEdits({ role, did, document }: SimulatedDriver, report: ReportView) {
+  const held = { party: partyOf(report, role).section, scene: report.scene };
+  for (const section of ['party', 'scene']) {
+    const written = did[section];
+    if (!written || isSame(written, held[section])) continue;
+    const isNotIncluded = !isOpen(report) && isSame(written, document.unsent[section]?.value);
+    if (!isNotIncluded) yield `${role}'s last edit of the ${section} is not on the server`;
+  }
+}
+
+export function* lostFiles(driver: SimulatedDriver, report: ReportView, droppedIds: Set<string>) {
+  const { role, did, document, phone } = driver;
+  for (const sha256 of did.kept) {
+    const own = document.media.find(({ declaration }) => declaration.sha256 === sha256);
+    if (!own || !phone.device.files.kept.has(own.path)) {
+      yield `a file is gone from ${role}'s phone`;
+      continue;
+    }
+    const statuses = report.media
+      .filter((item) => item.sha256 === sha256)
+      .map((item) => item.status);
+    const mayBeLeftOut =
+      !isOpen(report) ||
+      droppedIds.has(own.id) ||
+      own.transfer.reason === `${own.declaration.kind}_limit`;
+    const isInOrder = statuses.length === 0 ? mayBeLeftOut : isSame(statuses, ['uploaded']);
+    if (!isInOrder) yield `a file of ${role} is ${statuses.join(' and ') || 'not'} on the server`;
+  }
+  if (isOpen(report) && report.media.some(({ sha256 }) => did.deleted.has(sha256))) {
+    yield `a file that ${role} deleted is still on the server`;
+  }
+}
+
+export async function* alteredFiles({ direct }: SimulatedDriver, report: ReportView) {
+  for (const item of report.media.filter(({ status }) => status === 'uploaded')) {
+    const download = await direct.request('GET', mediaUrl(report, item));
+    if (!isFileOf(item, await download.bytes())) yield `the server has altered a ${item.kind}`;
+  }
+}
+
+export function* unseenConfirmation({ role, did }: SimulatedDriver, report: ReportView) {
+  if (partyOf(report, role)?.confirmedAt && !did.confirmed.some((seen) => covers(seen, report))) {
+    yield `${role}'s confirmation stands for something that ${role} did not see`;
+  }
+}
+
+export function* lostOnWayToInsurer(insurer: InsurerPeer, report: ReportView) {
+  const record = insurer.fake.submissions.get(report.id);
+  if (!record || report.state !== 'submitted') {
+    yield `the report got no further than ${report.state}`;
+    return;
+  }
+  if (fingerprintOf({ ...record, id: report.id }) !== fingerprintOf(report)) {
+    yield 'the insurer holds something other than what was agreed';
+  }
+  for (const item of report.media) {
+    if (!isFileOf(item, insurer.files.get(item.id))) yield `the insurer lacks a ${item.kind}`;
+  }
+}
+
+/** Dropping a file that had not arrived is the one change that leaves a confirmation standing. */
+function covers(seen: ReportView, report: ReportView) {
+  const media = seen.media.filter(
+    ({ id, status }) => status === 'uploaded' || report.media.some((item) => item.id === id),
+  );
+  return (
+    seen.revision === report.revision && fingerprintOf({ ...seen, media }) === fingerprintOf(report)
+  );
+}
+
+function isFileOf({ sha256 }: MediaItem, bytes: Uint8Array | undefined) {
+  return bytes !== undefined && hash('sha256', bytes) === sha256;
+}

@@ -1,0 +1,14 @@
+import * as fc from 'fast-check';
+import { expect } from 'vitest';
+import { test } from '../support/server-test.ts';
+import { runSchedule } from './run-schedule.ts';
+import { schedules } from './schedules.ts';
+
+test('two phones lose nothing to a bad signal and app kills', async ({ world, insurerPeer }) => {
+  const nothingIsLost = fc.asyncProperty(schedules, async (schedule) => {
+    expect(await runSchedule(world, insurerPeer, schedule)).toEqual([]);
+  });
+
+  // Shrinking a failed schedule takes minutes. To see it shrunk, drop `endOnFailure`.
+  await fc.assert(nothingIsLost, { seed: 1, numRuns: 20, endOnFailure: true });
+});
