@@ -83,6 +83,7 @@ export function createSession(device: Device, http: KyInstance, account: Account
     stop() {
       syncLoop.stop();
       uploader.stop();
+      reports.close();
     },
   };
 }

@@ -12,7 +12,8 @@ export async function copyOwnMedia(
   fromReportId: string,
   toReportId: string,
 ): Promise<void> {
-  for (const { declaration, path: fromPath } of reports.get(fromReportId)?.media ?? []) {
+  const originals = reports.get(fromReportId)?.media;
+  for (const { declaration, path: fromPath } of originals ?? []) {
     const { sha256, kind } = declaration;
     const target = reports.get(toReportId);
     if (!target || target.media.some((own) => own.declaration.sha256 === sha256)) continue;
@@ -26,5 +27,9 @@ export async function copyOwnMedia(
     reports.edit(toReportId, (document) =>
       withOwnMedia(document, { id, path, declaration, transfer }),
     );
+  }
+  // The driver may have taken another photo meanwhile.
+  if (reports.get(fromReportId)?.media !== originals) {
+    await copyOwnMedia({ device, reports }, fromReportId, toReportId);
   }
 }

@@ -1,6 +1,6 @@
 import { MEDIA_KINDS, type DeclarationAnswer, type ReportView } from '@tutanak/domain';
 import { failureCodeOf, isTemporary } from '../../../api/failure.ts';
-import { withAnswer } from '../sync/document.ts';
+import { withAnswer, type ReportDocument } from '../sync/document.ts';
 import { pullReport } from '../sync/pull.ts';
 import type { SyncContext } from '../sync/push.ts';
 import { mediaIn, withTransfer, type OwnMedia, type Transfer } from './own-media.ts';
@@ -15,9 +15,17 @@ export async function pushMedia(context: SyncContext, reportId: string): Promise
   if (!document) return;
   for (const mediaId of document.removals) await pushRemoval(context, reportId, mediaId);
   for (const kind of MEDIA_KINDS) {
-    const added = mediaIn(document, 'undeclared').filter((own) => own.declaration.kind === kind);
+    const added = toDeclare(document).filter((own) => own.declaration.kind === kind);
     for (const own of added) await pushDeclaration(context, reportId, own);
   }
+}
+
+/** A request that was long on its way can win a slot for a file that has been turned away since. */
+function toDeclare(document: ReportDocument): OwnMedia[] {
+  const listedAfterAll = mediaIn(document, 'turned_away').filter((own) =>
+    document.server.media.some(({ id }) => id === own.id),
+  );
+  return [...mediaIn(document, 'undeclared'), ...listedAfterAll];
 }
 
 /** For an item that has its slot, this only asks where its upload stands. */

@@ -47,6 +47,7 @@ export interface ReportDocument {
   server: ReportView;
   /** Kept beside `seq`, so that a phone that loses its count also becomes a new writer. */
   writerId: string;
+  /** Rises with every change that the driver makes. */
   seq: number;
   unsent: { scene: Unsent<Scene> | null; party: Unsent<PartySection> | null };
   halfTyped: HalfTyped;

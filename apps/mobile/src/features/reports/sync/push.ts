@@ -39,6 +39,8 @@ async function pushWork(context: SyncContext, document: ReportDocument): Promise
     if (isTemporary(error)) throw error;
     // A refusal mostly means that the report has moved on, so the driver is shown how it stands.
     if (isOnServer(document)) await pullReport(context, id);
+    // What the driver has done meanwhile was not refused, so it gets its turn in the next round.
+    if (context.reports.get(id)?.seq !== document.seq) return;
     context.reports.update(id, (current) => ({
       ...current,
       request: current.request?.kind === 'withdraw' ? current.request : null,

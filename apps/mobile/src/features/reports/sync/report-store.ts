@@ -40,6 +40,7 @@ export class ReportStore {
   readonly #folder: string;
   readonly #device: Device;
   readonly #loop: SyncLoop;
+  #closed = false;
 
   constructor(storage: Storage, folder: string, device: Device, loop: SyncLoop) {
     this.#storage = storage;
@@ -65,7 +66,10 @@ export class ReportStore {
 
   /** A change by the driver: stored at once, and sent when they pause. */
   edit(id: string, change: Change): void {
-    this.update(id, (document) => ({ ...change(document), refusal: null }));
+    this.update(id, (document) => {
+      const changed = change(document);
+      return { ...changed, seq: changed.seq + 1, refusal: null };
+    });
     this.#loop.runAfterPause();
   }
 
@@ -83,6 +87,7 @@ export class ReportStore {
 
   /** Takes in the server's list, keeping what the phone knows better. */
   adoptList(summaries: ReportSummary[]): void {
+    if (this.#closed) return;
     const listed = new Map(this.index.getState().map((entry) => [entry.id, entry]));
     for (const summary of summaries) {
       const known = listed.get(summary.id);
@@ -93,7 +98,13 @@ export class ReportStore {
     this.#saveIndex(Array.from(listed.values()));
   }
 
+  /** Replies may still come in. By then the user's next sign-in may have a store of its own. */
+  close(): void {
+    this.#closed = true;
+  }
+
   remove(id: string): void {
+    if (this.#closed) return;
     // An id with no document can be anything that a link said, so it must name no folder.
     if (this.get(id)) this.#device.files.eraseFolder(this.folderOf(id));
     this.gone.setState({ [id]: true });
@@ -103,7 +114,7 @@ export class ReportStore {
 
   #save(document: ReportDocument): void {
     const { id } = document.server;
-    if (document === this.get(id)) return;
+    if (this.#closed || document === this.get(id)) return;
     const entry: ListedReport = {
       ...summarise(shownReport(document)),
       unsent:

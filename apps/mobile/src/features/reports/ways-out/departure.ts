@@ -23,5 +23,6 @@ export async function followDeparture(context: SyncContext, reportId: string): P
   reports.edit(ownId, (own) => ({
     ...withPartyEdit(own, left.unsent.party?.value ?? {}),
     halfTyped: left.halfTyped,
+    removals: [...own.removals, ...left.removals],
   }));
 }
