@@ -11,7 +11,16 @@ import type { InsurerPeer } from '../support/insurer-peer.ts';
 import { mediaUrl } from '../support/media.ts';
 import type { SimulatedDriver } from './simulated-driver.ts';
 
-// Each check holds the server's report against what a driver did, and yields a line for each loss.
+// Each check holds the report against what a driver did, and yields a line for each loss.
+
+export function* undoneEdits({ role, did, shown }: SimulatedDriver) {
+  if (did.party && !isSame(did.party, partyOf(shown, role).section)) {
+    yield `${role}'s phone has undone an edit of the party`;
+  }
+  if (did.scene && !isSame(did.scene, shown.scene)) {
+    yield `${role}'s phone has undone an edit of the scene`;
+  }
+}
 
 export function* lostEdits({ role, did, document }: SimulatedDriver, report: ReportView) {
   const held = { party: partyOf(report, role).section, scene: report.scene };

@@ -7,6 +7,7 @@ import {
   lostEdits,
   lostFiles,
   lostOnWayToInsurer,
+  undoneEdits,
   unseenConfirmation,
 } from './losses.ts';
 import { SimulatedDriver } from './simulated-driver.ts';
@@ -73,7 +74,9 @@ export class Roadside {
     await this.bothPress('submit');
   }
 
-  async checkConfirmations() {
+  /** What must hold at every moment, however bad the signal. */
+  async checkInvariants() {
+    for (const driver of this.drivers) if (driver.canAct) this.#note(undoneEdits(driver));
     if (this.drivers.every(({ did }) => did.confirmed.length === 0)) return;
     const report = await this.read();
     for (const driver of this.drivers) this.#note(unseenConfirmation(driver, report));

@@ -10,7 +10,7 @@ export async function runSchedule(world: World, insurer: InsurerPeer, schedule: 
   const roadside = await Roadside.open(world.url, (role) => world.signIn(names[role]));
   for (const step of schedule) {
     await take(step, roadside, world);
-    await roadside.checkConfirmations();
+    await roadside.checkInvariants();
   }
 
   await roadside.settle();

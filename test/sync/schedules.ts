@@ -29,45 +29,47 @@ function weighted(...choices: [number, fc.Arbitrary<Step>][]) {
   return fc.oneof(...choices.map(([weight, arbitrary]) => ({ weight, arbitrary })));
 }
 
-const action = weighted(
-  [8, step('writeStatement', { role, argument: text })],
-  [3, step('writeAddress', { role: fc.constant('A'), argument: text })],
-  [4, step('shoot', { role, argument: fc.constant('photo') })],
-  [2, step('shoot', { role, argument: fc.constant('video') })],
-  [2, step('deleteFile', { role, argument: choice })],
-  [2, step('dropAwaitedFile', { role, argument: choice })],
-  [2, step('offerFileAgain', { role, argument: choice })],
-  [2, step('confirm', { role })],
-  [1, step('submit', { role })],
-);
-
-const trouble = weighted(
-  [14, step('badSignal', { role, fates: fc.array(fate, { minLength: 1, maxLength: 5 }) })],
-  [2, step('stragglersArrive', { role })],
-  [2, step('appKilled', { role })],
+const anyStep = weighted(
+  [16, step('writeStatement', { argument: text })],
+  [4, step('writeAddress', { role: fc.constant('A'), argument: text })],
+  [5, step('shoot', { argument: fc.constant('photo') })],
+  [2, step('shoot', { argument: fc.constant('video') })],
+  [3, step('deleteFile', { argument: choice })],
+  [3, step('dropAwaitedFile', { argument: choice })],
+  [3, step('offerFileAgain', { argument: choice })],
+  [3, step('confirm')],
+  [1, step('submit')],
+  [50, step('badSignal', { fates: fc.array(fate, { minLength: 1, maxLength: 3 }) })],
+  [5, step('stragglersArrive')],
+  [4, step('appKilled')],
   [1, step('hourPasses')],
 );
 
-function upTo(maxLength: number) {
-  return fc.array(weighted([2, action], [3, trouble]), { maxLength, size: 'max' });
+/** Steps come in bursts on one phone, or a driver would seldom act while a reply is on its way. */
+const burst = fc
+  .tuple(role, fc.array(anyStep, { minLength: 1, maxLength: 10 }))
+  .map(([role, steps]) => steps.map((each) => ({ role, ...each })));
+
+function bursts(minLength: number, maxLength: number) {
+  return fc.array(burst, { minLength, maxLength });
 }
 
 const goodSignal = step('goodSignal');
 
-/** Chance alone would seldom get as far as Submit, so the way there is laid out between its steps. */
+/** Chance alone would seldom get as far as Submit, so the way there is laid out between bursts. */
 export const schedules: fc.Arbitrary<Step[]> = fc
   .tuple(
-    upTo(20),
+    bursts(0, 5),
     goodSignal,
     step('writeStatement', { role: fc.constant('B'), argument: text }),
-    upTo(40),
+    bursts(4, 10),
     goodSignal,
-    upTo(2),
+    bursts(0, 1),
     step('confirm', { role: fc.constant('A') }),
     step('confirm', { role: fc.constant('B') }),
-    upTo(4),
+    bursts(0, 1),
     goodSignal,
     step('submit', { role }),
-    upTo(15),
+    bursts(1, 4),
   )
-  .map((parts) => parts.flat());
+  .map((parts) => parts.flat(2));
