@@ -1,24 +1,17 @@
 import { partyOf } from '@tutanak/domain';
 import { expect, vi } from 'vitest';
 import { successorOf } from '../../apps/mobile/src/features/reports/ways-out/departure.ts';
-import { test } from '../support/server-test.ts';
-import { Roadside } from './roadside.ts';
-
-const NAMES = { A: 'ayse', B: 'burak' };
-
-async function filledIn(world) {
-  const roadside = await Roadside.open(world.url, (role) => world.signIn(NAMES[role]));
-  await roadside.fillIn();
-  const [driverA, driverB] = roadside.drivers;
-  return { roadside, driverA, driverB };
-}
+import { test } from './roadside-test.ts';
 
 async function reportLeftWith({ direct, reportId }) {
   return direct.read({ id: successorOf(reportId, await direct.list()) });
 }
 
-test('an edit made while Submit is being refused is still sent', async ({ world }) => {
-  const { roadside, driverA, driverB } = await filledIn(world);
+test('an edit made while Submit is being refused is still sent', async ({
+  roadside,
+  driverA,
+  driverB,
+}) => {
   await roadside.bothPress('confirm');
   driverB.writeStatement('Sonradan ekledim.');
   await driverB.phone.catchUp();
@@ -32,9 +25,10 @@ test('an edit made while Submit is being refused is still sent', async ({ world 
 });
 
 test('a video that was turned away is sent once a late request wins it the slot', async ({
-  world,
+  roadside,
+  driverA,
+  driverB,
 }) => {
-  const { roadside, driverA, driverB } = await filledIn(world);
   await driverA.shoot('video');
   await driverB.shoot('video');
   await driverB.phone.struggle(['late']);
@@ -52,8 +46,9 @@ test('a video that was turned away is sent once a late request wins it the slot'
   });
 });
 
-test('a reply to an earlier sign-in does not overwrite what was typed since', async ({ world }) => {
-  const { driverA } = await filledIn(world);
+test('a reply to an earlier sign-in does not overwrite what was typed since', async ({
+  driverA,
+}) => {
   driverA.writeStatement('Önce.');
   await driverA.phone.struggle(['reply_overtaken']);
   await driverA.phone.signIn();
@@ -65,8 +60,10 @@ test('a reply to an earlier sign-in does not overwrite what was typed since', as
   expect(partyOf(driverA.shown, 'A').section.statement).toBe('Sonra.');
 });
 
-test('a photo deleted offline stays deleted when its driver is removed', async ({ world }) => {
-  const { driverA, driverB } = await filledIn(world);
+test('a photo deleted offline stays deleted when its driver is removed', async ({
+  driverA,
+  driverB,
+}) => {
   driverB.deleteFile(0);
   await driverA.direct.separate(driverA.shown);
 
@@ -77,9 +74,9 @@ test('a photo deleted offline stays deleted when its driver is removed', async (
 });
 
 test('a photo taken while a removed driver’s files are being moved goes with them', async ({
-  world,
+  driverA,
+  driverB,
 }) => {
-  const { driverA, driverB } = await filledIn(world);
   await driverA.direct.separate(driverA.shown);
   const { files } = driverB.phone.device;
   vi.spyOn(files, 'copy').mockImplementationOnce(async (from, to) => {

@@ -2,6 +2,7 @@ import type { ReportSummary, ReportView } from '@tutanak/domain';
 import { copyOwnMedia } from '../media/copy-own-media.ts';
 import { withPartyEdit } from '../sync/edits.ts';
 import type { SyncContext } from '../sync/push.ts';
+import { rescueOwnWork } from '../sync/rescue.ts';
 
 /** The report that a driver's work was moved to when they left, or were removed from, this one. */
 export function successorOf(reportId: string, newestFirst: ReportSummary[]): string | undefined {
@@ -14,7 +15,7 @@ export function successorOf(reportId: string, newestFirst: ReportSummary[]): str
 export async function followDeparture(context: SyncContext, reportId: string): Promise<void> {
   const { api, reports } = context;
   const ownId = successorOf(reportId, await api.get<ReportSummary[]>('/v1/reports'));
-  if (!ownId) return;
+  if (!ownId) return rescueOwnWork(context, reportId);
   reports.adopt(await api.get<ReportView>(`/v1/reports/${ownId}`));
   await copyOwnMedia(context, reportId, ownId);
 
