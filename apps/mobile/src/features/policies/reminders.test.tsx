@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { addDays, formatDay, hourInIstanbul } from '@tutanak/domain';
+import { addDays, DAY, formatDay, hourInIstanbul } from '@tutanak/domain';
 import { phone, world } from '@tutanak/test/app';
 import { policyholder } from '@tutanak/test/policyholder';
 
@@ -74,6 +74,20 @@ test('signing out cancels the notification', async () => {
   await act(() => phone.runtime.auth.signOut());
 
   await scheduled([]);
+});
+
+test('a reminder is scheduled after an ended sign-in was renewed', async () => {
+  await phone.signIn('ayse');
+  world.passTime(181 * DAY);
+  phone.device.goOnline();
+  await phone.tap(/Sign in again/);
+  await phone.tap('Sign in with e-Government');
+
+  await phone.tap('My policies');
+  await phone.tap(/700100101/);
+  await phone.tap('Renewal reminder', 'switch');
+
+  await scheduled([{ id: 'P-700100101' }]);
 });
 
 test('tapping the notification opens the policy, whatever its id looks like', async () => {
