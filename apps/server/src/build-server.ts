@@ -70,7 +70,7 @@ export function buildServer(services: Services): FastifyInstance {
 
   // A browser cannot open these, having no token, so they go without helmet's headers.
   app.register(async (signedIn) => {
-    await requireSignIn(signedIn, services);
+    requireSignIn(signedIn, services);
     limitEachUser(signedIn, requestsPerMinute.user);
     describeAsSignedIn(signedIn);
     for (const routes of SIGNED_IN_ROUTES) signedIn.register(routes, services);

@@ -1,12 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
-import { jwtVerify } from 'jose';
 import { prepared } from '../db/database.ts';
 import { sessions } from '../db/schema/sessions.ts';
 import { users } from '../db/schema/users.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
-import { ACCESS_TOKEN_AUDIENCE } from './sessions.ts';
+import { accessTokenReader } from './access-token.ts';
 
 export interface Caller {
   userId: string;
@@ -33,38 +32,21 @@ const sessionUser = prepared((db) =>
     .prepare(),
 );
 
-export async function requireSignIn(
-  app: FastifyInstance,
-  { db, settings, now }: Services,
-): Promise<void> {
-  // Imported once here, or jose would import it again for each request.
-  const algorithm = { name: 'HMAC', hash: 'SHA-256' };
-  const key = await crypto.subtle.importKey(
-    'raw',
-    new Uint8Array(settings.tokenKey),
-    algorithm,
-    false,
-    ['verify'],
-  );
+export function requireSignIn(app: FastifyInstance, services: Services): void {
+  const sessionIdIn = accessTokenReader(services);
 
   app.decorateRequest('caller');
   app.addHook('onRequest', async (request, reply) => {
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
-    const { payload } = await jwtVerify<{ sid: string }>(token, key, {
-      algorithms: ['HS256'],
-      audience: ACCESS_TOKEN_AUDIENCE,
-      currentDate: now(),
-    }).catch(() => {
-      throw new Refusal('unauthenticated');
-    });
+    const sessionId = sessionIdIn(token);
 
     // The session is looked up too, so that a sign-out or a deletion request takes effect at once.
-    const user = sessionUser(db).get({ sessionId: payload.sid });
+    const user = sessionUser(services.db).get({ sessionId });
     if (!user) throw new Refusal('unauthenticated');
     if (user.deletionRequestedAt && !request.routeOptions.config.duringDeletion) {
       throw new Refusal('deletion_pending');
     }
-    request.caller = { userId: user.id, sessionId: payload.sid };
+    request.caller = { userId: user.id, sessionId };
     reply.header('cache-control', 'private, no-store');
   });
 }

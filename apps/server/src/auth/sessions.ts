@@ -1,28 +1,25 @@
 import { createHmac, randomUUID } from 'node:crypto';
-import { DAY, instantAfter, MINUTE, type Tokens } from '@tutanak/domain';
+import { DAY, instantAfter, type Tokens } from '@tutanak/domain';
 import { eq } from 'drizzle-orm';
-import { SignJWT } from 'jose';
 import { sessions } from '../db/schema/sessions.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
+import { signAccessToken } from './access-token.ts';
 import { hashSecret, randomSecret } from './secrets.ts';
 
-export const ACCESS_TOKEN_AUDIENCE = 'api';
-
-const ACCESS_TOKEN_LIFETIME = 15 * MINUTE;
 const SESSION_IDLE_LIFETIME = 180 * DAY;
 
 type Session = typeof sessions.$inferSelect;
 
-export async function openSession(services: Services, userId: string): Promise<Tokens> {
+export function openSession(services: Services, userId: string): Tokens {
   const id = randomUUID();
   const refreshToken = `${id}.${randomSecret()}`;
   const session = { id, userId, ...renewal(services, refreshToken) };
   services.db.insert(sessions).values(session).run();
-  return { refreshToken, accessToken: await signAccessToken(services, session) };
+  return { refreshToken, accessToken: signAccessToken(services, session) };
 }
 
-export async function refreshSession(services: Services, presented: string): Promise<Tokens> {
+export function refreshSession(services: Services, presented: string): Tokens {
   const { db, now, settings } = services;
   const thisSession = eq(sessions.id, sessionIdOf(presented));
   const session = db.select().from(sessions).where(thisSession).get();
@@ -38,7 +35,7 @@ export async function refreshSession(services: Services, presented: string): Pro
   }
 
   db.update(sessions).set(renewal(services, successor)).where(thisSession).run();
-  return { refreshToken: successor, accessToken: await signAccessToken(services, session) };
+  return { refreshToken: successor, accessToken: signAccessToken(services, session) };
 }
 
 export function endSession({ db }: Services, refreshToken: string): void {
@@ -60,16 +57,4 @@ function renewal(
     refreshTokenHash: hashSecret(refreshToken),
     expiresAt: instantAfter(now(), SESSION_IDLE_LIFETIME),
   };
-}
-
-function signAccessToken(
-  { settings, now }: Services,
-  session: Pick<Session, 'id' | 'userId'>,
-): Promise<string> {
-  return new SignJWT({ sid: session.id })
-    .setProtectedHeader({ alg: 'HS256' })
-    .setSubject(session.userId)
-    .setAudience(ACCESS_TOKEN_AUDIENCE)
-    .setExpirationTime(new Date(instantAfter(now(), ACCESS_TOKEN_LIFETIME)))
-    .sign(settings.tokenKey);
 }

@@ -79,10 +79,7 @@ export async function returnFromProvider(
 }
 
 /** Step 3: only the app that began the sign-in knows the verifier, so a stolen code is useless. */
-export async function finishSignIn(
-  services: Services,
-  { code, codeVerifier }: CodeExchange,
-): Promise<NewSession> {
+export function finishSignIn(services: Services, { code, codeVerifier }: CodeExchange): NewSession {
   const signIn = services.db
     .delete(signIns)
     .where(
@@ -96,7 +93,7 @@ export async function finishSignIn(
     .get();
   if (!signIn?.userId) throw new Refusal('sign_in_expired');
 
-  const tokens = await openSession(services, signIn.userId);
+  const tokens = openSession(services, signIn.userId);
   return { ...tokens, account: accountOf(loadUser(services, signIn.userId)) };
 }
 
