@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@tutanak/domain';
 import { eraseNextAccount } from './account/deletion.ts';
-import { eraseDueFiles } from './account/erasure.ts';
+import { eraseDueFiles } from './reports/erasure.ts';
 import { eraseReportsPastRetention } from './account/retention.ts';
 import { eraseExpiredSecrets } from './auth/expiry.ts';
 import { eraseUnsavedQueries } from './damage/erasure.ts';

@@ -1,13 +1,12 @@
 import { DAY, DAYS_UNTIL_ERASURE, instantAfter } from '@tutanak/domain';
 import { eq, lte } from 'drizzle-orm';
 import { loadUser, updateUser } from '../auth/users.ts';
-import { transact } from '../db/database.ts';
+import { eraseForGood, transact } from '../db/database.ts';
 import { sessions } from '../db/schema/sessions.ts';
 import { users } from '../db/schema/users.ts';
 import { queueMail } from '../notices/queue.ts';
 import type { Services } from '../services.ts';
 import { eraseDriverFrom } from './erase-driver.ts';
-import { eraseForGood } from './erasure.ts';
 import { reportsOf } from './reports-of.ts';
 
 export function requestDeletion(services: Services, userId: string): void {
@@ -25,7 +24,7 @@ export function eraseNextAccount(services: Services, now: Date): void {
   const user = db.select().from(users).where(isDue).get();
   if (!user) return;
 
-  eraseForGood(services, () => {
+  eraseForGood(services.db, () => {
     for (const report of reportsOf(services, user.id)) eraseDriverFrom(services, report);
     // Whatever else is the user's own cascades from this row.
     db.delete(users).where(eq(users.id, user.id)).run();

@@ -1,13 +1,13 @@
 import { isOpen, otherRole, partyOf, type ReportView } from '@tutanak/domain';
-import { and, eq } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { keptReports } from '../db/schema/erasures.ts';
-import { parties } from '../db/schema/reports.ts';
 import { signedVersions } from '../db/schema/signed-versions.ts';
 import { recordEdit, recordOutcome, updateParty } from '../reports/changes.ts';
 import { copyOwnWork } from '../reports/copies.ts';
 import { userIdOfParty } from '../reports/load.ts';
+import { eraseSecondDriver } from '../reports/ways-out.ts';
 import type { Services } from '../services.ts';
-import { eraseMediaItem, eraseReport } from './erasure.ts';
+import { eraseMediaItem, eraseReport } from '../reports/erasure.ts';
 
 /** Takes the driver whose view this is out of the report, and leaves the other what is theirs. */
 export function eraseDriverFrom(services: Services, report: ReportView): void {
@@ -16,19 +16,14 @@ export function eraseDriverFrom(services: Services, report: ReportView): void {
   if ('submittedAt' in report.outcome) return;
   if (report.signing) return keepOnlyWhatWasSigned(services, report);
   if (!userIdOfParty(services, id, otherRole(myRole))) return eraseReport(services, id);
-  if (myRole === 'B') return eraseSecondDriver(services, report);
 
-  copyOwnWork(services, report, 'B', 'departure');
-  eraseReport(services, id);
-}
-
-function eraseSecondDriver(services: Services, report: ReportView): void {
-  eraseUnsignedMedia(services, report);
-  services.db
-    .delete(parties)
-    .where(and(eq(parties.reportId, report.id), eq(parties.role, 'B')))
-    .run();
-  recordEdit(services, report.id);
+  if (myRole === 'B') {
+    eraseSecondDriver(services, report);
+    recordEdit(services, id);
+  } else {
+    copyOwnWork(services, report, 'B', 'departure');
+    eraseReport(services, id);
+  }
 }
 
 /** The signed version may be the other driver's only proof of what was agreed. */

@@ -2,7 +2,8 @@ import { eq, lte } from 'drizzle-orm';
 import { keptReports } from '../db/schema/erasures.ts';
 import { submissions, verdicts } from '../db/schema/submissions.ts';
 import type { Services } from '../services.ts';
-import { eraseForGood, eraseReport } from './erasure.ts';
+import { eraseForGood } from '../db/database.ts';
+import { eraseReport } from '../reports/erasure.ts';
 
 const REPORTS_AT_ONCE = 10;
 
@@ -25,7 +26,7 @@ export function eraseReportsPastRetention(services: Services, now: Date): void {
     .all();
   if (submitted.length + signed.length === 0) return;
 
-  eraseForGood(services, () => {
+  eraseForGood(services.db, () => {
     for (const { reportId } of [...submitted, ...signed]) eraseReport(services, reportId);
     for (const { insurerRef } of submitted) {
       if (insurerRef) db.delete(verdicts).where(eq(verdicts.insurerRef, insurerRef)).run();

@@ -1,6 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
+import { sql, type Column, type SQL } from 'drizzle-orm';
 import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
 
@@ -38,6 +39,12 @@ export function transact<Result>(db: Database, work: () => Result): Result {
   return db.$client.transaction(work).immediate();
 }
 
+/** One transaction, after which the write-ahead log holds no copy of the erased rows either. */
+export function eraseForGood(db: Database, work: () => void): void {
+  transact(db, work);
+  db.$client.pragma('wal_checkpoint(TRUNCATE)');
+}
+
 /** Prepares a module's hot queries once per database. */
 export function prepared<Queries>(prepare: (db: Database) => Queries): (db: Database) => Queries {
   const byDatabase = new WeakMap<Database, Queries>();
@@ -46,4 +53,9 @@ export function prepared<Queries>(prepare: (db: Database) => Queries): (db: Data
     byDatabase.set(db, queries);
     return queries;
   };
+}
+
+/** A column's new value in a prepared update, whose types take no plain placeholder. */
+export function placeholderFor(column: Column): SQL {
+  return sql`${sql.param(sql.placeholder(column.name), column)}`;
 }

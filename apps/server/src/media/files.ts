@@ -1,6 +1,7 @@
 import {
   closeSync,
   fsyncSync,
+  linkSync,
   mkdirSync,
   openSync,
   renameSync,
@@ -59,16 +60,33 @@ export async function syncPartial(services: Services, key: MediaKey): Promise<vo
 
 export function keepPartial(services: Services, key: MediaKey): void {
   renameSync(partialPath(services, key), mediaPath(services, key.reportId, key.mediaId));
-  // A new name survives a power cut only once the folder that lists it has been synced.
-  const folder = reportFolder(services, key.reportId);
-  syncFolder(folder);
-  syncFolder(dirname(folder));
+  syncNames(reportFolder(services, key.reportId));
+}
+
+/** Gives a new report the same files. Hard links take no room, and outlive each other's erasure. */
+export function linkMediaFiles(
+  services: Services,
+  fromReportId: string,
+  toReportId: string,
+  items: { id: string }[],
+): void {
+  mkdirSync(reportFolder(services, toReportId), { recursive: true });
+  for (const { id } of items) {
+    linkSync(mediaPath(services, fromReportId, id), mediaPath(services, toReportId, id));
+  }
+  syncNames(reportFolder(services, toReportId));
 }
 
 export function eraseMediaFiles(services: Services, key: MediaKey): void {
   forgetHash(partialPath(services, key));
   rmSync(partialPath(services, key), { force: true });
   rmSync(mediaPath(services, key.reportId, key.mediaId), { force: true });
+}
+
+/** A new name survives a power cut only once the folder that lists it has been synced. */
+function syncNames(folder: string): void {
+  syncFolder(folder);
+  syncFolder(dirname(folder));
 }
 
 function syncFolder(path: string): void {

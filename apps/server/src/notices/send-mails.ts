@@ -1,6 +1,6 @@
 import { dayInIstanbul } from '@tutanak/domain';
 import { eq, lte } from 'drizzle-orm';
-import { eraseForGood } from '../account/erasure.ts';
+import { eraseForGood } from '../db/database.ts';
 import { mails } from '../db/schema/notices.ts';
 import type { Mail } from '../mail/mailer.ts';
 import { reportPdf } from '../pdf/report-pdf.ts';
@@ -34,7 +34,7 @@ async function send(services: Services, due: DueMail): Promise<void> {
   }
   const removal = db.delete(mails).where(eq(mails.id, due.id));
   // The address in this row is the last that is left of an erased account.
-  if (due.event === 'account_erased') eraseForGood(services, () => removal.run());
+  if (due.event === 'account_erased') eraseForGood(services.db, () => removal.run());
   else removal.run();
 }
 

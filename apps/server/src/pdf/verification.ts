@@ -1,4 +1,4 @@
-import { formatInstant } from '@tutanak/domain';
+import { formatFingerprint, formatInstant } from '@tutanak/domain';
 import { eq } from 'drizzle-orm';
 import { agreements } from '../db/schema/reports.ts';
 import type { Page } from '../http/page.ts';
@@ -16,11 +16,6 @@ export const NO_AGREEMENT_PAGE: Page = {
 
 export function verificationLink({ settings }: Services, fingerprint: string): string {
   return `${settings.publicUrl}/verify/${fingerprint}`;
-}
-
-/** In groups, to be compared by eye. */
-export function formatFingerprint(fingerprint: string): string {
-  return fingerprint.replace(/.{8}(?!$)/g, '$& ');
 }
 
 /** Anyone who has seen the PDF can open it, so it says nothing of the drivers or the accident. */

@@ -6,22 +6,41 @@ import {
   type Report,
   type Role,
 } from '@tutanak/domain';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import { placeholderFor, prepared } from '../db/database.ts';
 import { agreements, parties, reports } from '../db/schema/reports.ts';
 import type { Services } from '../services.ts';
 import { loadReport } from './load.ts';
+
+const updates = prepared((db) => {
+  const reportId = sql.placeholder('reportId');
+  return {
+    clearConfirmations: db
+      .update(parties)
+      .set({ confirmedAt: null })
+      .where(and(eq(parties.reportId, reportId), isNotNull(parties.confirmedAt)))
+      .prepare(),
+    progress: db
+      .update(reports)
+      .set({
+        state: placeholderFor(reports.state),
+        timeline: placeholderFor(reports.timeline),
+        revision: placeholderFor(reports.revision),
+        version: placeholderFor(reports.version),
+        updatedAt: placeholderFor(reports.updatedAt),
+      })
+      .where(eq(reports.id, reportId))
+      .prepare(),
+  };
+});
 
 // Whatever writes to a report ends its transaction with one of the three `record` functions.
 
 /** After a change of content: nobody has read the new revision, so nobody has confirmed it. */
 export function recordEdit(services: Services, reportId: string): Report {
-  const { db } = services;
-  db.update(parties).set({ confirmedAt: null }).where(eq(parties.reportId, reportId)).run();
-  db.update(reports)
-    .set({ revision: sql`${reports.revision} + 1` })
-    .where(eq(reports.id, reportId))
-    .run();
-  return recordProgress(services, reportId);
+  updates(services.db).clearConfirmations.run({ reportId });
+  const report = loadReport(services, reportId);
+  return advance(services, { ...report, revision: report.revision + 1 });
 }
 
 export function recordOutcome(services: Services, reportId: string, outcome: Outcome): Report {
@@ -35,14 +54,17 @@ export function recordOutcome(services: Services, reportId: string, outcome: Out
 
 /** After a change that phones must hear of, but that leaves confirmations standing. */
 export function recordProgress(services: Services, reportId: string): Report {
-  const report = loadReport(services, reportId);
+  return advance(services, loadReport(services, reportId));
+}
+
+function advance(services: Services, report: Report): Report {
   const updatedAt = services.now().toISOString();
   const state = deriveState(report);
   const timeline = timelineUpTo(report.timeline, state, updatedAt);
-  const progress = { state, timeline, updatedAt, version: report.version + 1 };
-  services.db.update(reports).set(progress).where(eq(reports.id, reportId)).run();
+  const advanced = { ...report, state, timeline, updatedAt, version: report.version + 1 };
+  updates(services.db).progress.run({ ...advanced, reportId: report.id });
   keepAgreement(services, report);
-  return { ...report, ...progress };
+  return advanced;
 }
 
 export function updateParty(

@@ -3,10 +3,10 @@ import type { Origin, Report, Role } from '@tutanak/domain';
 import { and, eq } from 'drizzle-orm';
 import { media } from '../db/schema/media.ts';
 import { parties } from '../db/schema/reports.ts';
+import { linkMediaFiles } from '../media/files.ts';
 import type { Services } from '../services.ts';
 import { recordProgress } from './changes.ts';
 import { insertDraft } from './drafts.ts';
-import { linkMediaFiles } from './files.ts';
 import { unusedJoinCode } from './invites.ts';
 
 // Both functions belong inside a transaction.

@@ -15,7 +15,7 @@ import { parties, reports } from '../db/schema/reports.ts';
 import { Refusal } from '../http/refusal.ts';
 import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
 import type { Services } from '../services.ts';
-import { eraseReportFiles } from './files.ts';
+import { eraseReport } from './erasure.ts';
 import { freeJoinCode } from './invites.ts';
 import { viewReport } from './load.ts';
 
@@ -52,15 +52,10 @@ export function createDraft(
   });
 }
 
-export async function deleteDraft(
-  services: Services,
-  userId: string,
-  reportId: string,
-): Promise<void> {
+export function deleteDraft(services: Services, userId: string, reportId: string): void {
   // A draft has one party, so whoever can see it is its creator.
   if (viewReport(services, userId, reportId).state !== 'draft') throw new Refusal('not_a_draft');
-  services.db.delete(reports).where(eq(reports.id, reportId)).run();
-  await eraseReportFiles(services, reportId);
+  transact(services.db, () => eraseReport(services, reportId));
 }
 
 export function insertDraft(

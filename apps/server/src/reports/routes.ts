@@ -44,8 +44,8 @@ export async function reportRoutes(app: FastifyInstance, services: Services): Pr
   app.delete<{ Params: ReportParams }>(
     '/v1/reports/:reportId',
     { schema: { params: reportParams } },
-    async ({ caller, params }, reply) => {
-      await deleteDraft(services, caller.userId, params.reportId);
+    ({ caller, params }, reply) => {
+      deleteDraft(services, caller.userId, params.reportId);
       return reply.status(204).send();
     },
   );

@@ -9,12 +9,12 @@ import {
   type Scene,
   type SectionWrite,
 } from '@tutanak/domain';
-import { eq, lt, sql } from 'drizzle-orm';
-import { prepared, transact } from '../db/database.ts';
-import { reports, sectionWrites } from '../db/schema/reports.ts';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import { placeholderFor, prepared, transact } from '../db/database.ts';
+import { parties, reports, sectionWrites } from '../db/schema/reports.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
-import { recordEdit, updateParty } from './changes.ts';
+import { recordEdit } from './changes.ts';
 import { viewReport } from './load.ts';
 
 const raiseSeq = prepared((db) =>
@@ -31,6 +31,19 @@ const raiseSeq = prepared((db) =>
       set: { seq: sql`excluded.seq` },
       setWhere: lt(sectionWrites.seq, sql`excluded.seq`),
     })
+    .prepare(),
+);
+
+const storeSection = prepared((db) =>
+  db
+    .update(parties)
+    .set({ section: placeholderFor(parties.section) })
+    .where(
+      and(
+        eq(parties.reportId, sql.placeholder('reportId')),
+        eq(parties.role, sql.placeholder('role')),
+      ),
+    )
     .prepare(),
 );
 
@@ -61,7 +74,7 @@ export function saveParty(
     const report = viewReport(services, userId, reportId);
     if (!admitEdit(services, report, report.myRole, write)) return report;
 
-    updateParty(services, reportId, report.myRole, { section: write.value });
+    storeSection(services.db).run({ reportId, role: report.myRole, section: write.value });
     return { ...recordEdit(services, reportId), myRole: report.myRole };
   });
 }

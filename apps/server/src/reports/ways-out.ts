@@ -1,13 +1,12 @@
 import { isOpen, otherRole, partyOf, type Report, type ReportView } from '@tutanak/domain';
 import { and, eq } from 'drizzle-orm';
 import { transact } from '../db/database.ts';
-import { media } from '../db/schema/media.ts';
 import { parties } from '../db/schema/reports.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
 import { recordEdit, recordOutcome } from './changes.ts';
 import { copyForCorrection, copyOwnWork } from './copies.ts';
-import { eraseMediaFilesOf } from './files.ts';
+import { eraseMediaItem } from './erasure.ts';
 import { replaceJoinCode } from './invites.ts';
 import { listReports } from './list.ts';
 import { userIdOfParty, viewOpenReport, viewReport } from './load.ts';
@@ -24,11 +23,7 @@ export function withdrawReport(services: Services, userId: string, reportId: str
 }
 
 /** A removes B, or B leaves. Gives the report that the caller is left with. */
-export async function separateDrivers(
-  services: Services,
-  userId: string,
-  reportId: string,
-): Promise<ReportView> {
+export function separateDrivers(services: Services, userId: string, reportId: string): ReportView {
   const report = viewOpenReport(services, userId, reportId);
   // Both signers must keep their way to the signed version. They can still withdraw.
   if (report.signing) throw new Refusal('report_signed');
@@ -39,21 +34,23 @@ export async function separateDrivers(
     replaceJoinCode(services, reportId);
     return { A: recordEdit(services, reportId), B: draftOfB };
   });
-  await eraseMediaFilesOf(services, report, 'B');
   return { ...leftWith[report.myRole], myRole: 'A' };
 }
 
-/** Gives B's new draft. Call it inside a transaction, and erase B's old files after that. */
+/** Gives B's new draft. Call it inside a transaction. */
 export function moveOutSecondDriver(services: Services, report: Report): Report {
-  const { db } = services;
   const draft = copyOwnWork(services, report, 'B', 'departure');
-  db.delete(media)
-    .where(and(eq(media.reportId, report.id), eq(media.role, 'B')))
-    .run();
-  db.delete(parties)
-    .where(and(eq(parties.reportId, report.id), eq(parties.role, 'B')))
-    .run();
+  eraseSecondDriver(services, report);
   return draft;
+}
+
+export function eraseSecondDriver(services: Services, { id, media }: Report): void {
+  for (const item of media.filter(({ role }) => role === 'B'))
+    eraseMediaItem(services, id, item.id);
+  services.db
+    .delete(parties)
+    .where(and(eq(parties.reportId, id), eq(parties.role, 'B')))
+    .run();
 }
 
 /** Whichever driver asks first makes the copy. The other is led to the same one. */

@@ -16,7 +16,6 @@ import { parties, reports } from '../db/schema/reports.ts';
 import { signedVersions } from '../db/schema/signed-versions.ts';
 import { Refusal } from '../http/refusal.ts';
 import { recordEdit } from '../reports/changes.ts';
-import { eraseMediaFilesOf } from '../reports/files.ts';
 import { viewReport } from '../reports/load.ts';
 import { partySection } from '../reports/schemas.ts';
 import { moveOutSecondDriver } from '../reports/ways-out.ts';
@@ -26,12 +25,12 @@ import type { Services } from '../services.ts';
  * Takes in what two drivers signed on A's phone, perhaps long ago and with no signal. They have
  * parted by now, so it is kept even if someone has since joined the report or withdrawn it.
  */
-export async function saveSignedVersion(
+export function saveSignedVersion(
   services: Services,
   userId: string,
   reportId: string,
   write: SignedVersionWrite,
-): Promise<ReportView> {
+): ReportView {
   const { db, settings } = services;
   const report = viewReport(services, userId, reportId);
   if (report.myRole !== 'A') throw new Refusal('not_allowed');
@@ -54,7 +53,6 @@ export async function saveSignedVersion(
       .run();
     return recordEdit(services, reportId);
   });
-  await eraseMediaFilesOf(services, report, 'B');
   return { ...signed, myRole: 'A' };
 }
 

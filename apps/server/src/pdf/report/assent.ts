@@ -1,20 +1,17 @@
 import {
   formatInstant,
-  path,
   qrDrawing,
-  SIGNATURE_BOX,
-  type Drawing,
+  formatFingerprint,
+  signatureDrawing,
   type Party,
   type Role,
-  type Signature,
   type SignedVersion,
 } from '@tutanak/domain';
 import { box, row, stack, type Block } from '../blocks.ts';
 import { picture } from '../drawing.ts';
 import { entry, field, GAP, heading, INSET, ruled } from '../form.ts';
-import { COLOURS, TYPE } from '../style.ts';
+import { TYPE } from '../style.ts';
 import { bilingual, text, type Bilingual } from '../text.ts';
-import { formatFingerprint } from '../verification.ts';
 import type { PrintedParty } from './parties.ts';
 import { driverBand } from './role-band.ts';
 import { BOXES } from './words.ts';
@@ -98,11 +95,4 @@ function attester({ role, fullName }: PrintedParty, verified: boolean, mark: Blo
     mark,
     field({ tr: 'Kimlik', en: 'Identity' }, identity),
   ]);
-}
-
-function signatureDrawing(signature: Signature): Drawing {
-  // Each stroke repeats its first point, so that a single tap leaves a dot.
-  const strokes = signature.map((points) => `M${points[0]} L${points.join(' ')}`);
-  const ink = path(strokes.join(' '), { stroke: COLOURS.ink, strokeWidth: 4 });
-  return { ...SIGNATURE_BOX, shapes: [ink] };
 }

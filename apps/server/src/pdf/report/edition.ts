@@ -1,12 +1,11 @@
 import { setTimeout as letOthersRun } from 'node:timers/promises';
-import type { Report, ReportContent } from '@tutanak/domain';
+import { formatFingerprint, type Report, type ReportContent } from '@tutanak/domain';
 import type { Services } from '../../services.ts';
 import { box, stack, type Pdf } from '../blocks.ts';
 import { fitsOnPage, place, placeAlongside, renderPdf, type Letterhead } from '../document.ts';
 import { GAP, INSET } from '../form.ts';
 import { COLOURS, TYPE } from '../style.ts';
 import { bilingual, type Bilingual } from '../text.ts';
-import { formatFingerprint } from '../verification.ts';
 import { loadAttachments } from './attachments.ts';
 import { placeMedia } from './media.ts';
 import { codePointNote, correctionNote, withdrawalNote } from './notes.ts';

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { Band, Button, Column, List, Row, Screen, Text } from '../../../ui/index.ts';
 import { PushInvitation } from '../../profile/push-invitation.tsx';
 import { Vehicles } from '../list/vehicles.tsx';
+import { LeftOutMedia } from '../media/left-out-media.tsx';
 import { SignedVersionCard } from '../one-phone/signed-version-card.tsx';
 import { openStep } from '../steps/navigation.ts';
 import { stepToResume } from '../steps/steps.ts';
@@ -63,6 +64,7 @@ function Detail(): ReactNode {
         </List>
       )}
       <NotIncluded />
+      <LeftOutMedia />
       {(open || state === 'withdrawn') && <WaysOut />}
       <Timeline timeline={report.timeline} />
       {(open || state === 'rejected') && <SharePdfButton pdf="report" kind="secondary" />}

@@ -1,19 +1,15 @@
 import { and, eq, inArray } from 'drizzle-orm';
-import { transact } from '../db/database.ts';
+import { eraseForGood } from '../db/database.ts';
 import { fileErasures } from '../db/schema/erasures.ts';
 import { media } from '../db/schema/media.ts';
 import { reports } from '../db/schema/reports.ts';
 import { eraseMediaFiles } from '../media/files.ts';
-import { eraseReportFiles } from '../reports/files.ts';
 import type { Services } from '../services.ts';
+import { eraseReportFiles } from './files.ts';
 
 const FILES_AT_ONCE = 50;
 
-/** One transaction, after which the write-ahead log holds no copy of the erased rows either. */
-export function eraseForGood({ db }: Services, work: () => void): void {
-  transact(db, work);
-  db.$client.pragma('wal_checkpoint(TRUNCATE)');
-}
+// Files are queued for erasure in the transaction that deletes their rows, so no crash strands one.
 
 export function eraseReport({ db }: Services, reportId: string): void {
   db.delete(reports).where(eq(reports.id, reportId)).run();
@@ -37,5 +33,5 @@ export async function eraseDueFiles(services: Services): Promise<void> {
     else await eraseReportFiles(services, reportId);
   }
   const ids = due.map(({ id }) => id);
-  eraseForGood(services, () => db.delete(fileErasures).where(inArray(fileErasures.id, ids)).run());
+  eraseForGood(db, () => db.delete(fileErasures).where(inArray(fileErasures.id, ids)).run());
 }
