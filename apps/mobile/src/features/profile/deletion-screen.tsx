@@ -5,6 +5,7 @@ import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../api/use-action.ts';
+import { useAsk } from '../../device/use-ask.ts';
 import { useRuntime } from '../../runtime.ts';
 import { Button, FailureNotice, List, Notice, Row, Screen } from '../../ui/index.ts';
 import { ExpiredNotice } from '../auth/expired-notice.tsx';
@@ -20,17 +21,14 @@ const STAGES = [
 
 export function DeletionScreen(): ReactNode {
   const { t } = useTranslation();
-  const { auth, device } = useRuntime();
+  const { auth } = useRuntime();
+  const ask = useAsk();
   const hasUnsentWork = useHasUnsentWork();
   const periods = { days: DAYS_UNTIL_ERASURE, period: retentionPeriod(t, useServiceInfo().info) };
   const request = useAction(() => auth.requestDeletion());
 
   async function confirm(): Promise<void> {
-    const question = {
-      ...t('deletion.question', { returnObjects: true }),
-      cancel: t('common.cancel'),
-    };
-    if (await device.dialogs.confirm(question)) request.run();
+    if (await ask(t('deletion.question', { returnObjects: true }))) request.run();
   }
 
   return (

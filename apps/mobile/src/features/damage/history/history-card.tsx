@@ -5,7 +5,7 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import { useDevice } from '../../../runtime.ts';
+import { useAsk } from '../../../device/use-ask.ts';
 import { Icon, Inline, RADIUS, SPACE, Tag, Touchable, useColours } from '../../../ui/index.ts';
 import { useSession } from '../../auth/use-session.ts';
 import { QueryHeading } from '../query-heading.tsx';
@@ -14,14 +14,14 @@ import { useDamageWording } from '../use-damage-wording.ts';
 export function HistoryCard({ query }: { query: DamageQuery }): ReactNode {
   const { t } = useTranslation();
   const colours = useColours();
-  const { dialogs } = useDevice();
+  const ask = useAsk();
   const { damageHistory } = useSession();
   const swipeable = useRef<SwipeableMethods>(null);
   const vehicle = subjectLabel(query);
 
   async function askToDelete(): Promise<void> {
     const question = t('damageHistory.delete', { returnObjects: true, vehicle });
-    const agreed = await dialogs.confirm({ ...question, cancel: t('common.cancel') });
+    const agreed = await ask(question);
     if (agreed) damageHistory.delete(query.id);
     else swipeable.current?.close();
   }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { newId } from '../../../device/new-id.ts';
+import { useAsk } from '../../../device/use-ask.ts';
 import { useDevice } from '../../../runtime.ts';
 import { useEditor } from '../use-report.ts';
 import { isInReport, type Entry } from './entries.ts';
@@ -17,14 +18,14 @@ interface MediaActions {
 export function useMediaActions(): MediaActions {
   const { t } = useTranslation();
   const device = useDevice();
+  const ask = useAsk();
   const { edit } = useEditor();
 
-  function ask(about: 'drop' | 'delete'): Promise<boolean> {
-    return device.dialogs.confirm({
+  function askAbout(about: 'drop' | 'delete'): Promise<boolean> {
+    return ask({
       title: t(`media.${about}Title`),
       message: t(`media.${about}Message`),
       action: t(`media.${about}`),
-      cancel: t('common.cancel'),
     });
   }
 
@@ -42,12 +43,12 @@ export function useMediaActions(): MediaActions {
       );
     },
     async drop({ item }) {
-      if (!(await ask('drop'))) return false;
+      if (!(await askAbout('drop'))) return false;
       edit((document) => withMediaDropped(document, item.id));
       return true;
     },
     async erase({ item, path }) {
-      if (!(await ask('delete'))) return false;
+      if (!(await askAbout('delete'))) return false;
       edit((document) => withMediaDeleted(document, item.id));
       if (path !== null) device.files.erase(path);
       return true;

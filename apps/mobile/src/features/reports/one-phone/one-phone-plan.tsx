@@ -1,7 +1,7 @@
 import { partyOf } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../../runtime.ts';
+import { useAsk } from '../../../device/use-ask.ts';
 import { Button, List, Notice, RoleBadge, Row, Section } from '../../../ui/index.ts';
 import { useDocument } from '../use-report.ts';
 import { useDiscardHandover } from './use-discard-handover.ts';
@@ -9,14 +9,14 @@ import { useDiscardHandover } from './use-discard-handover.ts';
 /** Who does what on one phone, and the way back to two. */
 export function OnePhonePlan(): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useDevice();
+  const ask = useAsk();
   const discardHandover = useDiscardHandover();
   const { server, handover } = useDocument((whole) => whole);
   const joined = partyOf(server, 'B');
 
   async function cancel(): Promise<void> {
     const question = t('onePhone.cancel', { returnObjects: true });
-    if (await dialogs.confirm({ ...question, cancel: t('common.cancel') })) await discardHandover();
+    if (await ask(question)) await discardHandover();
   }
 
   return (

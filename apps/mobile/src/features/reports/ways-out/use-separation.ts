@@ -1,14 +1,14 @@
 import { partyOf, type ReportView } from '@tutanak/domain';
 import { useTranslation } from 'react-i18next';
 import { useAction, type Action } from '../../../api/use-action.ts';
-import { useDevice } from '../../../runtime.ts';
+import { useAsk } from '../../../device/use-ask.ts';
 import { useSession } from '../../auth/use-session.ts';
 import { useEditor } from '../use-report.ts';
 
 /** A removes B, or B leaves, after being asked whether they are sure. */
 export function useSeparation(): Action<void> {
   const { t } = useTranslation();
-  const { dialogs } = useDevice();
+  const ask = useAsk();
   const { api, reportSync, syncLoop } = useSession();
   const { current } = useEditor();
 
@@ -18,7 +18,7 @@ export function useSeparation(): Action<void> {
       name: partyOf(report, 'B')?.fullName,
       returnObjects: true,
     });
-    if (!(await dialogs.confirm({ ...question, cancel: t('common.cancel') }))) return;
+    if (!(await ask(question))) return;
     await reportSync.act(report.id, () =>
       api.send<ReportView>('POST', `/v1/reports/${report.id}/separation`),
     );

@@ -6,7 +6,7 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../../runtime.ts';
+import { useAsk } from '../../../device/use-ask.ts';
 import { FailureNotice, List, Notice, Row, Section } from '../../../ui/index.ts';
 import { useDiscardHandover } from '../one-phone/use-discard-handover.ts';
 import { useDocument, useEditor, useReport } from '../use-report.ts';
@@ -17,7 +17,7 @@ const QUESTIONS = { delete: 'waysOut.deleteDraft', withdraw: 'waysOut.withdraw' 
 /** All that a driver can do alone with a report that was not submitted. */
 export function WaysOut(): ReactNode {
   const { t } = useTranslation();
-  const { dialogs } = useDevice();
+  const ask = useAsk();
   const { edit } = useEditor();
   const report = useReport();
   const withdrawing = useDocument(({ request }) => request?.kind === 'withdraw');
@@ -28,7 +28,7 @@ export function WaysOut(): ReactNode {
 
   async function end(): Promise<void> {
     const question = t(QUESTIONS[ending], { returnObjects: true });
-    if (!(await dialogs.confirm({ ...question, cancel: t('common.cancel') }))) return;
+    if (!(await ask(question))) return;
     await discardHandover();
     edit((document) => ({ ...document, request: { kind: ending } }));
     if (ending === 'delete') router.back();
