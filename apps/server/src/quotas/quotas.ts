@@ -34,7 +34,7 @@ export function spendQuota({ db, now }: Services, userId: string, quota: Quota):
 }
 
 export function eraseOldQuotaUses({ db }: Services, now: Date): void {
-  db.delete(quotaUses)
-    .where(lt(quotaUses.usedAt, instantAfter(now, -DAY)))
-    .run();
+  const isOld = lt(quotaUses.usedAt, instantAfter(now, -DAY));
+  // Read first, since a delete takes the write lock even when it finds nothing.
+  if (db.select().from(quotaUses).where(isOld).get()) db.delete(quotaUses).where(isOld).run();
 }
