@@ -5,7 +5,7 @@ import { accountRoutes, serviceInfoRoutes } from './account/routes.ts';
 import { requireSignIn } from './auth/caller.ts';
 import { authRoutes } from './auth/routes.ts';
 import { damageRoutes } from './damage/routes.ts';
-import { handleErrors } from './http/error-handler.ts';
+import { handleErrors, refusePath } from './http/error-handler.ts';
 import { collectOpenApi, describeAsSignedIn, openApiRoutes } from './http/openapi.ts';
 import { limitEachAddress, limitEachUser } from './http/rate-limits.ts';
 import { compileValidator } from './http/validation.ts';
@@ -52,6 +52,7 @@ export function buildServer(services: Services): FastifyInstance {
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: LONGEST_REQUEST,
     trustProxy: trustedProxies,
+    frameworkErrors: refusePath,
   });
   app.setValidatorCompiler(compileValidator);
   handleErrors(app, services);

@@ -1,5 +1,5 @@
 import { ERROR_STATUS, type ErrorBody } from '@tutanak/domain';
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import Joi from 'joi';
 import { reportFailure } from '../monitoring/report-failure.ts';
 import type { Services } from '../services.ts';
@@ -15,8 +15,17 @@ export function handleErrors(app: FastifyInstance, services: Services): void {
     if (body.code === 'internal') reportFailure(services, error, request.caller?.userId ?? null);
     else if (error instanceof Refusal && error.cause)
       request.log.warn({ err: error.cause }, body.code);
-    return reply.status(ERROR_STATUS[body.code]).type('application/json').send(body);
+    sendError(reply, body);
   });
+}
+
+/** For a path that the router cannot read. Fastify's own answer would repeat it. */
+export function refusePath(_error: Error, _request: FastifyRequest, reply: FastifyReply): void {
+  sendError(reply, { code: 'invalid_request' });
+}
+
+function sendError(reply: FastifyReply, body: ErrorBody): void {
+  reply.status(ERROR_STATUS[body.code]).type('application/json').send(body);
 }
 
 function describe(error: FastifyError): ErrorBody {
@@ -25,7 +34,9 @@ function describe(error: FastifyError): ErrorBody {
     // Joi's own messages echo the value, so only the place and the cause go out.
     const [fault] = error.details;
     const reason = String(fault?.context?.reason ?? fault?.type);
-    return { code: 'invalid_request', field: fault?.path.join('.'), reason };
+    // An unknown key is the sender's own text too, so its place is the object that holds it.
+    const place = fault?.type === 'object.unknown' ? fault.path.slice(0, -1) : fault?.path;
+    return { code: 'invalid_request', field: place?.join('.'), reason };
   }
   if (error.code?.startsWith('SQLITE_BUSY')) return { code: 'busy' };
   if (error.statusCode === 413) return { code: 'too_large' };
