@@ -1,4 +1,10 @@
-import { parseDay, parseLine, type Instant, type Parsed } from '@tutanak/domain';
+import {
+  MAX_STATEMENT_LENGTH,
+  parseDay,
+  parseLine,
+  type Instant,
+  type Parsed,
+} from '@tutanak/domain';
 import type { FastifySchemaCompiler } from 'fastify';
 import Joi from 'joi';
 
@@ -16,8 +22,11 @@ export function toJoi<Value>(
   return result.ok ? result.value : helpers.error('any.invalid', { reason: result.reason });
 }
 
+/** Measured before it is tidied, since normalising a long run of accents takes quadratic time. */
+export const typedText = Joi.string().max(4 * MAX_STATEMENT_LENGTH);
+
 export function parsedBy(parse: (typed: string) => Parsed<string, string>): Joi.StringSchema {
-  return Joi.string().custom((typed: string, helpers) => toJoi(parse(typed), helpers));
+  return typedText.custom((typed: string, helpers) => toJoi(parse(typed), helpers));
 }
 
 export function line(limit: number): Joi.StringSchema {

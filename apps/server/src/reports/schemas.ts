@@ -17,7 +17,7 @@ import {
   type PartyField,
 } from '@tutanak/domain';
 import Joi from 'joi';
-import { instant, line, oneOf, parsedBy, toJoi, uuid } from '../http/validation.ts';
+import { instant, line, oneOf, parsedBy, toJoi, typedText, uuid } from '../http/validation.ts';
 
 export interface ReportParams {
   reportId: string;
@@ -91,11 +91,9 @@ function textFields(fields: PartyField[]): Joi.ObjectSchema {
 }
 
 function textField(field: PartyField): Joi.StringSchema {
-  return Joi.string()
-    .allow('')
-    .custom((typed: string, helpers) => {
-      const [siblings] = helpers.state.ancestors as [{ foreignPlate?: unknown }];
-      const foreignPlate = siblings.foreignPlate === true;
-      return toJoi(parsePartyField(field, typed, { foreignPlate }), helpers);
-    });
+  return typedText.allow('').custom((typed: string, helpers) => {
+    const [siblings] = helpers.state.ancestors as [{ foreignPlate?: unknown }];
+    const foreignPlate = siblings.foreignPlate === true;
+    return toJoi(parsePartyField(field, typed, { foreignPlate }), helpers);
+  });
 }
