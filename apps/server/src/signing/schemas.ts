@@ -6,6 +6,7 @@ import {
   parseNationalId,
   SIGNATURE_BOX,
   type Role,
+  type Signature,
 } from '@tutanak/domain';
 import Joi from 'joi';
 import { instant, oneOf, parsedBy, uuid } from '../http/validation.ts';
@@ -17,8 +18,13 @@ const point = Joi.array().ordered(
   Joi.number().integer().min(0).max(SIGNATURE_BOX.width).required(),
   Joi.number().integer().min(0).max(SIGNATURE_BOX.height).required(),
 );
-const stroke = Joi.array().min(1).max(MAX_SIGNATURE_POINTS).items(point);
-const signature = Joi.array().min(1).max(MAX_SIGNATURE_POINTS).items(stroke);
+const stroke = Joi.array().min(1).items(point);
+const signature = Joi.array()
+  .min(1)
+  .items(stroke)
+  .custom((strokes: Signature, helpers) =>
+    strokes.flat().length > MAX_SIGNATURE_POINTS ? helpers.error('array.max') : strokes,
+  );
 
 const mediaItem = Joi.object({
   id: uuid,
