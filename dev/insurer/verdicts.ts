@@ -23,17 +23,17 @@ export function sendVerdict(
   { publicUrl, callbackSecret }: Pick<Settings, 'publicUrl' | 'callbackSecret'>,
   callback: Callback,
 ): Promise<Response> {
+  const body = JSON.stringify(callback);
+  const headers = { 'content-type': 'application/json', ...signatureHeaders(callbackSecret, body) };
+  return fetch(`${publicUrl}/v1/insurer/verdicts`, { method: 'POST', body, headers });
+}
+
+export function signatureHeaders(callbackSecret: string, body: string): Record<string, string> {
   const id = randomUUID();
   const sentAt = new Date();
-  const body = JSON.stringify(callback);
-  return fetch(`${publicUrl}/v1/insurer/verdicts`, {
-    method: 'POST',
-    body,
-    headers: {
-      'content-type': 'application/json',
-      'webhook-id': id,
-      'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
-      'webhook-signature': new Webhook(callbackSecret).sign(id, sentAt, body),
-    },
-  });
+  return {
+    'webhook-id': id,
+    'webhook-timestamp': String(Math.floor(sentAt.getTime() / 1000)),
+    'webhook-signature': new Webhook(callbackSecret).sign(id, sentAt, body),
+  };
 }

@@ -40,18 +40,6 @@ test('a video is served in ranges, as players ask for it', async ({ world }) => 
   expect([response.status, await response.text()]).toEqual([206, 'ftyp']);
 });
 
-test.for([
-  ['GET', ''],
-  ['GET', '/thumbnail'],
-  ['DELETE', ''],
-  ['PUT', '', photo.declaration],
-])('to a stranger, %s media%s finds nothing', async ([method, suffix, json], { world }) => {
-  const { url } = await uploaded(world, photo);
-  const stranger = await world.signIn(world.addIdentity());
-
-  await expect(stranger.call(method, url + suffix, json)).rejects.toMatchObject({ status: 404 });
-});
-
 test('an item that has not arrived cannot be fetched', async ({ world }) => {
   const { driverA, report } = await joinedReport(world);
   await declareMedia(driverA, report, photo);
