@@ -69,9 +69,10 @@ export function* unseenConfirmation({ role, did }: SimulatedDriver, report: Repo
 }
 
 export function* lostOnWayToInsurer(insurer: InsurerPeer, report: ReportView) {
+  if (report.state !== 'submitted') yield `the report got no further than ${report.state}`;
   const record = insurer.fake.submissions.get(report.id);
-  if (!record || report.state !== 'submitted') {
-    yield `the report got no further than ${report.state}`;
+  if (!record) {
+    yield 'the insurer has no record under the report’s id';
     return;
   }
   if (fingerprintOf({ ...record, id: report.id }) !== fingerprintOf(report)) {
