@@ -1,8 +1,9 @@
 import { MAX_VIDEO_SECONDS, type MediaKind } from '@tutanak/domain';
-import { CameraView, useCameraPermissions, useMicrophonePermissions } from 'expo-camera';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
-import { AppState, StyleSheet, View } from 'react-native';
+import { CameraView, useMicrophonePermissions } from 'expo-camera';
+import { useRef, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Capture } from './gallery.ts';
+import { useCameraPermission } from './use-camera-permission.ts';
 
 // A minute weighs about 19 MB.
 const VIDEO_BITS_A_SECOND = 2_500_000;
@@ -75,21 +76,10 @@ export function PhoneCamera({
 
 /** Null until the driver has answered. Only a video asks for the microphone, and can do without. */
 function useAccess(kind: MediaKind): { camera: boolean; microphone: boolean } | null {
-  const [camera, requestCamera, readCamera] = useCameraPermissions({ get: false });
-  const [microphone, requestMicrophone] = useMicrophonePermissions({ get: false });
-  const needsMicrophone = kind === 'video' && camera?.granted === true;
-  const denied = camera?.granted === false;
+  const camera = useCameraPermission();
+  const needsMicrophone = kind === 'video' && camera === true;
+  const [microphone] = useMicrophonePermissions({ get: false, request: needsMicrophone });
 
-  useEffect(() => void requestCamera(), [requestCamera]);
-  useEffect(() => {
-    if (needsMicrophone) void requestMicrophone();
-  }, [needsMicrophone, requestMicrophone]);
-  useEffect(() => {
-    if (!denied) return;
-    const returnFromSettings = AppState.addEventListener('change', () => void readCamera());
-    return () => returnFromSettings.remove();
-  }, [denied, readCamera]);
-
-  if (!camera || (needsMicrophone && !microphone)) return null;
-  return { camera: camera.granted, microphone: microphone?.granted ?? false };
+  if (camera === null || (needsMicrophone && !microphone)) return null;
+  return { camera, microphone: microphone?.granted ?? false };
 }

@@ -1,6 +1,7 @@
-import { CameraView, useCameraPermissions } from 'expo-camera';
+import { CameraView } from 'expo-camera';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useCameraPermission } from './use-camera-permission.ts';
 
 export interface QrScannerProps {
   /** Called many times a second for as long as a code is in view. */
@@ -10,9 +11,9 @@ export interface QrScannerProps {
 }
 
 export function PhoneQrScanner({ onScan, whenDenied }: QrScannerProps): ReactNode {
-  const [permission] = useCameraPermissions({ request: true });
-  if (!permission) return null;
-  if (!permission.granted) return whenDenied;
+  const granted = useCameraPermission();
+  if (granted === null) return null;
+  if (!granted) return whenDenied;
   return (
     <CameraView
       style={StyleSheet.absoluteFill}
