@@ -1,6 +1,8 @@
-import NativePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactNode } from 'react';
+import NativePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { Platform } from 'react-native';
+
+const TIME_ZONE = 'Europe/Istanbul';
 
 /** Picks a past time on Istanbul's clock. It is mounted when it should open. */
 export interface DateTimePickerProps {
@@ -10,40 +12,50 @@ export interface DateTimePickerProps {
   onClose: () => void;
 }
 
-export function PhoneDateTimePicker({
-  value,
-  language,
-  onChange,
-  onClose,
-}: DateTimePickerProps): ReactNode {
-  const [maximumDate] = useState(() => new Date());
-  const [androidStep, setAndroidStep] = useState<'date' | 'time'>('date');
-  const shared = { value, maximumDate, timeZoneName: 'Europe/Istanbul' };
+export const PhoneDateTimePicker = Platform.OS === 'ios' ? IosWheels : AndroidDialogs;
 
-  if (Platform.OS === 'ios') {
-    return (
-      <NativePicker
-        {...shared}
-        mode="datetime"
-        display="spinner"
-        locale={language}
-        onValueChange={(_event, picked) => onChange(picked)}
-      />
-    );
-  }
-  // Android has one dialog for the day and another for the time.
+function IosWheels({ value, language, onChange }: DateTimePickerProps): ReactNode {
+  const [openedAt] = useState(() => new Date());
   return (
     <NativePicker
-      {...shared}
-      key={androidStep}
-      mode={androidStep}
-      is24Hour
-      onDismiss={onClose}
-      onValueChange={(_event, picked) => {
-        onChange(picked);
-        if (androidStep === 'date') setAndroidStep('time');
-        else onClose();
-      }}
+      mode="datetime"
+      display="spinner"
+      value={value}
+      maximumDate={openedAt}
+      timeZoneName={TIME_ZONE}
+      locale={language}
+      onValueChange={(_event, picked) => onChange(picked)}
     />
   );
+}
+
+/**
+ * One dialog for the day, then one for the time. The library's component would reopen its dialog at
+ * every render, which undoes what the driver has picked so far.
+ */
+function AndroidDialogs({ value, onChange, onClose }: DateTimePickerProps): ReactNode {
+  const [step, setStep] = useState<'date' | 'time'>('date');
+
+  const open = useEffectEvent(() =>
+    DateTimePickerAndroid.open({
+      mode: step,
+      value,
+      maximumDate: new Date(),
+      timeZoneName: TIME_ZONE,
+      is24Hour: true,
+      onDismiss: onClose,
+      onValueChange(_event, picked) {
+        onChange(picked);
+        if (step === 'date') setStep('time');
+        else onClose();
+      },
+    }),
+  );
+
+  useEffect(() => {
+    open();
+    return () => void DateTimePickerAndroid.dismiss(step);
+  }, [step]);
+
+  return null;
 }
