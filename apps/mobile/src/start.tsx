@@ -1,10 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
+import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import type { Device } from './device/device.ts';
 import { createRuntime, RuntimeContext } from './runtime.ts';
 
 export function start(device: Device, apiUrl: string): void {
+  // The root layout hides it once the fonts are in, so that no blank screen shows between them.
+  void SplashScreen.preventAutoHideAsync();
   const runtime = createRuntime(device, apiUrl);
   const routes = require.context('./app');
 
