@@ -5,8 +5,9 @@ import { SessionProvider } from '../features/auth/session-provider.tsx';
 import { useKeepPoliciesCurrent } from '../features/policies/use-policies.ts';
 import { useReminders } from '../features/policies/use-reminders.ts';
 import { useNotices } from '../features/profile/use-notices.ts';
-import { useRuntime } from '../runtime.ts';
+import { useServiceInfo } from '../features/profile/use-service-info.ts';
 import { GuestGate } from '../features/reports/one-phone/guest-gate.tsx';
+import { useRuntime } from '../runtime.ts';
 import { useStackOptions } from './use-stack-options.ts';
 
 const LINKS_THAT_SURVIVE_SIGN_IN = /^\/(join|claim)\/./;
@@ -34,8 +35,9 @@ function ToWelcome(): ReactNode {
 function SignedInStack(): ReactNode {
   const { openedLink } = useRuntime().auth;
   const stackOptions = useStackOptions();
-  // Fetched early, so that a report can be prefilled later with no signal.
+  // Fetched early, so that with no signal a report can still be prefilled and support called.
   useKeepPoliciesCurrent();
+  useServiceInfo();
   useReminders();
   useNotices();
 

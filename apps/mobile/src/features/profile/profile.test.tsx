@@ -55,9 +55,9 @@ test('once notifications are allowed, the verdict is pushed and a tap opens the 
   expect(await screen.findByText(report.outcome.insurerRef)).toBeOnTheScreen();
 });
 
-test('support can be called with no connection, once it has been seen', async () => {
-  await phone.signIn('ayse', '/profile');
-  await screen.findByText('Call support');
+test('support can be called with no connection, though Profile was never opened before', async () => {
+  await phone.signIn('ayse');
+  await waitFor(() => expect(phone.device.stored.has('service-info')).toBe(true));
   phone.device.goOffline();
   await phone.restart('/profile');
 
