@@ -42,13 +42,17 @@ export class TokenKeeper {
   async discard(): Promise<void> {
     this.expired.setState(true);
     await Promise.allSettled([this.#refreshing]);
-    const refreshToken = await this.#keychain.get(this.#secretName);
+    // The token goes even if it cannot be read just now.
+    const refreshToken = await this.#keychain.get(this.#secretName).catch(() => null);
     await this.#keychain.remove(this.#secretName);
+    if (refreshToken === null) return;
     // Offline the server is not told. Nobody holds the token now, so its sign-in just expires.
     await Promise.allSettled([this.#http.post('/v1/auth/sign-out', { json: { refreshToken } })]);
   }
 
   async #rotate(): Promise<string> {
+    // A late 401 must not put a token back into the keychain after a sign-out.
+    if (this.expired.getState()) throw new Failure('unauthenticated');
     try {
       // A keychain that cannot be read for a moment rejects here, which is not a sign-out.
       const refreshToken = await this.#keychain.get(this.#secretName);
