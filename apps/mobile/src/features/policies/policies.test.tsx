@@ -29,6 +29,12 @@ test('a user with no policies is told so', async () => {
   expect(await screen.findByText('No policies found for your identity number')).toBeOnTheScreen();
 });
 
+test('a link to a policy that the insurer has dropped says so', async () => {
+  await phone.signIn('ayse', '/policies/P-SOLD');
+
+  expect(await screen.findByText('This policy is no longer in your list')).toBeOnTheScreen();
+});
+
 test('pulling down asks the insurer at once', async () => {
   const ayse = await policyholder(world);
   await phone.signIn('ayse', '/policies');
@@ -79,7 +85,7 @@ test('with no signal, the list outlasts a failed refresh and a restart', async (
   expect(screen.getByText('Policy no. 700100101')).toBeOnTheScreen();
 });
 
-test('a first fetch that fails says so, and can be tried again', async () => {
+test('a first fetch that fails can be tried again', async () => {
   const down = jest.spyOn(world.services.insurer, 'fetchPolicies').mockRejectedValue(new Error());
   await phone.signIn('ayse', '/policies');
   await screen.findByText(/The insurer cannot be reached/);

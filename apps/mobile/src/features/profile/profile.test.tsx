@@ -40,13 +40,20 @@ test('a notification topic can be turned off', async () => {
   await serverHolds({ pushTopics: ['insurer'] });
 });
 
-test('once notifications are allowed, the verdict is pushed and a tap opens the report', async () => {
-  const { report } = await submittedReport(world);
-  const { notifications } = phone.device;
+test('allowing notifications gives the server the phone’s push token', async () => {
   await phone.signIn('ayse', '/profile/notifications');
+
   await phone.tap(/Allow notifications/);
+
   const tokens = world.services.db.$client.prepare('SELECT push_token FROM sessions').pluck();
-  await waitFor(() => expect(tokens.all()).toContain(notifications.token));
+  await waitFor(() => expect(tokens.all()).toContain(phone.device.notifications.token));
+});
+
+test('tapping the verdict’s push opens the report', async () => {
+  const { driverA, report } = await submittedReport(world);
+  const { notifications } = phone.device;
+  await driverA.call('PUT', '/v1/me/push-token', { token: notifications.token });
+  await phone.signIn('ayse');
   await world.sendVerdict(report, { status: 'accepted' });
   await world.runDueWork();
 
