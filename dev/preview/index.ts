@@ -1,4 +1,5 @@
 import { start } from '../../apps/mobile/src/start.tsx';
+import './browser-controls.css';
 import { browserDevice } from './device/browser-device.ts';
 
 // A journey starts its own API on a free port, and leaves the address here.

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Linking, Share } from 'react-native';
 
-export interface SharedFile {
+interface SharedFile {
   name: string;
   mimeType: string;
   bytes: Uint8Array<ArrayBuffer>;

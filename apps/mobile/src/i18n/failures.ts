@@ -1,5 +1,10 @@
+import { MAX_VIDEO_SECONDS, MEDIA_LIMITS, MEGABYTE } from '@tutanak/domain';
 import type { FailureCode } from '../api/failure.ts';
 import { bilingual } from './bilingual.ts';
+
+const PHOTOS = MEDIA_LIMITS.photo.count;
+const PHOTO_MB = MEDIA_LIMITS.photo.sizeBytes / MEGABYTE;
+const VIDEO_MB = MEDIA_LIMITS.video.sizeBytes / MEGABYTE;
 
 export const FAILURES = bilingual<{ failure: Record<FailureCode, string> }>(
   {
@@ -36,10 +41,10 @@ export const FAILURES = bilingual<{ failure: Record<FailureCode, string> }>(
       signed_version_mismatch: 'İmzalanan metin doğrulanamadı. Destek hattını arayın.',
       not_the_signer:
         'Bu tutanak başka bir kimlik numarasıyla imzalanmış. Numara yanlış yazıldıysa imzalı PDF’i diğer sürücüden isteyin.',
-      photo_limit: 'Bir tutanakta iki sürücü için toplam en çok 10 fotoğraf olabilir.',
+      photo_limit: `Bir tutanakta iki sürücü için toplam en çok ${PHOTOS} fotoğraf olabilir.`,
       video_limit: 'Bir tutanakta yalnızca bir video olabilir.',
-      media_too_large: 'Dosya çok büyük. Fotoğraf en çok 10 MB, video en çok 100 MB olabilir.',
-      video_too_long: 'Video en çok 60 saniye olabilir.',
+      media_too_large: `Dosya çok büyük. Fotoğraf en çok ${PHOTO_MB} MB, video en çok ${VIDEO_MB} MB olabilir.`,
+      video_too_long: `Video en çok ${MAX_VIDEO_SECONDS} saniye olabilir.`,
       media_wrong_type: 'Bu dosya desteklenen bir fotoğraf veya video değil.',
       media_damaged: 'Dosya bozuk veya eksik. Yeniden çekin.',
       media_hash_mismatch: 'Dosya yolda bozuldu. Tekrar deneyin.',
@@ -89,10 +94,10 @@ export const FAILURES = bilingual<{ failure: Record<FailureCode, string> }>(
       signed_version_mismatch: 'The signed version could not be verified. Call support.',
       not_the_signer:
         'This report was signed with another identity number. If it was mistyped, ask the other driver for the signed PDF.',
-      photo_limit: 'A report holds at most 10 photos, across both drivers.',
+      photo_limit: `A report holds at most ${PHOTOS} photos, across both drivers.`,
       video_limit: 'A report holds only one video.',
-      media_too_large: 'The file is too large. A photo may be 10 MB and a video 100 MB.',
-      video_too_long: 'A video may be at most 60 seconds long.',
+      media_too_large: `The file is too large. A photo may be ${PHOTO_MB} MB and a video ${VIDEO_MB} MB.`,
+      video_too_long: `A video may be at most ${MAX_VIDEO_SECONDS} seconds long.`,
       media_wrong_type: 'This file is not a supported photo or video.',
       media_damaged: 'The file is damaged or incomplete. Take it again.',
       media_hash_mismatch: 'The file was damaged on its way. Try again.',

@@ -24,7 +24,7 @@ export const POLICIES = bilingual(
       endsOn: '{{day}} tarihinde sona eriyor',
       endedOn: '{{day}} tarihinde sona erdi',
       lastUpdated: 'Son güncelleme: {{time}}',
-      notUpdated: 'Poliçeleriniz şu an güncellenemedi. Kayıtlı bilgileri görüyorsunuz.',
+      notUpdated: 'Poliçeleriniz güncellenemedi',
       none: 'Kimlik numaranıza kayıtlı poliçe bulunamadı',
       noneHint:
         'Yeni bir poliçenin görünmesi zaman alabilir. Poliçe bilgilerini yazarak yine de tutanak doldurabilirsiniz.',
@@ -45,9 +45,8 @@ export const POLICIES = bilingual(
       premium: 'Prim',
       vehicle: 'Sigortalı araç',
       makeAndModel: 'Marka ve model',
-      year: 'Model yılı',
-      chassisNo: 'Şasi numarası',
       coverages: 'Teminatlar',
+      included: 'Dahil',
     },
     reminder: {
       title: 'Yenileme hatırlatması',
@@ -80,7 +79,7 @@ export const POLICIES = bilingual(
       endsOn: 'Ends on {{day}}',
       endedOn: 'Ended on {{day}}',
       lastUpdated: 'Last updated {{time}}',
-      notUpdated: 'Your policies could not be updated just now. These are the saved details.',
+      notUpdated: 'Your policies could not be updated',
       none: 'No policies found for your identity number',
       noneHint:
         'A new policy can take a while to appear. You can still make a report by typing its details.',
@@ -101,9 +100,8 @@ export const POLICIES = bilingual(
       premium: 'Premium',
       vehicle: 'Insured vehicle',
       makeAndModel: 'Make and model',
-      year: 'Model year',
-      chassisNo: 'Chassis number',
       coverages: 'Coverages',
+      included: 'Included',
     },
     reminder: {
       title: 'Renewal reminder',

@@ -13,7 +13,7 @@ export const PROFILE = bilingual(
       title: 'Destek',
       call: 'Destek hattını ara',
       always: '{{phone}} · 7/24',
-      write: 'Desteğe yaz',
+      write: 'Destek ekibine yaz',
       copied: '{{address}} kopyalandı',
     },
     email: {
@@ -44,7 +44,7 @@ export const PROFILE = bilingual(
         title: 'Sigorta şirketinden haberler',
         detail: 'Yanıt gelince veya iletim gecikince',
       },
-      private: 'Bu bildirimlerde ad, plaka veya sonuç yazmaz.',
+      private: 'Bu bildirimlerde ad, plaka veya sonuç yer almaz.',
       renewals: 'Yenileme hatırlatmaları',
       renewalsHint: 'Her poliçenin kendi sayfasından açılır',
     },
@@ -80,10 +80,10 @@ export const PROFILE = bilingual(
       },
       kept: {
         title: 'Saklananlar',
-        text: 'Gönderilmiş veya iki sürücünün imzaladığı tutanaklar {{period}} saklanır, sonra silinir. Diğer sürücünün kendi girdikleri onda kalır.',
+        text: 'Gönderilmiş veya iki sürücünün imzaladığı tutanaklar {{period}} saklanır, sonra silinir. Diğer sürücünün girdiği bilgiler kendi hesabında kalır.',
       },
       saveFirst:
-        'Sonrasında tutanaklarınızı açamazsınız; gereken PDF’leri önce kaydedin. Sigortanız bundan etkilenmez.',
+        'Talepten sonra tutanaklarınızı açamazsınız; gereken PDF’leri önce kaydedin. Sigortanız bundan etkilenmez.',
       unsent: 'Bu telefonda henüz gönderilmemiş bilgiler var. Bunlar geri getirilemez.',
       request: 'Silme talebi gönder',
       question: {
@@ -180,7 +180,7 @@ export const PROFILE = bilingual(
         text: 'Reports that were submitted, or signed by both drivers, are kept {{period}} and then erased. The other driver keeps their own work.',
       },
       saveFirst:
-        'You will not be able to open your reports afterwards, so save any PDFs that you need first. Your insurance is not affected.',
+        'After the request you cannot open your reports, so first save any PDFs that you need. Your insurance is not affected.',
       unsent: 'This phone holds work that has not been sent. It cannot be brought back.',
       request: 'Request deletion',
       question: {

@@ -28,19 +28,7 @@ export function List({ children }: { children: ReactNode }): ReactNode {
   );
 }
 
-/** Carries the header's colour on into the top of a screen. */
-export function Band({ children }: { children: ReactNode }): ReactNode {
-  const colours = useColours();
-  return <View style={[styles.band, { backgroundColor: colours.band }]}>{children}</View>;
-}
-
 const styles = StyleSheet.create({
   card: { padding: SPACE.lg, gap: SPACE.md, borderRadius: RADIUS },
   list: { borderRadius: RADIUS, overflow: 'hidden' },
-  band: {
-    paddingHorizontal: SPACE.lg,
-    paddingTop: SPACE.sm,
-    paddingBottom: SPACE.xl,
-    gap: SPACE.md,
-  },
 });

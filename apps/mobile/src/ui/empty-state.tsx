@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from './icon.tsx';
 import { Text } from './text.tsx';
 import { SPACE, TONES, useColours, type Tone } from './theme.ts';
@@ -37,19 +36,6 @@ export function EmptyState({
       )}
       {children}
     </View>
-  );
-}
-
-export function Loading(): ReactNode {
-  const { t } = useTranslation();
-  const colours = useColours();
-  return (
-    <ActivityIndicator
-      aria-label={t('common.loading')}
-      size="large"
-      color={colours.primary}
-      style={styles.state}
-    />
   );
 }
 

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from './text.tsx';
 import { SPACE } from './theme.ts';
 
@@ -10,13 +10,16 @@ export interface Fact {
 
 /** Labelled values, each on one line where it fits. An empty value is left out. */
 export function Facts({ facts }: { facts: Fact[] }): ReactNode {
+  const { fontScale } = useWindowDimensions();
+  // A long label wraps beside its value. A value that leaves it less than this goes below.
+  const labelRoom = { flexGrow: 1, flexBasis: 96 * fontScale };
   return (
     <View style={styles.facts}>
       {facts
         .filter(({ value }) => value !== '')
         .map(({ label, value }, index) => (
           <View key={index} accessible style={styles.fact}>
-            <Text variant="caption" colour="muted">
+            <Text variant="caption" colour="muted" style={labelRoom}>
               {label}
             </Text>
             <Text variant="strong">{value}</Text>

@@ -33,7 +33,7 @@ interface NoticeProps {
 export function Notice({ tone, text, title, icon = GLYPHS[tone], action }: NoticeProps): ReactNode {
   const colours = useColours();
   const { ink, fill } = TONES[tone];
-  useAnnouncement(tone === 'danger' ? text : null);
+  useAnnouncement(tone === 'danger' ? (title ?? text) : null);
 
   const style = [styles.notice, { backgroundColor: colours[fill] }];
   const content = (

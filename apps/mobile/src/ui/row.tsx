@@ -39,7 +39,7 @@ export function Row({
     <>
       {icon ? <Icon glyph={icon} colour={danger ? 'danger' : 'primary'} /> : leading}
       <View style={{ flex: 1 }}>
-        <Text variant={onPress ? 'strong' : 'body'} colour={danger ? 'danger' : 'text'}>
+        <Text variant={onPress || detail ? 'strong' : 'body'} colour={danger ? 'danger' : 'text'}>
           {title}
         </Text>
         {Boolean(detail) && (

@@ -30,7 +30,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactNod
           <View aria-hidden style={{ pointerEvents: 'none' }}>
             <Switch
               value={value}
-              thumbColor={colours.paper}
+              thumbColor={value ? colours.onPrimary : colours.paper}
               trackColor={{ true: colours.primary, false: colours.outline }}
               ios_backgroundColor={colours.outline}
             />

@@ -54,6 +54,8 @@ export function TextField({
           setTyping(null);
         }}
         placeholderTextColor={colours.muted}
+        cursorColor={colours.primary}
+        selectionHandleColor={colours.primary}
         style={[
           styles.input,
           input.multiline && styles.multiline,

@@ -26,7 +26,7 @@ const LIGHT = {
 };
 
 const DARK: Colours = {
-  band: '#2E1529',
+  band: '#4A1942',
   onBand: '#FFFFFF',
   onBandMuted: '#DCC6D8',
   primary: '#E2B3DA',
@@ -49,7 +49,7 @@ const DARK: Colours = {
   dangerTint: '#43201D',
 };
 
-export type Colours = typeof LIGHT;
+type Colours = typeof LIGHT;
 export type Colour = keyof Colours;
 
 export function useColours(): Colours {
@@ -65,7 +65,7 @@ export const TONES = {
 } as const;
 export type Tone = keyof typeof TONES;
 
-export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = 10;
 export const MIN_TARGET = 48;
 

@@ -1,39 +1,24 @@
-import { sha256 } from '@noble/hashes/sha2.js';
-import { utf8ToBytes } from '@noble/hashes/utils.js';
-import { base64urlnopad } from '@scure/base';
-import {
-  SIGN_IN_TIMEOUT,
-  type Account,
-  type NewSession,
-  type SignInFailure,
-} from '@tutanak/domain';
+import type { Account, NewSession } from '@tutanak/domain';
 import type { KyInstance } from 'ky';
 import { createStore } from 'zustand/vanilla';
-import { createHttp, readJson } from '../../api/http.ts';
+import { createHttp } from '../../api/http.ts';
 import type { Device } from '../../device/device.ts';
 import { stored, type Stored } from '../../storage/stored.ts';
 import { eraseUserData } from './erase-user-data.ts';
 import { createSession, type Session } from './session.ts';
+import { SignIn } from './sign-in.ts';
 
-export type SignInStatus = 'idle' | 'working' | 'cancelled' | 'erased' | SignInFailure;
-
-/** What the sign-in service sends the user back with. */
-export interface SignInReturn {
-  code?: string;
-  error?: string;
-}
-
-/** Who is signed in on this phone, and signing in and out. */
+/** Who is signed in on this phone. */
 export class Auth {
   readonly session = createStore<Session | null>(() => null);
   /** Rises with each session, also when the same user signs in again. */
   sessionNumber = 0;
-  readonly status = createStore<SignInStatus>(() => 'idle');
+  readonly signIn: SignIn;
+  /** The last user left by having their data erased, which Welcome confirms. */
+  readonly justErased = createStore(() => false);
   /** A link that was opened while signed out, to go on to afterwards. */
   readonly openedLink: Stored<string | null>;
   readonly #account: Stored<Account | null>;
-  // Stored, because Android may kill the app while its user fetches a two-factor code.
-  readonly #codeVerifier: Stored<string | null>;
   // Erased once more at the next launch or sign-in: the app may have been killed halfway, or a late
   // reply may have been stored afterwards.
   readonly #erasedUserId: Stored<string | null>;
@@ -43,8 +28,8 @@ export class Auth {
   constructor(device: Device, apiUrl: string) {
     this.#device = device;
     this.#http = createHttp(device.network, apiUrl);
+    this.signIn = new SignIn(device, this.#http, (newSession) => this.#adopt(newSession));
     this.openedLink = stored<string | null>(device.storage, 'opened-link', null);
-    this.#codeVerifier = stored<string | null>(device.storage, 'code-verifier', null);
     this.#account = stored<Account | null>(device.storage, 'account', null);
     this.#erasedUserId = stored<string | null>(device.storage, 'erased-user', null);
     this.#finishErasure();
@@ -52,50 +37,6 @@ export class Auth {
     // Opening the app needs neither the network nor the keychain.
     const account = this.#account.getState();
     if (account) this.#switchTo(createSession(device, this.#http, account));
-  }
-
-  async signIn(): Promise<void> {
-    const { signInSheet, randomBytes } = this.#device;
-    const codeVerifier = base64urlnopad.encode(randomBytes(32));
-    const codeChallenge = base64urlnopad.encode(sha256(utf8ToBytes(codeVerifier)));
-    this.#codeVerifier.save(codeVerifier);
-    this.status.setState('working');
-    try {
-      const { redirectUri } = signInSheet;
-      const { url } = await this.#post<{ url: string }>('/v1/auth/sign-ins', {
-        codeChallenge,
-        redirectUri,
-      });
-      const returnedTo = await signInSheet.open(url);
-      if (returnedTo) await this.finishSignIn(Object.fromEntries(new URL(returnedTo).searchParams));
-      else if (this.#codeVerifier.getState()) this.status.setState('cancelled');
-    } catch {
-      this.status.setState('unavailable');
-    }
-  }
-
-  /** Both the sheet and the deep link may report one return. The first of them takes the verifier. */
-  async finishSignIn({ code, error }: SignInReturn): Promise<void> {
-    const codeVerifier = this.#codeVerifier.getState();
-    if (!codeVerifier) return;
-    this.#codeVerifier.save(null);
-    if (!code) return this.status.setState(error === 'refused' ? 'refused' : 'unavailable');
-
-    this.status.setState('working');
-    try {
-      const { account, ...tokens } = await this.#post<NewSession>('/v1/auth/sessions', {
-        code,
-        codeVerifier,
-      });
-      this.#finishErasure();
-      const session = createSession(this.#device, this.#http, account);
-      await session.tokens.keep(tokens);
-      this.#account.save(account);
-      this.#switchTo(session);
-      this.status.setState('idle');
-    } catch {
-      this.status.setState('unavailable');
-    }
   }
 
   /** Unsent work stays in the user's own storage until they sign in again. */
@@ -125,7 +66,7 @@ export class Auth {
     const signingOut = this.signOut();
     eraseUserData(this.#device, userId);
     await signingOut;
-    this.status.setState('erased');
+    this.justErased.setState(true);
   }
 
   /** Takes a deletion request back. */
@@ -134,6 +75,15 @@ export class Auth {
     if (!account) return;
     this.#account.save(account);
     this.#switchTo(createSession(this.#device, this.#http, account));
+  }
+
+  async #adopt({ account, ...tokens }: NewSession): Promise<void> {
+    this.#finishErasure();
+    const session = createSession(this.#device, this.#http, account);
+    await session.tokens.keep(tokens);
+    this.#account.save(account);
+    this.#switchTo(session);
+    this.justErased.setState(false);
   }
 
   #finishErasure(): void {
@@ -148,9 +98,5 @@ export class Auth {
     this.sessionNumber += 1;
     this.session.setState(session, true);
     if (session && !session.account.deletionRequestedAt) session.start();
-  }
-
-  #post<Answer>(path: string, json: unknown): Promise<Answer> {
-    return readJson(this.#http.post(path, { json, totalTimeout: SIGN_IN_TIMEOUT }));
   }
 }

@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
+import FileCheck from 'lucide-react-native/icons/file-check';
 import ScanSearch from 'lucide-react-native/icons/scan-search';
-import Users from 'lucide-react-native/icons/users';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,12 +15,13 @@ export function WelcomeScreen(): ReactNode {
   const { t, i18n } = useTranslation();
   const { auth } = useRuntime();
   const session = useStore(auth.session);
-  const status = useStore(auth.status);
+  const status = useStore(auth.signIn.status);
+  const justErased = useStore(auth.justErased);
   const { code, error } = useLocalSearchParams<{ code?: string; error?: string }>();
 
   // On Android the sheet may have closed by now, and only the deep link brings the answer.
   useEffect(() => {
-    if (code || error) void auth.finishSignIn({ code, error });
+    if (code || error) void auth.signIn.finish({ code, error });
   }, [auth, code, error]);
 
   useEffect(() => {
@@ -56,7 +57,9 @@ export function WelcomeScreen(): ReactNode {
       }
       footer={
         <>
-          {status === 'erased' && <Notice tone="success" text={t('deletion.received')} />}
+          {status === 'idle' && justErased && (
+            <Notice tone="success" text={t('deletion.received')} />
+          )}
           {status === 'cancelled' && <Notice tone="info" text={t('auth.cancelled')} />}
           {(status === 'refused' || status === 'unavailable') && (
             <Notice tone="danger" text={t(`auth.${status}`)} />
@@ -64,13 +67,13 @@ export function WelcomeScreen(): ReactNode {
           <Button
             label={t(status === 'unavailable' ? 'common.retry' : 'auth.signIn')}
             busy={status === 'working'}
-            onPress={() => auth.signIn()}
+            onPress={() => auth.signIn.begin()}
           />
         </>
       }
     >
       <List>
-        <Row icon={Users} title={t('auth.together')} />
+        <Row icon={FileCheck} title={t('auth.prefilled')} />
         <Row icon={WifiOff} title={t('auth.offline')} />
         <Row icon={ScanSearch} title={t('auth.more')} />
       </List>

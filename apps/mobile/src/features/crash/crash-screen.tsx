@@ -5,8 +5,7 @@ import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../../runtime.ts';
-import { Button, EmptyState, SPACE, Text, useColours } from '../../ui/index.ts';
-import { useAnnouncement } from '../../ui/use-announcement.ts';
+import { Button, EmptyState, SPACE, Text, useAnnouncement, useColours } from '../../ui/index.ts';
 import { useCrashSending } from './use-crash-sending.ts';
 
 /** Takes the place of the root layout and its providers. `retry` mounts them afresh, at Home. */

@@ -1,10 +1,19 @@
 import { formatInstant } from '@tutanak/domain';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failureCodeOf } from '../../api/failure.ts';
 import { useAction } from '../../api/use-action.ts';
-import { Button, Column, FailureNotice, Inline, Loading, Notice, Text } from '../../ui/index.ts';
+import {
+  Column,
+  FailureNotice,
+  IconButton,
+  Inline,
+  Loading,
+  Notice,
+  Text,
+} from '../../ui/index.ts';
 import { usePolicies, useRefreshPolicies } from './use-policies.ts';
 
 /** Stands in for the policies on a phone that has never had them. */
@@ -31,8 +40,8 @@ export function LastUpdated(): ReactNode {
             {lastUpdated}
           </Text>
         </Column>
-        <Button
-          kind="plain"
+        <IconButton
+          icon={RefreshCw}
           label={t('policies.refresh')}
           busy={refresh.busy}
           onPress={refresh.run}
@@ -44,8 +53,8 @@ export function LastUpdated(): ReactNode {
     <Notice
       tone="warning"
       icon={CloudOff}
-      title={lastUpdated}
-      text={t('policies.notUpdated')}
+      title={t('policies.notUpdated')}
+      text={lastUpdated}
       action={{ label: t(refresh.busy ? 'common.loading' : 'common.retry'), onPress: refresh.run }}
     />
   );

@@ -1,7 +1,7 @@
 import { formatDay, formatMoney, type Policy } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Facts, List, Row, Section, type Fact } from '../../ui/index.ts';
+import { Card, Facts, Section, type Fact } from '../../ui/index.ts';
 
 export function PolicyFacts({ policy }: { policy: Policy }): ReactNode {
   const { t } = useTranslation();
@@ -22,24 +22,20 @@ export function PolicyFacts({ policy }: { policy: Policy }): ReactNode {
           title={t('policies.vehicle')}
           facts={[
             { label: t('policies.makeAndModel'), value: `${vehicle.make} ${vehicle.model}` },
-            { label: t('policies.year'), value: String(vehicle.year) },
-            { label: t('policies.chassisNo'), value: vehicle.chassisNo ?? '' },
+            { label: t('common.modelYear'), value: String(vehicle.year) },
+            { label: t('field.chassisNo'), value: vehicle.chassisNo ?? '' },
           ]}
         />
       )}
       {coverages.length > 0 && (
-        <Section title={t('policies.coverages')}>
-          <List>
-            {coverages.map(({ name, limitKurus }, index) => (
-              // A service such as towing has no sum, and "0,00 ₺" would read as no cover.
-              <Row
-                key={index}
-                title={name}
-                detail={limitKurus > 0 ? formatMoney(limitKurus) : ''}
-              />
-            ))}
-          </List>
-        </Section>
+        <FactsSection
+          title={t('policies.coverages')}
+          facts={coverages.map(({ name, limitKurus }) => ({
+            label: name,
+            // A service such as towing has no sum, and "0,00 ₺" would read as no cover.
+            value: limitKurus > 0 ? formatMoney(limitKurus) : t('policies.included'),
+          }))}
+        />
       )}
     </>
   );

@@ -1,17 +1,15 @@
 import { dayInIstanbul, formatDay, reminderTime, type Policy } from '@tutanak/domain';
 import Bell from 'lucide-react-native/icons/bell';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNotificationPermission } from '../../device/use-notification-permission.ts';
-import { useDevice } from '../../runtime.ts';
-import { Column, FailureNotice, List, Notice, SwitchRow } from '../../ui/index.ts';
-import { useReminderSwitch } from './use-policies.ts';
+import { Column, FailureNotice, List, SwitchRow } from '../../ui/index.ts';
+import { NotificationsBlocked } from '../profile/notifications-blocked.tsx';
+import { useReminderSwitch } from './use-reminder-switch.ts';
 
 /** Left out for a policy that will have ended by the next morning. */
 export function ReminderSwitch({ policy }: { policy: Policy }): ReactNode {
   const { t } = useTranslation();
-  const { otherApps } = useDevice();
   const { permission } = useNotificationPermission();
   const { isOn, turn, failure } = useReminderSwitch(policy);
   const now = new Date();
@@ -35,14 +33,7 @@ export function ReminderSwitch({ policy }: { policy: Policy }): ReactNode {
         />
       </List>
       <FailureNotice failure={failure} />
-      {isBlocked && (
-        <Notice
-          tone="warning"
-          icon={BellOff}
-          text={t('reminder.denied')}
-          action={{ label: t('common.openSettings'), onPress: otherApps.openSettings }}
-        />
-      )}
+      {isBlocked && <NotificationsBlocked text={t('reminder.denied')} />}
     </Column>
   );
 }

@@ -1,7 +1,6 @@
-import { useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Policy, PolicyList, ReminderChoice } from '@tutanak/domain';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Policy, PolicyList } from '@tutanak/domain';
 import { useEffect } from 'react';
-import { failureCodeOf, type FailureCode } from '../../api/failure.ts';
 import { useDevice } from '../../runtime.ts';
 import { useSession } from '../auth/use-session.ts';
 
@@ -32,30 +31,13 @@ export function useRefreshPolicies(): () => Promise<void> {
   };
 }
 
-interface ReminderSwitch {
-  isOn: boolean;
-  turn: (on: boolean) => void;
-  failure: FailureCode | null;
-}
-
-/** The switch moves at once, and moves back if the server could not be told. */
-export function useReminderSwitch(policy: Policy): ReminderSwitch {
-  const { api, queryClient } = useSession();
-  const { mutate, isPending, variables, error } = useMutation({
-    // One at a time, so that quick taps arrive in order.
-    scope: { id: 'reminder-choice' },
-    mutationFn: (choice: ReminderChoice) =>
-      api.send<Policy>('PUT', '/v1/policies/reminder', choice),
-    async onSuccess(saved) {
-      // A list that is still on its way may be from before this choice.
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData<PolicyList>(queryKey, (list) => list && withPolicy(list, saved));
-    },
-  });
-  return {
-    isOn: isPending ? variables.remindRenewal : policy.remindRenewal,
-    turn: (remindRenewal) => mutate({ policyId: policy.id, remindRenewal }),
-    failure: error && failureCodeOf(error),
+/** Gives a function that takes in the server's answer to a change. */
+export function useAdoptPolicy(): (changed: Policy) => Promise<void> {
+  const { queryClient } = useSession();
+  return async (changed) => {
+    // A list that is still on its way may be from before the change.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData<PolicyList>(queryKey, (list) => list && withPolicy(list, changed));
   };
 }
 

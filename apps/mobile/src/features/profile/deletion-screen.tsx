@@ -48,6 +48,7 @@ export function DeletionScreen(): ReactNode {
     >
       <ExpiredNotice />
       {hasUnsentWork && <Notice tone="warning" text={t('deletion.unsent')} />}
+      <Notice tone="info" text={t('deletion.saveFirst')} />
       <List>
         {STAGES.map(({ stage, icon }) => (
           <Row
@@ -58,7 +59,6 @@ export function DeletionScreen(): ReactNode {
           />
         ))}
       </List>
-      <Notice tone="info" text={t('deletion.saveFirst')} />
     </Screen>
   );
 }

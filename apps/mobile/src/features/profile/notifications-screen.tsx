@@ -1,7 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { PUSH_TOPICS, type Profile, type PushTopic } from '@tutanak/domain';
 import { router } from 'expo-router';
-import BellOff from 'lucide-react-native/icons/bell-off';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileCheck from 'lucide-react-native/icons/file-check';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
@@ -9,12 +8,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failureCodeOf } from '../../api/failure.ts';
 import { useNotificationPermission } from '../../device/use-notification-permission.ts';
-import { useDevice } from '../../runtime.ts';
 import {
   FailureNotice,
   List,
   Loading,
-  Notice,
   Row,
   Screen,
   SwitchRow,
@@ -22,6 +19,7 @@ import {
   toggled,
 } from '../../ui/index.ts';
 import { useSession } from '../auth/use-session.ts';
+import { NotificationsBlocked } from './notifications-blocked.tsx';
 import { PushInvitation } from './push-invitation.tsx';
 import { useAdoptProfile, useProfile } from './use-profile.ts';
 
@@ -29,20 +27,12 @@ const TOPIC_ICONS = { confirmation: FileCheck, insurer: ShieldCheck };
 
 export function NotificationsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { otherApps } = useDevice();
   const { permission } = useNotificationPermission();
   const { data: profile, error, isPending, refetch } = useProfile();
   return (
     <Screen title={t('notifications.title')}>
       <PushInvitation />
-      {permission === 'denied' && (
-        <Notice
-          tone="warning"
-          icon={BellOff}
-          text={t('notifications.denied')}
-          action={{ label: t('common.openSettings'), onPress: otherApps.openSettings }}
-        />
-      )}
+      {permission === 'denied' && <NotificationsBlocked text={t('notifications.denied')} />}
       {isPending && <Loading />}
       {profile ? (
         <TopicSwitches saved={profile.pushTopics} />

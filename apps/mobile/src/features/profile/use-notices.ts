@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useCallback, useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNotificationPermission } from '../../device/use-notification-permission.ts';
+import { useLanguage } from '../../i18n/use-language.ts';
 import { useDevice } from '../../runtime.ts';
 import { useSession } from '../auth/use-session.ts';
 import { useUntilDone } from './use-until-done.ts';
@@ -14,7 +14,7 @@ export function useNotices(): void {
   const { api } = useSession();
   const { notifications } = useDevice();
   const { permission } = useNotificationPermission();
-  const { language } = useTranslation().i18n;
+  const language = useLanguage();
 
   useUntilDone(useCallback(() => api.send('PATCH', '/v1/me', { language }), [api, language]));
 

@@ -6,7 +6,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { useAsk } from '../../../device/use-ask.ts';
-import { Icon, Inline, RADIUS, SPACE, Tag, Touchable, useColours } from '../../../ui/index.ts';
+import {
+  Icon,
+  IconButton,
+  Inline,
+  RADIUS,
+  SPACE,
+  Tag,
+  Touchable,
+  useColours,
+} from '../../../ui/index.ts';
 import { useSession } from '../../auth/use-session.ts';
 import { QueryHeading } from '../query-heading.tsx';
 import { useDamageWording } from '../use-damage-wording.ts';
@@ -46,13 +55,13 @@ export function HistoryCard({ query }: { query: DamageQuery }): ReactNode {
           <QueryHeading query={query} />
           <Findings query={query} />
         </Touchable>
-        <Touchable
-          aria-label={t('damageHistory.deleteOne', { vehicle })}
-          onPress={askToDelete}
-          style={styles.delete}
-        >
-          <Icon glyph={Trash} colour="muted" />
-        </Touchable>
+        <View style={styles.delete}>
+          <IconButton
+            icon={Trash}
+            label={t('damageHistory.deleteOne', { vehicle })}
+            onPress={askToDelete}
+          />
+        </View>
       </View>
     </Swipeable>
   );
@@ -88,6 +97,6 @@ const styles = StyleSheet.create({
   rounded: { borderRadius: RADIUS },
   card: { flexDirection: 'row', alignItems: 'flex-start' },
   open: { flex: 1, gap: SPACE.sm, padding: SPACE.lg, paddingRight: 0 },
-  delete: { alignItems: 'center', justifyContent: 'center', margin: SPACE.xs },
+  delete: { margin: SPACE.xs },
   behind: { width: 96, alignItems: 'center', justifyContent: 'center' },
 });

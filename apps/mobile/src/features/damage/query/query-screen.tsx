@@ -16,8 +16,8 @@ import {
   Section,
   Text,
   TextField,
+  useAnnouncement,
 } from '../../../ui/index.ts';
-import { useAnnouncement } from '../../../ui/use-announcement.ts';
 import { useQueryForm } from './use-query-form.ts';
 
 const MAIN_BUTTON = {
@@ -91,7 +91,7 @@ function DecodedVehicle({ decoded }: { decoded: DecodedChassis }): ReactNode {
         facts={[
           { label: t('field.make'), value: decoded.make ?? '' },
           { label: t('field.model'), value: decoded.model ?? '' },
-          { label: t('damageQuery.year'), value: String(decoded.year ?? '') },
+          { label: t('common.modelYear'), value: String(decoded.year ?? '') },
         ]}
       />
       <Text variant="caption" colour="muted">

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
 import { useAction, type Action } from '../../../api/use-action.ts';
+import { useLanguage } from '../../../i18n/use-language.ts';
 import { useSession } from '../../auth/use-session.ts';
 
 export function useSendCode(onSent: (email: string) => void): Action<string> {
   const { api } = useSession();
-  const { language } = useTranslation().i18n;
+  const language = useLanguage();
   return useAction(async (email: string) => {
     await api.send('POST', '/v1/me/email-code', { email, language });
     onSent(email);

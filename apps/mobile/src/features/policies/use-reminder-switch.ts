@@ -1,0 +1,28 @@
+import { useMutation } from '@tanstack/react-query';
+import type { Policy, ReminderChoice } from '@tutanak/domain';
+import { failureCodeOf, type FailureCode } from '../../api/failure.ts';
+import { useSession } from '../auth/use-session.ts';
+import { useAdoptPolicy } from './use-policies.ts';
+
+interface ReminderSwitch {
+  isOn: boolean;
+  turn: (on: boolean) => void;
+  failure: FailureCode | null;
+}
+
+/** The switch moves at once, and moves back if the server could not be told. */
+export function useReminderSwitch(policy: Policy): ReminderSwitch {
+  const { api } = useSession();
+  const { mutate, isPending, variables, error } = useMutation({
+    // One at a time, so that quick taps arrive in order.
+    scope: { id: 'reminder-choice' },
+    mutationFn: (choice: ReminderChoice) =>
+      api.send<Policy>('PUT', '/v1/policies/reminder', choice),
+    onSuccess: useAdoptPolicy(),
+  });
+  return {
+    isOn: isPending ? variables.remindRenewal : policy.remindRenewal,
+    turn: (remindRenewal) => mutate({ policyId: policy.id, remindRenewal }),
+    failure: error && failureCodeOf(error),
+  };
+}

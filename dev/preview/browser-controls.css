@@ -1,0 +1,12 @@
+/* A phone draws these two controls in the app's colours. A browser has to be told. */
+
+/* A field shows its focus with its own border. */
+input,
+textarea {
+  outline: none;
+}
+
+/* react-native-web paints the thumb of a switch that is on teal, whatever `thumbColor` says. */
+div:has(+ input[role='switch']:checked) {
+  background-color: #fff !important;
+}
