@@ -20,7 +20,7 @@ function runsFor(route) {
 /** Leaves out what a refusal rightly counts: wrong join codes, and tries at an e-mail code. */
 function storedApartFromTries(world) {
   return everythingStored(world)
-    .filter((line) => !line.includes('"quota":"wrong_join_code"'))
+    .filter((line) => !line.includes('"quota":"wrong_join_'))
     .map((line) => line.replace(/"tries_left":\d+/, ''));
 }
 

@@ -9,6 +9,7 @@ import {
 } from 'mediabunny';
 import sharp from 'sharp';
 import type { Driver } from './driver.ts';
+import { download } from './pdf.ts';
 
 type Identified = { id: string };
 
@@ -109,4 +110,14 @@ export async function uploadMedia(driver: Driver, report: Identified, file: Samp
   let offset = upload?.offset ?? file.bytes.length;
   while (offset < file.bytes.length) offset = await putChunk(upload.url, file, offset);
   return driver.read(report);
+}
+
+export async function addPhoto(driver: Driver, report: Identified) {
+  const photo = await samplePhoto();
+  await uploadMedia(driver, report, photo);
+  return photo;
+}
+
+export function downloadMedia(driver: Driver, report: Identified, item: Identified) {
+  return download(driver, mediaUrl(report, item));
 }

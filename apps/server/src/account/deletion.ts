@@ -1,7 +1,8 @@
 import { DAY, DAYS_UNTIL_ERASURE, instantAfter } from '@tutanak/domain';
-import { eq, lte } from 'drizzle-orm';
+import { and, eq, lte } from 'drizzle-orm';
 import { loadUser, updateUser } from '../auth/users.ts';
 import { eraseForGood, transact } from '../db/database.ts';
+import { mails } from '../db/schema/notices.ts';
 import { sessions } from '../db/schema/sessions.ts';
 import { users } from '../db/schema/users.ts';
 import { queueMail } from '../notices/queue.ts';
@@ -18,13 +19,23 @@ export function requestDeletion(services: Services, userId: string): void {
   });
 }
 
+export function keepAccount(services: Services, userId: string): void {
+  const { db } = services;
+  transact(db, () => {
+    updateUser(services, userId, { deletionRequestedAt: null });
+    db.delete(mails)
+      .where(and(eq(mails.userId, userId), eq(mails.event, 'deletion_requested')))
+      .run();
+  });
+}
+
 export function eraseNextAccount(services: Services, now: Date): void {
   const { db, log } = services;
   const isDue = lte(users.deletionRequestedAt, instantAfter(now, -DAYS_UNTIL_ERASURE * DAY));
   const user = db.select().from(users).where(isDue).get();
   if (!user) return;
 
-  eraseForGood(services.db, () => {
+  eraseForGood(db, () => {
     for (const report of reportsOf(services, user.id)) eraseDriverFrom(services, report);
     // Whatever else is the user's own cascades from this row.
     db.delete(users).where(eq(users.id, user.id)).run();

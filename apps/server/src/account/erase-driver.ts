@@ -1,13 +1,12 @@
 import { isOpen, otherRole, partyOf, type ReportView } from '@tutanak/domain';
-import { eq } from 'drizzle-orm';
 import { keptReports } from '../db/schema/erasures.ts';
-import { signedVersions } from '../db/schema/signed-versions.ts';
-import { recordEdit, recordOutcome, updateParty } from '../reports/changes.ts';
+import { recordEdit, recordOutcome, updateParty, updateReport } from '../reports/changes.ts';
 import { copyOwnWork } from '../reports/copies.ts';
-import { userIdOfParty } from '../reports/load.ts';
-import { eraseSecondDriver } from '../reports/ways-out.ts';
-import type { Services } from '../services.ts';
 import { eraseMediaItem, eraseReport } from '../reports/erasure.ts';
+import { userIdOfParty } from '../reports/load.ts';
+import { eraseSecondDriver } from '../reports/separation.ts';
+import type { Services } from '../services.ts';
+import { loadSignedVersion } from '../signing/load.ts';
 
 /** Takes the driver whose view this is out of the report, and leaves the other what is theirs. */
 export function eraseDriverFrom(services: Services, report: ReportView): void {
@@ -28,24 +27,29 @@ export function eraseDriverFrom(services: Services, report: ReportView): void {
 
 /** The signed version may be the other driver's only proof of what was agreed. */
 function keepOnlyWhatWasSigned(services: Services, report: ReportView): void {
-  const { db } = services;
-  const { id, myRole, createdAt } = report;
-  const ofReport = eq(signedVersions.reportId, id);
-  const signed = db.select().from(signedVersions).where(ofReport).get();
-  const asSigned = signed && partyOf(signed.version.content, myRole);
-  if (!asSigned) throw new Error(`Report ${id} has lost its signed version.`);
+  const { id: reportId, myRole, createdAt } = report;
+  revertToSigned(services, report);
+  services.db
+    .insert(keptReports)
+    .values({ reportId, since: createdAt })
+    .onConflictDoNothing()
+    .run();
 
-  updateParty(services, id, myRole, asSigned);
-  eraseUnsignedMedia(services, report);
-  if (myRole === 'B') db.update(signedVersions).set({ claimantHash: null }).where(ofReport).run();
-  db.insert(keptReports).values({ reportId: id, since: createdAt }).onConflictDoNothing().run();
-  recordEdit(services, id);
-  if (isOpen(report)) recordOutcome(services, id, { kind: 'withdrawn', by: myRole });
+  recordEdit(services, reportId);
+  if (isOpen(report)) recordOutcome(services, reportId, { kind: 'withdrawn', by: myRole });
 }
 
-function eraseUnsignedMedia(services: Services, { id, media, myRole, signing }: ReportView): void {
-  const items = media.filter(
-    (item) => item.role === myRole && !signing?.mediaIds.includes(item.id),
-  );
-  for (const item of items) eraseMediaItem(services, id, item.id);
+function revertToSigned(services: Services, { id: reportId, myRole, media }: ReportView): void {
+  const { content } = loadSignedVersion(services, reportId);
+  // B's name goes back to the one that was typed, which nobody has verified.
+  updateParty(services, reportId, myRole, {
+    ...partyOf(content, myRole),
+    verified: myRole === 'A',
+  });
+  if (myRole === 'A') updateReport(services, reportId, { scene: content.scene });
+
+  for (const { id, role } of media) {
+    const wasSigned = content.media.some((signed) => signed.id === id);
+    if (role === myRole && !wasSigned) eraseMediaItem(services, { reportId, mediaId: id });
+  }
 }

@@ -1,7 +1,7 @@
 import { giveEmail, givePushToken } from '@tutanak/test/account';
 import { SECTION_A } from '@tutanak/test/samples';
 import { test } from '@tutanak/test/server-test';
-import { signedReport, submittedReport } from '@tutanak/test/stages';
+import { draftReport, signedReport, submittedReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
 
 const exportOf = (driver) => driver.call('GET', '/v1/me/export');
@@ -40,4 +40,10 @@ test('the export holds no full identity number and no token', async ({ world }) 
   const text = JSON.stringify(await exportOf(driverA));
 
   for (const secret of [...numbers, pushToken, sessionId]) expect(text).not.toContain(secret);
+});
+
+test('the export holds no join code', async ({ world }) => {
+  const { driverA, report } = await draftReport(world);
+
+  expect(JSON.stringify(await exportOf(driverA))).not.toContain(report.invite.code);
 });

@@ -11,15 +11,14 @@ import type {
 import { eq } from 'drizzle-orm';
 import { accountOf, loadUser } from '../auth/users.ts';
 import { damageQueriesOf } from '../damage/queries.ts';
-import { parties } from '../db/schema/reports.ts';
 import { sessions } from '../db/schema/sessions.ts';
-import { signedVersions } from '../db/schema/signed-versions.ts';
 import { cachedPolicies } from '../policies/cache.ts';
 import type { Services } from '../services.ts';
+import { loadSignedVersion } from '../signing/load.ts';
 import { loadProfile } from './profile.ts';
 import { reportsOf } from './reports-of.ts';
 
-export interface DataExport {
+interface DataExport {
   exportedAt: Instant;
   account: Account & Profile & { createdAt: Instant };
   savedDetails: SavedDetails;
@@ -30,17 +29,13 @@ export interface DataExport {
   damageQueries: DamageQuery[];
 }
 
-/** It ends up in a file that is passed around, so it holds no token and no full identity number. */
+/** The file gets passed around, so it holds no token, join code or full identity number. */
 export function exportData(services: Services, userId: string): DataExport {
   const { db, now } = services;
   const user = loadUser(services, userId);
   const signIns = db.select().from(sessions).where(eq(sessions.userId, userId)).all();
-  const signed = db
-    .select({ version: signedVersions.version })
-    .from(parties)
-    .innerJoin(signedVersions, eq(signedVersions.reportId, parties.reportId))
-    .where(eq(parties.userId, userId))
-    .all();
+  const reports = reportsOf(services, userId);
+  const signed = reports.filter(({ signing }) => signing !== null);
 
   return {
     exportedAt: now().toISOString(),
@@ -50,8 +45,8 @@ export function exportData(services: Services, userId: string): DataExport {
       expiresAt,
       getsPushes: pushToken !== null,
     })),
-    reports: reportsOf(services, userId),
-    signedVersions: signed.map(({ version }) => version),
+    reports: reports.map((report) => ({ ...report, invite: null })),
+    signedVersions: signed.map(({ id }) => loadSignedVersion(services, id)),
     policies: cachedPolicies(services, userId),
     damageQueries: damageQueriesOf(services, userId),
   };

@@ -26,7 +26,7 @@ export function eraseReportsPastRetention(services: Services, now: Date): void {
     .all();
   if (submitted.length + signed.length === 0) return;
 
-  eraseForGood(services.db, () => {
+  eraseForGood(db, () => {
     for (const { reportId } of [...submitted, ...signed]) eraseReport(services, reportId);
     for (const { insurerRef } of submitted) {
       if (insurerRef) db.delete(verdicts).where(eq(verdicts.insurerRef, insurerRef)).run();

@@ -15,7 +15,7 @@ import { oneOf, parsedBy } from '../http/validation.ts';
 import { savePushToken } from '../push/tokens.ts';
 import { driverDetails, vehicleDetails } from '../reports/schemas.ts';
 import type { Services } from '../services.ts';
-import { requestDeletion } from './deletion.ts';
+import { keepAccount, requestDeletion } from './deletion.ts';
 import { removeEmail, sendEmailCode, verifyEmail, type CodeRequest } from './email.ts';
 import { exportData } from './export.ts';
 import { loadProfile } from './profile.ts';
@@ -107,7 +107,7 @@ export async function accountRoutes(app: FastifyInstance, services: Services): P
   });
 
   app.delete('/v1/me/deletion', { config: { duringDeletion: true } }, ({ caller }) => {
-    updateUser(services, caller.userId, { deletionRequestedAt: null });
+    keepAccount(services, caller.userId);
     return accountOf(loadUser(services, caller.userId));
   });
 }

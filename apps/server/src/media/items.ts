@@ -3,6 +3,7 @@ import {
   freeSlots,
   isOpen,
   removalRefusal,
+  wasSignedFor,
   type DeclarationAnswer,
   type MediaDeclaration,
   type ReportView,
@@ -11,9 +12,10 @@ import { transact } from '../db/database.ts';
 import { media } from '../db/schema/media.ts';
 import { Refusal } from '../http/refusal.ts';
 import { recordEdit, recordProgress } from '../reports/changes.ts';
+import { eraseMediaItem } from '../reports/erasure.ts';
 import { viewReport } from '../reports/load.ts';
 import type { Services } from '../services.ts';
-import { eraseMediaFiles, requireDiskSpace, resumeOffset } from './files.ts';
+import { requireDiskSpace, resumeOffset } from './files.ts';
 import { findItem, markRemoved, wasRemoved, type MediaKey } from './rows.ts';
 import { signedUploadUrl } from './upload-url.ts';
 
@@ -40,11 +42,15 @@ function takeSlot(
   declaration: MediaDeclaration,
 ): ReportView {
   if (findItem(services, key) || wasRemoved(services, key)) return report;
-  if (!isOpen(report)) throw new Refusal('report_closed');
+  refuseSignedIdToB(report, key);
+  // Or a quick withdrawal would keep the photos that B signed for out of the signed PDF.
+  const isOwed = report.state === 'withdrawn' && wasSignedFor(report, key.mediaId);
+  if (!isOpen(report) && !isOwed) throw new Refusal('report_closed');
   const broken = brokenLimit(declaration);
   if (broken) throw new Refusal(broken);
-  if (freeSlots(report.media, declaration.kind) === 0)
+  if (freeSlots(report.media, declaration.kind) === 0) {
     throw new Refusal(`${declaration.kind}_limit`);
+  }
   requireDiskSpace(services, declaration.sizeBytes);
 
   const { id: reportId, myRole } = report;
@@ -62,14 +68,20 @@ export function removeItem(services: Services, userId: string, key: MediaKey): R
   const item = findItem(services, key);
   const refusal = item && removalRefusal(report, item);
   if (refusal) throw new Refusal(refusal);
+  refuseSignedIdToB(report, key);
 
   const changed = transact(services.db, () => {
     markRemoved(services, key);
     if (!item) return report;
+    eraseMediaItem(services, key);
     // Nobody has seen an item that never arrived, so dropping it leaves confirmations standing.
     const record = item.status === 'uploaded' ? recordEdit : recordProgress;
     return record(services, report.id);
   });
-  eraseMediaFiles(services, key);
   return { ...changed, myRole: report.myRole };
+}
+
+/** The signed version arrives ahead of its media, whose ids are A's to declare or give up. */
+function refuseSignedIdToB(report: ReportView, { mediaId }: MediaKey): void {
+  if (report.myRole === 'B' && wasSignedFor(report, mediaId)) throw new Refusal('report_signed');
 }

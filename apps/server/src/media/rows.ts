@@ -46,7 +46,6 @@ export function recordUploadProgress(
 }
 
 export function markRemoved({ db }: Services, key: MediaKey): void {
-  db.delete(media).where(isItem(key)).run();
   db.insert(removedMedia)
     .values({ reportId: key.reportId, id: key.mediaId })
     .onConflictDoNothing()
@@ -62,6 +61,6 @@ export function wasRemoved({ db }: Services, { reportId, mediaId }: MediaKey): b
   return removal !== undefined;
 }
 
-function isItem({ reportId, mediaId }: MediaKey): SQL | undefined {
+export function isItem({ reportId, mediaId }: MediaKey): SQL | undefined {
   return and(eq(media.reportId, reportId), eq(media.id, mediaId));
 }

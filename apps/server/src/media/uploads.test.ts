@@ -12,7 +12,6 @@ import {
 import { test } from '@tutanak/test/server-test';
 import { completedReport, joinedReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
-import { recordOutcome } from '../reports/changes.ts';
 import { reportFolder } from '../reports/files.ts';
 import { partialPath } from './files.ts';
 
@@ -136,6 +135,7 @@ test('an item that is dropped halfway takes no more chunks and leaves no file', 
   await putChunk(url, video);
 
   await removeMedia(driverB, report, video);
+  await world.runDueWork();
 
   await expect(putChunk(url, video)).rejects.toMatchObject({ code: 'not_found' });
   expect(readdirSync(folder)).toEqual([]);
@@ -143,7 +143,7 @@ test('an item that is dropped halfway takes no more chunks and leaves no file', 
 
 test('an upload may finish after the report was withdrawn', async ({ world }) => {
   const { driverA, report } = await declaredVideo(world);
-  recordOutcome(world.services, report.id, { kind: 'withdrawn', by: 'B' });
+  await driverA.withdraw(report);
 
   const { media } = await uploadMedia(driverA, report, video);
 

@@ -107,3 +107,15 @@ test('a token whose receipt says that the app is gone is not used again', async 
 
   expect(await confirm()).toHaveLength(1);
 });
+
+test('a delayed push is dropped when it is now the other driver who has not confirmed', async ({
+  world,
+}) => {
+  const { driverB, report, confirm } = await waitingForBurak(world);
+  vi.spyOn(world.services.push, 'send').mockRejectedValueOnce(new Error('down'));
+  await confirm();
+
+  await driverB.confirm(await driverB.saveParty(report, { statement: 'Duruyordum.' }));
+
+  expect(await pushedAfter(world, MINUTE)).toEqual([]);
+});

@@ -8,8 +8,8 @@ import { loadReport } from '../reports/load.ts';
 import type { Services } from '../services.ts';
 import { accountMail } from './account-mail.ts';
 import { attempt } from './attempt.ts';
-import { isStillTrue } from './events.ts';
 import { reportMail } from './report-mail.ts';
+import { isStillTrue } from './still-true.ts';
 
 const MAILS_AT_ONCE = 4;
 
@@ -34,21 +34,21 @@ async function send(services: Services, due: DueMail): Promise<void> {
   }
   const removal = db.delete(mails).where(eq(mails.id, due.id));
   // The address in this row is the last that is left of an erased account.
-  if (due.event === 'account_erased') eraseForGood(services.db, () => removal.run());
+  if (due.event === 'account_erased') eraseForGood(db, () => removal.run());
   else removal.run();
 }
 
 /** Null when there is no longer anything to say. */
 async function compose(
   services: Services,
-  { email: to, language, event, reportId, queuedAt }: DueMail,
+  { userId, email: to, language, event, reportId, queuedAt }: DueMail,
 ): Promise<Mail | null> {
   if (event === 'deletion_requested' || event === 'account_erased') {
     return { to, ...accountMail(language, event, queuedAt, services.settings), attachments: [] };
   }
-  const report = reportId === null ? null : loadReport(services, reportId);
-  if (!report || !isStillTrue(event, report)) return null;
+  if (!userId || !reportId || !isStillTrue(services, { event, userId, reportId })) return null;
 
+  const report = loadReport(services, reportId);
   const filename = `tutanak-${dayInIstanbul(report.scene.occurredAt)}.pdf`;
   const attachments = [{ filename, content: await reportPdf(services, report) }];
   return { to, ...reportMail(language, event, report, services.settings), attachments };

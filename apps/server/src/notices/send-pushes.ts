@@ -1,14 +1,13 @@
-import { instantAfter, MINUTE, ROLES } from '@tutanak/domain';
+import { instantAfter, MINUTE } from '@tutanak/domain';
 import { eq, getTableColumns, lte } from 'drizzle-orm';
 import { loadUser } from '../auth/users.ts';
 import { pushes } from '../db/schema/notices.ts';
 import { sessions } from '../db/schema/sessions.ts';
 import { forgetPushToken } from '../push/tokens.ts';
-import { loadReport, userIdOfParty } from '../reports/load.ts';
 import type { Services } from '../services.ts';
 import { attempt } from './attempt.ts';
-import { isStillTrue } from './events.ts';
 import { PUSH_WORDING } from './push-wording.ts';
+import { isStillTrue } from './still-true.ts';
 
 // Expo's SDK makes six requests at a time.
 const PUSHES_AT_ONCE = 6;
@@ -48,8 +47,7 @@ async function send(
   services: Services,
   { token, userId, reportId, event }: DuePush,
 ): Promise<{ ticket: string } | 'unregistered' | 'overtaken'> {
-  const isParty = ROLES.some((role) => userIdOfParty(services, reportId, role) === userId);
-  if (!token || !isParty || !isStillTrue(event, loadReport(services, reportId))) return 'overtaken';
+  if (!token || !isStillTrue(services, { event, userId, reportId })) return 'overtaken';
 
   const words = PUSH_WORDING[loadUser(services, userId).language][event];
   return services.push.send({ token, ...words, path: `/reports/${reportId}` });

@@ -1,8 +1,6 @@
 import type { Report } from '@tutanak/domain';
-import { eq } from 'drizzle-orm';
-import { signedVersions } from '../db/schema/signed-versions.ts';
-import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
+import { loadSignedVersion } from '../signing/load.ts';
 import { place } from './document.ts';
 import { GAP } from './form.ts';
 import { signatures } from './report/assent.ts';
@@ -16,12 +14,7 @@ const AS_SIGNED = {
 
 /** What both drivers signed on one phone, whatever has been edited since. */
 export function signedPdf(services: Services, report: Report): Promise<Buffer> {
-  const version = services.db
-    .select()
-    .from(signedVersions)
-    .where(eq(signedVersions.reportId, report.id))
-    .get()?.version;
-  if (!version) throw new Refusal('not_found');
+  const version = loadSignedVersion(services, report.id);
 
   return renderEdition(services, report, {
     title: REPORT_TITLE,

@@ -10,7 +10,7 @@ import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { placeholderFor, prepared } from '../db/database.ts';
 import { agreements, parties, reports } from '../db/schema/reports.ts';
 import type { Services } from '../services.ts';
-import { loadReport } from './load.ts';
+import { isParty, loadReport } from './load.ts';
 
 const updates = prepared((db) => {
   const reportId = sql.placeholder('reportId');
@@ -44,11 +44,7 @@ export function recordEdit(services: Services, reportId: string): Report {
 }
 
 export function recordOutcome(services: Services, reportId: string, outcome: Outcome): Report {
-  services.db
-    .update(reports)
-    .set({ outcome, joinCode: null })
-    .where(eq(reports.id, reportId))
-    .run();
+  updateReport(services, reportId, { outcome, joinCode: null });
   return recordProgress(services, reportId);
 }
 
@@ -67,19 +63,25 @@ function advance(services: Services, report: Report): Report {
   return advanced;
 }
 
+export function updateReport(
+  { db }: Services,
+  reportId: string,
+  change: Partial<typeof reports.$inferInsert>,
+): void {
+  db.update(reports).set(change).where(eq(reports.id, reportId)).run();
+}
+
 export function updateParty(
   { db }: Services,
   reportId: string,
   role: Role,
   change: Partial<typeof parties.$inferInsert>,
 ): void {
-  db.update(parties)
-    .set(change)
-    .where(and(eq(parties.reportId, reportId), eq(parties.role, role)))
-    .run();
+  db.update(parties).set(change).where(isParty(reportId, role)).run();
 }
 
 function keepAgreement({ db }: Services, report: Report): void {
+  // They agreed at the second confirmation, if there has been one.
   const [, agreedAt] = report.parties.flatMap(({ confirmedAt }) => confirmedAt ?? []).sort();
   if (!agreedAt) return;
   db.insert(agreements)

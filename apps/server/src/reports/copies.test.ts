@@ -1,5 +1,5 @@
 import { readdir } from 'node:fs/promises';
-import { mediaUrl, samplePhoto, uploadMedia } from '@tutanak/test/media';
+import { downloadMedia, samplePhoto, uploadMedia } from '@tutanak/test/media';
 import { test } from '@tutanak/test/server-test';
 import { completedReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
@@ -13,11 +13,6 @@ async function photographedReport(world) {
   return { ...stage, report, photoOfA, photoOfB };
 }
 
-async function download(driver, report, photo) {
-  const response = await driver.request('GET', mediaUrl(report, photo));
-  return response.ok ? Buffer.from(await response.arrayBuffer()) : response.status;
-}
-
 test('a removed driver finds their photo in their own report', async ({ world }) => {
   const { driverA, driverB, report, photoOfB } = await photographedReport(world);
 
@@ -25,7 +20,7 @@ test('a removed driver finds their photo in their own report', async ({ world })
   await world.runDueWork();
 
   const [own] = await driverB.list();
-  expect(await download(driverB, own, photoOfB)).toEqual(photoOfB.bytes);
+  expect(await downloadMedia(driverB, own, photoOfB)).toEqual(photoOfB.bytes);
 });
 
 test('a removed driver can reach the other’s photo through neither report', async ({ world }) => {
@@ -34,8 +29,8 @@ test('a removed driver can reach the other’s photo through neither report', as
   await driverA.separate(report);
 
   const [own] = await driverB.list();
-  expect(await download(driverB, report, photoOfA)).toBe(404);
-  expect(await download(driverB, own, photoOfA)).toBe(404);
+  await expect(downloadMedia(driverB, report, photoOfA)).rejects.toMatchObject({ status: 404 });
+  await expect(downloadMedia(driverB, own, photoOfA)).rejects.toMatchObject({ status: 404 });
 });
 
 test('a driver who leaves takes their photo out of the report', async ({ world }) => {
@@ -56,5 +51,15 @@ test('a correction carries the other driver’s photo over too', async ({ world 
 
   const correction = await driverA.correct(report);
 
-  expect(await download(driverA, correction, photoOfB)).toEqual(photoOfB.bytes);
+  expect(await downloadMedia(driverA, correction, photoOfB)).toEqual(photoOfB.bytes);
+});
+
+test('a photo that comes back with a driver who rejoins is not erased', async ({ world }) => {
+  const { driverA, driverB, report, photoOfB } = await photographedReport(world);
+  await driverB.scan(await driverA.separate(report));
+  await uploadMedia(driverB, report, photoOfB);
+
+  await world.runDueWork();
+
+  expect(await downloadMedia(driverA, report, photoOfB)).toEqual(photoOfB.bytes);
 });

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Origin, Report, Role } from '@tutanak/domain';
-import { and, eq } from 'drizzle-orm';
 import { media } from '../db/schema/media.ts';
 import { parties } from '../db/schema/reports.ts';
 import { linkMediaFiles } from '../media/files.ts';
 import type { Services } from '../services.ts';
-import { recordProgress } from './changes.ts';
+import { recordOutcome, recordProgress } from './changes.ts';
 import { insertDraft } from './drafts.ts';
 import { unusedJoinCode } from './invites.ts';
+import { isParty } from './load.ts';
 
 // Both functions belong inside a transaction.
 
@@ -18,20 +18,28 @@ export function copyOwnWork(
   role: Role,
   kind: Origin['kind'],
 ): Report {
-  const id = randomUUID();
-  const draft = { joinCode: unusedJoinCode(services), scene: source.scene };
-  insertDraft(services, id, draft, { kind, reportId: source.id });
+  const id = copyScene(services, source, kind);
   copyParty(services, source, role, { reportId: id, role: 'A' });
-  return recordProgress(services, id);
+
+  // What was withdrawn must not come back as something to finish.
+  const { outcome } = source;
+  if (outcome.kind !== 'withdrawn') return recordProgress(services, id);
+  return recordOutcome(services, id, { kind: 'withdrawn', by: outcome.by === role ? 'A' : 'B' });
 }
 
 /** A new report with both drivers' work, which neither has confirmed. */
 export function copyForCorrection(services: Services, source: Report): Report {
-  const id = randomUUID();
-  const draft = { joinCode: unusedJoinCode(services), scene: source.scene };
-  insertDraft(services, id, draft, { kind: 'correction', reportId: source.id });
+  const id = copyScene(services, source, 'correction');
   for (const { role } of source.parties) copyParty(services, source, role, { reportId: id, role });
   return recordProgress(services, id);
+}
+
+/** Gives the new report's id. */
+function copyScene(services: Services, source: Report, kind: Origin['kind']): string {
+  const id = randomUUID();
+  const draft = { joinCode: unusedJoinCode(services), scene: source.scene };
+  insertDraft(services, id, draft, { kind, reportId: source.id });
+  return id;
 }
 
 function copyParty(
@@ -41,11 +49,7 @@ function copyParty(
   target: { reportId: string; role: Role },
 ): void {
   const { db } = services;
-  const party = db
-    .select()
-    .from(parties)
-    .where(and(eq(parties.reportId, source.id), eq(parties.role, role)))
-    .get();
+  const party = db.select().from(parties).where(isParty(source.id, role)).get();
   if (!party) throw new Error(`The report has no driver ${role} to copy.`);
   db.insert(parties)
     .values({ ...party, ...target, confirmedAt: null })

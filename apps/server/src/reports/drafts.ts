@@ -8,7 +8,6 @@ import {
   type Role,
   type Scene,
 } from '@tutanak/domain';
-import { eq } from 'drizzle-orm';
 import { loadUser } from '../auth/users.ts';
 import { transact } from '../db/database.ts';
 import { parties, reports } from '../db/schema/reports.ts';
@@ -17,7 +16,7 @@ import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
 import type { Services } from '../services.ts';
 import { eraseReport } from './erasure.ts';
 import { freeJoinCode } from './invites.ts';
-import { viewReport } from './load.ts';
+import { reportExists, viewReport } from './load.ts';
 
 export interface NewDraft {
   joinCode: string;
@@ -25,7 +24,7 @@ export interface NewDraft {
 }
 
 // Far above any driver's need. It also stops anyone from finding live codes by clashing with them.
-const NEW_REPORTS: Quota = {
+export const NEW_REPORTS: Quota = {
   name: 'new_report',
   limits: [{ uses: 50, within: DAY }],
   refusal: 'report_quota_exceeded',
@@ -89,10 +88,4 @@ export function addParty(services: Services, userId: string, reportId: string, r
     .insert(parties)
     .values({ reportId, role, userId, fullName, maskedId, verified: true, section: BLANK_SECTION })
     .run();
-}
-
-export function reportExists({ db }: Services, reportId: string): boolean {
-  return (
-    db.select({ id: reports.id }).from(reports).where(eq(reports.id, reportId)).get() !== undefined
-  );
 }

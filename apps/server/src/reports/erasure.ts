@@ -1,11 +1,13 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { eq, inArray } from 'drizzle-orm';
 import { eraseForGood } from '../db/database.ts';
 import { fileErasures } from '../db/schema/erasures.ts';
 import { media } from '../db/schema/media.ts';
 import { reports } from '../db/schema/reports.ts';
 import { eraseMediaFiles } from '../media/files.ts';
+import { findItem, isItem, type MediaKey } from '../media/rows.ts';
 import type { Services } from '../services.ts';
 import { eraseReportFiles } from './files.ts';
+import { reportExists } from './load.ts';
 
 const FILES_AT_ONCE = 50;
 
@@ -16,11 +18,9 @@ export function eraseReport({ db }: Services, reportId: string): void {
   db.insert(fileErasures).values({ reportId }).run();
 }
 
-export function eraseMediaItem({ db }: Services, reportId: string, mediaId: string): void {
-  db.delete(media)
-    .where(and(eq(media.reportId, reportId), eq(media.id, mediaId)))
-    .run();
-  db.insert(fileErasures).values({ reportId, mediaId }).run();
+export function eraseMediaItem({ db }: Services, key: MediaKey): void {
+  db.delete(media).where(isItem(key)).run();
+  db.insert(fileErasures).values(key).run();
 }
 
 export async function eraseDueFiles(services: Services): Promise<void> {
@@ -29,8 +29,12 @@ export async function eraseDueFiles(services: Services): Promise<void> {
   if (due.length === 0) return;
 
   for (const { reportId, mediaId } of due) {
-    if (mediaId) eraseMediaFiles(services, { reportId, mediaId });
-    else await eraseReportFiles(services, reportId);
+    // Phones choose the ids, so one may be back in use, with files that must stay.
+    if (mediaId === null) {
+      if (!reportExists(services, reportId)) await eraseReportFiles(services, reportId);
+    } else if (!findItem(services, { reportId, mediaId })) {
+      eraseMediaFiles(services, { reportId, mediaId });
+    }
   }
   const ids = due.map(({ id }) => id);
   eraseForGood(db, () => db.delete(fileErasures).where(inArray(fileErasures.id, ids)).run());

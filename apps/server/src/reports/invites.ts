@@ -5,7 +5,7 @@ import { transact } from '../db/database.ts';
 import { reports } from '../db/schema/reports.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
-import { recordProgress } from './changes.ts';
+import { recordProgress, updateReport } from './changes.ts';
 import { viewOpenReport } from './load.ts';
 
 /** Replaces an expired code. A live one stays, since the other driver may already hold it. */
@@ -21,11 +21,7 @@ export function renewInvite(services: Services, userId: string, reportId: string
 
 export function replaceJoinCode(services: Services, reportId: string): void {
   const { code, expiresAt } = inviteFrom(unusedJoinCode(services), services.now());
-  services.db
-    .update(reports)
-    .set({ joinCode: code, joinCodeExpiresAt: expiresAt })
-    .where(eq(reports.id, reportId))
-    .run();
+  updateReport(services, reportId, { joinCode: code, joinCodeExpiresAt: expiresAt });
 }
 
 export function unusedJoinCode(services: Services): string {

@@ -85,3 +85,24 @@ test('a driver who has mistyped too often can still scan', async ({ world }) => 
 
   expect((await driverB.scan(report)).myRole).toBe('B');
 });
+
+test('a removed driver cannot go on guessing the new code through links', async ({ world }) => {
+  const { driverA, driverB, report } = await joinedReport(world);
+  const reopened = await driverA.separate(report);
+
+  for (let tries = 0; tries < 20; tries++) {
+    await expect(driverB.scan(report)).rejects.toThrow('join_code_invalid');
+  }
+
+  await expect(driverB.scan(reopened)).rejects.toThrow('join_attempts_exceeded');
+});
+
+test('the link that B joined by still leads B to the report once it has expired', async ({
+  world,
+}) => {
+  const { driverB, report } = await joinedReport(world);
+
+  world.passTime(DAY);
+
+  expect(await driverB.scan(report)).toEqual(report);
+});

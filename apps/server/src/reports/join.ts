@@ -1,4 +1,4 @@
-import { DAY, HOUR, isLive, type JoinRequest, type Report, type ReportView } from '@tutanak/domain';
+import { DAY, HOUR, isLive, type JoinRequest, type ReportView } from '@tutanak/domain';
 import { eq } from 'drizzle-orm';
 import { transact } from '../db/database.ts';
 import { reports } from '../db/schema/reports.ts';
@@ -6,8 +6,8 @@ import { Refusal } from '../http/refusal.ts';
 import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
 import type { Services } from '../services.ts';
 import { recordEdit } from './changes.ts';
-import { addParty, reportExists } from './drafts.ts';
-import { loadReport, userIdOfParty, viewReport } from './load.ts';
+import { addParty } from './drafts.ts';
+import { loadReport, reportExists, roleOf, viewReport } from './load.ts';
 
 const WRONG_CODES: Quota = {
   name: 'wrong_join_code',
@@ -18,38 +18,44 @@ const WRONG_CODES: Quota = {
   refusal: 'join_attempts_exceeded',
 };
 
+// A removed driver knows the report's id, so links are limited too. They are counted apart, so that
+// whoever has mistyped too often can still scan.
+const WRONG_LINKS: Quota = {
+  name: 'wrong_join_link',
+  limits: [{ uses: 20, within: HOUR }],
+  refusal: 'join_attempts_exceeded',
+};
+
 export function joinReport(services: Services, userId: string, request: JoinRequest): ReportView {
   // Driver A may still be offline. The phone keeps trying such a link, and that is no wrong guess.
   if (request.reportId && !reportExists(services, request.reportId)) {
     throw new Refusal('report_not_arrived');
   }
-  // Whoever has mistyped too often can still scan: a link cannot be guessed.
-  if (!request.reportId) requireQuota(services, userId, WRONG_CODES);
+  const wrongGuesses = request.reportId ? WRONG_LINKS : WRONG_CODES;
+  requireQuota(services, userId, wrongGuesses);
 
-  const report = findInviting(services, request);
-  if (report && userIdOfParty(services, report.id, 'A') === userId) throw new Refusal('own_report');
-  if (report && userIdOfParty(services, report.id, 'B') === userId) {
-    return viewReport(services, userId, report.id);
-  }
+  const reportId = request.reportId ?? holderOfCode(services, request.code);
+  const role = reportId && roleOf(services, userId, reportId);
+  if (role === 'A') throw new Refusal('own_report');
+  if (role) return viewReport(services, userId, reportId);
+
   // Unknown, expired and full get one answer, so that a guess learns nothing.
-  if (!report || report.parties.length > 1) {
-    if (!request.reportId) spendQuota(services, userId, WRONG_CODES);
+  if (!reportId || !admits(services, reportId, request.code)) {
+    spendQuota(services, userId, wrongGuesses);
     throw new Refusal('join_code_invalid');
   }
 
   return transact(services.db, () => {
-    addParty(services, userId, report.id, 'B');
-    return { ...recordEdit(services, report.id), myRole: 'B' };
+    addParty(services, userId, reportId, 'B');
+    return { ...recordEdit(services, reportId), myRole: 'B' };
   });
 }
 
-function findInviting(services: Services, { code, reportId }: JoinRequest): Report | null {
-  const holder = services.db
-    .select({ id: reports.id })
-    .from(reports)
-    .where(eq(reports.joinCode, code))
-    .get();
-  if (!holder || (reportId && reportId !== holder.id)) return null;
-  const report = loadReport(services, holder.id);
-  return isLive(report.invite, services.now()) ? report : null;
+function holderOfCode({ db }: Services, code: string): string | undefined {
+  return db.select({ id: reports.id }).from(reports).where(eq(reports.joinCode, code)).get()?.id;
+}
+
+function admits(services: Services, reportId: string, code: string): boolean {
+  const { invite, parties } = loadReport(services, reportId);
+  return invite?.code === code && isLive(invite, services.now()) && parties.length === 1;
 }

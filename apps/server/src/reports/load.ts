@@ -1,5 +1,5 @@
 import { isOpen, type Report, type ReportView, type Role } from '@tutanak/domain';
-import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { prepared } from '../db/database.ts';
 import { media } from '../db/schema/media.ts';
 import { parties, reports } from '../db/schema/reports.ts';
@@ -44,6 +44,10 @@ export function requireParty(
   return access;
 }
 
+export function roleOf({ db }: Services, userId: string, reportId: string): Role | undefined {
+  return queries(db).access.get({ reportId, userId })?.role;
+}
+
 export function viewReport(services: Services, userId: string, reportId: string): ReportView {
   const { role } = requireParty(services, userId, reportId);
   return { ...loadReport(services, reportId), myRole: role };
@@ -73,7 +77,17 @@ export function userIdOfParty({ db }: Services, reportId: string, role: Role): s
   const party = db
     .select({ userId: parties.userId })
     .from(parties)
-    .where(and(eq(parties.reportId, reportId), eq(parties.role, role)))
+    .where(isParty(reportId, role))
     .get();
   return party?.userId ?? null;
+}
+
+export function isParty(reportId: string, role: Role): SQL | undefined {
+  return and(eq(parties.reportId, reportId), eq(parties.role, role));
+}
+
+export function reportExists({ db }: Services, reportId: string): boolean {
+  return (
+    db.select({ id: reports.id }).from(reports).where(eq(reports.id, reportId)).get() !== undefined
+  );
 }

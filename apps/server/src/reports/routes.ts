@@ -2,6 +2,7 @@ import type { JoinRequest, PartySection, Scene, SectionWrite } from '@tutanak/do
 import type { FastifyInstance } from 'fastify';
 import type { Services } from '../services.ts';
 import { confirmReport, submitReport } from './agree.ts';
+import { correctReport } from './correction.ts';
 import { createDraft, deleteDraft, type NewDraft } from './drafts.ts';
 import { renewInvite } from './invites.ts';
 import { joinReport } from './join.ts';
@@ -18,7 +19,8 @@ import {
   type ReportParams,
 } from './schemas.ts';
 import { saveParty, saveScene } from './sections.ts';
-import { correctReport, separateDrivers, withdrawReport } from './ways-out.ts';
+import { separateDrivers } from './separation.ts';
+import { withdrawReport } from './withdrawal.ts';
 
 export async function reportRoutes(app: FastifyInstance, services: Services): Promise<void> {
   app.get('/v1/reports', ({ caller }) => listReports(services, caller.userId));

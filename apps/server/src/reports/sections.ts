@@ -11,10 +11,10 @@ import {
 } from '@tutanak/domain';
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { placeholderFor, prepared, transact } from '../db/database.ts';
-import { parties, reports, sectionWrites } from '../db/schema/reports.ts';
+import { parties, sectionWrites } from '../db/schema/reports.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
-import { recordEdit } from './changes.ts';
+import { recordEdit, updateReport } from './changes.ts';
 import { viewReport } from './load.ts';
 
 const raiseSeq = prepared((db) =>
@@ -59,7 +59,7 @@ export function saveScene(
     if (!admitEdit(services, report, 'scene', write)) return report;
     if (isInFuture(write.value.occurredAt, services.now())) throw new Refusal('time_in_future');
 
-    services.db.update(reports).set({ scene: write.value }).where(eq(reports.id, reportId)).run();
+    updateReport(services, reportId, { scene: write.value });
     return { ...recordEdit(services, reportId), myRole: report.myRole };
   });
 }

@@ -11,11 +11,12 @@ import type { Services } from '../services.ts';
 /** Makes the caller driver B, if theirs is the identity number that was entered at the signing. */
 export function claimReport(services: Services, userId: string, reportId: string): ReportView {
   const { db } = services;
+  const ofReport = eq(signedVersions.reportId, reportId);
   return transact(db, () => {
     const signed = db
       .select({ claimantHash: signedVersions.claimantHash })
       .from(signedVersions)
-      .where(eq(signedVersions.reportId, reportId))
+      .where(ofReport)
       .get();
     if (!signed) throw new Refusal('report_not_arrived');
     if (userIdOfParty(services, reportId, 'A') === userId) throw new Refusal('own_report');
@@ -24,6 +25,8 @@ export function claimReport(services: Services, userId: string, reportId: string
     }
     const { nationalIdHash, fullName } = loadUser(services, userId);
     if (nationalIdHash !== signed.claimantHash) throw new Refusal('not_the_signer');
+    // The hash has done its job, and the report may outlive B's account.
+    db.update(signedVersions).set({ claimantHash: null }).where(ofReport).run();
 
     // A closed report stays as it is. The claim then only lets B read it and what they signed.
     if (!isOpen(loadReport(services, reportId))) {

@@ -8,17 +8,16 @@ import {
   type ReportView,
   type SignedVersionWrite,
 } from '@tutanak/domain';
-import { eq } from 'drizzle-orm';
 import Joi from 'joi';
 import { hashNationalId } from '../auth/national-id.ts';
 import { transact } from '../db/database.ts';
-import { parties, reports } from '../db/schema/reports.ts';
+import { parties } from '../db/schema/reports.ts';
 import { signedVersions } from '../db/schema/signed-versions.ts';
 import { Refusal } from '../http/refusal.ts';
-import { recordEdit } from '../reports/changes.ts';
+import { recordEdit, updateReport } from '../reports/changes.ts';
 import { viewReport } from '../reports/load.ts';
 import { partySection } from '../reports/schemas.ts';
-import { moveOutSecondDriver } from '../reports/ways-out.ts';
+import { moveOutSecondDriver } from '../reports/separation.ts';
 import type { Services } from '../services.ts';
 
 /**
@@ -47,10 +46,8 @@ export function saveSignedVersion(
       .values({ ...guest, reportId, verified: false })
       .run();
     db.insert(signedVersions).values({ reportId, claimantHash, version }).run();
-    db.update(reports)
-      .set({ signing: signingOf(version, nationalId !== null), joinCode: null })
-      .where(eq(reports.id, reportId))
-      .run();
+    const signing = signingOf(version, nationalId !== null);
+    updateReport(services, reportId, { signing, joinCode: null });
     return recordEdit(services, reportId);
   });
   return { ...signed, myRole: 'A' };

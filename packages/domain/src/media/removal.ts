@@ -1,4 +1,5 @@
 import { isOpen, type ReportView } from '../report/report.ts';
+import { wasSignedFor } from '../report/signed-version.ts';
 import type { MediaItem } from './media.ts';
 
 /**
@@ -14,5 +15,5 @@ export function removalRefusal(
   if (!isOpen(report)) return 'report_closed';
   if (!isOwn && hasArrived) return 'not_allowed';
   if (isOwn && !hasArrived) return null;
-  return report.signing?.mediaIds.includes(item.id) ? 'report_signed' : null;
+  return wasSignedFor(report, item.id) ? 'report_signed' : null;
 }

@@ -52,6 +52,10 @@ export function signingOf(version: SignedVersion, claimable: boolean): Signing {
   return { fingerprint, signedAt, mediaIds: content.media.map(({ id }) => id), claimable };
 }
 
+export function wasSignedFor({ signing }: { signing: Signing | null }, mediaId: string): boolean {
+  return signing !== null && signing.mediaIds.includes(mediaId);
+}
+
 export function claimLink(publicUrl: string, reportId: string): string {
   return `${publicUrl}/claim/${reportId}`;
 }

@@ -1,0 +1,163 @@
+import { HOUR, partyOf } from '@tutanak/domain';
+import { eraseAccount, giveEmail } from '@tutanak/test/account';
+import { addPhoto, declareMedia, downloadMedia, putChunk, sampleVideo } from '@tutanak/test/media';
+import { SECTION_A, SECTION_B } from '@tutanak/test/samples';
+import { test } from '@tutanak/test/server-test';
+import {
+  completedReport,
+  confirmedReport,
+  signedReport,
+  submittedReport,
+} from '@tutanak/test/stages';
+import { tracesOf } from '@tutanak/test/traces';
+import { describe, expect, vi } from 'vitest';
+import { loadUser } from '../auth/users.ts';
+
+describe('erasing an account', () => {
+  test('leaves no trace of it on the disk', async ({ world }) => {
+    const ayse = await world.signIn('ayse');
+    const report = await ayse.saveParty(await ayse.startReport(), SECTION_A);
+    const photo = await addPhoto(ayse, report);
+    await giveEmail(world, ayse);
+    await ayse.call('GET', '/v1/policies');
+    const query = { inputType: 'plate', inputValue: '34ABC12' };
+    const { id } = await ayse.call('POST', '/v1/damage-queries', query);
+    await ayse.call('PUT', `/v1/damage-queries/${id}/saved`);
+    const hers = [
+      ayse.session.account.id,
+      'Ayşe Deneme',
+      'ayse@example.com',
+      SECTION_A.policyNo,
+      '34ABC12',
+      photo.id,
+    ];
+    expect(await tracesOf(world, hers)).toEqual(hers);
+
+    await eraseAccount(world, ayse);
+
+    expect(await tracesOf(world, hers)).toEqual([]);
+  });
+
+  for (const [leaver, stayer, gone, kept] of [
+    ['driverA', 'driverB', SECTION_A, SECTION_B],
+    ['driverB', 'driverA', SECTION_B, SECTION_A],
+  ]) {
+    test(`takes ${leaver}’s work out of an unfinished report`, async ({ world }) => {
+      const { [leaver]: driver, report } = await completedReport(world);
+      const photo = await addPhoto(driver, report);
+      const halfSent = await sampleVideo({ sizeBytes: 1_500_000 });
+      await putChunk((await declareMedia(driver, report, halfSent)).upload.url, halfSent);
+
+      await eraseAccount(world, driver);
+
+      const theirs = [driver.session.account.fullName, gone.statement, photo.id, halfSent.id];
+      expect(await tracesOf(world, theirs)).toEqual([]);
+    });
+
+    test(`leaves ${stayer} their own section and photos`, async ({ world }) => {
+      const { [leaver]: other, [stayer]: driver, report } = await completedReport(world);
+      const photo = await addPhoto(driver, report);
+
+      await eraseAccount(world, other);
+
+      const [left] = await driver.list();
+      expect((await driver.read(left)).parties).toMatchObject([{ section: kept }]);
+      expect(await downloadMedia(driver, left, photo)).toEqual(photo.bytes);
+    });
+  }
+
+  test('leaves the other driver a submitted report as it was', async ({ world }) => {
+    const { driverA, driverB, report } = await submittedReport(world);
+    const before = await driverB.read(report);
+
+    await eraseAccount(world, driverA);
+
+    expect(await driverB.read(report)).toEqual(before);
+  });
+
+  test('gives the same person an empty account if they come back', async ({ world }) => {
+    const { driverA } = await submittedReport(world);
+
+    await eraseAccount(world, driverA);
+
+    expect(await (await world.signIn('ayse')).list()).toEqual([]);
+  });
+
+  test('leaves a version signed on its phone for the other driver to claim', async ({ world }) => {
+    const { driverA, driverB, report, signedVersion } = await signedReport(world);
+
+    await eraseAccount(world, driverA);
+
+    expect(await driverB.claim(report)).toMatchObject({
+      state: 'withdrawn',
+      signing: { fingerprint: signedVersion.fingerprint },
+    });
+  });
+
+  test('erases what its driver added after signing', async ({ world }) => {
+    const { driverB, report } = await signedReport(world);
+    await driverB.saveParty(await driverB.claim(report), { statement: 'Sonradan ekledim.' });
+    const photo = await addPhoto(driverB, report);
+
+    await eraseAccount(world, driverB);
+
+    expect(await tracesOf(world, ['Sonradan ekledim.', photo.id])).toEqual([]);
+  });
+
+  test('erases a place that its driver typed after signing', async ({ world }) => {
+    const { driverA, report } = await signedReport(world);
+    await driverA.saveScene(report, { addressText: 'Evimin önü' });
+
+    await eraseAccount(world, driverA);
+
+    expect(await tracesOf(world, ['Evimin önü'])).toEqual([]);
+  });
+
+  test('leaves the name that B typed when signing as unverified', async ({ world }) => {
+    const { driverA, driverB, report } = await signedReport(world);
+    await driverB.claim(report);
+
+    await eraseAccount(world, driverB);
+
+    expect(partyOf(await driverA.read(report), 'B').verified).toBe(false);
+  });
+
+  test('leaves no hash of the identity number in a claimed, submitted report', async ({
+    world,
+  }) => {
+    const { driverA, driverB, report } = await signedReport(world);
+    const claimed = await driverB.claim(report);
+    await driverA.submit(await driverA.confirm(await driverB.confirm(claimed)));
+    const { nationalIdHash } = loadUser(world.services, driverB.session.account.id);
+
+    await eraseAccount(world, driverB);
+
+    expect(await tracesOf(world, [nationalIdHash])).toEqual([]);
+  });
+
+  test('does not reopen a withdrawn report for the other driver', async ({ world }) => {
+    const { driverA, driverB, report } = await completedReport(world);
+    await driverB.withdraw(report);
+
+    await eraseAccount(world, driverA);
+
+    expect(await driverB.list()).toMatchObject([{ state: 'withdrawn' }]);
+  });
+
+  test('lets an undelivered report reach the insurer without that number', async ({ world }) => {
+    const { driverA, report } = await confirmedReport(world);
+    const { insurer } = world.services;
+    const outage = vi.spyOn(insurer, 'submitReport').mockRejectedValue(new Error('down'));
+    await driverA.submit(report);
+    await eraseAccount(world, driverA);
+
+    outage.mockRestore();
+    world.passTime(HOUR);
+    await world.runDueWork();
+
+    expect(insurer.submissions.get(report.id).parties).toMatchObject([
+      { section: SECTION_A, nationalId: null },
+      { section: SECTION_B, nationalId: expect.any(String) },
+    ]);
+  });
+});

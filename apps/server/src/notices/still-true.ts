@@ -1,0 +1,30 @@
+import { isOpen, otherRole, partyOf, type ReportView } from '@tutanak/domain';
+import { loadReport, roleOf } from '../reports/load.ts';
+import type { Services } from '../services.ts';
+import type { ReportEvent } from './events.ts';
+
+interface ReportNotice {
+  event: ReportEvent;
+  userId: string;
+  reportId: string;
+}
+
+/** A notice that has waited through an outage may have been overtaken by the report. */
+export function isStillTrue(
+  services: Services,
+  { event, userId, reportId }: ReportNotice,
+): boolean {
+  const myRole = roleOf(services, userId, reportId);
+  if (!myRole) return false;
+
+  const report = { ...loadReport(services, reportId), myRole };
+  if (event === 'confirmation_needed') return lacksOnlyMyConfirmation(report);
+  if (event === 'submission_overdue') return report.state === 'submitting';
+  return true;
+}
+
+function lacksOnlyMyConfirmation(report: ReportView): boolean {
+  const mine = partyOf(report, report.myRole)?.confirmedAt;
+  const theirs = partyOf(report, otherRole(report.myRole))?.confirmedAt;
+  return isOpen(report) && !mine && Boolean(theirs);
+}

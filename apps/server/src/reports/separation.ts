@@ -1,0 +1,39 @@
+import { partyOf, type Report, type ReportView } from '@tutanak/domain';
+import { transact } from '../db/database.ts';
+import { parties } from '../db/schema/reports.ts';
+import { Refusal } from '../http/refusal.ts';
+import type { Services } from '../services.ts';
+import { recordEdit } from './changes.ts';
+import { copyOwnWork } from './copies.ts';
+import { eraseMediaItem } from './erasure.ts';
+import { replaceJoinCode } from './invites.ts';
+import { isParty, viewOpenReport } from './load.ts';
+
+/** A removes B, or B leaves. Gives the report that the caller is left with. */
+export function separateDrivers(services: Services, userId: string, reportId: string): ReportView {
+  const report = viewOpenReport(services, userId, reportId);
+  // Both signers must keep their way to the signed version. They can still withdraw.
+  if (report.signing) throw new Refusal('report_signed');
+  if (!partyOf(report, 'B')) return report;
+
+  const leftWith = transact(services.db, () => {
+    const reportOfB = moveOutSecondDriver(services, report);
+    replaceJoinCode(services, reportId);
+    return { A: recordEdit(services, reportId), B: reportOfB };
+  });
+  return { ...leftWith[report.myRole], myRole: 'A' };
+}
+
+/** Gives B's new report. Call it inside a transaction. */
+export function moveOutSecondDriver(services: Services, report: Report): Report {
+  const reportOfB = copyOwnWork(services, report, 'B', 'departure');
+  eraseSecondDriver(services, report);
+  return reportOfB;
+}
+
+export function eraseSecondDriver(services: Services, { id: reportId, media }: Report): void {
+  for (const { id, role } of media) {
+    if (role === 'B') eraseMediaItem(services, { reportId, mediaId: id });
+  }
+  services.db.delete(parties).where(isParty(reportId, 'B')).run();
+}

@@ -1,0 +1,18 @@
+import { isOpen, type ReportView } from '@tutanak/domain';
+import { transact } from '../db/database.ts';
+import { Refusal } from '../http/refusal.ts';
+import type { Services } from '../services.ts';
+import { recordOutcome } from './changes.ts';
+import { viewReport } from './load.ts';
+
+/** Closes the report for both drivers. Each can still read it, with their photos and statement. */
+export function withdrawReport(services: Services, userId: string, reportId: string): ReportView {
+  return transact(services.db, () => {
+    const report = viewReport(services, userId, reportId);
+    const { myRole } = report;
+    if (report.state === 'withdrawn') return report;
+    if (!isOpen(report)) throw new Refusal('report_closed');
+
+    return { ...recordOutcome(services, reportId, { kind: 'withdrawn', by: myRole }), myRole };
+  });
+}
