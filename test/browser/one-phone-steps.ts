@@ -20,7 +20,7 @@ export async function signOnOnePhone(phone: BrowserPhone, onScreen: OnScreen = (
   await phone.tap(t('onePhone.handOver'));
 
   await onScreen('3-lent');
-  await phone.tap(t('lent.begin'));
+  await phone.tap(t('lent.unsigned.open'));
   await answerSafetyQuestions(phone);
   await phone.type(t('identity.fullName'), 'Burak Örnek');
   await phone.type(t('field.phone'), '0500 000 00 02');

@@ -18,12 +18,21 @@ export const ONE_PHONE = bilingual(
       },
     },
     lent: {
-      fillIn: 'Sıra sizde, Sürücü B',
-      fillInHint: 'Kendi bölümünüzü doldurun, tutanağı okuyun ve parmağınızla imzalayın.',
-      begin: 'Bölümümü doldur',
-      signed: 'İmzanız alındı',
-      signedHint:
-        'Telefonu sahibine verin. O da imzalayınca fotoğrafını çekeceğiniz bir makbuz görünecek. Tutanak değişirse imzanız silinir.',
+      unsigned: {
+        title: 'Sıra sizde, Sürücü B',
+        text: 'Kendi bölümünüzü doldurun, tutanağı okuyun ve parmağınızla imzalayın.',
+        open: 'Bölümümü doldur',
+      },
+      signed: {
+        title: 'İmzanız alındı',
+        text: 'Telefonu sahibine verin. O da imzalayınca makbuzun fotoğrafını çekin. Bu arada tutanak değişirse imzanız geçersiz olur.',
+        open: 'Tutanağa dön',
+      },
+      changed: {
+        title: 'Tutanak değişti',
+        text: 'Önceki imzanız artık geçerli değil. Değişenleri okuyup yeniden imzalayın.',
+        open: 'Tutanağı oku',
+      },
       takeBack: 'Telefonun sahibiyim',
       unlock: 'Telefonun sahibi olduğunuzu doğrulayın',
     },
@@ -34,7 +43,7 @@ export const ONE_PHONE = bilingual(
       visitor: 'T.C. kimlik numaram yok',
       hint: {
         national_id:
-          'Tutanakta gizlenir. Tutanağı sonra yalnızca bu numarayla sahiplenebilirsiniz.',
+          'Tutanakta gizlenir. Tutanağı kendi telefonunuzda yalnızca bu numarayla açabilirsiniz.',
         passport: 'Tutanakta gizlenir. İmzalı PDF’i diğer sürücüden alırsınız.',
       },
       saved: '{{number}} olarak kaydedildi. Değiştirmek için yeniden yazın.',
@@ -58,11 +67,11 @@ export const ONE_PHONE = bilingual(
       title: 'Makbuz',
       entry: 'Makbuzu göster',
       heading: 'Sürücü B, bu ekranın fotoğrafını çekin',
-      claim: 'Tutanağı onaylamak için bu kodu kendi telefonunuzda açıp giriş yapın.',
+      claim: 'Tutanağı onaylamak için bu kodu kendi telefonunuzla okutup giriş yapın.',
       visitor: 'İmzalı PDF’i Sürücü A size gönderecek.',
-      qr: 'Tutanağı sahiplenmek için QR kod',
+      qr: 'Tutanağı kendi telefonunuzda açmak için QR kod',
       signedAt: 'İmza zamanı',
-      fingerprint: 'Parmak izi',
+      fingerprint: 'Belgenin parmak izi',
       message: 'İmzaladığımız kaza tutanağını kendi telefonunuzda açın: {{link}}',
       signedVersion: 'İmzalı nüsha',
       signedVersionHint:
@@ -86,12 +95,21 @@ export const ONE_PHONE = bilingual(
       },
     },
     lent: {
-      fillIn: 'Your turn, driver B',
-      fillInHint: 'Fill in your own part, read the report and sign it with your finger.',
-      begin: 'Fill in my part',
-      signed: 'You have signed',
-      signedHint:
-        'Give the phone back. Once its owner has signed too, you get a receipt to photograph. If the report is changed, your signature is removed.',
+      unsigned: {
+        title: 'Your turn, driver B',
+        text: 'Fill in your own part, read the report and sign it with your finger.',
+        open: 'Fill in my part',
+      },
+      signed: {
+        title: 'You have signed',
+        text: 'Give the phone back. Once its owner has signed too, you get a receipt to photograph. Any change before then voids your signature.',
+        open: 'Back to the report',
+      },
+      changed: {
+        title: 'The report has changed',
+        text: 'Your earlier signature no longer counts. Read what changed, and sign again.',
+        open: 'Read the report',
+      },
       takeBack: 'This is my phone',
       unlock: 'Confirm that this is your phone',
     },
@@ -101,7 +119,8 @@ export const ONE_PHONE = bilingual(
       passport: 'Passport number',
       visitor: 'I have no Turkish identity number',
       hint: {
-        national_id: 'It is masked in the report. Only this number can claim the report later.',
+        national_id:
+          'It is masked in the report. Only this number can open the report on your own phone.',
         passport: 'It is masked in the report. The other driver sends you the signed PDF.',
       },
       saved: 'Saved as {{number}}. Type it again to change it.',
@@ -125,12 +144,12 @@ export const ONE_PHONE = bilingual(
       title: 'Receipt',
       entry: 'Show the receipt',
       heading: 'Driver B, take a photo of this screen',
-      claim: 'To confirm the report, open this code on your own phone and sign in.',
+      claim: 'To confirm the report, scan this code with your own phone and sign in.',
       visitor: 'Driver A will send you the signed PDF.',
       qr: 'QR code to claim the report',
       signedAt: 'Signed',
-      fingerprint: 'Fingerprint',
-      message: 'Open the accident report that we signed on your own phone: {{link}}',
+      fingerprint: 'Document fingerprint',
+      message: 'Here is the accident report that we signed. Open it to confirm it: {{link}}',
       signedVersion: 'Signed version',
       signedVersionHint: 'Signed in person on {{time}}. Later changes do not affect it.',
     },

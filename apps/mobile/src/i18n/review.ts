@@ -43,7 +43,8 @@ export const REVIEW = bilingual(
     },
     changes: {
       heading: 'Onayınızdan sonra değişenler',
-      hint: 'Geri kalan her şey aynı. Okuyup yeniden onaylayın.',
+      sinceSigning: 'İmzanızdan sonra değişenler',
+      hint: 'Bunları okumanız yeterli. Geri kalan her şey aynı.',
       before: 'Önce',
       now: 'Şimdi',
       empty: '(boş)',
@@ -105,7 +106,8 @@ export const REVIEW = bilingual(
     },
     changes: {
       heading: 'What changed since you confirmed',
-      hint: 'Everything else is the same. Read this and confirm again.',
+      sinceSigning: 'What changed since you signed',
+      hint: 'You need to read only this. Everything else is the same.',
       before: 'Before',
       now: 'Now',
       empty: '(empty)',

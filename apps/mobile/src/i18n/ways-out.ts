@@ -15,6 +15,8 @@ export const WAYS_OUT = bilingual(
           'Tutanak iki sürücü için de kapanır ve sigorta şirketine gönderilmez. Fotoğraflar ve beyanlar silinmez.',
         action: 'Tutanağı geri çek',
       },
+      withdrawUnsigned:
+        'Tutanak kapanır ve diğer sürücünün bu telefona yazdıkları silinir. Fotoğraflarınız ve beyanınız kalır.',
       withdrawing: 'Bağlantı kurulunca tutanak geri çekilecek.',
       remove: {
         title: '{{name}} çıkarılsın mı?',
@@ -65,6 +67,8 @@ export const WAYS_OUT = bilingual(
           'It closes for both drivers and does not go to the insurers. Photos and statements are kept.',
         action: 'Withdraw the report',
       },
+      withdrawUnsigned:
+        'It closes, and what the other driver entered on this phone is deleted. Your photos and statement are kept.',
       withdrawing: 'The report will be withdrawn as soon as there is a connection.',
       remove: {
         title: 'Remove {{name}}?',

@@ -15,6 +15,7 @@ const NAME: Keyboard = { autoCapitalize: 'words', autoCorrect: false };
 const NUMBER: Keyboard = { inputMode: 'numeric' };
 // Whichever separator the decimal pad offers is accepted, and so is none.
 const DATE: Keyboard = { inputMode: 'decimal' };
+const NO_AUTOFILL: Keyboard = { autoComplete: 'off', importantForAutofill: 'no' };
 
 const KEYBOARDS: Record<PartyField, Keyboard> = {
   licenceNo: CODE,
@@ -52,6 +53,8 @@ interface FieldInputProps {
   checked: boolean;
   required?: boolean;
   foreignPlate?: boolean;
+  /** Keeps the keyboard from offering the phone number and addresses of the phone's owner. */
+  forGuest?: boolean;
 }
 
 /** One typed field of a driver's section, with its label, keyboard and rule. */
@@ -62,6 +65,7 @@ export function FieldInput({
   checked,
   required = false,
   foreignPlate = false,
+  forGuest = false,
 }: FieldInputProps): ReactNode {
   const { t } = useTranslation();
   const parsed = parsePartyField(field, text, { foreignPlate });
@@ -90,6 +94,7 @@ export function FieldInput({
       hint={hints[field]}
       placeholder={KEYBOARDS[field] === DATE ? t('details.datePattern') : undefined}
       {...KEYBOARDS[field]}
+      {...(forGuest && NO_AUTOFILL)}
     />
   );
 }

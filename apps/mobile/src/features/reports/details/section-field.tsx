@@ -1,7 +1,7 @@
 import { requiredDetails, type PartyField } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useChecked } from '../steps/step-screen.tsx';
-import { ownSection } from '../sync/document.ts';
+import { isLent, ownSection } from '../sync/document.ts';
 import { fieldText, withTyping } from '../sync/edits.ts';
 import { useDocument, useEditor } from '../use-report.ts';
 import { FieldInput } from './field-input.tsx';
@@ -18,6 +18,7 @@ export function SectionField({ field, required }: SectionFieldProps): ReactNode 
   const checked = useChecked();
   const text = useDocument((document) => fieldText(document, field));
   const foreignPlate = useDocument((document) => ownSection(document).foreignPlate);
+  const lent = useDocument(isLent);
   return (
     <FieldInput
       field={field}
@@ -26,6 +27,7 @@ export function SectionField({ field, required }: SectionFieldProps): ReactNode 
       checked={checked}
       required={required ?? requiredDetails({ foreignPlate }).includes(field)}
       foreignPlate={foreignPlate}
+      forGuest={lent}
     />
   );
 }

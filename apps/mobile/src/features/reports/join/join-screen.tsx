@@ -1,14 +1,13 @@
 import { router, usePathname } from 'expo-router';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { FailureCode } from '../../../api/failure.ts';
 import { Button, EmptyState, Loading, Screen } from '../../../ui/index.ts';
-import { ExpiredNotice } from '../../auth/expired-notice.tsx';
 import { useSession } from '../../auth/use-session.ts';
 import { SafetyQuestions } from '../start/safety-questions.tsx';
+import { ObstacleNotice } from '../sync/obstacle-notice.tsx';
 import { CodeEntry } from './code-entry.tsx';
 import { Joined } from './joined.tsx';
 import { admissionIn, type Admission } from './joining.ts';
@@ -45,7 +44,6 @@ function Join({ link }: { link: Admission | null }): ReactNode {
 function Trying({ obstacle }: { obstacle: FailureCode | null }): ReactNode {
   const { t } = useTranslation();
   const { joining } = useSession();
-  const notArrived = obstacle === 'report_not_arrived';
   return (
     <Screen
       title={t('join.title')}
@@ -60,19 +58,11 @@ function Trying({ obstacle }: { obstacle: FailureCode | null }): ReactNode {
         </>
       }
     >
-      <ExpiredNotice />
-      {notArrived && (
+      <ObstacleNotice consequence={t('join.keepsTrying')} />
+      {obstacle === 'report_not_arrived' && (
         <EmptyState
           icon={Hourglass}
           title={t('failure.report_not_arrived')}
-          text={t('join.keepsTrying')}
-        />
-      )}
-      {obstacle && !notArrived && (
-        <EmptyState
-          tone="warning"
-          icon={CloudOff}
-          title={t('sync.willRetry')}
           text={t('join.keepsTrying')}
         />
       )}

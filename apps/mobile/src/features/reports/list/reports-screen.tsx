@@ -3,16 +3,15 @@ import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { Button, Chip, Column, EmptyState, Inline, ListScreen, Notice } from '../../../ui/index.ts';
+import { Button, Chip, Column, EmptyState, Inline, ListScreen } from '../../../ui/index.ts';
 import { useSession } from '../../auth/use-session.ts';
+import { ObstacleNotice } from '../sync/obstacle-notice.tsx';
 import { ReportCard } from './report-card.tsx';
 import { useReportList } from './use-report-list.ts';
 
 export function ReportsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { reportSync, syncLoop } = useSession();
-  const obstacle = useStore(syncLoop.obstacle);
+  const { reportSync } = useSession();
   const reports = useReportList();
   const [picked, setPicked] = useState<ReportState | null>(null);
   const states = REPORT_STATES.filter((state) => reports.some((report) => report.state === state));
@@ -27,9 +26,7 @@ export function ReportsScreen(): ReactNode {
       onRefresh={() => reportSync.refreshList()}
       header={
         <Column gap="md">
-          {obstacle && (
-            <Notice tone="warning" title={t('sync.willRetry')} text={t('sync.maybeOutdated')} />
-          )}
+          <ObstacleNotice consequence={t('sync.maybeOutdated')} />
           {states.length > 0 && (
             <Inline wrap>
               <Chip

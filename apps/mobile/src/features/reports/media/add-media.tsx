@@ -6,18 +6,22 @@ import Video from 'lucide-react-native/icons/video';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../api/use-action.ts';
+import { useDevice } from '../../../runtime.ts';
 import { FailureNotice, List, Loading, Row } from '../../../ui/index.ts';
 import { useSession } from '../../auth/use-session.ts';
-import { useReportId } from '../use-report.ts';
+import { useReport } from '../use-report.ts';
 
 export function AddMedia(): ReactNode {
   const { t } = useTranslation();
   const { mediaIntake } = useSession();
-  const reportId = useReportId();
+  const { location } = useDevice();
+  const { id: reportId, myRole } = useReport();
 
   const add = useAction(async (source: MediaKind | 'gallery') => {
     if (source === 'gallery') return mediaIntake.pickFromGallery(reportId);
     mediaIntake.requireRoom(reportId, source);
+    // A shot carries its place. Driver A was asked for that on starting the report.
+    if (myRole === 'B') await location.requestPermission();
     router.push(`/reports/${reportId}/camera?kind=${source}`);
   });
 

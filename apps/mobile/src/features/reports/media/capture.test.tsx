@@ -36,6 +36,17 @@ test('a denied camera offers the gallery, whose picks get no time or place', asy
   await waitFor(async () => expect(await mediaOnServer()).toMatchObject([pick, pick]));
 });
 
+test('the driver who joined is asked for the location before the camera opens', async () => {
+  await openPhotos('burak');
+  let asked = false;
+  phone.device.location.requestPermission = async () => (asked = true);
+
+  await phone.tap('Open the camera');
+
+  await screen.findByText('1 of 4');
+  expect(asked).toBe(true);
+});
+
 test('a video is recorded with a countdown', async () => {
   await openPhotos('burak');
   phone.device.camera.sees = await sampleVideo({ durationSec: 15 });

@@ -1,7 +1,6 @@
 import type { MediaItem, MediaStatus } from '@tutanak/domain';
 import type { FailureCode } from '../../../api/failure.ts';
-import { shownReport, type ReportDocument } from '../sync/document.ts';
-import { useDocument } from '../use-report.ts';
+import { isLent, shownReport, type ReportDocument } from '../sync/document.ts';
 import { asPendingItem, type OwnMedia } from './own-media.ts';
 
 /** An item as the screens show it: what the server says of it, and what this phone knows better. */
@@ -18,18 +17,14 @@ export interface Entry {
 
 type Progress = Pick<Entry, 'status' | 'percentSent' | 'failure'>;
 
-/** The report's items, and after them this phone's files that are not in it. */
-export function useEntries(): Entry[] {
-  return entriesOf(useDocument((whole) => whole));
-}
-
 export function isInReport({ status }: Entry): boolean {
   return status !== 'left_out';
 }
 
-function entriesOf(document: ReportDocument): Entry[] {
+/** The report's items, and after them the owner's files that are not in it, which no guest sees. */
+export function entriesOf(document: ReportDocument): Entry[] {
   const listed = shownReport(document).media;
-  const leftOut = document.media
+  const leftOut = (isLent(document) ? [] : document.media)
     .filter((own) => !listed.some(({ id }) => id === own.id))
     .map((own) => asPendingItem(document, own));
   const items = [...listed, ...leftOut];

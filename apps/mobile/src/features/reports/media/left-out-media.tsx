@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Section } from '../../../ui/index.ts';
-import { isInReport, useEntries } from './entries.ts';
+import { isInReport } from './entries.ts';
+import { useEntries } from './use-entries.ts';
 import { MediaGrid } from './media-grid.tsx';
 
 /** This driver's files that were dropped, found the report full, or came after it had closed. */

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, List, Notice, Text } from '../../../ui/index.ts';
 import { ReviewPart } from '../review/review-part.tsx';
-import { isInReport, useEntries } from './entries.ts';
+import { isInReport } from './entries.ts';
+import { useEntries } from './use-entries.ts';
 import { LeftOutMedia } from './left-out-media.tsx';
 import { MediaGrid } from './media-grid.tsx';
 

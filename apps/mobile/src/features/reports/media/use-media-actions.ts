@@ -21,14 +21,6 @@ export function useMediaActions(): MediaActions {
   const ask = useAsk();
   const { edit } = useEditor();
 
-  function askAbout(about: 'drop' | 'delete'): Promise<boolean> {
-    return ask({
-      title: t(`media.${about}Title`),
-      message: t(`media.${about}Message`),
-      action: t(`media.${about}`),
-    });
-  }
-
   return {
     retry(entry) {
       edit((document) =>
@@ -43,12 +35,12 @@ export function useMediaActions(): MediaActions {
       );
     },
     async drop({ item }) {
-      if (!(await askAbout('drop'))) return false;
+      if (!(await ask(t('media.drop', { returnObjects: true })))) return false;
       edit((document) => withMediaDropped(document, item.id));
       return true;
     },
     async erase({ item, path }) {
-      if (!(await askAbout('delete'))) return false;
+      if (!(await ask(t('media.delete', { returnObjects: true })))) return false;
       edit((document) => withMediaDeleted(document, item.id));
       if (path !== null) device.files.erase(path);
       return true;

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../ui/index.ts';
+import { Button, type ButtonProps } from '../../../ui/index.ts';
 import { useEditor } from '../use-report.ts';
 import { withHandover, withHolder } from './handover.ts';
 
-export function HandOverButton({ disabled }: { disabled?: boolean }): ReactNode {
+export function HandOverButton(props: Pick<ButtonProps, 'kind' | 'disabled'>): ReactNode {
   const { t } = useTranslation();
   const { edit } = useEditor();
 
@@ -14,5 +14,5 @@ export function HandOverButton({ disabled }: { disabled?: boolean }): ReactNode 
     router.dismissTo('/');
   }
 
-  return <Button label={t('onePhone.handOver')} disabled={disabled} onPress={handOver} />;
+  return <Button label={t('onePhone.handOver')} onPress={handOver} {...props} />;
 }

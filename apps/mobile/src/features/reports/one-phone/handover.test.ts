@@ -2,8 +2,11 @@ import { fingerprintOf, partyOf } from '@tutanak/domain';
 import { SECTION_A, SECTION_B } from '@tutanak/test/samples';
 import { test } from '@tutanak/test/server-test';
 import { sampleSignature } from '@tutanak/test/signing';
-import { draftReport } from '@tutanak/test/stages';
+import { completedReport, draftReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
+import { entriesOf } from '../media/entries.ts';
+import { withOwnMedia } from '../media/own-media.ts';
+import { changesSinceAgreeing } from '../review/since-agreeing.ts';
 import { newDocument, shownReport } from '../sync/document.ts';
 import { fieldText, withPartyEdit, withTyping } from '../sync/edits.ts';
 import { withGuest, withHandover, withHolder, withSignature } from './handover.ts';
@@ -47,6 +50,28 @@ test('an edit after B’s signature voids it', async ({ world }) => {
   const edited = withPartyEdit(await signedByGuest(world), { statement: 'Sonradan ekledim.' });
 
   expect(shownReport(sign(edited)).signing).toBeNull();
+});
+
+test('a guest who has to sign again is shown what changed', async ({ world }) => {
+  const edited = withPartyEdit(await signedByGuest(world), { statement: 'Sonradan ekledim.' });
+
+  expect(changesSinceAgreeing(withHolder(edited, 'B'))).toEqual([
+    { part: 'section', role: 'A', entry: 'statement' },
+  ]);
+});
+
+test('a guest is not shown what the owner once confirmed with someone else', async ({ world }) => {
+  const { report: confirmed } = await completedReport(world);
+
+  expect(changesSinceAgreeing({ ...(await lent(world)), confirmed })).toEqual([]);
+});
+
+test('a photo that the owner left out is hidden from the guest alone', async ({ world }) => {
+  const dropped = { id: 'photo', declaration: { kind: 'photo' }, transfer: { kind: 'ended' } };
+  const document = withOwnMedia(await lent(world), dropped);
+
+  expect(entriesOf(document)).toEqual([]);
+  expect(entriesOf(withHolder(document, 'A'))).toMatchObject([{ status: 'left_out' }]);
 });
 
 test('an edit after both signatures leaves the signed version as it was', async ({ world }) => {

@@ -1,5 +1,6 @@
 import {
   BLANK_SECTION,
+  contentOf,
   fingerprintOf,
   signedVersionOf,
   type Role,
@@ -34,11 +35,12 @@ export function withGuest(document: ReportDocument, change: Partial<Guest>): Rep
   return { ...document, handover: { ...handover, guest: { ...handover.guest, ...change } } };
 }
 
-/** Null too once the report differs from what B signed. */
-export function guestSignature(document: ReportDocument): Signature | null {
+/** B's signature counts only while the report is what they signed. */
+export function guestProgress(document: ReportDocument): 'unsigned' | 'signed' | 'changed' {
   const signed = document.handover?.guestSigned;
-  if (!signed) return null;
-  return signed.fingerprint === fingerprintOf(shownReport(document)) ? signed.signature : null;
+  if (!signed) return 'unsigned';
+  const stands = fingerprintOf(signed.content) === fingerprintOf(shownReport(document));
+  return stands ? 'signed' : 'changed';
 }
 
 /** Whoever holds the phone signs. B is first, and A's signature then freezes the signed version. */
@@ -50,13 +52,12 @@ export function withSignature(
   const { handover } = document;
   const report = shownReport(document);
   if (handover?.holder === 'B') {
-    const guestSigned = { signature, fingerprint: fingerprintOf(report) };
+    const guestSigned = { signature, content: contentOf(report) };
     return { ...document, handover: { ...handover, guestSigned } };
   }
 
-  const ofGuest = guestSignature(document);
-  if (!handover || !ofGuest) return document;
-  const version = signedVersionOf(report, { A: signature, B: ofGuest }, now);
+  if (!handover?.guestSigned || guestProgress(document) !== 'signed') return document;
+  const version = signedVersionOf(report, { A: signature, B: handover.guestSigned.signature }, now);
   const claimable = handover.guest.idKind === 'national_id';
   return { ...document, handover: null, unsentSigning: { version, claimable } };
 }

@@ -1,4 +1,5 @@
 import { maskId, parseFullName, parseNationalId, parsePassportNo } from '@tutanak/domain';
+import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../api/use-action.ts';
@@ -7,7 +8,7 @@ import { Card, Chip, FailureNotice, Inline, TextField } from '../../../ui/index.
 import { SectionField } from '../details/section-field.tsx';
 import { SafetyQuestions } from '../start/safety-questions.tsx';
 import { StepScreen, useChecked } from '../steps/step-screen.tsx';
-import type { Guest } from '../sync/document.ts';
+import { isLent, type Guest } from '../sync/document.ts';
 import { useDocument, useEditor, useReportId } from '../use-report.ts';
 import { withReport } from '../with-report.tsx';
 import { guestIdEntry } from './guest-id.ts';
@@ -20,10 +21,14 @@ export const IdentityScreen = withReport(IdentityStep, { editing: true });
 function IdentityStep(): ReactNode {
   const { t } = useTranslation();
   const { current, edit } = useEditor();
+  const reportId = useReportId();
+  const lent = useDocument(isLent);
   const [isFirstVisit] = useState(() => !current().handover?.guest.fullName);
   const idKind = useDocument(({ handover }) => handover?.guest.idKind ?? 'national_id');
   const otherKind = idKind === 'passport' ? 'national_id' : 'passport';
 
+  // The fingerprint covers only the masked number, so it would not show the owner replacing it.
+  if (!lent) return <Redirect href={`/reports/${reportId}`} />;
   const form = (
     <StepScreen step="identity">
       <Card>
@@ -66,6 +71,7 @@ function NameField(): ReactNode {
       onChangeText={type}
       error={checked && !name.ok ? t(`fault.${name.reason}`) : null}
       autoCapitalize="words"
+      autoComplete="off"
       autoCorrect={false}
     />
   );

@@ -1,15 +1,23 @@
 import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import FilePen from 'lucide-react-native/icons/file-pen';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAction } from '../../../api/use-action.ts';
 import { useDevice } from '../../../runtime.ts';
-import { Button, EmptyState, Screen } from '../../../ui/index.ts';
+import { Button, EmptyState, FailureNotice, Screen } from '../../../ui/index.ts';
 import { openStep } from '../steps/navigation.ts';
 import { nextStep } from '../steps/steps.ts';
 import { useDocument, useEditor, useReportId } from '../use-report.ts';
-import { guestSignature, withHolder } from './handover.ts';
+import { guestProgress, withHolder } from './handover.ts';
+
+const LOOKS = {
+  unsigned: { tone: 'info', icon: UserPen },
+  changed: { tone: 'warning', icon: FilePen },
+  signed: { tone: 'success', icon: CircleCheck },
+} as const;
 
 /**
  * What driver B sees in place of the owner's screens. Setting a title redraws the navigator, which
@@ -22,13 +30,18 @@ function Lent(): ReactNode {
   const { screenLock } = useDevice();
   const { current, edit } = useEditor();
   const reportId = useReportId();
-  const signed = useDocument((document) => guestSignature(document) !== null);
+  const progress = useDocument(guestProgress);
+  const signed = progress === 'signed';
 
-  async function takeBack(): Promise<void> {
+  const takeBack = useAction(async () => {
     if (!(await screenLock.isOwner(t('lent.unlock')))) return;
     edit((document) => withHolder(document, 'A'));
     router.push(`/reports/${reportId}`);
     openStep(reportId, 'review');
+  });
+
+  function openOwnPart(): void {
+    openStep(reportId, progress === 'unsigned' ? nextStep(current()) : 'review');
   }
 
   return (
@@ -36,31 +49,24 @@ function Lent(): ReactNode {
       title={t('report.title')}
       footer={
         <>
+          <FailureNotice failure={takeBack.failure} />
+          {signed && <Button kind="plain" label={t('lent.signed.open')} onPress={openOwnPart} />}
           <Button
             kind={signed ? 'primary' : 'plain'}
             icon={LockKeyhole}
             label={t('lent.takeBack')}
-            onPress={takeBack}
+            busy={takeBack.busy}
+            onPress={takeBack.run}
           />
-          {!signed && (
-            <Button
-              label={t('lent.begin')}
-              onPress={() => openStep(reportId, nextStep(current()))}
-            />
-          )}
+          {!signed && <Button label={t(`lent.${progress}.open`)} onPress={openOwnPart} />}
         </>
       }
     >
-      {signed ? (
-        <EmptyState
-          tone="success"
-          icon={CircleCheck}
-          title={t('lent.signed')}
-          text={t('lent.signedHint')}
-        />
-      ) : (
-        <EmptyState icon={UserPen} title={t('lent.fillIn')} text={t('lent.fillInHint')} />
-      )}
+      <EmptyState
+        {...LOOKS[progress]}
+        title={t(`lent.${progress}.title`)}
+        text={t(`lent.${progress}.text`)}
+      />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { phone, world } from '@tutanak/test/app';
-import { SECTION_A } from '@tutanak/test/samples';
+import { SECTION_A, SECTION_B } from '@tutanak/test/samples';
 import { draftReport, signedReport } from '@tutanak/test/stages';
+import { withGuest } from './handover.ts';
 
 async function handOver() {
   const { driverA, report } = await draftReport(world);
@@ -16,6 +17,14 @@ async function typeIdentityNumber(typed) {
   await phone.tap('Fill in my part');
   await phone.answerSafetyQuestions();
   await phone.fill('Turkish identity number', typed);
+}
+
+async function reviewAsGuest({ id }) {
+  const section = { ...SECTION_B, phone: '+905000000002' };
+  const guest = { fullName: 'Burak Örnek', maskedId: '22*******20', section };
+  const { reports } = phone.runtime.auth.session.getState();
+  await act(() => reports.edit(id, (document) => withGuest(document, guest)));
+  await phone.tap('Fill in my part');
 }
 
 test('a guest who restarts the app at the owner’s policies is turned back', async () => {
@@ -61,6 +70,18 @@ test('a mistyped identity number is pointed out', async () => {
   await phone.tap('Continue');
 
   expect(screen.getByText(/One of the digits is wrong/)).toBeOnTheScreen();
+});
+
+test('a report that changes after the guest has read it cannot be signed unread', async () => {
+  const report = await handOver();
+  await reviewAsGuest(report);
+  await phone.tap('Go on to sign');
+  await screen.findByLabelText('Signature pad');
+
+  await (await world.signIn('ayse')).saveParty(report, { statement: 'From my tablet.' });
+
+  expect(await screen.findByText('The report has changed')).toBeOnTheScreen();
+  expect(screen.queryByLabelText('Signature pad')).toBeNull();
 });
 
 test('someone else who opens the claim link is told why it is not theirs', async () => {

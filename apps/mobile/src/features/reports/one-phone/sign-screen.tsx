@@ -1,9 +1,10 @@
-import { partyOf, type Signature } from '@tutanak/domain';
-import { router, Stack } from 'expo-router';
+import { fingerprintOf, partyOf, type Signature } from '@tutanak/domain';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
+import FilePen from 'lucide-react-native/icons/file-pen';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../runtime.ts';
-import { Button, FieldError, Screen, Section } from '../../../ui/index.ts';
+import { Button, EmptyState, FieldError, Screen, Section } from '../../../ui/index.ts';
 import { useEditor, useReport } from '../use-report.ts';
 import { withReport } from '../with-report.tsx';
 import { withSignature } from './handover.ts';
@@ -12,7 +13,33 @@ import { SignaturePad } from './signature-pad.tsx';
 // More than a stray touch leaves.
 const LEAST_POINTS = 8;
 
-export const SignScreen = withReport(Sign, { editing: true });
+export const SignScreen = withReport(SignWhatWasRead, { editing: true });
+
+/** Review hands on the fingerprint of what it showed. An edit can still arrive, as from A's tablet. */
+function SignWhatWasRead(): ReactNode {
+  const { t } = useTranslation();
+  const { read } = useLocalSearchParams<{ read?: string }>();
+  const report = useReport();
+  if (read === fingerprintOf(report)) return <Sign key={report.myRole} />;
+  return (
+    <Screen
+      title={t('signature.title')}
+      footer={
+        <Button
+          label={t('lent.changed.open')}
+          onPress={() => router.dismissTo(`/reports/${report.id}/review`)}
+        />
+      }
+    >
+      <EmptyState
+        tone="warning"
+        icon={FilePen}
+        title={t('lent.changed.title')}
+        text={t('signature.readFirst')}
+      />
+    </Screen>
+  );
+}
 
 function Sign(): ReactNode {
   const { t } = useTranslation();

@@ -1,40 +1,52 @@
+import { fingerprintOf } from '@tutanak/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Text } from '../../../ui/index.ts';
 import { lacking } from '../review/lacking.ts';
+import { changesSinceAgreeing } from '../review/since-agreeing.ts';
+import { changeStep } from '../steps/navigation.ts';
 import { needsMending } from '../steps/steps.ts';
-import { isLent } from '../sync/document.ts';
+import { isLent, shownReport } from '../sync/document.ts';
 import { useDocument } from '../use-report.ts';
 import { HandOverButton } from './hand-over-button.tsx';
-import { guestSignature } from './handover.ts';
+import { guestProgress } from './handover.ts';
 
 /** Review's footer on one phone, in place of Confirm and Submit. */
 export function SigningButtons(): ReactNode {
   const { t } = useTranslation();
   const document = useDocument((whole) => whole);
+  const report = shownReport(document);
   const missing = lacking(document);
-  const awaitsGuest = !isLent(document) && !guestSignature(document);
-  const page = needsMending(document, 'identity') ? 'identity' : 'sign';
+  const lent = isLent(document);
+  const progress = guestProgress(document);
+  const signsNext = lent || progress === 'signed';
 
   function status(): string {
-    if (!awaitsGuest) return t('signature.readFirst');
-    return t(document.handover?.guestSigned ? 'signature.changedSince' : 'signature.guestFirst');
+    if (!signsNext)
+      return t(progress === 'changed' ? 'signature.changedSince' : 'signature.guestFirst');
+    if (changesSinceAgreeing(document).length > 0) return t('review.changesAbove');
+    return t('signature.readFirst');
+  }
+
+  function goOnToSign(): void {
+    if (lent && needsMending(document, 'identity')) changeStep(report.id, 'identity');
+    else router.push(`/reports/${report.id}/sign?read=${fingerprintOf(report)}`);
   }
 
   return (
     <>
-      <Text variant="caption" colour="muted" centred>
+      <Text variant="caption" colour="muted" centred aria-live="polite">
         {status()}
       </Text>
-      {awaitsGuest ? (
-        <HandOverButton disabled={missing.some(({ role }) => role === 'A')} />
-      ) : (
-        <Button
-          label={t('signature.open')}
-          disabled={missing.length > 0}
-          onPress={() => router.push(`/reports/${document.server.id}/${page}`)}
+      {!lent && (
+        <HandOverButton
+          kind={signsNext ? 'plain' : 'primary'}
+          disabled={missing.some(({ role }) => role === 'A')}
         />
+      )}
+      {signsNext && (
+        <Button label={t('signature.open')} disabled={missing.length > 0} onPress={goOnToSign} />
       )}
     </>
   );

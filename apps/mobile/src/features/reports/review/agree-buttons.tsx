@@ -11,7 +11,7 @@ import { hasUnsentContent, shownReport } from '../sync/document.ts';
 import { useDocument } from '../use-report.ts';
 import { confirmReport, submitReport } from './agree.ts';
 import { lacking } from './lacking.ts';
-import { changesSinceConfirming } from './since-confirming.ts';
+import { changesSinceAgreeing } from './since-agreeing.ts';
 
 export function AgreeButtons(): ReactNode {
   const { t } = useTranslation();
@@ -37,7 +37,7 @@ export function AgreeButtons(): ReactNode {
     if (!ready) return t('review.unsent');
     if (confirmed) return t('review.bothConfirmed');
     // These two appear at the top, perhaps while the driver is reading far below.
-    if (changesSinceConfirming(document).length > 0) return t('review.changesAbove');
+    if (changesSinceAgreeing(document).length > 0) return t('review.changesAbove');
     if (doubtsAbout(report).length > 0) return t('review.doubtsAbove');
     return t('review.notAnAdmission');
   }

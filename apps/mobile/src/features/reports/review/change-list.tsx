@@ -21,23 +21,27 @@ import {
   type Fact,
 } from '../../../ui/index.ts';
 import { SketchPicture } from '../sketch/sketch-picture.tsx';
-import { shownReport } from '../sync/document.ts';
+import { isLent, shownReport } from '../sync/document.ts';
 import { useDocument } from '../use-report.ts';
 import { sceneFact, sectionFact } from './facts.ts';
-import { changesSinceConfirming } from './since-confirming.ts';
+import { changesSinceAgreeing, lastAgreed } from './since-agreeing.ts';
 
 const MOMENTS = ['before', 'now'] as const;
 type Versions = Record<(typeof MOMENTS)[number], ReportContent>;
 
-/** Once an edit has cleared this driver's confirmation, they need to read only this again. */
+/** Once an edit has cleared their confirmation or signature, a driver needs to read only this again. */
 export function ChangeList(): ReactNode {
   const { t } = useTranslation();
   const document = useDocument((whole) => whole);
-  const changes = changesSinceConfirming(document);
-  if (!document.confirmed || changes.length === 0) return null;
-  const versions = { before: document.confirmed, now: shownReport(document) };
+  const changes = changesSinceAgreeing(document);
+  const before = lastAgreed(document);
+  if (!before || changes.length === 0) return null;
+  const versions = { before, now: shownReport(document) };
   return (
-    <Section title={t('changes.heading')} hint={t('changes.hint')}>
+    <Section
+      title={t(isLent(document) ? 'changes.sinceSigning' : 'changes.heading')}
+      hint={t('changes.hint')}
+    >
       <List>
         {changes.map((change) => (
           <ChangeRow key={JSON.stringify(change)} change={change} versions={versions} />

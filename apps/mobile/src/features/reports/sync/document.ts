@@ -38,7 +38,7 @@ export interface Handover {
   guest: Guest;
   /** The half-typed text of the driver who is not holding the phone. */
   setAside: HalfTyped;
-  guestSigned: { signature: Signature; fingerprint: string } | null;
+  guestSigned: { signature: Signature; content: ReportContent } | null;
 }
 
 /** All that the phone keeps about one report. */

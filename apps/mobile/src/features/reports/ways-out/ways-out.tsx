@@ -18,7 +18,7 @@ const QUESTIONS = { delete: 'waysOut.deleteDraft', withdraw: 'waysOut.withdraw' 
 export function WaysOut(): ReactNode {
   const { t } = useTranslation();
   const ask = useAsk();
-  const { edit } = useEditor();
+  const { current, edit } = useEditor();
   const report = useReport();
   const withdrawing = useDocument(({ request }) => request?.kind === 'withdraw');
   const separation = useSeparation();
@@ -28,7 +28,8 @@ export function WaysOut(): ReactNode {
 
   async function end(): Promise<void> {
     const question = t(QUESTIONS[ending], { returnObjects: true });
-    if (!(await ask(question))) return;
+    const message = current().handover ? t('waysOut.withdrawUnsigned') : question.message;
+    if (!(await ask({ ...question, message }))) return;
     await discardHandover();
     edit((document) => ({ ...document, request: { kind: ending } }));
     if (ending === 'delete') router.back();

@@ -6,7 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Button, FailureNotice, Inline, Notice, Text, Touchable } from '../../../../ui/index.ts';
 import { useReport } from '../../use-report.ts';
-import { isInReport, useEntries, type Entry } from '../entries.ts';
+import { isInReport, type Entry } from '../entries.ts';
+import { useEntries } from '../use-entries.ts';
 import { nameOf } from '../media-status.tsx';
 import { Thumbnail } from '../thumbnail.tsx';
 import { useMediaActions } from '../use-media-actions.ts';
@@ -28,13 +29,17 @@ export function EntryActions({ entry }: { entry: Entry }): ReactNode {
       {isAwaited && <FailureNotice failure={entry.failure} onRetry={() => retry(entry)} />}
       {!isInReport(entry) && isOwn && isOpen(report) && <WayIn entry={entry} />}
       {isRemovable && isAwaited && (
-        <Button kind="secondary" label={t('media.drop')} onPress={() => leaveAfter(drop(entry))} />
+        <Button
+          kind="secondary"
+          label={t('media.drop.action')}
+          onPress={() => leaveAfter(drop(entry))}
+        />
       )}
       {isRemovable && isOwn && (
         <Button
           kind="plainDanger"
           icon={Trash}
-          label={t('media.delete')}
+          label={t('media.delete.action')}
           onPress={() => leaveAfter(erase(entry))}
         />
       )}
