@@ -22,7 +22,9 @@ export function Facts({ facts }: { facts: Fact[] }): ReactNode {
             <Text variant="caption" colour="muted" style={labelRoom}>
               {label}
             </Text>
-            <Text variant="strong">{value}</Text>
+            <Text variant="strong" style={styles.value}>
+              {value}
+            </Text>
           </View>
         ))}
     </View>
@@ -38,4 +40,5 @@ const styles = StyleSheet.create({
     alignItems: 'baseline',
     columnGap: SPACE.lg,
   },
+  value: { maxWidth: '100%' },
 });

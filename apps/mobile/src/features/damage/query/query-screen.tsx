@@ -31,6 +31,8 @@ const MAIN_BUTTON = {
 export function QueryScreen(): ReactNode {
   const { t } = useTranslation();
   const { typed, step, busy, failure, type, proceed } = useQueryForm();
+  // With large text the hints would push the vehicle that is to be confirmed off the screen.
+  const showsHints = step.kind !== 'confirming';
 
   function fault(): string | null {
     if (step.kind === 'doubted') return t('damageQuery.doubted');
@@ -49,10 +51,13 @@ export function QueryScreen(): ReactNode {
         </>
       }
     >
-      <Section title={t('damageQuery.headline')} hint={t('damageQuery.explanation')}>
+      <Section
+        title={t('damageQuery.headline')}
+        hint={showsHints ? t('damageQuery.explanation') : undefined}
+      >
         <TextField
           label={t('damageQuery.field')}
-          hint={t('damageQuery.fieldHint')}
+          hint={showsHints ? t('damageQuery.fieldHint') : undefined}
           value={typed}
           onChangeText={type}
           error={fault()}
