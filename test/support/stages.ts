@@ -1,3 +1,4 @@
+import type { SampleFile } from './media.ts';
 import { SECTION_A, SECTION_B } from './samples.ts';
 import { sampleSignedVersion } from './signing.ts';
 import type { World } from './world.ts';
@@ -45,4 +46,12 @@ export async function signedReport(world: World) {
   const stage = await draftReport(world);
   const signedVersion = sampleSignedVersion(await stage.driverA.saveParty(stage.report, SECTION_A));
   return { ...stage, signedVersion, report: await stage.driverA.sign(stage.report, signedVersion) };
+}
+
+/** The signed version names a photo that Ayşe's phone has not declared yet. */
+export async function signedAheadOf(world: World, photo: SampleFile) {
+  const stage = await draftReport(world);
+  const media = [{ ...photo.declaration, id: photo.id, role: 'A' as const }];
+  const signedVersion = sampleSignedVersion({ ...stage.report, media });
+  return { ...stage, report: await stage.driverA.sign(stage.report, signedVersion) };
 }

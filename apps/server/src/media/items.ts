@@ -6,6 +6,7 @@ import {
   wasSignedFor,
   type DeclarationAnswer,
   type MediaDeclaration,
+  type ReportContent,
   type ReportView,
 } from '@tutanak/domain';
 import { transact } from '../db/database.ts';
@@ -15,6 +16,7 @@ import { recordEdit, recordProgress } from '../reports/changes.ts';
 import { eraseMediaItem } from '../reports/erasure.ts';
 import { viewReport } from '../reports/load.ts';
 import type { Services } from '../services.ts';
+import { loadSignedVersion } from '../signing/load.ts';
 import { requireDiskSpace, resumeOffset } from './files.ts';
 import { findItem, markRemoved, wasRemoved, type MediaKey } from './rows.ts';
 import { signedUploadUrl } from './upload-url.ts';
@@ -48,7 +50,8 @@ function takeSlot(
   if (!isOpen(report) && !isOwed) throw new Refusal('report_closed');
   const broken = brokenLimit(declaration);
   if (broken) throw new Refusal(broken);
-  if (freeSlots(report.media, declaration.kind) === 0) {
+  const promised = wasSignedFor(report, key.mediaId) ? [] : signedButUndeclared(services, report);
+  if (freeSlots([...report.media, ...promised], declaration.kind) === 0) {
     throw new Refusal(`${declaration.kind}_limit`);
   }
   requireDiskSpace(services, declaration.sizeBytes);
@@ -84,4 +87,12 @@ export function removeItem(services: Services, userId: string, key: MediaKey): R
 /** The signed version arrives ahead of its media, whose ids are A's to declare or give up. */
 function refuseSignedIdToB(report: ReportView, { mediaId }: MediaKey): void {
   if (report.myRole === 'B' && wasSignedFor(report, mediaId)) throw new Refusal('report_signed');
+}
+
+function signedButUndeclared(services: Services, report: ReportView): ReportContent['media'] {
+  if (!report.signing) return [];
+  return loadSignedVersion(services, report.id).content.media.filter(({ id }) => {
+    const key = { reportId: report.id, mediaId: id };
+    return !findItem(services, key) && !wasRemoved(services, key);
+  });
 }

@@ -3,20 +3,13 @@ import { downloadPdf, pdfImages, pdfPages, pdfStrokeLengths, pdfText } from '@tu
 import { SECTION_A, SECTION_B } from '@tutanak/test/samples';
 import { test } from '@tutanak/test/server-test';
 import { sampleSignedVersion } from '@tutanak/test/signing';
-import { completedReport, draftReport, signedReport } from '@tutanak/test/stages';
+import { completedReport, draftReport, signedAheadOf, signedReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
+
+const photo = await samplePhoto();
 
 function signed(driver, report) {
   return downloadPdf(driver, report, 'pdf/signed');
-}
-
-/** The signed version names a photo that the server has not heard of yet. */
-async function signedAheadOfPhoto(world) {
-  const { driverA, report } = await draftReport(world);
-  const photo = await samplePhoto();
-  const media = [{ ...photo.declaration, id: photo.id, role: 'A' }];
-  await driverA.sign(report, sampleSignedVersion({ ...report, media }));
-  return { driverA, report, photo };
 }
 
 test('every page says that driver B’s identity was not verified', async ({ world }) => {
@@ -72,7 +65,7 @@ test('a report that nobody signed has none', async ({ world }) => {
 });
 
 test('a photo that has not arrived is listed by its hash as on its way', async ({ world }) => {
-  const { driverA, report, photo } = await signedAheadOfPhoto(world);
+  const { driverA, report } = await signedAheadOf(world, photo);
 
   const text = pdfText(await signed(driverA, report));
 
@@ -81,14 +74,14 @@ test('a photo that has not arrived is listed by its hash as on its way', async (
 });
 
 test('a signed photo is shown once it arrives', async ({ world }) => {
-  const { driverA, report, photo } = await signedAheadOfPhoto(world);
+  const { driverA, report } = await signedAheadOf(world, photo);
   await uploadMedia(driverA, report, photo);
 
   expect(pdfImages(await signed(driverA, report))).toHaveLength(1);
 });
 
 test('another picture under a signed photo’s id is not shown', async ({ world }) => {
-  const { driverA, report, photo } = await signedAheadOfPhoto(world);
+  const { driverA, report } = await signedAheadOf(world, photo);
   await uploadMedia(driverA, report, { ...(await samplePhoto()), id: photo.id });
 
   expect(pdfImages(await signed(driverA, report))).toEqual([]);
