@@ -10,7 +10,7 @@ import { FakeAuthProvider } from './fake-auth.ts';
 import { FakeInsurer } from './insurer/fake-insurer.ts';
 import { MailOutbox, PushOutbox } from './outbox.ts';
 
-export interface DevServices extends Services {
+interface DevServices extends Services {
   authProvider: FakeAuthProvider;
   insurer: FakeInsurer;
   mailer: MailOutbox;

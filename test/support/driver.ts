@@ -53,6 +53,12 @@ export class Driver {
     throw Object.assign(error, body, { status: response.status });
   }
 
+  async download(path: string) {
+    const response = await this.request('GET', path);
+    if (!response.ok) throw Object.assign(new Error(`GET ${path}`), { status: response.status });
+    return Buffer.from(await response.arrayBuffer());
+  }
+
   startReport({
     id = randomUUID() as string,
     joinCode = makeJoinCode(randomBytes),

@@ -9,7 +9,6 @@ import {
 } from 'mediabunny';
 import sharp from 'sharp';
 import type { Driver } from './driver.ts';
-import { download } from './pdf.ts';
 
 type Identified = { id: string };
 
@@ -119,5 +118,5 @@ export async function addPhoto(driver: Driver, report: Identified) {
 }
 
 export function downloadMedia(driver: Driver, report: Identified, item: Identified) {
-  return download(driver, mediaUrl(report, item));
+  return driver.download(mediaUrl(report, item));
 }

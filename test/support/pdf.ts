@@ -3,14 +3,8 @@ import type { Driver } from './driver.ts';
 
 // PDFs are read back with poppler, as another program at an insurer would read them.
 
-export async function download(driver: Driver, path: string) {
-  const response = await driver.request('GET', path);
-  if (!response.ok) throw Object.assign(new Error(`GET ${path}`), { status: response.status });
-  return Buffer.from(await response.arrayBuffer());
-}
-
 export function downloadPdf(driver: Driver, report: { id: string }, route = 'pdf') {
-  return download(driver, `/v1/reports/${report.id}/${route}`);
+  return driver.download(`/v1/reports/${report.id}/${route}`);
 }
 
 /** Each page's text in the order it was drawn, with one space for every run of white space. */

@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@tutanak/domain';
 import { eraseNextAccount } from './account/deletion.ts';
-import { eraseDueFiles } from './reports/erasure.ts';
 import { eraseReportsPastRetention } from './account/retention.ts';
 import { eraseExpiredSecrets } from './auth/expiry.ts';
 import { eraseUnsavedQueries } from './damage/erasure.ts';
@@ -9,6 +8,7 @@ import { reportFailure } from './monitoring/report-failure.ts';
 import { sendDueMails } from './notices/send-mails.ts';
 import { sendDuePushes } from './notices/send-pushes.ts';
 import { eraseOldQuotaUses } from './quotas/quotas.ts';
+import { eraseDueFiles } from './reports/erasure.ts';
 import type { Services } from './services.ts';
 import { DELIVERIES_AT_ONCE, deliverNextSubmission } from './submissions/deliver.ts';
 import { alertOverdueSubmissions } from './submissions/overdue.ts';

@@ -1,6 +1,8 @@
 import { HOUR, partyOf } from '@tutanak/domain';
 import { eraseAccount, giveEmail } from '@tutanak/test/account';
+import { savedQuery } from '@tutanak/test/buyer';
 import { addPhoto, declareMedia, downloadMedia, putChunk, sampleVideo } from '@tutanak/test/media';
+import { policyholder } from '@tutanak/test/policyholder';
 import { SECTION_A, SECTION_B } from '@tutanak/test/samples';
 import { test } from '@tutanak/test/server-test';
 import {
@@ -19,10 +21,9 @@ describe('erasing an account', () => {
     const report = await ayse.saveParty(await ayse.startReport(), SECTION_A);
     const photo = await addPhoto(ayse, report);
     await giveEmail(world, ayse);
-    await ayse.call('GET', '/v1/policies');
-    const query = { inputType: 'plate', inputValue: '34ABC12' };
-    const { id } = await ayse.call('POST', '/v1/damage-queries', query);
-    await ayse.call('PUT', `/v1/damage-queries/${id}/saved`);
+    const { remind, traffic } = await policyholder(world);
+    await remind(traffic);
+    await savedQuery(ayse, '34ABC12');
     const hers = [
       ayse.session.account.id,
       'Ayşe Deneme',

@@ -7,7 +7,7 @@ import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
 import { accessTokenReader } from './access-token.ts';
 
-export interface Caller {
+interface Caller {
   userId: string;
   sessionId: string;
 }

@@ -5,7 +5,7 @@ import { readReply } from '../http/read-reply.ts';
 import type { AuthProvider } from './auth-provider.ts';
 import { readIdentity } from './read-identity.ts';
 
-export interface EdevletSettings {
+interface EdevletSettings {
   url: string;
   clientId: string;
   clientSecret: string;

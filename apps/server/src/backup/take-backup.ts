@@ -12,7 +12,7 @@ const MORE_THAN_ANY_REPORT_CHANGES = 1_000_000;
 const UNFINISHED = '.unfinished';
 const BACKUP_NAME = /^tutanak-\d{8}T\d{9}Z(\.unfinished)?$/;
 
-export interface Backup {
+interface Backup {
   /** A whole data directory: a copy of it is a restored server's DATA_DIR. */
   folder: string;
   /** Files that the database names and the server's disk does not have. */

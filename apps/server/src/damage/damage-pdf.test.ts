@@ -1,12 +1,12 @@
 import { queryPlate, USED_CARS } from '@tutanak/test/buyer';
-import { download, overlappingWords, pdfText } from '@tutanak/test/pdf';
+import { overlappingWords, pdfText } from '@tutanak/test/pdf';
 import { test } from '@tutanak/test/server-test';
 import { expect } from 'vitest';
 
 async function pdfOf(world, plate, language = 'tr') {
   const buyer = await world.signIn('ayse');
   const { id } = await queryPlate(buyer, plate);
-  return download(buyer, `/v1/damage-queries/${id}/pdf?language=${language}`);
+  return buyer.download(`/v1/damage-queries/${id}/pdf?language=${language}`);
 }
 
 test('the PDF holds the vehicle, its events, parts and gaps in cover', async ({ world }) => {

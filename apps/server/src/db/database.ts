@@ -4,6 +4,7 @@ import Sqlite from 'better-sqlite3';
 import { sql, type Column, type SQL } from 'drizzle-orm';
 import { drizzle, type BetterSQLite3Database } from 'drizzle-orm/better-sqlite3';
 import { migrate } from 'drizzle-orm/better-sqlite3/migrator';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 
 export type Database = BetterSQLite3Database & { $client: Sqlite.Database };
 
@@ -43,6 +44,11 @@ export function transact<Result>(db: Database, work: () => Result): Result {
 export function eraseForGood(db: Database, work: () => void): void {
   transact(db, work);
   db.$client.pragma('wal_checkpoint(TRUNCATE)');
+}
+
+/** For due work. It reads first, since a delete takes the write lock even when it finds nothing. */
+export function deleteIfAny(db: Database, table: SQLiteTable, which: SQL | undefined): void {
+  if (db.select().from(table).where(which).get()) db.delete(table).where(which).run();
 }
 
 /** Prepares a module's hot queries once per database. */

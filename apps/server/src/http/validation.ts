@@ -40,6 +40,8 @@ export function oneOf(values: readonly string[]): Joi.StringSchema {
 /** Lower case only, since ids name rows and files. */
 export const uuid = Joi.string().pattern(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/);
 
+export const sha256 = Joi.string().pattern(/^[\da-f]{64}$/);
+
 export const day = parsedBy(parseDay);
 
 export const instant = parsedBy(parseInstant);

@@ -1,5 +1,6 @@
 import { DAY, instantAfter, type ErrorCode } from '@tutanak/domain';
 import { and, count, eq, gt, lt } from 'drizzle-orm';
+import { deleteIfAny } from '../db/database.ts';
 import { quotaUses } from '../db/schema/quotas.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
@@ -34,7 +35,5 @@ export function spendQuota({ db, now }: Services, userId: string, quota: Quota):
 }
 
 export function eraseOldQuotaUses({ db }: Services, now: Date): void {
-  const isOld = lt(quotaUses.usedAt, instantAfter(now, -DAY));
-  // Read first, since a delete takes the write lock even when it finds nothing.
-  if (db.select().from(quotaUses).where(isOld).get()) db.delete(quotaUses).where(isOld).run();
+  deleteIfAny(db, quotaUses, lt(quotaUses.usedAt, instantAfter(now, -DAY)));
 }

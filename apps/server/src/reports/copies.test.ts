@@ -1,5 +1,5 @@
 import { readdir } from 'node:fs/promises';
-import { downloadMedia, samplePhoto, uploadMedia } from '@tutanak/test/media';
+import { addPhoto, downloadMedia, uploadMedia } from '@tutanak/test/media';
 import { test } from '@tutanak/test/server-test';
 import { completedReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
@@ -7,10 +7,9 @@ import { reportFolder } from './files.ts';
 
 async function photographedReport(world) {
   const stage = await completedReport(world);
-  const [photoOfA, photoOfB] = [await samplePhoto(), await samplePhoto()];
-  await uploadMedia(stage.driverA, stage.report, photoOfA);
-  const report = await uploadMedia(stage.driverB, stage.report, photoOfB);
-  return { ...stage, report, photoOfA, photoOfB };
+  const photoOfA = await addPhoto(stage.driverA, stage.report);
+  const photoOfB = await addPhoto(stage.driverB, stage.report);
+  return { ...stage, report: await stage.driverA.read(stage.report), photoOfA, photoOfB };
 }
 
 test('a removed driver finds their photo in their own report', async ({ world }) => {

@@ -9,7 +9,7 @@ import type { ExpoPushOptions } from '../push/expo-push-sender.ts';
 import type { Settings } from '../services.ts';
 import { variables } from './variables.ts';
 
-export interface ProductionSettings extends Settings {
+interface ProductionSettings extends Settings {
   listen: { host: string; port: number };
   logLevel: string;
   signIn: OidcSettings & { provider: 'edevlet' | 'oidc' };

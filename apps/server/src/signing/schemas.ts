@@ -1,6 +1,5 @@
 import {
   MAX_SIGNATURE_POINTS,
-  MEDIA_KINDS,
   MEDIA_LIMITS,
   parseFullName,
   parseNationalId,
@@ -9,10 +8,9 @@ import {
   type Signature,
 } from '@tutanak/domain';
 import Joi from 'joi';
-import { instant, oneOf, parsedBy, uuid } from '../http/validation.ts';
-import { coordinates, partySection, scene } from '../reports/schemas.ts';
-
-const sha256 = Joi.string().pattern(/^[\da-f]{64}$/);
+import { instant, oneOf, parsedBy, sha256, uuid } from '../http/validation.ts';
+import { mediaFacts } from '../media/schemas.ts';
+import { partySection, scene } from '../reports/schemas.ts';
 
 const point = Joi.array().ordered(
   Joi.number().integer().min(0).max(SIGNATURE_BOX.width).required(),
@@ -26,14 +24,7 @@ const signature = Joi.array()
     strokes.flat().length > MAX_SIGNATURE_POINTS ? helpers.error('array.max') : strokes,
   );
 
-const mediaItem = Joi.object({
-  id: uuid,
-  role: oneOf(['A']),
-  kind: oneOf(MEDIA_KINDS),
-  sha256,
-  takenAt: instant.allow(null),
-  coordinates: coordinates.allow(null),
-});
+const mediaItem = mediaFacts.keys({ id: uuid, role: oneOf(['A']) });
 
 const content = Joi.object({
   id: uuid,

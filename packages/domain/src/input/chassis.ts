@@ -1,11 +1,11 @@
 import { compactCode } from './text.ts';
 
-export const CHASSIS_LENGTH = 17;
+const CHASSIS_LENGTH = 17;
 
 export type ChassisFault = 'length' | 'letter_i' | 'letter_o' | 'letter_q' | 'characters';
 
 /** `doubted`: the maker's region requires a check digit, and this one does not match. */
-export type ParsedChassis =
+type ParsedChassis =
   { ok: true; value: string; doubted: boolean } | { ok: false; reason: ChassisFault };
 
 const POSITION_WEIGHTS = [8, 7, 6, 5, 4, 3, 2, 10, 0, 9, 8, 7, 6, 5, 4, 3, 2];

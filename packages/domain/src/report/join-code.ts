@@ -3,7 +3,7 @@ import { compactCode } from '../input/text.ts';
 import { DAY, instantAfter } from '../time.ts';
 import type { Invite } from './report.ts';
 
-export const JOIN_CODE_LENGTH = 6;
+const JOIN_CODE_LENGTH = 6;
 export const JOIN_CODE_LIFETIME = DAY;
 
 const CROCKFORD_BASE_32 = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';

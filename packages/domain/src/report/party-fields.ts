@@ -59,7 +59,7 @@ export type PartyField = keyof typeof PARSERS;
 export const PARTY_FIELDS = Object.keys(PARSERS) as PartyField[];
 
 type ParsedField = ReturnType<(typeof PARSERS)[PartyField] | typeof parseForeignPlate>;
-export type FieldFault = Extract<ParsedField, { ok: false }>['reason'];
+type FieldFault = Extract<ParsedField, { ok: false }>['reason'];
 
 type Registration = Pick<VehicleDetails, 'foreignPlate'>;
 

@@ -9,7 +9,7 @@ import type { ReportState, TimelineEntry } from './state.ts';
 export const SUBMISSION_OVERDUE_AFTER = HOUR;
 
 export const FAULT_SHARES = [0, 50, 100] as const;
-export type FaultShare = (typeof FAULT_SHARES)[number];
+type FaultShare = (typeof FAULT_SHARES)[number];
 
 export const VERDICT_STATUSES = ['accepted', 'rejected'] as const;
 

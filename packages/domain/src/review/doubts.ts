@@ -23,7 +23,7 @@ export type DoubtKind =
   | 'impacts_apart';
 
 /** Something that looks like a mistake. It says nothing of fault, and holds up nobody. */
-export interface Doubt {
+interface Doubt {
   kind: DoubtKind;
   /** The driver whose section it is in. Null when it lies between the two. */
   role: Role | null;

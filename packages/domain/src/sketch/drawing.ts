@@ -15,7 +15,7 @@ export interface Point {
   y: number;
 }
 
-export interface Paint {
+interface Paint {
   fill?: string;
   stroke?: string;
   strokeWidth?: number;
@@ -38,7 +38,7 @@ export interface LabelShape extends Point {
 }
 
 /** Its shapes are scaled, turned clockwise by `rotation` degrees, and then moved to its point. */
-export interface GroupShape extends Point {
+interface GroupShape extends Point {
   kind: 'group';
   rotation: number;
   scale: number;

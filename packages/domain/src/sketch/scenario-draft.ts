@@ -23,7 +23,7 @@ type CarLook = Pick<SketchedCar, 'label' | 'colours'>;
 type CarClaim = { role: Role; car: ScenarioCar };
 
 /** The parts of a section that a scenario fills in. */
-export type ScenarioDraft = CarAccount & Pick<PartySection, 'statement' | 'damageZones' | 'car'>;
+type ScenarioDraft = CarAccount & Pick<PartySection, 'statement' | 'damageZones' | 'car'>;
 
 const CLOSE_UP_SIZE = 244;
 
