@@ -6,7 +6,7 @@ export const JOIN_PAGE: Page = {
   title: { tr: 'Kaza tutanağına katılın', en: 'Join the accident report' },
   paragraphs: [
     {
-      tr: 'Tutanak uygulamasını yükleyip e-Devlet ile giriş yapın. Ardından bu kodu yazın veya karekodu yeniden okutun.',
+      tr: 'Tutanak uygulamasını yükleyip e-Devlet ile giriş yapın. Ardından bu kodu yazın veya QR kodu yeniden okutun.',
       en: 'Install Tutanak and sign in with e-Government. Then type this code or scan the QR code again.',
     },
     {
@@ -34,7 +34,7 @@ export const BROKEN_LINK_PAGE: Page = {
   title: { tr: 'Bağlantı eksik veya hatalı', en: 'This link is incomplete' },
   paragraphs: [
     {
-      tr: 'Karekodu yeniden okutun veya diğer sürücüden bağlantıyı tekrar isteyin.',
+      tr: 'QR kodu yeniden okutun veya diğer sürücüden bağlantıyı tekrar isteyin.',
       en: 'Scan the QR code again, or ask the other driver to send the link once more.',
     },
   ],

@@ -8,7 +8,7 @@ export const NO_AGREEMENT_PAGE: Page = {
   title: { tr: 'Onay kaydı bulunamadı', en: 'No confirmation found' },
   paragraphs: [
     {
-      tr: 'Bu parmak izini iki sürücünün onayladığına dair bir kayıt yok. Adresi kontrol edin veya karekodu yeniden okutun.',
+      tr: 'Bu parmak izini iki sürücünün onayladığına dair bir kayıt yok. Adresi kontrol edin veya QR kodu yeniden okutun.',
       en: 'There is no record that two drivers confirmed this fingerprint. Check the address, or scan the QR code again.',
     },
   ],

@@ -24,7 +24,7 @@ const VERIFIED = { tr: 'e-Devlet girişiyle doğrulandı', en: 'Verified by e-Go
 const NOT_VERIFIED = { tr: 'Doğrulanmadı', en: 'Not verified' };
 const NOT_CONFIRMED = { tr: 'Onaylamadı', en: 'Has not confirmed' };
 const HOW_TO_VERIFY = {
-  tr: 'Karekod, bu parmak izini iki sürücünün de onayladığını ve onay zamanını gösteren sayfayı açar.',
+  tr: 'QR kod, bu parmak izini iki sürücünün de onayladığını ve onay zamanını gösteren sayfayı açar.',
   en: 'The QR code opens a page that says that both drivers confirmed this fingerprint, and when.',
 };
 
