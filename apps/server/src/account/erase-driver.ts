@@ -1,4 +1,11 @@
-import { isOpen, otherRole, partyOf, type ReportView } from '@tutanak/domain';
+import {
+  isOpen,
+  otherRole,
+  partyOf,
+  wasSignedFor,
+  type ReportContent,
+  type ReportView,
+} from '@tutanak/domain';
 import { keptReports } from '../db/schema/erasures.ts';
 import { recordEdit, recordOutcome, updateParty, updateReport } from '../reports/changes.ts';
 import { copyOwnWork } from '../reports/copies.ts';
@@ -6,14 +13,13 @@ import { eraseMediaItem, eraseReport } from '../reports/erasure.ts';
 import { userIdOfParty } from '../reports/load.ts';
 import { eraseSecondDriver } from '../reports/separation.ts';
 import type { Services } from '../services.ts';
-import { loadSignedVersion } from '../signing/load.ts';
 
 /** Takes the driver whose view this is out of the report, and leaves the other what is theirs. */
 export function eraseDriverFrom(services: Services, report: ReportView): void {
   const { id, myRole } = report;
   // A submitted report stays whole until its retention period ends.
   if ('submittedAt' in report.outcome) return;
-  if (report.signing) return keepOnlyWhatWasSigned(services, report);
+  if (report.signing) return keepOnlyWhatWasSigned(services, report, report.signing.content);
   if (!userIdOfParty(services, id, otherRole(myRole))) return eraseReport(services, id);
 
   if (myRole === 'B') {
@@ -26,9 +32,13 @@ export function eraseDriverFrom(services: Services, report: ReportView): void {
 }
 
 /** The signed version may be the other driver's only proof of what was agreed. */
-function keepOnlyWhatWasSigned(services: Services, report: ReportView): void {
+function keepOnlyWhatWasSigned(
+  services: Services,
+  report: ReportView,
+  signed: ReportContent,
+): void {
   const { id: reportId, myRole, createdAt } = report;
-  revertToSigned(services, report);
+  revertTo(services, report, signed);
   services.db
     .insert(keptReports)
     .values({ reportId, since: createdAt })
@@ -39,17 +49,12 @@ function keepOnlyWhatWasSigned(services: Services, report: ReportView): void {
   if (isOpen(report)) recordOutcome(services, reportId, { kind: 'withdrawn', by: myRole });
 }
 
-function revertToSigned(services: Services, { id: reportId, myRole, media }: ReportView): void {
-  const { content } = loadSignedVersion(services, reportId);
+function revertTo(services: Services, report: ReportView, signed: ReportContent): void {
+  const { id: reportId, myRole } = report;
   // B's name goes back to the one that was typed, which nobody has verified.
-  updateParty(services, reportId, myRole, {
-    ...partyOf(content, myRole),
-    verified: myRole === 'A',
-  });
-  if (myRole === 'A') updateReport(services, reportId, { scene: content.scene });
+  updateParty(services, reportId, myRole, { ...partyOf(signed, myRole), verified: myRole === 'A' });
+  if (myRole === 'A') updateReport(services, reportId, { scene: signed.scene });
 
-  for (const { id, role } of media) {
-    const wasSigned = content.media.some((signed) => signed.id === id);
-    if (role === myRole && !wasSigned) eraseMediaItem(services, { reportId, mediaId: id });
-  }
+  const added = report.media.filter(({ id, role }) => role === myRole && !wasSignedFor(report, id));
+  for (const { id } of added) eraseMediaItem(services, { reportId, mediaId: id });
 }

@@ -16,7 +16,6 @@ import { recordEdit, recordProgress } from '../reports/changes.ts';
 import { eraseMediaItem } from '../reports/erasure.ts';
 import { viewReport } from '../reports/load.ts';
 import type { Services } from '../services.ts';
-import { loadSignedVersion } from '../signing/load.ts';
 import { requireDiskSpace, resumeOffset } from './files.ts';
 import { findItem, markRemoved, wasRemoved, type MediaKey } from './rows.ts';
 import { signedUploadUrl } from './upload-url.ts';
@@ -91,7 +90,7 @@ function refuseSignedIdToB(report: ReportView, { mediaId }: MediaKey): void {
 
 function signedButUndeclared(services: Services, report: ReportView): ReportContent['media'] {
   if (!report.signing) return [];
-  return loadSignedVersion(services, report.id).content.media.filter(({ id }) => {
+  return report.signing.content.media.filter(({ id }) => {
     const key = { reportId: report.id, mediaId: id };
     return !findItem(services, key) && !wasRemoved(services, key);
   });

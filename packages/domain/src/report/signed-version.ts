@@ -23,11 +23,8 @@ export interface SignedVersionWrite extends SignedVersion {
   nationalId: string | null;
 }
 
-/** What a report says of its signed version. */
-export interface Signing {
-  fingerprint: string;
-  signedAt: Instant;
-  mediaIds: string[];
+/** What a report says of its signed version. The signatures are large, and only the PDF needs them. */
+export interface Signing extends Omit<SignedVersion, 'signatures'> {
   /** False when driver B gave a passport number: a visitor cannot sign in to claim. */
   claimable: boolean;
 }
@@ -49,11 +46,11 @@ export function signedVersionOf(
 
 export function signingOf(version: SignedVersion, claimable: boolean): Signing {
   const { content, fingerprint, signedAt } = version;
-  return { fingerprint, signedAt, mediaIds: content.media.map(({ id }) => id), claimable };
+  return { content, fingerprint, signedAt, claimable };
 }
 
 export function wasSignedFor({ signing }: { signing: Signing | null }, mediaId: string): boolean {
-  return signing !== null && signing.mediaIds.includes(mediaId);
+  return signing !== null && signing.content.media.some(({ id }) => id === mediaId);
 }
 
 export function claimLink(publicUrl: string, reportId: string): string {
