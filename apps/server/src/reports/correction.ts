@@ -1,11 +1,12 @@
 import { otherRole, type Report, type ReportView } from '@tutanak/domain';
+import { and, eq, isNotNull, ne } from 'drizzle-orm';
 import { transact } from '../db/database.ts';
+import { parties, reports } from '../db/schema/reports.ts';
 import { Refusal } from '../http/refusal.ts';
 import { requireQuota, spendQuota } from '../quotas/quotas.ts';
 import type { Services } from '../services.ts';
 import { copyForCorrection, copyOwnWork } from './copies.ts';
 import { NEW_REPORTS } from './drafts.ts';
-import { listReports } from './list.ts';
 import { userIdOfParty, viewReport } from './load.ts';
 
 /** Whichever driver asks first makes the copy. The other is led to the same one. */
@@ -14,13 +15,25 @@ export function correctReport(services: Services, userId: string, reportId: stri
     const rejected = viewReport(services, userId, reportId);
     if (rejected.state !== 'rejected') throw new Refusal('not_allowed');
 
-    const begun = listReports(services, userId).find(
-      ({ origin, state }) =>
-        origin?.kind === 'correction' && origin.reportId === reportId && state !== 'withdrawn',
-    );
+    const begun = findCorrection(services, userId, reportId);
     const { id } = begun ?? startCorrection(services, userId, rejected);
     return viewReport(services, userId, id);
   });
+}
+
+function findCorrection(
+  { db }: Services,
+  userId: string,
+  rejectedId: string,
+): Pick<Report, 'id'> | undefined {
+  const isLiveCopy = and(isNotNull(reports.origin), ne(reports.state, 'withdrawn'));
+  return db
+    .select({ id: reports.id, origin: reports.origin })
+    .from(parties)
+    .innerJoin(reports, eq(reports.id, parties.reportId))
+    .where(and(eq(parties.userId, userId), isLiveCopy))
+    .all()
+    .find(({ origin }) => origin?.kind === 'correction' && origin.reportId === rejectedId);
 }
 
 function startCorrection(services: Services, userId: string, rejected: ReportView): Report {

@@ -1,9 +1,17 @@
-import { summarise, type ReportSummary } from '@tutanak/domain';
-import { and, desc, eq, sql } from 'drizzle-orm';
-import { alias } from 'drizzle-orm/sqlite-core';
+import { summarise, type PartySection, type ReportSummary } from '@tutanak/domain';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
+import { alias, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { prepared } from '../db/database.ts';
 import { parties, reports } from '../db/schema/reports.ts';
 import type { Services } from '../services.ts';
+
+/** Parsing whole sections would be most of the work of a long list. */
+function plateIn(section: SQLiteColumn): SQL<Pick<PartySection, 'plate' | 'foreignPlate'>> {
+  return sql`json_extract(${section}, '$.plate', '$.foreignPlate')`.mapWith((pair: string) => {
+    const [plate, foreignPlate] = JSON.parse(pair) as [string, boolean];
+    return { plate, foreignPlate };
+  });
+}
 
 const reportsOfUser = prepared((db) => {
   const { id, state, version, origin, createdAt, scene } = reports;
@@ -12,8 +20,8 @@ const reportsOfUser = prepared((db) => {
   return db
     .select({
       report: { id, state, version, origin, createdAt, scene },
-      first: { role: partyA.role, section: partyA.section },
-      second: { role: partyB.role, section: partyB.section },
+      plateA: plateIn(partyA.section),
+      plateB: plateIn(partyB.section),
     })
     .from(parties)
     .innerJoin(reports, eq(id, parties.reportId))
@@ -27,7 +35,9 @@ const reportsOfUser = prepared((db) => {
 export function listReports({ db }: Services, userId: string): ReportSummary[] {
   return reportsOfUser(db)
     .all({ userId })
-    .map(({ report, first, second }) =>
-      summarise({ ...report, parties: second ? [first, second] : [first] }),
-    );
+    .map(({ report, plateA, plateB }) => {
+      const first = { role: 'A', section: plateA } as const;
+      const drivers = plateB ? [first, { role: 'B', section: plateB } as const] : [first];
+      return summarise({ ...report, parties: drivers });
+    });
 }

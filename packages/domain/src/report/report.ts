@@ -91,7 +91,7 @@ export interface ReportSummary extends Pick<
 }
 
 type Summarised = Pick<Report, 'id' | 'state' | 'version' | 'origin' | 'createdAt' | 'scene'> & {
-  parties: Pick<Party, 'role' | 'section'>[];
+  parties: { role: Role; section: Pick<PartySection, 'plate' | 'foreignPlate'> }[];
 };
 
 export function summarise(report: Summarised): ReportSummary {
