@@ -20,6 +20,9 @@ import { removeEmail, sendEmailCode, verifyEmail, type CodeRequest } from './ema
 import { exportData } from './export.ts';
 import { loadProfile } from './profile.ts';
 
+// An export reads every report of its user, and other requests wait meanwhile.
+const EXPORTS_PER_MINUTE = { max: 20 };
+
 const savedDetails = Joi.object({
   driver: driverDetails,
   vehicles: Joi.array().max(MAX_SAVED_VEHICLES).items(vehicleDetails.optional()),
@@ -99,7 +102,9 @@ export async function accountRoutes(app: FastifyInstance, services: Services): P
     return loadProfile(services, caller.userId);
   });
 
-  app.get('/v1/me/export', ({ caller }) => exportData(services, caller.userId));
+  app.get('/v1/me/export', { config: { rateLimit: EXPORTS_PER_MINUTE } }, ({ caller }) =>
+    exportData(services, caller.userId),
+  );
 
   app.post('/v1/me/deletion', ({ caller }, reply) => {
     requestDeletion(services, caller.userId);
