@@ -10,7 +10,7 @@ import {
 import Clock from 'lucide-react-native/icons/clock';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../../runtime.ts';
 import {
@@ -26,8 +26,14 @@ import {
 import { useChecked } from '../steps/step-screen.tsx';
 import { findPlace, type SceneChange } from './find-place.ts';
 
+/** Each field follows its own part of the scene, so a keystroke redraws the address alone. */
+interface LiveScene {
+  current: () => Scene;
+  subscribe: (listener: () => void) => () => void;
+}
+
 interface SceneFieldsProps {
-  scene: Scene;
+  scene: LiveScene;
   onChange: (change: SceneChange) => void;
   locateAtOnce?: boolean;
 }
@@ -41,16 +47,21 @@ export function SceneFields(props: SceneFieldsProps): ReactNode {
   );
 }
 
+function useScene<Value>(scene: LiveScene, select: (scene: Scene) => Value): Value {
+  return useSyncExternalStore(scene.subscribe, () => select(scene.current()));
+}
+
 function TimeField({ scene, onChange }: SceneFieldsProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { DateTimePicker } = useDevice();
   const [picking, setPicking] = useState(false);
+  const time = useScene(scene, ({ occurredAt }) => occurredAt);
   return (
     <>
       <Inline gap="md">
         <Icon glyph={Clock} />
         <Column fill>
-          <Text variant="strong">{formatInstant(scene.occurredAt)}</Text>
+          <Text variant="strong">{formatInstant(time)}</Text>
         </Column>
         <Button
           kind="plain"
@@ -61,15 +72,13 @@ function TimeField({ scene, onChange }: SceneFieldsProps): ReactNode {
       </Inline>
       {picking && (
         <DateTimePicker
-          value={new Date(scene.occurredAt)}
+          value={new Date(time)}
           language={i18n.language}
           onChange={(picked) => onChange(() => ({ occurredAt: picked.toISOString() }))}
           onClose={() => setPicking(false)}
         />
       )}
-      <FieldError
-        error={isInFuture(scene.occurredAt, new Date()) ? t('failure.time_in_future') : null}
-      />
+      <FieldError error={isInFuture(time, new Date()) ? t('failure.time_in_future') : null} />
     </>
   );
 }
@@ -77,13 +86,13 @@ function TimeField({ scene, onChange }: SceneFieldsProps): ReactNode {
 function PlaceFields({ scene, onChange, locateAtOnce = false }: SceneFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { location } = useDevice();
-  const checked = useChecked();
+  const position = useScene(scene, ({ coordinates }) => coordinates);
   const {
     mutate: locate,
     isPending,
     data: search,
   } = useMutation({ mutationFn: () => findPlace(location, onChange) });
-  const [locateOnOpening] = useState(locateAtOnce && !hasPlace(scene));
+  const [locateOnOpening] = useState(locateAtOnce && !hasPlace(scene.current()));
 
   useEffect(() => {
     if (locateOnOpening) locate();
@@ -91,11 +100,11 @@ function PlaceFields({ scene, onChange, locateAtOnce = false }: SceneFieldsProps
 
   return (
     <>
-      {scene.coordinates ? (
+      {position ? (
         <Inline gap="md">
           <Icon glyph={MapPin} />
           <Column fill>
-            <Text variant="strong">{formatCoordinates(scene.coordinates)}</Text>
+            <Text variant="strong">{formatCoordinates(position)}</Text>
           </Column>
           <Button
             kind="plain"
@@ -113,18 +122,32 @@ function PlaceFields({ scene, onChange, locateAtOnce = false }: SceneFieldsProps
           onPress={locate}
         />
       )}
-      <TextField
-        label={t('scene.address')}
+      <AddressField
+        scene={scene}
+        onChange={onChange}
         hint={t(search && search !== 'found' ? `scene.${search}` : 'scene.addressHint')}
-        error={checked && !hasPlace(scene) ? t('scene.placeNeeded') : null}
-        value={scene.addressText}
-        onChangeText={(addressText) => onChange(() => ({ addressText }))}
-        maxLength={MAX_ADDRESS_LENGTH}
-        autoCapitalize="words"
-        multiline
-        submitBehavior="blurAndSubmit"
-        returnKeyType="done"
       />
     </>
+  );
+}
+
+function AddressField({ scene, onChange, hint }: SceneFieldsProps & { hint: string }): ReactNode {
+  const { t } = useTranslation();
+  const checked = useChecked();
+  const text = useScene(scene, ({ addressText }) => addressText);
+  const placeIsKnown = useScene(scene, hasPlace);
+  return (
+    <TextField
+      label={t('scene.address')}
+      hint={hint}
+      error={checked && !placeIsKnown ? t('scene.placeNeeded') : null}
+      value={text}
+      onChangeText={(addressText) => onChange(() => ({ addressText }))}
+      maxLength={MAX_ADDRESS_LENGTH}
+      autoCapitalize="words"
+      multiline
+      submitBehavior="blurAndSubmit"
+      returnKeyType="done"
+    />
   );
 }

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
+import { useSession } from '../../auth/use-session.ts';
 import { StepScreen } from '../steps/step-screen.tsx';
 import { shownReport } from '../sync/document.ts';
 import { withSceneEdit } from '../sync/edits.ts';
-import { useDocument, useEditor } from '../use-report.ts';
+import { useEditor, useReportId } from '../use-report.ts';
 import { withReport } from '../with-report.tsx';
 import { SceneFields } from './scene-fields.tsx';
 
@@ -17,11 +18,11 @@ function SceneStep(): ReactNode {
 }
 
 function ReportScene(): ReactNode {
-  const { edit } = useEditor();
-  const scene = useDocument((document) => shownReport(document).scene);
+  const { current, edit } = useEditor();
+  const { subscribe } = useSession().reports.follow(useReportId());
   return (
     <SceneFields
-      scene={scene}
+      scene={{ current: () => shownReport(current()).scene, subscribe }}
       onChange={(change) =>
         edit((document) => withSceneEdit(document, change(shownReport(document).scene)))
       }

@@ -103,7 +103,7 @@ function TypedPlate({ form, checked }: { form: Stored<StartForm>; checked: boole
 
 function StartScene({ form }: { form: Stored<StartForm> }): ReactNode {
   const { reports } = useSession();
-  const scene = useStore(form, (values) => values.scene);
+  const scene = { current: () => form.getState().scene, subscribe: form.subscribe };
 
   // Nobody waits for the location: when it comes after Start, it goes into the report.
   function change(next: SceneChange): void {
