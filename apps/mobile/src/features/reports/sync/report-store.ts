@@ -98,6 +98,16 @@ export class ReportStore {
     this.#saveIndex(Array.from(listed.values()));
   }
 
+  /** Gives the index the places and plates that were typed since it was last stored. */
+  listWhatWasTyped(): void {
+    if (this.#closed) return;
+    for (const listed of this.index.getState().filter(({ unsent }) => unsent)) {
+      const document = this.get(listed.id);
+      const entry = document ? { ...listed, ...typedPartOf(entryFor(document)) } : listed;
+      if (!isSame(entry, listed)) this.#saveEntry(entry);
+    }
+  }
+
   /** Replies may still come in. By then the user's next sign-in may have a store of its own. */
   close(): void {
     this.#closed = true;
@@ -115,27 +125,18 @@ export class ReportStore {
   #save(document: ReportDocument): void {
     const { id } = document.server;
     if (this.#closed || document === this.get(id)) return;
-    const entry: ListedReport = {
-      ...summarise(shownReport(document)),
-      unsent:
-        hasUnsentContent(document) ||
-        document.request !== null ||
-        mediaIn(document, 'sending').length > 0,
-      deleted: document.request?.kind === 'delete',
-      lent: isLent(document),
-    };
+    const entry = entryFor(document);
+    const listed = this.index.getState().find((other) => other.id === id);
+    // The index can be long, so once it says "unsent" a keystroke does not store it again.
+    const needed = listed?.unsent ? { ...entry, ...typedPartOf(listed) } : entry;
     // The index goes first. Killed between the two, the app looks for unsent work once too often,
     // and never once too seldom.
-    const index = this.index.getState();
-    if (
-      !isSame(
-        entry,
-        index.find((other) => other.id === id),
-      )
-    ) {
-      this.#saveIndex([entry, ...index.filter((other) => other.id !== id)]);
-    }
+    if (!isSame(needed, listed)) this.#saveEntry(entry);
     this.#stored(id).save(document);
+  }
+
+  #saveEntry(entry: ListedReport): void {
+    this.#saveIndex([entry, ...this.index.getState().filter(({ id }) => id !== entry.id)]);
   }
 
   #saveIndex(entries: ListedReport[]): void {
@@ -148,4 +149,20 @@ export class ReportStore {
     this.#documents.set(id, document);
     return document;
   }
+}
+
+function entryFor(document: ReportDocument): ListedReport {
+  return {
+    ...summarise(shownReport(document)),
+    unsent:
+      hasUnsentContent(document) ||
+      document.request !== null ||
+      mediaIn(document, 'sending').length > 0,
+    deleted: document.request?.kind === 'delete',
+    lent: isLent(document),
+  };
+}
+
+function typedPartOf({ place, vehicles }: ListedReport): Pick<ListedReport, 'place' | 'vehicles'> {
+  return { place, vehicles };
 }

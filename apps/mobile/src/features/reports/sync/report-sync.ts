@@ -28,6 +28,7 @@ export class ReportSync {
   }
 
   refreshList(): Promise<void> {
+    this.#context.reports.listWhatWasTyped();
     this.#listWanted = true;
     return this.#loop.run();
   }
