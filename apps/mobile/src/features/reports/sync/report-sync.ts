@@ -45,6 +45,7 @@ export class ReportSync {
 
   /** Starts this round's jobs. */
   sync(): Promise<void>[] {
+    this.#context.reports.listWhatWasTyped();
     const unsent = this.#context.reports.index.getState().filter((entry) => entry.unsent);
     const watched = Array.from(this.#watches).filter(({ id }) => !this.#hasEnded(id));
     const ids = new Set([...[...unsent, ...watched].map(({ id }) => id), ...this.#doubted]);
