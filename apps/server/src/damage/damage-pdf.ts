@@ -33,7 +33,13 @@ type Section = (query: DamageQuery, language: Language) => Block[];
 
 const SECTIONS: Section[] = [vehicle, notices, figures, events, parts, cover];
 
-export function damagePdf(query: DamageQuery, language: Language): Promise<Buffer> {
+export function drawDamageQuery({
+  query,
+  language,
+}: {
+  query: DamageQuery;
+  language: Language;
+}): Promise<Buffer> {
   const letterhead = {
     title: { tr: DAMAGE_WORDING.tr.title, en: DAMAGE_WORDING.en.title },
     footer: [subjectLabel(query), DAMAGE_WORDING[language].source],

@@ -10,7 +10,7 @@ import Joi from 'joi';
 import { oneOf, parsedBy, uuid } from '../http/validation.ts';
 import type { Services } from '../services.ts';
 import { decodeChassis } from './chassis/decode-chassis.ts';
-import { damagePdf } from './damage-pdf.ts';
+import { damagePdf } from '../pdf/pdfs.ts';
 import { deleteQuery, readQuery, savedQueries, savedQueryIds, saveQuery } from './queries.ts';
 import { runQuery } from './run-query.ts';
 

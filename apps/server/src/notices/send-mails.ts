@@ -3,7 +3,7 @@ import { eq, lte } from 'drizzle-orm';
 import { eraseForGood } from '../db/database.ts';
 import { mails } from '../db/schema/notices.ts';
 import type { Mail } from '../mail/mailer.ts';
-import { reportPdf } from '../pdf/report-pdf.ts';
+import { reportPdf } from '../pdf/pdfs.ts';
 import { loadReport } from '../reports/load.ts';
 import type { Services } from '../services.ts';
 import { accountMail } from './account-mail.ts';

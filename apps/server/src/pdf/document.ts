@@ -23,10 +23,7 @@ export interface Letterhead {
 }
 
 /** An A4 document, whose pages `write` fills with the `place` functions. */
-export async function renderPdf(
-  letterhead: Letterhead,
-  write: (pdf: Pdf) => void | Promise<void>,
-): Promise<Buffer> {
+export function renderPdf(letterhead: Letterhead, write: (pdf: Pdf) => void): Promise<Buffer> {
   const pdf = new PDFDocument({
     size: 'A4',
     margins: MARGINS,
@@ -35,7 +32,7 @@ export async function renderPdf(
     info: { Title: letterhead.title.tr, Creator: 'Tutanak' },
   });
   registerFonts(pdf);
-  await write(pdf);
+  write(pdf);
 
   const { count } = pdf.bufferedPageRange();
   const width = contentWidth(pdf);

@@ -1,5 +1,5 @@
 import type { ReportView } from '@tutanak/domain';
-import type { Services } from '../services.ts';
+import type { Source } from './report/attachments.ts';
 import { renderEdition } from './report/edition.ts';
 
 const SCENE_BY_A = {
@@ -8,7 +8,8 @@ const SCENE_BY_A = {
 };
 
 /** The reader's own account and photos, for when the other driver refuses or has driven off. */
-export function oneSidedPdf(services: Services, report: ReportView): Promise<Buffer> {
+export function drawOneSided(source: Source & { report: ReportView }): Promise<Buffer> {
+  const { report } = source;
   const { id, scene, myRole } = report;
   const parties = report.parties.filter(({ role }) => role === myRole);
   const media = report.media.filter(({ role }) => role === myRole);
@@ -17,7 +18,7 @@ export function oneSidedPdf(services: Services, report: ReportView): Promise<Buf
     en: `This document holds only driver ${myRole}’s own account and photos. It is not an agreed report.`,
   };
 
-  return renderEdition(services, report, {
+  return renderEdition(source, {
     title: { tr: 'Tek Taraflı Kaza Beyanı', en: 'One driver’s account of a traffic accident' },
     stamp: {
       tr: 'TEK TARAFLI: diğer sürücünün onayını içermez',

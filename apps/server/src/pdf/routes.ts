@@ -4,9 +4,7 @@ import { sendPage } from '../http/page.ts';
 import { viewReport } from '../reports/load.ts';
 import { reportParams, type ReportParams } from '../reports/schemas.ts';
 import type { Services } from '../services.ts';
-import { oneSidedPdf } from './one-sided-pdf.ts';
-import { reportPdf } from './report-pdf.ts';
-import { signedPdf } from './signed-pdf.ts';
+import { oneSidedPdf, reportPdf, signedPdf } from './pdfs.ts';
 import { agreementPage, NO_AGREEMENT_PAGE } from './verification.ts';
 
 const PDFS = {

@@ -1,9 +1,8 @@
-import type { Report } from '@tutanak/domain';
-import type { Services } from '../services.ts';
-import { loadSignedVersion } from '../signing/load.ts';
+import type { SignedVersion } from '@tutanak/domain';
 import { place } from './document.ts';
 import { GAP } from './form.ts';
 import { signatures } from './report/assent.ts';
+import type { Source } from './report/attachments.ts';
 import { renderEdition } from './report/edition.ts';
 import { REPORT_TITLE } from './report/words.ts';
 
@@ -13,10 +12,11 @@ const AS_SIGNED = {
 };
 
 /** What both drivers signed on one phone, whatever has been edited since. */
-export function signedPdf(services: Services, report: Report): Promise<Buffer> {
-  const version = loadSignedVersion(services, report.id);
-
-  return renderEdition(services, report, {
+export function drawSigned({
+  version,
+  ...source
+}: Source & { version: SignedVersion }): Promise<Buffer> {
+  return renderEdition(source, {
     title: REPORT_TITLE,
     stamp: {
       tr: 'Yüz yüze imzalandı; sürücü B’nin kimliği doğrulanmadı',

@@ -14,10 +14,6 @@ export const NO_AGREEMENT_PAGE: Page = {
   ],
 };
 
-export function verificationLink({ settings }: Services, fingerprint: string): string {
-  return `${settings.publicUrl}/verify/${fingerprint}`;
-}
-
 /** Anyone who has seen the PDF can open it, so it says nothing of the drivers or the accident. */
 export function agreementPage({ db }: Services, fingerprint: string): Page | null {
   const agreement = db

@@ -4,7 +4,7 @@ import { nationalIdOf } from '../auth/users.ts';
 import { prepared } from '../db/database.ts';
 import { submissions } from '../db/schema/submissions.ts';
 import type { Submission } from '../insurer/insurer-client.ts';
-import { reportPdf } from '../pdf/report-pdf.ts';
+import { reportPdf } from '../pdf/pdfs.ts';
 import { mediaPath } from '../reports/files.ts';
 import { loadReport, userIdOfParty } from '../reports/load.ts';
 import type { Services } from '../services.ts';

@@ -1,8 +1,7 @@
 import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
 import { MEDIA_LIMITS, type Instant, type Report, type ReportContent } from '@tutanak/domain';
 import sharp from 'sharp';
-import { mediaPath } from '../../reports/files.ts';
-import type { Services } from '../../services.ts';
 
 /** Leaves room for the form and its fonts in a PDF of under 3 MB. */
 const MAX_PRINT_BYTES = 2_800_000 / MEDIA_LIMITS.photo.count;
@@ -14,6 +13,12 @@ const FINER_PRINTS = [
   { side: 800, quality: 55 },
 ];
 const COARSEST_PRINT = { side: 600, quality: 45 };
+
+/** A report, and the folder that holds its media. */
+export interface Source {
+  report: Report;
+  folder: string;
+}
 
 /** A photo made small enough for the PDF. */
 export interface Print {
@@ -30,15 +35,14 @@ export type Attachment = ReportContent['media'][number] & {
 
 /** The media that `content` names, with the files that the report holds for them. */
 export function loadAttachments(
-  services: Services,
-  report: Report,
+  { report, folder }: Source,
   content: ReportContent,
 ): Promise<Attachment[]> {
   const attachments = content.media.map(async (item) => {
     // A signed version names its media before they arrive, so another file could take the id.
     const held = report.media.find(({ id, sha256 }) => id === item.id && sha256 === item.sha256);
     if (held?.status !== 'uploaded') return { ...item, uploadedAt: null, print: null };
-    const path = mediaPath(services, report.id, held.id);
+    const path = join(folder, held.id);
     const print = held.kind === 'photo' ? await printWithinLimit(await readFile(path)) : null;
     return { ...item, uploadedAt: held.uploadedAt, print };
   });

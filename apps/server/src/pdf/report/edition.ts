@@ -1,12 +1,10 @@
-import { setTimeout as letOthersRun } from 'node:timers/promises';
-import { formatFingerprint, type Report, type ReportContent } from '@tutanak/domain';
-import type { Services } from '../../services.ts';
+import { formatFingerprint, type ReportContent } from '@tutanak/domain';
 import { box, stack, type Pdf } from '../blocks.ts';
 import { fitsOnPage, place, placeAlongside, renderPdf, type Letterhead } from '../document.ts';
 import { GAP, INSET } from '../form.ts';
 import { COLOURS, TYPE } from '../style.ts';
 import { bilingual, type Bilingual } from '../text.ts';
-import { loadAttachments } from './attachments.ts';
+import { loadAttachments, type Source } from './attachments.ts';
 import { placeMedia } from './media.ts';
 import { codePointNote, correctionNote, withdrawalNote } from './notes.ts';
 import { betweenSides, sideBySide } from './parties.ts';
@@ -31,25 +29,21 @@ interface Edition extends Omit<Letterhead, 'footer'> {
 }
 
 export async function renderEdition(
-  services: Services,
-  report: Report,
+  source: Source,
   { content, fingerprint, notes, placeClosing, ...header }: Edition,
 ): Promise<Buffer> {
-  const attachments = await loadAttachments(services, report, content);
+  const attachments = await loadAttachments(source, content);
   const footer = [DISCLAIMER, `Tutanak no / Report number: ${content.id}`];
   if (fingerprint) footer.push(`Parmak izi / Fingerprint: ${formatFingerprint(fingerprint)}`);
-  const history = [withdrawalNote(report), correctionNote(report)];
+  const history = [withdrawalNote(source.report), correctionNote(source.report)];
 
-  // Setting text holds up every other request, so it is done about a page at a time.
-  return renderPdf({ ...header, footer }, async (pdf) => {
+  return renderPdf({ ...header, footer }, (pdf) => {
     placeNotes(pdf, [...notes, ...history, codePointNote(content)]);
     place(pdf, timeAndPlace(content.scene), GAP);
     placeWitnessesAndParties(pdf, content);
-    await letOthersRun();
     place(pdf, sketchAndDamage(content), GAP);
     placeStatements(pdf, content);
     placeClosing?.(pdf);
-    await letOthersRun();
     placeMedia(pdf, attachments);
   });
 }

@@ -1,0 +1,61 @@
+import {
+  MINUTE,
+  type DamageQuery,
+  type Language,
+  type Report,
+  type ReportView,
+} from '@tutanak/domain';
+import { Piscina } from 'piscina';
+import { reportFolder } from '../reports/files.ts';
+import type { Services } from '../services.ts';
+import { loadSignedVersion } from '../signing/load.ts';
+import { readStoredPdf, storePdf } from './stored-pdf.ts';
+import type * as worker from './worker.ts';
+
+// Setting a PDF's text takes tens of milliseconds, for which every request would have to wait.
+const threads = new Piscina({
+  filename: new URL('./worker.ts', import.meta.url).href,
+  minThreads: 0,
+  maxThreads: 2,
+  idleTimeout: 10 * MINUTE,
+});
+
+/** The report as it stands. Once submitted, it is drawn again only when the insurer answers. */
+export async function reportPdf(services: Services, report: Report): Promise<Buffer> {
+  const { id, outcome } = report;
+  const job = {
+    report,
+    folder: reportFolder(services, id),
+    publicUrl: services.settings.publicUrl,
+  };
+  if (!('submittedAt' in outcome)) return inThread('drawReport', job);
+
+  const stored = await readStoredPdf(services, id, outcome.kind);
+  if (stored) return stored;
+  const pdf = await inThread('drawReport', job);
+  await storePdf(services, id, outcome.kind, pdf).catch((error: unknown) => {
+    // A full disk must not keep a report from its insurer.
+    services.log.warn({ err: error, reportId: id }, 'PDF not stored');
+  });
+  return pdf;
+}
+
+export function oneSidedPdf(services: Services, report: ReportView): Promise<Buffer> {
+  return inThread('drawOneSided', { report, folder: reportFolder(services, report.id) });
+}
+
+export function signedPdf(services: Services, report: Report): Promise<Buffer> {
+  const version = loadSignedVersion(services, report.id);
+  return inThread('drawSigned', { report, folder: reportFolder(services, report.id), version });
+}
+
+export function damagePdf(query: DamageQuery, language: Language): Promise<Buffer> {
+  return inThread('drawDamageQuery', { query, language });
+}
+
+async function inThread<Name extends keyof typeof worker>(
+  name: Name,
+  job: Parameters<(typeof worker)[Name]>[0],
+): Promise<Buffer> {
+  return Buffer.from(await threads.run(job, { name }));
+}
