@@ -7,6 +7,16 @@ type OnScreen = (name: string) => Promise<void> | void;
 
 /** Ayşe and Burak go from Home to the receipt on her phone. `onScreen` hears of each new screen. */
 export async function signOnOnePhone(phone: BrowserPhone, onScreen: OnScreen = () => {}) {
+  await letGuestSign(phone, onScreen);
+  await phone.tap(t('lent.takeBack'));
+  await phone.tap(t('signature.open'));
+  await drawSignature(phone);
+  await phone.tap(t('signature.sign'));
+  await phone.sees(t('receipt.title'));
+  await onScreen('8-receipt');
+}
+
+export async function letGuestSign(phone: BrowserPhone, onScreen: OnScreen = () => {}) {
   await startReport(phone);
   await phone.tap(t('media.shutter'));
   await phone.tap(t('common.continue'));
@@ -35,13 +45,6 @@ export async function signOnOnePhone(phone: BrowserPhone, onScreen: OnScreen = (
   await onScreen('6-signature');
   await phone.tap(t('signature.sign'));
   await onScreen('7-signed');
-
-  await phone.tap(t('lent.takeBack'));
-  await phone.tap(t('signature.open'));
-  await drawSignature(phone);
-  await phone.tap(t('signature.sign'));
-  await phone.sees(t('receipt.heading'));
-  await onScreen('8-receipt');
 }
 
 async function typeDetails(phone: BrowserPhone) {

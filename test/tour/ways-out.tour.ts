@@ -1,6 +1,6 @@
 import { test } from '../browser/browser-test.ts';
 import { t } from '../browser/look.ts';
-import { signOnOnePhone } from '../browser/one-phone-steps.ts';
+import { letGuestSign, signOnOnePhone } from '../browser/one-phone-steps.ts';
 import { answerSafetyQuestions, startReport } from '../browser/report-steps.ts';
 import { completedReport, draftReport, rejectedReport } from '../support/stages.ts';
 
@@ -11,6 +11,22 @@ test('one phone for both', async ({ newPhone }) => {
   await ayse.tap(t('common.done'));
   await ayse.keepSharedFile(t('pdf.signed.share'), 'one-phone.pdf');
   await ayse.photograph('one-phone-9-waiting');
+});
+
+test('the owner edits after the guest has signed', async ({ newPhone }) => {
+  const ayse = await newPhone();
+  await ayse.signIn('Ayşe Deneme');
+  await letGuestSign(ayse);
+  await ayse.tap(t('lent.takeBack'));
+  await ayse.photograph('signing-again-1-owner');
+  await ayse.tap(`${t('common.change')}: ${t('step.circumstances')}`);
+  await ayse.type(t('field.statement'), 'Kırmızı ışıkta bekliyordum.');
+  await ayse.tap(t('common.continue'));
+  await ayse.tap(t('onePhone.handOver'));
+  await ayse.photograph('signing-again-2-lent');
+  await ayse.tap(t('lent.changed.open'));
+  await ayse.sees(t('changes.sinceSigning'));
+  await ayse.photograph('signing-again-3-changes');
 });
 
 test('the wrong person, a refusal and a withdrawal', async ({ newPhone, world }) => {

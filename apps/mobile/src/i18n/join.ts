@@ -13,7 +13,7 @@ export const JOIN = bilingual(
       expired: 'Davet kodunun süresi doldu',
       renew: 'Yeni kod al',
       joined: '{{name}} katıldı',
-      wrongPerson: 'Yanlış kişi, çıkar',
+      wrongPerson: 'Yanlış kişi mi? Tutanaktan çıkar',
     },
     join: {
       title: 'Tutanağa katıl',

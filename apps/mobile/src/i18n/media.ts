@@ -110,7 +110,7 @@ export const MEDIA = bilingual(
       },
       percent: '{{percent}}%',
       awaited:
-        'Uploads carry on while you fill in the rest. Submit waits for all of them. Open one that does not arrive to drop it.',
+        'Uploads carry on while you fill in the rest. Submit waits for all of them. If one is stuck, open it and drop it.',
       videoAwaited: 'The video is still on its way. You can confirm now; Submit waits for it.',
       leftOut: 'Only on this phone',
       leftOutHint: 'These are not in the report. The other driver and the insurer do not see them.',

@@ -50,9 +50,10 @@ export const ONE_PHONE = bilingual(
     },
     signature: {
       title: 'İmza',
-      guestFirst: 'Önce diğer sürücü bölümünü doldurup imzalar.',
+      guestFirst: 'Önce diğer sürücü doldurup imzalar.',
       changedSince: 'Tutanak, diğer sürücü imzaladıktan sonra değişti. Yeniden imzalamalı.',
-      readFirst: 'İmzalamadan önce tutanağın tamamını okuyun.',
+      readFirst: 'İmzalamadan önce tamamını okuyun.',
+      meaningTitle: 'İmzalamak ne demek?',
       open: 'İmzaya geç',
       heading: '{{name}}, parmağınızla imzalayın',
       meaning:
@@ -64,10 +65,9 @@ export const ONE_PHONE = bilingual(
       sign: 'İmzala',
     },
     receipt: {
-      title: 'Makbuz',
+      title: 'Makbuzun fotoğrafını çekin',
       entry: 'Makbuzu göster',
-      heading: 'Sürücü B, bu ekranın fotoğrafını çekin',
-      claim: 'Tutanağı onaylamak için bu kodu kendi telefonunuzla okutup giriş yapın.',
+      claim: 'Sürücü B: tutanağı onaylamak için bu kodu kendi telefonunuzla okutup giriş yapın.',
       visitor: 'İmzalı PDF’i Sürücü A size gönderecek.',
       qr: 'Tutanağı kendi telefonunuzda açmak için QR kod',
       signedAt: 'İmza zamanı',
@@ -130,6 +130,7 @@ export const ONE_PHONE = bilingual(
       guestFirst: 'The other driver fills in their part and signs first.',
       changedSince: 'The report has changed since the other driver signed. They must sign again.',
       readFirst: 'Read the whole report before you sign.',
+      meaningTitle: 'What signing means',
       open: 'Go on to sign',
       heading: '{{name}}, sign with your finger',
       meaning:
@@ -141,10 +142,9 @@ export const ONE_PHONE = bilingual(
       sign: 'Sign',
     },
     receipt: {
-      title: 'Receipt',
+      title: 'Photograph this receipt',
       entry: 'Show the receipt',
-      heading: 'Driver B, take a photo of this screen',
-      claim: 'To confirm the report, scan this code with your own phone and sign in.',
+      claim: 'Driver B: to confirm the report, scan this code with your own phone and sign in.',
       visitor: 'Driver A will send you the signed PDF.',
       qr: 'QR code to claim the report',
       signedAt: 'Signed',

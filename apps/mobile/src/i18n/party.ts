@@ -37,7 +37,11 @@ export const PARTY = bilingual(
       address: 'Tanığın adresi',
       add: 'Tanık ekle',
     },
-    insurer: { choose: 'Şirket seçin', search: 'Şirket ara', other: 'Diğer: adını yazın' },
+    insurer: {
+      choose: 'Sigorta şirketini seçin',
+      search: 'Şirket ara',
+      other: 'Diğer: adını yazın',
+    },
     circumstances: {
       heading: 'Aracınız o anda ne yapıyordu?',
       hint: 'Uyanların hepsini işaretleyin. Bu bir kusur kabulü değildir.',

@@ -16,7 +16,7 @@ export const START = bilingual(
       property: 'Kamu malı veya üçüncü kişinin malı zarar gördü',
       oneVehicle: 'Kazaya tek araç karıştı',
       threeVehicles: 'Üç veya daha fazla araç varsa kâğıt tutanak doldurmanız gerekir.',
-      oneApplies: 'Biri geçerli',
+      oneApplies: 'Evet, biri geçerli',
       noneApply: 'Hiçbiri geçerli değil',
     },
     emergency: {
@@ -59,7 +59,7 @@ export const START = bilingual(
       injuredHint: 'Think of passengers and pedestrians too. Even slight pain counts.',
       injuredYes: 'Yes, someone is injured',
       injuredNo: 'No, nobody is injured',
-      police: 'Does any of these apply?',
+      police: 'Do any of these apply?',
       policeHint: 'If so, the police must write the report.',
       noLicence: 'A driver has no licence, the wrong class, or is under age',
       impaired: 'Alcohol, drugs or impairment is suspected',

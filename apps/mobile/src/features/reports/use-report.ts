@@ -22,7 +22,7 @@ export function useReport(): ReportView {
   return useDocument(shownReport);
 }
 
-export interface ReportEditor {
+interface ReportEditor {
   /** The document as it is at this moment, for use in an event handler. */
   current: () => ReportDocument;
   edit: (change: Change) => void;

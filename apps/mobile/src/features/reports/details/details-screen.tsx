@@ -1,16 +1,10 @@
-import {
-  dayInIstanbul,
-  driverDetailsOf,
-  partyOf,
-  vehicleDetailsOf,
-  withVehicle,
-} from '@tutanak/domain';
+import { dayInIstanbul, driverDetailsOf, vehicleDetailsOf, withVehicle } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Chip, Inline, Section } from '../../../ui/index.ts';
+import { Card, Choice, List, Section } from '../../../ui/index.ts';
 import { useSession } from '../../auth/use-session.ts';
 import { StepScreen, useChecked } from '../steps/step-screen.tsx';
-import { ownSection, shownReport, type ReportDocument } from '../sync/document.ts';
+import { isLent, ownSection, shownReport } from '../sync/document.ts';
 import { withForeignPlate, withPartyEdit } from '../sync/edits.ts';
 import { useDocument, useEditor } from '../use-report.ts';
 import { withReport } from '../with-report.tsx';
@@ -27,7 +21,8 @@ function DetailsStep(): ReactNode {
   const { savedDetails } = useSession();
   const { current, edit } = useEditor();
   const foreignPlate = useDocument((document) => ownSection(document).foreignPlate);
-  const ownsPhone = useDocument(writerOwnsPhone);
+  // A driver who was handed the phone neither sees its owner's saved details nor adds to them.
+  const ownsPhone = !useDocument(isLent);
 
   function remember(): void {
     const section = ownSection(current());
@@ -50,20 +45,22 @@ function DetailsStep(): ReactNode {
       </Section>
       <Section title={t('details.vehicle')}>
         {ownsPhone && <KnownVehicles />}
-        <Card>
-          <SectionField field="plate" />
-          <Inline>
-            <Chip
-              role="checkbox"
-              label={t('details.foreignPlate')}
-              checked={foreignPlate}
-              onPress={() => edit((document) => withForeignPlate(document, !foreignPlate))}
-            />
-          </Inline>
-          {foreignPlate && <SectionField field="plateCountry" />}
-          <SectionField field="make" />
-          <SectionField field="model" />
-        </Card>
+        <List>
+          <Card>
+            <SectionField field="plate" />
+          </Card>
+          <Choice
+            role="checkbox"
+            label={t('details.foreignPlate')}
+            checked={foreignPlate}
+            onPress={() => edit((document) => withForeignPlate(document, !foreignPlate))}
+          />
+          <Card>
+            {foreignPlate && <SectionField field="plateCountry" />}
+            <SectionField field="make" />
+            <SectionField field="model" />
+          </Card>
+        </List>
         <OptionalFields title={t('details.moreVehicle')} fields={['chassisNo', 'vehicleUse']} />
       </Section>
       <Section title={t('details.policy')}>
@@ -79,12 +76,6 @@ function DetailsStep(): ReactNode {
       </Section>
     </StepScreen>
   );
-}
-
-/** A driver who was handed the phone neither sees its owner's saved details nor adds to them. */
-function writerOwnsPhone(document: ReportDocument): boolean {
-  const report = shownReport(document);
-  return partyOf(report, report.myRole)?.verified === true;
 }
 
 function LicenceClass(): ReactNode {

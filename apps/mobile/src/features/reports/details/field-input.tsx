@@ -79,6 +79,7 @@ export function FieldInput({
   const hints: Partial<Record<PartyField, string>> = {
     licenceNo: t('details.licenceNoHint'),
     licenceDate: t('details.licenceDateHint'),
+    otherPlate: t('oneSided.plateHint'),
     statement: t('circumstances.count', {
       used: countCharacters(text),
       limit: MAX_STATEMENT_LENGTH,

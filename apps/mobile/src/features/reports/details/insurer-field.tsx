@@ -24,8 +24,11 @@ export function InsurerField(): ReactNode {
   const error = useChecked() && name === '' ? t('fault.required') : null;
   return (
     <Column gap="xs">
-      <Text variant="label">{t('field.insurerName')}</Text>
+      <Text variant="label" aria-hidden>
+        {t('field.insurerName')}
+      </Text>
       <Touchable
+        aria-label={name ? `${t('field.insurerName')}: ${name}` : t('insurer.choose')}
         onPress={() => router.push(`/reports/${reportId}/insurer`)}
         style={[
           FIELD_BOX,

@@ -17,7 +17,7 @@ import type { ReportStore } from '../sync/report-store.ts';
 import { withOwnMedia } from './own-media.ts';
 import { filePath } from './user-files.ts';
 
-export type Stamp = Pick<MediaDeclaration, 'takenAt' | 'coordinates'>;
+type Stamp = Pick<MediaDeclaration, 'takenAt' | 'coordinates'>;
 
 // A gallery pick may be from any day and place, so the present ones would be false evidence.
 const NO_STAMP: Stamp = { takenAt: null, coordinates: null };

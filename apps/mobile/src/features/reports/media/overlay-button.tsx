@@ -42,6 +42,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: SPACE.md,
     borderRadius: MIN_TARGET / 2,
+    borderWidth: 1,
+    borderColor: 'rgba(255, 255, 255, 0.4)',
     backgroundColor: SCRIM,
   },
 });

@@ -17,7 +17,7 @@ export function Thumbnail({ entry }: { entry: Entry }): ReactNode {
 
   if (kind === 'video') {
     return (
-      <View style={[styles.square, { backgroundColor: colours.band }]}>
+      <View style={[styles.square, { backgroundColor: 'black' }]}>
         <Icon glyph={CirclePlay} colour="onBand" size={28} />
         <Text variant="label" colour="onBand" maxFontSizeMultiplier={1.3}>
           {t('media.seconds', { seconds: Math.round(durationSec ?? 0) })}

@@ -59,5 +59,5 @@ export function withSignature(
   if (!handover?.guestSigned || guestProgress(document) !== 'signed') return document;
   const version = signedVersionOf(report, { A: signature, B: handover.guestSigned.signature }, now);
   const claimable = handover.guest.idKind === 'national_id';
-  return { ...document, handover: null, unsentSigning: { version, claimable } };
+  return { ...document, handover: null, confirmed: null, unsentSigning: { version, claimable } };
 }

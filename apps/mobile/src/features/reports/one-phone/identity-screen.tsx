@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../../api/use-action.ts';
 import { useDevice } from '../../../runtime.ts';
-import { Card, Chip, FailureNotice, Inline, TextField } from '../../../ui/index.ts';
+import { Card, Choice, FailureNotice, List, TextField } from '../../../ui/index.ts';
 import { SectionField } from '../details/section-field.tsx';
 import { SafetyQuestions } from '../start/safety-questions.tsx';
 import { StepScreen, useChecked } from '../steps/step-screen.tsx';
@@ -31,21 +31,21 @@ function IdentityStep(): ReactNode {
   if (!lent) return <Redirect href={`/reports/${reportId}`} />;
   const form = (
     <StepScreen step="identity">
-      <Card>
-        <NameField />
-        <SectionField field="phone" required />
-        <NumberField key={idKind} idKind={idKind} />
-        <Inline>
-          <Chip
-            role="checkbox"
-            label={t('identity.visitor')}
-            checked={idKind === 'passport'}
-            onPress={() =>
-              edit((document) => withGuest(document, { idKind: otherKind, maskedId: '' }))
-            }
-          />
-        </Inline>
-      </Card>
+      <List>
+        <Card>
+          <NameField />
+          <SectionField field="phone" required />
+          <NumberField key={idKind} idKind={idKind} />
+        </Card>
+        <Choice
+          role="checkbox"
+          label={t('identity.visitor')}
+          checked={idKind === 'passport'}
+          onPress={() =>
+            edit((document) => withGuest(document, { idKind: otherKind, maskedId: '' }))
+          }
+        />
+      </List>
     </StepScreen>
   );
   return isFirstVisit ? <SafetyQuestions title={t('report.title')}>{form}</SafetyQuestions> : form;

@@ -4,7 +4,7 @@ import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../../../runtime.ts';
-import { Button, Card, Column, Facts, QrCode, Screen, Section, Text } from '../../../ui/index.ts';
+import { Button, Card, Column, Facts, QrCode, Screen, Text } from '../../../ui/index.ts';
 import { Vehicles } from '../list/vehicles.tsx';
 import { useReport } from '../use-report.ts';
 import { withReport } from '../with-report.tsx';
@@ -23,29 +23,27 @@ function Receipt(): ReactNode {
   const link = claimLink(apiUrl, report.id);
   return (
     <Screen title={t('receipt.title')}>
-      <Section title={t('receipt.heading')}>
-        <Card>
-          <Vehicles vehicles={summarise(report).vehicles} />
-          <Facts
-            facts={[
-              { label: t('common.driver', { role: 'A' }), value: owner.fullName },
-              { label: t('field.insurerName'), value: owner.section.insurerName },
-              { label: t('field.policyNo'), value: owner.section.policyNo },
-              { label: t('receipt.signedAt'), value: formatInstant(signing.signedAt) },
-            ]}
-          />
-          <Column gap="xs">
-            <Text variant="caption" colour="muted">
-              {t('receipt.fingerprint')}
-            </Text>
-            <Text variant="label">{formatFingerprint(signing.fingerprint)}</Text>
-          </Column>
-          {signing.claimable && <QrCode text={link} label={t('receipt.qr')} />}
-          <Text variant="caption" centred>
-            {t(signing.claimable ? 'receipt.claim' : 'receipt.visitor')}
+      <Card>
+        <Vehicles vehicles={summarise(report).vehicles} />
+        <Facts
+          facts={[
+            { label: t('common.driver', { role: 'A' }), value: owner.fullName },
+            { label: t('field.insurerName'), value: owner.section.insurerName },
+            { label: t('field.policyNo'), value: owner.section.policyNo },
+          ]}
+        />
+        <Column gap="xs">
+          <Text variant="caption" colour="muted">
+            {t('receipt.fingerprint')}
           </Text>
-        </Card>
-      </Section>
+          <Text variant="label">{formatFingerprint(signing.fingerprint)}</Text>
+        </Column>
+        {signing.claimable && <QrCode text={link} label={t('receipt.qr')} />}
+        <Text variant="caption" centred>
+          {t(signing.claimable ? 'receipt.claim' : 'receipt.visitor')}
+        </Text>
+        <Facts facts={[{ label: t('receipt.signedAt'), value: formatInstant(signing.signedAt) }]} />
+      </Card>
       <Button label={t('common.done')} onPress={() => router.back()} />
       {signing.claimable && (
         <Button

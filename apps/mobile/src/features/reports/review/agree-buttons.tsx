@@ -49,16 +49,15 @@ export function AgreeButtons(): ReactNode {
         {status()}
       </Text>
       <Inline>
-        {!confirmed && (
-          <Column fill>
-            <Button
-              label={t('review.confirm')}
-              disabled={!ready}
-              busy={confirm.busy}
-              onPress={() => confirm.run(report)}
-            />
-          </Column>
-        )}
+        {/* It stays once it is done, or Submit would slide under a finger that taps twice. */}
+        <Column fill>
+          <Button
+            label={t('review.confirm')}
+            disabled={confirmed || !ready}
+            busy={confirm.busy}
+            onPress={() => confirm.run(report)}
+          />
+        </Column>
         <Column fill>
           <Button
             label={t('review.submit')}

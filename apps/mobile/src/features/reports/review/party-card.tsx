@@ -1,8 +1,10 @@
 import {
   BLANK_DRIVER,
+  BLANK_SECTION,
   BLANK_VEHICLE,
   damageDiagram,
   formatInstant,
+  isSame,
   PARTY_FIELDS,
   type Party,
   type SectionEntry,
@@ -25,8 +27,10 @@ import {
   useColours,
   type Fact,
 } from '../../../ui/index.ts';
+import { isLent } from '../sync/document.ts';
+import { useDocument } from '../use-report.ts';
 import { sectionFact } from './facts.ts';
-import { ReviewPart } from './review-part.tsx';
+import { ChangeButton, ReviewPart } from './review-part.tsx';
 
 const DETAIL_FIELDS = PARTY_FIELDS.filter(
   (field) =>
@@ -35,34 +39,21 @@ const DETAIL_FIELDS = PARTY_FIELDS.filter(
     field !== 'insurerCode',
 );
 
-export function PartyCard({ party, editable }: { party: Party; editable: boolean }): ReactNode {
+interface PartyCardProps {
+  party: Party;
+  editable: boolean;
+}
+
+export function PartyCard({ party, editable }: PartyCardProps): ReactNode {
   const { t, i18n } = useTranslation();
   const colours = useColours();
-  const { role, section, confirmedAt } = party;
+  const { role, section } = party;
   const fact = (entry: SectionEntry): Fact => sectionFact(i18n, section, entry);
 
+  if (!editable && isSame(section, BLANK_SECTION)) return <Driver party={party} editable={false} />;
   return (
     <List>
-      <Card>
-        <Inline gap="md">
-          <RoleBadge role={role} />
-          <Column gap="xs" fill>
-            <Text variant="heading">{party.fullName}</Text>
-            <Text variant="caption" colour="muted">
-              {party.maskedId}
-            </Text>
-          </Column>
-        </Inline>
-        <Inline wrap>
-          <Plate plate={section.plate} foreign={section.foreignPlate} />
-          {confirmedAt && (
-            <Tag
-              tone="success"
-              label={t('review.confirmedAt', { time: formatInstant(confirmedAt) })}
-            />
-          )}
-        </Inline>
-      </Card>
+      <Driver party={party} editable={editable} />
       <ReviewPart step="details" editable={editable}>
         <Facts facts={DETAIL_FIELDS.map(fact)} />
       </ReviewPart>
@@ -103,5 +94,40 @@ export function PartyCard({ party, editable }: { party: Party; editable: boolean
         </Inline>
       </ReviewPart>
     </List>
+  );
+}
+
+function Driver({ party, editable }: PartyCardProps): ReactNode {
+  const { t } = useTranslation();
+  const lent = useDocument(isLent);
+  const { role, fullName, maskedId, section, confirmedAt } = party;
+  return (
+    <Card>
+      <Inline gap="md">
+        <RoleBadge role={role} />
+        <Column gap="xs" fill>
+          <Text variant="heading">{fullName || t('common.driver', { role })}</Text>
+          {maskedId !== '' && (
+            <Text variant="caption" colour="muted">
+              {maskedId}
+            </Text>
+          )}
+        </Column>
+        {editable && lent && <ChangeButton step="identity" />}
+      </Inline>
+      {isSame(section, BLANK_SECTION) ? (
+        <Text colour="muted">{t('review.notFilledIn')}</Text>
+      ) : (
+        <Inline wrap>
+          <Plate plate={section.plate} foreign={section.foreignPlate} />
+          {confirmedAt && (
+            <Tag
+              tone="success"
+              label={t('review.confirmedAt', { time: formatInstant(confirmedAt) })}
+            />
+          )}
+        </Inline>
+      )}
+    </Card>
   );
 }

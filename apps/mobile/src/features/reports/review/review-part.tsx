@@ -15,25 +15,29 @@ interface ReviewPartProps {
 /** What one step put into the report, as a row of a `List`, with the way to change it. */
 export function ReviewPart({ step, editable, children }: ReviewPartProps): ReactNode {
   const { t } = useTranslation();
-  const reportId = useReportId();
-  const title = t(`step.${step}`);
   return (
     <View style={styles.part}>
       <View style={styles.top}>
         <Text variant="strong" role="heading">
-          {title}
+          {t(`step.${step}`)}
         </Text>
-        {editable && (
-          <Button
-            kind="plain"
-            label={t('common.change')}
-            spokenLabel={`${t('common.change')}: ${title}`}
-            onPress={() => changeStep(reportId, step)}
-          />
-        )}
+        {editable && <ChangeButton step={step} />}
       </View>
       {children}
     </View>
+  );
+}
+
+export function ChangeButton({ step }: { step: Step }): ReactNode {
+  const { t } = useTranslation();
+  const reportId = useReportId();
+  return (
+    <Button
+      kind="plain"
+      label={t('common.change')}
+      spokenLabel={`${t('common.change')}: ${t(`step.${step}`)}`}
+      onPress={() => changeStep(reportId, step)}
+    />
   );
 }
 

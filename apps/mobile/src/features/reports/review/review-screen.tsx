@@ -26,7 +26,11 @@ function Review(): ReactNode {
       <DoubtList />
       <MissingList />
       <WholeReport report={report} />
-      <Notice tone="info" title={t('review.meaningTitle')} text={t('review.meaning')} />
+      <Notice
+        tone="info"
+        title={t(onOnePhone ? 'signature.meaningTitle' : 'review.meaningTitle')}
+        text={t('review.meaning')}
+      />
     </Screen>
   );
 }

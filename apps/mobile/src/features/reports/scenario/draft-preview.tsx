@@ -1,6 +1,7 @@
-import type { Language, ScenarioChoice } from '@tutanak/domain';
+import type { ScenarioChoice } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../../i18n/use-language.ts';
 import { Card, Facts, Text } from '../../../ui/index.ts';
 import { sectionFact } from '../review/facts.ts';
 import { ownSection } from '../sync/document.ts';
@@ -12,8 +13,9 @@ const PREVIEWED = ['circumstances', 'damageZones'] as const;
 /** What the driver's section would say after this choice, their own entries included. */
 export function DraftPreview({ choice }: { choice: ScenarioChoice }): ReactNode {
   const { t, i18n } = useTranslation();
+  const language = useLanguage();
   const document = useDocument((whole) => whole);
-  const section = ownSection(withScenario(document, choice, i18n.language as Language));
+  const section = ownSection(withScenario(document, choice, language));
   return (
     <Card>
       <Text>{section.statement}</Text>

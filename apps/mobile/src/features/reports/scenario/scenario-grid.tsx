@@ -1,20 +1,16 @@
-import {
-  SCENARIO_IDS,
-  scenarioCloseUp,
-  scenarioTitle,
-  type Language,
-  type ScenarioId,
-} from '@tutanak/domain';
+import { SCENARIO_IDS, scenarioCloseUp, scenarioTitle, type ScenarioId } from '@tutanak/domain';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useLanguage } from '../../../i18n/use-language.ts';
 import { Icon, Picture, RADIUS, SPACE, Text, Touchable, useColours } from '../../../ui/index.ts';
 import { useTurnPage } from '../steps/navigation.ts';
 import { useChooseScenario } from './use-choose-scenario.ts';
 
 export function ScenarioGrid({ chosen }: { chosen: ScenarioId | undefined }): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
+  const language = useLanguage();
   const colours = useColours();
   const turnPage = useTurnPage();
   const choose = useChooseScenario();
@@ -23,7 +19,7 @@ export function ScenarioGrid({ chosen }: { chosen: ScenarioId | undefined }): Re
       {SCENARIO_IDS.map((id) => (
         <ScenarioTile
           key={id}
-          title={scenarioTitle(id, i18n.language as Language)}
+          title={scenarioTitle(id, language)}
           selected={id === chosen}
           onPress={() => turnPage(`scenario/${id}`)}
         >

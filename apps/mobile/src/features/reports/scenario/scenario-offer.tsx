@@ -2,11 +2,11 @@ import {
   scenarioCarName,
   scenarioDrawing,
   scenarioTitle,
-  type Language,
   type ScenarioChoice,
 } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../../i18n/use-language.ts';
 import { Button, List, RoleBadge, Row, Screen, Section } from '../../../ui/index.ts';
 import { SketchPicture } from '../sketch/sketch-picture.tsx';
 import { SyncNotice } from '../sync/sync-notice.tsx';
@@ -22,8 +22,8 @@ interface ScenarioOfferProps {
 
 /** The other car in the picture that the other driver chose. Nothing is written until it is taken. */
 export function ScenarioOffer({ from, choice, onDecline }: ScenarioOfferProps): ReactNode {
-  const { t, i18n } = useTranslation();
-  const language = i18n.language as Language;
+  const { t } = useTranslation();
+  const language = useLanguage();
   const { myRole } = useReport();
   const choose = useChooseScenario();
   return (

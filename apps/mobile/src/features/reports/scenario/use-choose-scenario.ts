@@ -1,16 +1,16 @@
-import type { Language, ScenarioChoice } from '@tutanak/domain';
-import { useTranslation } from 'react-i18next';
+import type { ScenarioChoice } from '@tutanak/domain';
+import { useLanguage } from '../../../i18n/use-language.ts';
 import { useContinue } from '../steps/navigation.ts';
 import { useEditor } from '../use-report.ts';
 import { withScenario } from './with-scenario.ts';
 
 /** Ends the step with a choice. Null stands for "Something else". */
 export function useChooseScenario(): (choice: ScenarioChoice | null) => void {
-  const { i18n } = useTranslation();
+  const language = useLanguage();
   const { edit } = useEditor();
   const goOn = useContinue('scenario');
   return (choice) => {
-    edit((document) => withScenario(document, choice, i18n.language as Language));
+    edit((document) => withScenario(document, choice, language));
     goOn();
   };
 }

@@ -6,13 +6,13 @@ import {
   scenarioCarName,
   scenarioDrawing,
   scenarioTitle,
-  type Language,
   type ScenarioId,
 } from '@tutanak/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLanguage } from '../../../i18n/use-language.ts';
 import { Button, Choice, Column, FieldError, List, Screen, Section } from '../../../ui/index.ts';
 import { SketchPicture } from '../sketch/sketch-picture.tsx';
 import { ownSection } from '../sync/document.ts';
@@ -31,8 +31,8 @@ function ScenarioInAddress(): ReactNode {
 }
 
 function WhichCar({ id }: { id: ScenarioId }): ReactNode {
-  const { t, i18n } = useTranslation();
-  const language = i18n.language as Language;
+  const { t } = useTranslation();
+  const language = useLanguage();
   const { myRole } = useReport();
   const choose = useChooseScenario();
   const stored = useDocument((document) => ownSection(document).scenario);

@@ -1,6 +1,7 @@
 import { DAMAGE_ZONES, IMPACT_POINTS, type DamageZone, type ImpactPoint } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import {
   Card,
   Chip,
@@ -78,16 +79,20 @@ function DamageFields(): ReactNode {
         <Text variant="strong">{t('damageStep.impact')}</Text>
         <Inline wrap>
           {IMPACT_POINTS.map((point) => (
-            <Chip
-              key={point}
-              role="radio"
-              label={t(`carPart.${point}`)}
-              checked={point === impactPoint}
-              onPress={() => setImpact(point)}
-            />
+            <View key={point} style={styles.third}>
+              <Chip
+                role="radio"
+                label={t(`carPart.${point}`)}
+                checked={point === impactPoint}
+                onPress={() => setImpact(point)}
+              />
+            </View>
           ))}
         </Inline>
       </Column>
     </Section>
   );
 }
+
+// Three to a line, the points of impact lie as they do on the car.
+const styles = StyleSheet.create({ third: { flexBasis: '30%', flexGrow: 1 } });

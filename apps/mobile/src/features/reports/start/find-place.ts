@@ -3,7 +3,7 @@ import type { Location } from '../../../device/location.ts';
 
 const PATIENCE = 8 * SECOND;
 
-export type PlaceSearch = 'found' | 'denied' | 'not_found';
+type PlaceSearch = 'found' | 'denied' | 'not_found';
 export type SceneChange = (scene: Scene) => Partial<Scene>;
 
 /** Fills in the coordinates and then the address, as each arrives. A typed address is kept. */
@@ -24,7 +24,7 @@ export async function findPlace(
   return 'found';
 }
 
-export async function findCoordinates(location: Location): Promise<Coordinates | null> {
+async function findCoordinates(location: Location): Promise<Coordinates | null> {
   return (await patiently(location.current())) ?? patiently(location.recent());
 }
 

@@ -4,8 +4,10 @@ import {
   makeJoinCode,
   type Account,
   type PartySection,
+  type ReportView,
   type Scene,
 } from '@tutanak/domain';
+import type { Device } from '../../../device/device.ts';
 import { withPartyEdit } from '../sync/edits.ts';
 import type { SyncContext } from '../sync/push.ts';
 
@@ -13,18 +15,22 @@ interface NewReport {
   id: string;
   driver: Pick<Account, 'fullName' | 'maskedId'>;
   scene: Scene;
-  section: Partial<PartySection>;
 }
 
-/** Makes the draft on the phone, code and all, so that it needs no connection. */
 export function startReport(
   { device, reports }: Omit<SyncContext, 'api'>,
-  { id, driver, scene, section }: NewReport,
+  { section, ...report }: NewReport & { section: Partial<PartySection> },
 ): void {
+  reports.adopt(newDraft(device, report));
+  reports.edit(report.id, (document) => withPartyEdit(document, section));
+}
+
+/** Made on the phone, code and all, so that it needs no connection. */
+export function newDraft(device: Device, { id, driver, scene }: NewReport): ReportView {
   const now = new Date();
   const createdAt = now.toISOString();
   const { fullName, maskedId } = driver;
-  reports.adopt({
+  return {
     id,
     myRole: 'A',
     state: 'draft',
@@ -42,6 +48,5 @@ export function startReport(
     timeline: [{ state: 'draft', at: createdAt }],
     createdAt,
     updatedAt: createdAt,
-  });
-  reports.edit(id, (document) => withPartyEdit(document, section));
+  };
 }

@@ -24,7 +24,7 @@ export interface Unsent<Section> {
 }
 
 /** Text that does not parse yet. It stays on the phone, and the field is sent as empty. */
-export type HalfTyped = Partial<Record<PartyField, string>>;
+type HalfTyped = Partial<Record<PartyField, string>>;
 
 /** Driver B, as entered on driver A's phone. */
 export interface Guest extends Pick<Party, 'fullName' | 'maskedId' | 'section'> {

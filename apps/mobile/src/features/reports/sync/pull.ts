@@ -1,5 +1,6 @@
 import type { ReportView } from '@tutanak/domain';
 import { failureCodeOf } from '../../../api/failure.ts';
+import { holdsGuestsWork, rescueSigning } from '../one-phone/rescue-signing.ts';
 import { followDeparture } from '../ways-out/departure.ts';
 import type { SyncContext } from './push.ts';
 
@@ -11,6 +12,8 @@ export async function pullReport(context: SyncContext, id: string): Promise<void
     if (changed) reports.adopt(changed);
   } catch (error) {
     if (failureCodeOf(error) !== 'not_found') throw error;
+    const lost = reports.get(id);
+    if (lost && holdsGuestsWork(lost)) return rescueSigning(context, lost);
     await followDeparture(context, id);
     reports.remove(id);
   }

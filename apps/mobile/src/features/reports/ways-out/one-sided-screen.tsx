@@ -1,7 +1,7 @@
 import { isOpen } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, List, Row, Screen, Section, Text } from '../../../ui/index.ts';
+import { Card, List, Row, Screen, Section } from '../../../ui/index.ts';
 import { SharePdfButton } from '../detail/share-pdf-button.tsx';
 import { SectionField } from '../details/section-field.tsx';
 import { CallEmergencyButton } from '../start/call-emergency-button.tsx';
@@ -29,9 +29,6 @@ function OneSided(): ReactNode {
       {open && (
         <Card>
           <SectionField field="otherPlate" />
-          <Text variant="caption" colour="muted">
-            {t('oneSided.plateHint')}
-          </Text>
         </Card>
       )}
       <Section title={t('oneSided.ownAccount')} hint={t('oneSided.ownAccountHint')}>
