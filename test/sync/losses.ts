@@ -13,6 +13,15 @@ import type { SimulatedDriver } from './simulated-driver.ts';
 
 // Each check holds the report against what a driver did, and yields a line for each loss.
 
+export function* differenceFromServer({ role, shown }: SimulatedDriver, report: ReportView) {
+  // A server that is delivering the report may finish at any moment. Only its content stands still.
+  const isEqual =
+    shown.state === 'submitting'
+      ? !isOpen(report) && fingerprintOf(shown) === fingerprintOf(report)
+      : isSame(shown, report);
+  if (!isEqual) yield `${role}'s phone (${shown.state}) differs from the server (${report.state})`;
+}
+
 export function* undoneEdits({ role, did, shown }: SimulatedDriver) {
   if (did.party && !isSame(did.party, partyOf(shown, role).section)) {
     yield `${role}'s phone has undone an edit of the party`;

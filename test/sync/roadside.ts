@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { isSame, ROLES, type Role } from '@tutanak/domain';
+import { ROLES, type Role } from '@tutanak/domain';
 import type { Driver } from '../support/driver.ts';
 import type { InsurerPeer } from '../support/insurer-peer.ts';
 import {
   alteredFiles,
+  differenceFromServer,
   lostEdits,
   lostFiles,
   lostOnWayToInsurer,
@@ -46,7 +47,7 @@ export class Roadside {
     const droppedIds = new Set(this.drivers.flatMap(({ did }) => [...did.droppedIds]));
     for (const driver of this.drivers) {
       const report = await this.read(driver);
-      if (!isSame(driver.shown, report)) this.#note([`${driver.role} differs from the server`]);
+      this.#note(differenceFromServer(driver, report));
       this.#note(lostEdits(driver, report));
       this.#note(lostFiles(driver, report, droppedIds));
       this.#note(unseenConfirmation(driver, report));
@@ -91,6 +92,7 @@ export class Roadside {
   }
 
   async checkDelivered(insurer: InsurerPeer) {
+    await this.settle();
     const report = await this.read();
     this.#note(await Array.fromAsync(alteredFiles(this.drivers[0], report)));
     this.#note(lostOnWayToInsurer(insurer, report));
