@@ -35,7 +35,6 @@ export function exportData(services: Services, userId: string): DataExport {
   const user = loadUser(services, userId);
   const signIns = db.select().from(sessions).where(eq(sessions.userId, userId)).all();
   const reports = reportsOf(services, userId);
-  const signed = reports.filter(({ signing }) => signing !== null);
 
   return {
     exportedAt: now().toISOString(),
@@ -46,7 +45,7 @@ export function exportData(services: Services, userId: string): DataExport {
       getsPushes: pushToken !== null,
     })),
     reports: reports.map((report) => ({ ...report, invite: null })),
-    signedVersions: signed.map(({ id }) => loadSignedVersion(services, id)),
+    signedVersions: reports.flatMap((report) => loadSignedVersion(services, report) ?? []),
     policies: cachedPolicies(services, userId),
     damageQueries: damageQueriesOf(services, userId),
   };

@@ -6,6 +6,7 @@ import {
   type ReportView,
 } from '@tutanak/domain';
 import { Piscina } from 'piscina';
+import { Refusal } from '../http/refusal.ts';
 import { reportFolder } from '../reports/files.ts';
 import type { Services } from '../services.ts';
 import { loadSignedVersion } from '../signing/load.ts';
@@ -45,7 +46,8 @@ export function oneSidedPdf(services: Services, report: ReportView): Promise<Buf
 }
 
 export function signedPdf(services: Services, report: Report): Promise<Buffer> {
-  const version = loadSignedVersion(services, report.id);
+  const version = loadSignedVersion(services, report);
+  if (!version) throw new Refusal('not_found');
   return inThread('drawSigned', { report, folder: reportFolder(services, report.id), version });
 }
 

@@ -1,11 +1,14 @@
-import type { SignedVersion } from '@tutanak/domain';
+import type { Report, SignedVersion } from '@tutanak/domain';
 import { eq } from 'drizzle-orm';
 import { signedVersions } from '../db/schema/signed-versions.ts';
-import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
 
-export function loadSignedVersion({ db }: Services, reportId: string): SignedVersion {
-  const row = db.select().from(signedVersions).where(eq(signedVersions.reportId, reportId)).get();
-  if (!row) throw new Refusal('not_found');
-  return row.version;
+/** Null for a report that was not signed. */
+export function loadSignedVersion({ db }: Services, { id, signing }: Report): SignedVersion | null {
+  if (!signing) return null;
+  const row = db.select().from(signedVersions).where(eq(signedVersions.reportId, id)).get();
+  if (!row) throw new Error(`Report ${id} has lost its signatures.`);
+
+  const { content, fingerprint, signedAt } = signing;
+  return { content, fingerprint, signedAt, signatures: row.signatures };
 }

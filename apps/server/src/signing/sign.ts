@@ -38,15 +38,15 @@ export function saveSignedVersion(
   if ('submittedAt' in report.outcome) throw new Refusal('report_closed');
   const guest = checkedGuest(report, write);
 
-  const { nationalId, ...version } = write;
+  const { nationalId, signatures } = write;
   const claimantHash = nationalId && hashNationalId(settings.identityKeys, nationalId);
   const signed = transact(db, () => {
     if (partyOf(report, 'B')) moveOutSecondDriver(services, report);
     db.insert(parties)
       .values({ ...guest, reportId, verified: false })
       .run();
-    db.insert(signedVersions).values({ reportId, claimantHash, version }).run();
-    const signing = signingOf(version, nationalId !== null);
+    db.insert(signedVersions).values({ reportId, claimantHash, signatures }).run();
+    const signing = signingOf(write, nationalId !== null);
     updateReport(services, reportId, { signing, joinCode: null });
     return recordEdit(services, reportId);
   });

@@ -184,7 +184,7 @@ CREATE INDEX `sign_ins_by_user` ON `sign_ins` (`user_id`);--> statement-breakpoi
 CREATE TABLE `signed_versions` (
 	`report_id` text PRIMARY KEY NOT NULL,
 	`claimant_hash` text,
-	`version` text NOT NULL,
+	`signatures` text NOT NULL,
 	FOREIGN KEY (`report_id`) REFERENCES `reports`(`id`) ON UPDATE no action ON DELETE cascade
 );
 --> statement-breakpoint
