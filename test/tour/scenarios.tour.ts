@@ -75,7 +75,7 @@ test('the review points out mistakes and changes', async ({ newPhone, world }) =
     plate: SECTION_A.plate,
     policyEnd: '2020-01-01',
   });
-  await ayse.sees(t('changes.heading'));
+  await ayse.sees(t('changes.since.confirming'));
   await ayse.photograph('scenario-6-changes');
   await ayse.tap(`${t('common.change')}: ${t('step.sketch')}`);
   await ayse.photograph('scenario-7-sketch');

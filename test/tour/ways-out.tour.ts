@@ -20,12 +20,12 @@ test('the owner edits after the guest has signed', async ({ newPhone }) => {
   await ayse.tap(t('lent.takeBack'));
   await ayse.photograph('signing-again-1-owner');
   await ayse.tap(`${t('common.change')}: ${t('step.circumstances')}`);
-  await ayse.type(t('field.statement'), 'Kırmızı ışıkta bekliyordum.');
+  await ayse.tap(t('circumstance.turning_right'), 'checkbox');
   await ayse.tap(t('common.continue'));
   await ayse.tap(t('onePhone.handOver'));
   await ayse.photograph('signing-again-2-lent');
   await ayse.tap(t('lent.changed.open'));
-  await ayse.sees(t('changes.sinceSigning'));
+  await ayse.sees(t('changes.since.signing'));
   await ayse.photograph('signing-again-3-changes');
 });
 

@@ -127,7 +127,7 @@ export const ONE_PHONE = bilingual(
     },
     signature: {
       title: 'Signature',
-      guestFirst: 'The other driver fills in their part and signs first.',
+      guestFirst: 'The other driver fills in and signs first.',
       changedSince: 'The report has changed since the other driver signed. They must sign again.',
       readFirst: 'Read the whole report before you sign.',
       meaningTitle: 'What signing means',

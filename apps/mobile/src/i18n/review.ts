@@ -43,9 +43,8 @@ export const REVIEW = bilingual(
       impacts_apart: 'Krokide iki aracın darbe noktaları birbirine değmiyor.',
     },
     changes: {
-      heading: 'Onayınızdan sonra değişenler',
-      sinceSigning: 'İmzanızdan sonra değişenler',
-      hint: 'Bunları okumanız yeterli. Geri kalan her şey aynı.',
+      since: { confirming: 'Onayınızdan sonra değişenler', signing: 'İmzanızdan sonra değişenler' },
+      hint: 'Geri kalan her şey aynı.',
       before: 'Önce',
       now: 'Şimdi',
       empty: '(boş)',
@@ -89,7 +88,7 @@ export const REVIEW = bilingual(
       doubts: 'Worth a second look',
       doubtsHint: 'None of this is about fault. If it is right, you can still confirm.',
       doubtsAbove: 'Before you confirm, see the notes at the top.',
-      changesAbove: 'The report has changed. The changes are at the top.',
+      changesAbove: 'See what has changed, at the top.',
       lookAt: 'Check: {{step}}',
     },
     doubt: {
@@ -107,9 +106,11 @@ export const REVIEW = bilingual(
       impacts_apart: 'The two points of impact do not meet on the sketch.',
     },
     changes: {
-      heading: 'What changed since you confirmed',
-      sinceSigning: 'What changed since you signed',
-      hint: 'You need to read only this. Everything else is the same.',
+      since: {
+        confirming: 'What changed since you confirmed',
+        signing: 'What changed since you signed',
+      },
+      hint: 'Everything else is the same.',
       before: 'Before',
       now: 'Now',
       empty: '(empty)',

@@ -1,4 +1,4 @@
-import { claimLink, formatFingerprint, formatInstant, partyOf, summarise } from '@tutanak/domain';
+import { claimLink, formatFingerprint, formatInstant, partyOf } from '@tutanak/domain';
 import { Redirect, router } from 'expo-router';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
@@ -17,14 +17,15 @@ function Receipt(): ReactNode {
   const { apiUrl, device } = useRuntime();
   const report = useReport();
   const { signing } = report;
-  const owner = partyOf(report, 'A');
+  const owner = signing && partyOf(signing.content, 'A');
   if (!signing || !owner) return <Redirect href={`/reports/${report.id}/review`} />;
 
+  const vehicles = signing.content.parties.map(({ role, section }) => ({ role, ...section }));
   const link = claimLink(apiUrl, report.id);
   return (
     <Screen title={t('receipt.title')}>
       <Card>
-        <Vehicles vehicles={summarise(report).vehicles} />
+        <Vehicles vehicles={vehicles} />
         <Facts
           facts={[
             { label: t('common.driver', { role: 'A' }), value: owner.fullName },

@@ -21,7 +21,7 @@ import {
   type Fact,
 } from '../../../ui/index.ts';
 import { SketchPicture } from '../sketch/sketch-picture.tsx';
-import { isLent, shownReport } from '../sync/document.ts';
+import { shownReport } from '../sync/document.ts';
 import { useDocument } from '../use-report.ts';
 import { sceneFact, sectionFact } from './facts.ts';
 import { changesSinceAgreeing, lastAgreed } from './since-agreeing.ts';
@@ -29,19 +29,16 @@ import { changesSinceAgreeing, lastAgreed } from './since-agreeing.ts';
 const MOMENTS = ['before', 'now'] as const;
 type Versions = Record<(typeof MOMENTS)[number], ReportContent>;
 
-/** Once an edit has cleared their confirmation or signature, a driver needs to read only this again. */
+/** A driver who has confirmed or signed before needs to read only this again. */
 export function ChangeList(): ReactNode {
   const { t } = useTranslation();
   const document = useDocument((whole) => whole);
   const changes = changesSinceAgreeing(document);
-  const before = lastAgreed(document);
-  if (!before || changes.length === 0) return null;
-  const versions = { before, now: shownReport(document) };
+  const agreed = lastAgreed(document);
+  if (!agreed || changes.length === 0) return null;
+  const versions = { before: agreed.content, now: shownReport(document) };
   return (
-    <Section
-      title={t(isLent(document) ? 'changes.sinceSigning' : 'changes.heading')}
-      hint={t('changes.hint')}
-    >
+    <Section title={t(`changes.since.${agreed.by}`)} hint={t('changes.hint')}>
       <List>
         {changes.map((change) => (
           <ChangeRow key={JSON.stringify(change)} change={change} versions={versions} />

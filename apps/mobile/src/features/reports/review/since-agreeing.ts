@@ -2,15 +2,22 @@ import { changesBetween, type ContentChange, type ReportContent } from '@tutanak
 import { isDone } from '../steps/steps.ts';
 import { isLent, shownReport, type ReportDocument } from '../sync/document.ts';
 
-/** What the driver who holds the phone last confirmed or signed. */
-export function lastAgreed(document: ReportDocument): ReportContent | null {
-  if (isLent(document)) return document.handover?.guestSigned?.content ?? null;
-  return document.confirmed;
+interface Agreed {
+  by: 'confirming' | 'signing';
+  content: ReportContent;
 }
 
-/** The edits that cleared this driver's confirmation or signature. None while it stands. */
+/** What the driver who holds the phone last confirmed or signed. */
+export function lastAgreed(document: ReportDocument): Agreed | null {
+  const { confirmed, handover } = document;
+  if (confirmed && !isLent(document)) return { by: 'confirming', content: confirmed };
+  const signed = isLent(document) ? handover?.guestSigned : shownReport(document).signing;
+  return signed ? { by: 'signing', content: signed.content } : null;
+}
+
+/** None while a confirmation stands. */
 export function changesSinceAgreeing(document: ReportDocument): ContentChange[] {
   const agreed = lastAgreed(document);
   if (!agreed || isDone(document, 'review')) return [];
-  return changesBetween(agreed, shownReport(document));
+  return changesBetween(agreed.content, shownReport(document));
 }
