@@ -43,7 +43,19 @@ test('a photo swapped for another shows, though the count is the same', () => {
 });
 
 test('another person as driver B is one change', () => {
-  expect(changesAfter(({ parties }) => (parties[1].fullName = 'Cem Poliçesiz'))).toEqual([
-    { part: 'driver', role: 'B' },
-  ]);
+  const changes = changesAfter(({ parties }) => {
+    parties[1].maskedId = '33*******30';
+    parties[1].section.speedKmh = '30';
+  });
+
+  expect(changes).toEqual([{ part: 'driver', role: 'B' }]);
+});
+
+test('a name that a claim has corrected hides none of that driver’s edits', () => {
+  const changes = changesAfter(({ parties }) => {
+    parties[1].fullName = 'BURAK ÖRNEK';
+    parties[1].section.speedKmh = '30';
+  });
+
+  expect(changes).toContainEqual({ part: 'section', role: 'B', entry: 'speedKmh' });
 });

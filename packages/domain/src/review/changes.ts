@@ -33,12 +33,14 @@ export function changesBetween(before: ReportContent, after: ReportContent): Con
 
 function partyChanges(before: ReportContent, after: ReportContent, role: Role): ContentChange[] {
   const [was, is] = [partyOf(before, role), partyOf(after, role)];
-  if (was?.maskedId !== is?.maskedId || was?.fullName !== is?.fullName) {
-    return [{ part: 'driver', role }];
-  }
-  return SECTION_ENTRIES.filter((entry) => !isSame(was?.section[entry], is?.section[entry])).map(
-    (entry) => ({ part: 'section', role, entry }),
-  );
+  const driver: ContentChange = { part: 'driver', role };
+  if (was?.maskedId !== is?.maskedId) return [driver];
+
+  const edits = SECTION_ENTRIES.filter(
+    (entry) => !isSame(was?.section[entry], is?.section[entry]),
+  ).map((entry): ContentChange => ({ part: 'section', role, entry }));
+  // A new name alone is no new person: a claim replaces the typed name with the official one.
+  return was?.fullName === is?.fullName ? edits : [driver, ...edits];
 }
 
 function mediaChanges(before: ReportContent, after: ReportContent, role: Role): ContentChange[] {
