@@ -1,9 +1,9 @@
-import { readdir } from 'node:fs/promises';
+import { readdir, rm } from 'node:fs/promises';
 import { addPhoto, downloadMedia, uploadMedia } from '@tutanak/test/media';
 import { test } from '@tutanak/test/server-test';
 import { completedReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
-import { reportFolder } from './files.ts';
+import { mediaPath, reportFolder } from './files.ts';
 
 async function photographedReport(world) {
   const stage = await completedReport(world);
@@ -30,6 +30,13 @@ test('a removed driver can reach the other’s photo through neither report', as
   const [own] = await driverB.list();
   await expect(downloadMedia(driverB, report, photoOfA)).rejects.toMatchObject({ status: 404 });
   await expect(downloadMedia(driverB, own, photoOfA)).rejects.toMatchObject({ status: 404 });
+});
+
+test('a file that the disk has lost keeps nobody from leaving', async ({ world }) => {
+  const { driverB, report, photoOfB } = await photographedReport(world);
+  await rm(mediaPath(world.services, report.id, photoOfB.id));
+
+  expect(await driverB.separate(report)).toMatchObject({ myRole: 'A', media: [] });
 });
 
 test('a driver who leaves takes their photo out of the report', async ({ world }) => {

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import type { Origin, Report, Role } from '@tutanak/domain';
 import { media } from '../db/schema/media.ts';
 import { parties } from '../db/schema/reports.ts';
@@ -6,6 +7,7 @@ import { linkMediaFiles } from '../media/files.ts';
 import type { Services } from '../services.ts';
 import { recordOutcome, recordProgress } from './changes.ts';
 import { insertDraft } from './drafts.ts';
+import { mediaPath } from './files.ts';
 import { unusedJoinCode } from './invites.ts';
 import { isParty } from './load.ts';
 
@@ -55,8 +57,10 @@ function copyParty(
     .values({ ...party, ...target, confirmedAt: null })
     .run();
 
-  // An item that never arrived is still on its owner's phone, which sends it to the copy.
-  const arrived = source.media.filter((item) => item.role === role && item.status === 'uploaded');
+  // A file that never arrived, or that the disk has lost, is still on its owner's phone.
+  const arrived = source.media
+    .filter((item) => item.role === role && item.status === 'uploaded')
+    .filter(({ id }) => existsSync(mediaPath(services, source.id, id)));
   if (arrived.length === 0) return;
   db.insert(media)
     .values(arrived.map((item) => ({ ...item, ...target })))
