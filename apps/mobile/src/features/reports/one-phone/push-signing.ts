@@ -1,4 +1,5 @@
 import type { ReportView, SignedVersionWrite } from '@tutanak/domain';
+import { pushMedia } from '../media/push-media.ts';
 import { withAnswer } from '../sync/document.ts';
 import type { SyncContext } from '../sync/push.ts';
 import { guestIdEntry } from './guest-id.ts';
@@ -14,5 +15,7 @@ export async function pushSigning(
   const answer = await api.send<ReportView>('PUT', `/v1/reports/${id}/signed-version`, write);
   // First, so that no kill leaves the number behind. A repeat is known by its fingerprint alone.
   await device.keychain.remove(guestIdEntry(id));
+  // A withdrawn report refuses every edit, but still takes the photos that were signed for.
+  await pushMedia({ api, device, reports }, id);
   reports.update(id, (current) => ({ ...withAnswer(current, answer), unsentSigning: null }));
 }
