@@ -21,6 +21,7 @@ export async function letGuestSign(phone: BrowserPhone, onScreen: OnScreen = () 
   await phone.tap(t('media.shutter'));
   await phone.tap(t('common.continue'));
   await phone.tap(t('onePhone.entry'));
+  await phone.sees(t('onePhone.title'));
   await onScreen('1-plan');
   await phone.tap(t('common.continue'));
   await typeLicence(phone, '104512', '12052015');
