@@ -7,7 +7,8 @@ import { signOnOnePhone } from '../browser/one-phone-steps.ts';
 test('one-phone', async ({ newPhone, world }) => {
   const ayse = await newPhone();
   await ayse.signIn('Ayşe Deneme');
-  await ayse.page.waitForLoadState('networkidle');
+  // Her policies are on the phone once Home shows the renewal.
+  await ayse.sees(t('policies.toRenewal', { count: 20 }));
   await ayse.goOffline();
   await signOnOnePhone(ayse);
   const id = ayse.reportId();
