@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEditor, useReportId } from '../use-report.ts';
 import { nextStep, type Step } from './steps.ts';
 
@@ -32,5 +32,11 @@ export function useContinue(from: Step): () => void {
   const reportId = useReportId();
   const { current } = useEditor();
   const { then } = useLocalSearchParams<{ then?: string }>();
-  return () => (then === 'back' ? router.back() : openStep(reportId, nextStep(current(), from)));
+  const navigation = useNavigation();
+  return () => {
+    // The second half of a double tap arrives while this screen is sliding away.
+    if (!navigation.isFocused()) return;
+    if (then === 'back') router.back();
+    else openStep(reportId, nextStep(current(), from));
+  };
 }
