@@ -14,10 +14,11 @@ import { readStoredPdf, storePdf } from './stored-pdf.ts';
 import type * as worker from './worker.ts';
 
 // Setting a PDF's text takes tens of milliseconds, for which every request would have to wait.
+// One thread, so that a run of submissions leaves the other cores to drivers at the roadside.
 const threads = new Piscina({
   filename: new URL('./worker.ts', import.meta.url).href,
   minThreads: 0,
-  maxThreads: 2,
+  maxThreads: 1,
   idleTimeout: 10 * MINUTE,
 });
 
