@@ -10,3 +10,12 @@ textarea {
 div:has(+ input[role='switch']:checked) {
   background-color: #fff !important;
 }
+
+/* As wide as a large phone, whatever the window. */
+body {
+  background-color: #877d8b;
+}
+#root {
+  max-width: 430px;
+  margin-inline: auto;
+}
