@@ -52,8 +52,12 @@ function keepOnlyWhatWasSigned(
 function revertTo(services: Services, report: ReportView, signed: ReportContent): void {
   const { id: reportId, myRole } = report;
   // B's name goes back to the one that was typed, which nobody has verified.
-  updateParty(services, reportId, myRole, { ...partyOf(signed, myRole), verified: myRole === 'A' });
-  if (myRole === 'A') updateReport(services, reportId, { scene: signed.scene });
+  if (myRole === 'A') {
+    updateParty(services, reportId, 'A', { section: partyOf(signed, 'A')?.section });
+    updateReport(services, reportId, { scene: signed.scene });
+  } else {
+    updateParty(services, reportId, 'B', { ...partyOf(signed, 'B'), verified: false });
+  }
 
   const added = report.media.filter(({ id, role }) => role === myRole && !wasSignedFor(report, id));
   for (const { id } of added) eraseMediaItem(services, { reportId, mediaId: id });

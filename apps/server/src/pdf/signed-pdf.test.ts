@@ -1,3 +1,4 @@
+import { fingerprintOf } from '@tutanak/domain';
 import { samplePhoto, uploadMedia } from '@tutanak/test/media';
 import { downloadPdf, pdfImages, pdfPages, pdfStrokeLengths, pdfText } from '@tutanak/test/pdf';
 import { SECTION_A, SECTION_B } from '@tutanak/test/samples';
@@ -19,6 +20,15 @@ test('every page says that driver B’s identity was not verified', async ({ wor
 
   const mark = 'Signed in person; driver B’s identity not verified';
   expect(pages).toEqual(Array(2).fill(expect.stringContaining(mark)));
+});
+
+test('a name that A did not sign in with is not called verified', async ({ world }) => {
+  const { driverA, report } = await draftReport(world);
+  const version = sampleSignedVersion(report);
+  version.content.parties[0].fullName = 'Ayşe Eskisoyad';
+  await driverA.sign(report, { ...version, fingerprint: fingerprintOf(version.content) });
+
+  expect(pdfText(await signed(driverA, report))).not.toContain('Verified by');
 });
 
 test('both signatures are drawn', async ({ world }) => {

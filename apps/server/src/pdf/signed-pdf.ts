@@ -1,4 +1,4 @@
-import type { SignedVersion } from '@tutanak/domain';
+import { partyOf, type SignedVersion } from '@tutanak/domain';
 import { place } from './document.ts';
 import { GAP } from './form.ts';
 import { signatures } from './report/assent.ts';
@@ -25,6 +25,7 @@ export function drawSigned({
     content: version.content,
     fingerprint: version.fingerprint,
     notes: [AS_SIGNED],
-    placeClosing: (pdf) => place(pdf, signatures(version), GAP),
+    placeClosing: (pdf) =>
+      place(pdf, signatures(version, partyOf(source.report, 'A')?.fullName), GAP),
   });
 }

@@ -66,10 +66,10 @@ test('text with stray spaces keeps the fingerprint that was signed', async ({ wo
   expect(signing.fingerprint).toBe(version.fingerprint);
 });
 
-test('A cannot sign under another name', async ({ world }) => {
+test('A cannot sign under another identity number', async ({ world }) => {
   const { driverA, report } = await draftReport(world);
   const version = sampleSignedVersion(report);
-  version.content.parties[0].fullName = 'Başka Biri';
+  version.content.parties[0].maskedId = '99*******99';
   version.fingerprint = fingerprintOf(version.content);
 
   await expect(driverA.sign(report, version)).rejects.toMatchObject({

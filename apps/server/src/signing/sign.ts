@@ -65,7 +65,6 @@ function checkedGuest(
     !guest ||
     content.id !== report.id ||
     fingerprint !== fingerprintOf(content) ||
-    signer?.fullName !== owner?.fullName ||
     signer?.maskedId !== owner?.maskedId ||
     (nationalId !== null && guest.maskedId !== maskId(nationalId))
   ) {

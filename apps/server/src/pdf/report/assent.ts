@@ -39,16 +39,16 @@ export function confirmations(parties: Party[]): Block {
   return assent(BOXES.confirmations, columns);
 }
 
-export function signatures(version: SignedVersion): Block {
+export function signatures(version: SignedVersion, signedInName: string | undefined): Block {
   const time = entry(formatInstant(version.signedAt), TYPE.strong);
   const signed = (role: Role): Block =>
     stack([
       ruled(box(picture(signatureDrawing(version.signatures[role])), { padding: [0, 40] })),
       field({ tr: 'İmza zamanı', en: 'Signed at' }, time),
     ]);
-  // Both signed on A's phone, where only A was signed in.
+  // Both signed on A's phone, where only A was signed in. The name is as that phone gave it.
   const columns = version.content.parties.map((party) =>
-    attester(party, party.role === 'A', signed(party.role)),
+    attester(party, party.role === 'A' && party.fullName === signedInName, signed(party.role)),
   );
   return assent(BOXES.signatures, columns);
 }
