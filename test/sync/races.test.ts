@@ -1,4 +1,5 @@
 import { partyOf } from '@tutanak/domain';
+import { sampleVideo } from '@tutanak/test/media';
 import { expect, vi } from 'vitest';
 import { successorOf } from '../../apps/mobile/src/features/reports/ways-out/departure.ts';
 import { test } from './roadside-test.ts';
@@ -88,4 +89,20 @@ test('a photo taken while a removed driver’s files are being moved goes with t
   await driverB.phone.catchUp();
 
   expect((await reportLeftWith(driverB)).media).toHaveLength(2);
+});
+
+test('a video that ends after its driver was removed reaches their own report', async ({
+  driverA,
+  driverB,
+}) => {
+  const { session, device } = driverB.phone;
+  const recording = device.files.capture(await sampleVideo());
+  await driverA.direct.separate({ id: driverA.reportId });
+  await driverB.phone.catchUp();
+
+  await session.mediaIntake.add(driverB.reportId, recording, { takenAt: null, coordinates: null });
+  await driverB.phone.catchUp();
+
+  const { media } = await reportLeftWith(driverB);
+  expect(media.at(-1)).toMatchObject({ kind: 'video', status: 'uploaded' });
 });

@@ -14,6 +14,7 @@ import { Failure } from '../../../api/failure.ts';
 import { stored, type Stored } from '../../../storage/stored.ts';
 import { shownReport } from '../sync/document.ts';
 import type { ReportStore } from '../sync/report-store.ts';
+import { successorOf } from '../ways-out/departure.ts';
 import { withOwnMedia } from './own-media.ts';
 import { filePath } from './user-files.ts';
 
@@ -45,8 +46,9 @@ export class MediaIntake {
   async add(reportId: string, { kind, uri, durationSec }: Capture, stamp: Stamp): Promise<void> {
     const { files, reencodePhoto } = this.#device;
     const id = newId(this.#device);
-    const path = filePath(this.#reports.folderOf(reportId), id, kind);
     const encoded = kind === 'photo' ? await reencodePhoto(uri).catch(refuseAsWrongType) : uri;
+    const homeId = this.#homeFor(reportId);
+    const path = filePath(this.#reports.folderOf(homeId), id, kind);
     const declaration = { kind, durationSec, ...stamp, ...(await files.keep(encoded, path)) };
 
     const refusal = declaration.sizeBytes === 0 ? 'media_damaged' : brokenLimit(declaration);
@@ -54,7 +56,7 @@ export class MediaIntake {
       files.erase(path);
       throw new Failure(refusal);
     }
-    this.#reports.edit(reportId, (document) =>
+    this.#reports.edit(homeId, (document) =>
       withOwnMedia(document, { id, path, declaration, transfer: { kind: 'undeclared' } }),
     );
   }
@@ -87,6 +89,12 @@ export class MediaIntake {
       }
     }
     if (refusals.length > 0) throw refusals[0];
+  }
+
+  /** The driver may have been removed from the report while the camera was running. */
+  #homeFor(reportId: string): string {
+    if (this.#reports.get(reportId)) return reportId;
+    return successorOf(reportId, this.#reports.index.getState()) ?? reportId;
   }
 
   #freeSlots(reportId: string, kind: MediaKind): number {
