@@ -51,11 +51,11 @@ function keepOnlyWhatWasSigned(
 
 function revertTo(services: Services, report: ReportView, signed: ReportContent): void {
   const { id: reportId, myRole } = report;
-  // B's name goes back to the one that was typed, which nobody has verified.
   if (myRole === 'A') {
     updateParty(services, reportId, 'A', { section: partyOf(signed, 'A')?.section });
     updateReport(services, reportId, { scene: signed.scene });
   } else {
+    // B's name goes back to the one that was typed, which nobody has verified.
     updateParty(services, reportId, 'B', { ...partyOf(signed, 'B'), verified: false });
   }
 
