@@ -1,7 +1,11 @@
 import { act, cleanup, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
-import { createRuntime, RuntimeContext, type Runtime } from '../../apps/mobile/src/runtime.ts';
+import {
+  createRuntime,
+  RuntimeContext,
+  type Runtime,
+} from '../../apps/mobile/src/session/runtime.ts';
 import { TestDevice } from '../support/device/test-device.ts';
 import type { World } from '../support/world.ts';
 

@@ -1,7 +1,7 @@
 import { partyOf } from '@tutanak/domain';
 import { sampleVideo } from '@tutanak/test/media';
 import { expect, vi } from 'vitest';
-import { successorOf } from '../../apps/mobile/src/features/reports/ways-out/departure.ts';
+import { successorOf } from '../../apps/mobile/src/features/overview/departure.ts';
 import { test } from './roadside-test.ts';
 
 async function reportLeftWith({ direct, reportId }) {

@@ -10,23 +10,17 @@ import {
   type Role,
   type Scene,
 } from '@tutanak/domain';
+import { lacking } from '../../apps/mobile/src/features/review/lacking.ts';
+import { startReport } from '../../apps/mobile/src/features/start/start-report.ts';
+import { confirmReport, submitReport } from '../../apps/mobile/src/reports/commands/agree.ts';
+import { hasUnsentContent, shownReport } from '../../apps/mobile/src/reports/document.ts';
+import { withPartyEdit, withSceneEdit } from '../../apps/mobile/src/reports/edits.ts';
 import {
   withMediaDeleted,
   withMediaDropped,
   withMediaOffered,
-} from '../../apps/mobile/src/features/reports/media/own-media.ts';
-import {
-  confirmReport,
-  submitReport,
-} from '../../apps/mobile/src/features/reports/review/agree.ts';
-import { lacking } from '../../apps/mobile/src/features/reports/review/lacking.ts';
-import { startReport } from '../../apps/mobile/src/features/reports/start/start-report.ts';
-import {
-  hasUnsentContent,
-  shownReport,
-} from '../../apps/mobile/src/features/reports/sync/document.ts';
-import { withPartyEdit, withSceneEdit } from '../../apps/mobile/src/features/reports/sync/edits.ts';
-import type { Change } from '../../apps/mobile/src/features/reports/sync/report-store.ts';
+} from '../../apps/mobile/src/reports/own-media.ts';
+import type { Change } from '../../apps/mobile/src/reports/report-store.ts';
 import type { Driver } from '../support/driver.ts';
 import { samplePhoto, sampleVideo } from '../support/media.ts';
 import { sampleScene, SECTION_A, SECTION_B } from '../support/samples.ts';

@@ -1,5 +1,5 @@
 import { createHttp } from '../../apps/mobile/src/api/http.ts';
-import { createSession, type Session } from '../../apps/mobile/src/features/auth/session.ts';
+import { createSession, type Session } from '../../apps/mobile/src/session/session.ts';
 import { TestDevice } from '../support/device/test-device.ts';
 import type { Driver } from '../support/driver.ts';
 import { BadSignal, type Fate } from './bad-signal.ts';

@@ -3,7 +3,7 @@ import { ExpoRoot } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 import type { Device } from './device/device.ts';
-import { createRuntime, RuntimeContext } from './runtime.ts';
+import { createRuntime, RuntimeContext } from './session/runtime.ts';
 
 export function start(device: Device, apiUrl: string): void {
   // The root layout hides it once the fonts are in, so that no blank screen shows between them.

@@ -8,7 +8,7 @@ import { reportFailure } from './monitoring/report-failure.ts';
 import { sendDueMails } from './notices/send-mails.ts';
 import { sendDuePushes } from './notices/send-pushes.ts';
 import { eraseOldQuotaUses } from './quotas/quotas.ts';
-import { eraseDueFiles } from './reports/erasure.ts';
+import { eraseDueFiles } from './report-store/erasure.ts';
 import type { Services } from './services.ts';
 import { DELIVERIES_AT_ONCE, deliverNextSubmission } from './submissions/deliver.ts';
 import { alertOverdueSubmissions } from './submissions/overdue.ts';

@@ -1,1 +1,1 @@
-export { WelcomeScreen as default } from '../features/auth/welcome-screen.tsx';
+export { WelcomeScreen as default } from '../features/welcome/welcome-screen.tsx';

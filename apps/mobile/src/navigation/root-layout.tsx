@@ -8,7 +8,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useCrashSending } from '../features/crash/use-crash-sending.ts';
-import { useRuntime } from '../runtime.ts';
+import { useRuntime } from '../session/runtime.ts';
 import { FONT_FILES, GoodNewsToast } from '../ui/index.ts';
 import { useStackOptions } from './use-stack-options.ts';
 

@@ -1,13 +1,13 @@
 import { Redirect, router, Stack, usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
-import { SessionProvider } from '../features/auth/session-provider.tsx';
-import { useKeepPoliciesCurrent } from '../features/policies/use-policies.ts';
+import { GuestGate } from '../features/one-phone/guest-gate.tsx';
 import { useReminders } from '../features/policies/use-reminders.ts';
 import { useNotices } from '../features/profile/use-notices.ts';
-import { useServiceInfo } from '../features/profile/use-service-info.ts';
-import { GuestGate } from '../features/reports/one-phone/guest-gate.tsx';
-import { useRuntime } from '../runtime.ts';
+import { useServiceInfo } from '../parts/account/use-service-info.ts';
+import { useKeepPoliciesCurrent } from '../parts/policies/use-policies.ts';
+import { useRuntime } from '../session/runtime.ts';
+import { SessionProvider } from '../session/session-provider.tsx';
 import { useStackOptions } from './use-stack-options.ts';
 
 const LINKS_THAT_SURVIVE_SIGN_IN = /^\/(join|claim)\/./;

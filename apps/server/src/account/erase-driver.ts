@@ -7,10 +7,10 @@ import {
   type ReportView,
 } from '@tutanak/domain';
 import { keptReports } from '../db/schema/erasures.ts';
-import { recordEdit, recordOutcome, updateParty, updateReport } from '../reports/changes.ts';
+import { recordEdit, recordOutcome, updateParty, updateReport } from '../report-store/changes.ts';
+import { eraseMediaItem, eraseReport } from '../report-store/erasure.ts';
+import { userIdOfParty } from '../report-store/load.ts';
 import { copyOwnWork } from '../reports/copies.ts';
-import { eraseMediaItem, eraseReport } from '../reports/erasure.ts';
-import { userIdOfParty } from '../reports/load.ts';
 import { eraseSecondDriver } from '../reports/separation.ts';
 import type { Services } from '../services.ts';
 

@@ -13,8 +13,8 @@ import { accountOf, loadUser } from '../auth/users.ts';
 import { damageQueriesOf } from '../damage/queries.ts';
 import { sessions } from '../db/schema/sessions.ts';
 import { cachedPolicies } from '../policies/cache.ts';
+import { loadSignedVersion } from '../report-store/signed-version.ts';
 import type { Services } from '../services.ts';
-import { loadSignedVersion } from '../signing/load.ts';
 import { loadProfile } from './profile.ts';
 import { reportsOf } from './reports-of.ts';
 

@@ -1,7 +1,7 @@
 import type { ReportView } from '@tutanak/domain';
 import { eq } from 'drizzle-orm';
 import { parties } from '../db/schema/reports.ts';
-import { loadReport } from '../reports/load.ts';
+import { loadReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 
 /** Every report that the user is a party to, whole. */

@@ -1,9 +1,9 @@
 import { eq, lte } from 'drizzle-orm';
+import { eraseForGood } from '../db/database.ts';
 import { keptReports } from '../db/schema/erasures.ts';
 import { submissions, verdicts } from '../db/schema/submissions.ts';
+import { eraseReport } from '../report-store/erasure.ts';
 import type { Services } from '../services.ts';
-import { eraseForGood } from '../db/database.ts';
-import { eraseReport } from '../reports/erasure.ts';
 
 const REPORTS_AT_ONCE = 10;
 

@@ -12,7 +12,7 @@ import { test } from '@tutanak/test/server-test';
 import { draftReport } from '@tutanak/test/stages';
 import sharp from 'sharp';
 import { expect } from 'vitest';
-import { reportFolder } from '../reports/files.ts';
+import { reportFolder } from '../report-store/files.ts';
 
 const photo = await samplePhoto();
 const video = await sampleVideo();

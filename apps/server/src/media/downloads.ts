@@ -2,10 +2,10 @@ import { readFile } from 'node:fs/promises';
 import type { MediaItem } from '@tutanak/domain';
 import sharp from 'sharp';
 import { Refusal } from '../http/refusal.ts';
-import { mediaPath } from '../reports/files.ts';
-import { requireParty } from '../reports/load.ts';
+import { mediaPath } from '../report-store/files.ts';
+import { requireParty } from '../report-store/load.ts';
+import { requireItem, type MediaKey } from '../report-store/media-rows.ts';
 import type { Services } from '../services.ts';
-import { requireItem, type MediaKey } from './rows.ts';
 
 const THUMBNAIL_SIDE = 320;
 

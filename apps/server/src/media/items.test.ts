@@ -16,7 +16,7 @@ import {
   submittedReport,
 } from '@tutanak/test/stages';
 import { expect } from 'vitest';
-import { mediaPath } from '../reports/files.ts';
+import { mediaPath } from '../report-store/files.ts';
 
 const photo = await samplePhoto();
 const video = await sampleVideo();

@@ -12,12 +12,12 @@ import {
 import { transact } from '../db/database.ts';
 import { media } from '../db/schema/media.ts';
 import { Refusal } from '../http/refusal.ts';
-import { recordEdit, recordProgress } from '../reports/changes.ts';
-import { eraseMediaItem } from '../reports/erasure.ts';
-import { viewReport } from '../reports/load.ts';
+import { recordEdit, recordProgress } from '../report-store/changes.ts';
+import { eraseMediaItem } from '../report-store/erasure.ts';
+import { viewReport } from '../report-store/load.ts';
+import { findItem, markRemoved, wasRemoved, type MediaKey } from '../report-store/media-rows.ts';
 import type { Services } from '../services.ts';
-import { requireDiskSpace, resumeOffset } from './files.ts';
-import { findItem, markRemoved, wasRemoved, type MediaKey } from './rows.ts';
+import { requireDiskSpace, resumeOffset } from './partial-files.ts';
 import { signedUploadUrl } from './upload-url.ts';
 
 /** The phone chooses the id, so repeating the call only gives a fresh URL and offset. */

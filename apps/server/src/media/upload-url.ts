@@ -1,8 +1,8 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
 import { MINUTE } from '@tutanak/domain';
 import { Refusal } from '../http/refusal.ts';
+import type { MediaKey } from '../report-store/media-rows.ts';
 import type { Services } from '../services.ts';
-import type { MediaKey } from './rows.ts';
 
 const UPLOAD_URL_LIFETIME = 15 * MINUTE;
 

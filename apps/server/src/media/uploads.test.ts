@@ -12,8 +12,8 @@ import {
 import { test } from '@tutanak/test/server-test';
 import { completedReport, joinedReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
-import { reportFolder } from '../reports/files.ts';
-import { partialPath } from './files.ts';
+import { reportFolder } from '../report-store/files.ts';
+import { partialPath } from './partial-files.ts';
 
 const video = await sampleVideo({ sizeBytes: 2.5 * MEGABYTE });
 

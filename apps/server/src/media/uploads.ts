@@ -1,5 +1,6 @@
 import type { MediaItem } from '@tutanak/domain';
 import { Refusal } from '../http/refusal.ts';
+import { recordUploadProgress, requireItem, type MediaKey } from '../report-store/media-rows.ts';
 import type { Services } from '../services.ts';
 import { checkFile, checkFirstBytes } from './checks.ts';
 import type { Chunk } from './chunk.ts';
@@ -11,8 +12,7 @@ import {
   receivedBytes,
   requireDiskSpace,
   syncPartial,
-} from './files.ts';
-import { recordUploadProgress, requireItem, type MediaKey } from './rows.ts';
+} from './partial-files.ts';
 
 /** By path. A last chunk that is repeated waits for the checks that are already under way. */
 const finishing = new Map<string, Promise<void>>();

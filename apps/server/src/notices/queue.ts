@@ -3,7 +3,7 @@ import { and, eq, isNotNull } from 'drizzle-orm';
 import { loadUser, type User } from '../auth/users.ts';
 import { mails, pushes } from '../db/schema/notices.ts';
 import { sessions } from '../db/schema/sessions.ts';
-import { userIdOfParty } from '../reports/load.ts';
+import { userIdOfParty } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import type { MailEvent, PushEvent, ReportEvent } from './events.ts';
 

@@ -4,7 +4,7 @@ import { eraseForGood } from '../db/database.ts';
 import { mails } from '../db/schema/notices.ts';
 import type { Mail } from '../mail/mailer.ts';
 import { reportPdf } from '../pdf/pdfs.ts';
-import { loadReport } from '../reports/load.ts';
+import { loadReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { accountMail } from './account-mail.ts';
 import { attempt } from './attempt.ts';

@@ -1,5 +1,5 @@
 import { isOpen, otherRole, partyOf, type ReportView } from '@tutanak/domain';
-import { loadReport, roleOf } from '../reports/load.ts';
+import { loadReport, roleOf } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import type { ReportEvent } from './events.ts';
 

@@ -7,9 +7,9 @@ import {
 } from '@tutanak/domain';
 import { Piscina } from 'piscina';
 import { Refusal } from '../http/refusal.ts';
-import { reportFolder } from '../reports/files.ts';
+import { reportFolder } from '../report-store/files.ts';
+import { loadSignedVersion } from '../report-store/signed-version.ts';
 import type { Services } from '../services.ts';
-import { loadSignedVersion } from '../signing/load.ts';
 import { readStoredPdf, storePdf } from './stored-pdf.ts';
 import type * as worker from './worker.ts';
 

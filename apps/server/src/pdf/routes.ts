@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import { sendPage } from '../http/page.ts';
-import { viewReport } from '../reports/load.ts';
+import { viewReport } from '../report-store/load.ts';
 import { reportParams, type ReportParams } from '../reports/schemas.ts';
 import type { Services } from '../services.ts';
 import { oneSidedPdf, reportPdf, signedPdf } from './pdfs.ts';

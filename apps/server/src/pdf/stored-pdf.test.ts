@@ -4,7 +4,7 @@ import { downloadPdf, pdfText } from '@tutanak/test/pdf';
 import { test } from '@tutanak/test/server-test';
 import { completedReport, confirmedReport, submittedReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
-import { reportFolder } from '../reports/files.ts';
+import { reportFolder } from '../report-store/files.ts';
 
 test('both drivers get the very same file of a submitted report', async ({ world }) => {
   const { driverA, driverB, report } = await submittedReport(world);

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { reportFolder } from '../reports/files.ts';
+import { reportFolder } from '../report-store/files.ts';
 import type { Services } from '../services.ts';
 
 /** A submitted report changes only by passing from one of these to the next. */

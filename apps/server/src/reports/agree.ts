@@ -9,10 +9,10 @@ import {
 import { transact } from '../db/database.ts';
 import { Refusal } from '../http/refusal.ts';
 import { queueNotice } from '../notices/queue.ts';
+import { recordOutcome, recordProgress, updateParty } from '../report-store/changes.ts';
+import { viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { queueSubmission } from '../submissions/queue.ts';
-import { recordOutcome, recordProgress, updateParty } from './changes.ts';
-import { viewReport } from './load.ts';
 
 export function confirmReport(
   services: Services,

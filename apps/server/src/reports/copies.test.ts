@@ -3,7 +3,7 @@ import { addPhoto, downloadMedia, uploadMedia } from '@tutanak/test/media';
 import { test } from '@tutanak/test/server-test';
 import { completedReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
-import { mediaPath, reportFolder } from './files.ts';
+import { mediaPath, reportFolder } from '../report-store/files.ts';
 
 async function photographedReport(world) {
   const stage = await completedReport(world);

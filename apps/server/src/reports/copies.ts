@@ -3,13 +3,13 @@ import { existsSync } from 'node:fs';
 import type { Origin, Report, Role } from '@tutanak/domain';
 import { media } from '../db/schema/media.ts';
 import { parties } from '../db/schema/reports.ts';
-import { linkMediaFiles } from '../media/files.ts';
+import { linkMediaFiles } from '../media/partial-files.ts';
+import { recordOutcome, recordProgress } from '../report-store/changes.ts';
+import { mediaPath } from '../report-store/files.ts';
+import { isParty } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
-import { recordOutcome, recordProgress } from './changes.ts';
 import { insertDraft } from './drafts.ts';
-import { mediaPath } from './files.ts';
 import { unusedJoinCode } from './invites.ts';
-import { isParty } from './load.ts';
 
 // Both functions belong inside a transaction.
 

@@ -4,10 +4,10 @@ import { transact } from '../db/database.ts';
 import { parties, reports } from '../db/schema/reports.ts';
 import { Refusal } from '../http/refusal.ts';
 import { requireQuota, spendQuota } from '../quotas/quotas.ts';
+import { userIdOfParty, viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { copyForCorrection, copyOwnWork } from './copies.ts';
 import { NEW_REPORTS } from './drafts.ts';
-import { userIdOfParty, viewReport } from './load.ts';
 
 /** Whichever driver asks first makes the copy. The other is led to the same one. */
 export function correctReport(services: Services, userId: string, reportId: string): ReportView {

@@ -13,10 +13,10 @@ import { transact } from '../db/database.ts';
 import { parties, reports } from '../db/schema/reports.ts';
 import { Refusal } from '../http/refusal.ts';
 import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
+import { eraseReport } from '../report-store/erasure.ts';
+import { reportExists, viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
-import { eraseReport } from './erasure.ts';
 import { freeJoinCode } from './invites.ts';
-import { reportExists, viewReport } from './load.ts';
 
 export interface NewDraft {
   joinCode: string;

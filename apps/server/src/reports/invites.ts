@@ -4,9 +4,9 @@ import { eq } from 'drizzle-orm';
 import { transact } from '../db/database.ts';
 import { reports } from '../db/schema/reports.ts';
 import { Refusal } from '../http/refusal.ts';
+import { recordProgress, updateReport } from '../report-store/changes.ts';
+import { viewOpenReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
-import { recordProgress, updateReport } from './changes.ts';
-import { viewOpenReport } from './load.ts';
 
 /** Replaces an expired code. A live one stays, since the other driver may already hold it. */
 export function renewInvite(services: Services, userId: string, reportId: string): ReportView {

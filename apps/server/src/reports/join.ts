@@ -4,10 +4,10 @@ import { transact } from '../db/database.ts';
 import { reports } from '../db/schema/reports.ts';
 import { Refusal } from '../http/refusal.ts';
 import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
+import { recordEdit } from '../report-store/changes.ts';
+import { loadReport, reportExists, roleOf, viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
-import { recordEdit } from './changes.ts';
 import { addParty } from './drafts.ts';
-import { loadReport, reportExists, roleOf, viewReport } from './load.ts';
 
 const WRONG_CODES: Quota = {
   name: 'wrong_join_code',

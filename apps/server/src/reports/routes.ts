@@ -1,5 +1,6 @@
 import type { JoinRequest, PartySection, Scene, SectionWrite } from '@tutanak/domain';
 import type { FastifyInstance } from 'fastify';
+import { loadReport, requireParty } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { confirmReport, submitReport } from './agree.ts';
 import { correctReport } from './correction.ts';
@@ -7,7 +8,6 @@ import { createDraft, deleteDraft, type NewDraft } from './drafts.ts';
 import { renewInvite } from './invites.ts';
 import { joinReport } from './join.ts';
 import { listReports } from './list.ts';
-import { loadReport, requireParty } from './load.ts';
 import {
   joinRequest,
   newDraft,

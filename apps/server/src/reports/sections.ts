@@ -13,9 +13,9 @@ import { and, eq, lt, sql } from 'drizzle-orm';
 import { placeholderFor, prepared, transact } from '../db/database.ts';
 import { parties, sectionWrites } from '../db/schema/reports.ts';
 import { Refusal } from '../http/refusal.ts';
+import { recordEdit, updateReport } from '../report-store/changes.ts';
+import { viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
-import { recordEdit, updateReport } from './changes.ts';
-import { viewReport } from './load.ts';
 
 const raiseSeq = prepared((db) =>
   db

@@ -2,12 +2,12 @@ import { partyOf, type Report, type ReportView } from '@tutanak/domain';
 import { transact } from '../db/database.ts';
 import { parties } from '../db/schema/reports.ts';
 import { Refusal } from '../http/refusal.ts';
+import { recordEdit } from '../report-store/changes.ts';
+import { eraseMediaItem } from '../report-store/erasure.ts';
+import { isParty, viewOpenReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
-import { recordEdit } from './changes.ts';
 import { copyOwnWork } from './copies.ts';
-import { eraseMediaItem } from './erasure.ts';
 import { replaceJoinCode } from './invites.ts';
-import { isParty, viewOpenReport } from './load.ts';
 
 /** A removes B, or B leaves. Gives the report that the caller is left with. */
 export function separateDrivers(services: Services, userId: string, reportId: string): ReportView {

@@ -1,9 +1,9 @@
 import { isOpen, type ReportView } from '@tutanak/domain';
 import { transact } from '../db/database.ts';
 import { Refusal } from '../http/refusal.ts';
+import { recordOutcome } from '../report-store/changes.ts';
+import { viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
-import { recordOutcome } from './changes.ts';
-import { viewReport } from './load.ts';
 
 /** Closes the report for both drivers. Each can still read it, with their photos and statement. */
 export function withdrawReport(services: Services, userId: string, reportId: string): ReportView {

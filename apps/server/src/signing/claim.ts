@@ -4,8 +4,8 @@ import { loadUser } from '../auth/users.ts';
 import { transact } from '../db/database.ts';
 import { signedVersions } from '../db/schema/signed-versions.ts';
 import { Refusal } from '../http/refusal.ts';
-import { recordEdit, recordProgress, updateParty } from '../reports/changes.ts';
-import { loadReport, userIdOfParty, viewReport } from '../reports/load.ts';
+import { recordEdit, recordProgress, updateParty } from '../report-store/changes.ts';
+import { loadReport, userIdOfParty, viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 
 /** Makes the caller driver B, if theirs is the identity number that was entered at the signing. */

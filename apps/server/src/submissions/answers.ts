@@ -4,7 +4,7 @@ import { transact } from '../db/database.ts';
 import { submissions, verdicts } from '../db/schema/submissions.ts';
 import type { SubmissionAnswer } from '../insurer/insurer-client.ts';
 import { queueNotice } from '../notices/queue.ts';
-import { recordOutcome } from '../reports/changes.ts';
+import { recordOutcome } from '../report-store/changes.ts';
 import type { Services } from '../services.ts';
 
 type QueuedSubmission = typeof submissions.$inferSelect;

@@ -5,8 +5,8 @@ import { prepared } from '../db/database.ts';
 import { submissions } from '../db/schema/submissions.ts';
 import type { Submission } from '../insurer/insurer-client.ts';
 import { reportPdf } from '../pdf/pdfs.ts';
-import { mediaPath } from '../reports/files.ts';
-import { loadReport, userIdOfParty } from '../reports/load.ts';
+import { mediaPath } from '../report-store/files.ts';
+import { loadReport, userIdOfParty } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { recordAnswer } from './answers.ts';
 

@@ -1,3 +1,3 @@
-export * from './limits.ts';
-export * from './media.ts';
+export * from '../report/media-limits.ts';
+export * from '../report/media.ts';
 export * from './removal.ts';

@@ -1,6 +1,6 @@
+import type { MediaItem } from '../report/media.ts';
 import { isOpen, type ReportView } from '../report/report.ts';
 import { wasSignedFor } from '../report/signed-version.ts';
-import type { MediaItem } from './media.ts';
 
 /**
  * Why a driver may not take an item out of the report. They may remove their own, and drop one of

@@ -1,7 +1,7 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { bytesToHex, utf8ToBytes } from '@noble/hashes/utils.js';
 import { stringify } from 'safe-stable-stringify';
-import type { MediaItem } from '../media/media.ts';
+import type { MediaItem } from './media.ts';
 import type { Party } from './report.ts';
 import type { Scene } from './scene.ts';
 

@@ -1,5 +1,5 @@
-import type { CarPlacement, ScenarioChoice } from '../sketch/placement.ts';
 import type { Circumstance } from './circumstances.ts';
+import type { CarPlacement, ScenarioChoice } from './placement.ts';
 
 export const ROLES = ['A', 'B'] as const;
 export type Role = (typeof ROLES)[number];

@@ -1,5 +1,5 @@
-import type { MediaItem } from '../media/media.ts';
 import { HOUR, type Instant } from '../time.ts';
+import type { MediaItem } from './media.ts';
 import type { PartySection, Role } from './party.ts';
 import { describePlace, type Scene } from './scene.ts';
 import type { Signing } from './signed-version.ts';

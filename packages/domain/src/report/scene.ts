@@ -1,5 +1,5 @@
-import type { RoadLayout } from '../sketch/placement.ts';
 import { instantAfter, MINUTE, type Instant } from '../time.ts';
+import type { RoadLayout } from './placement.ts';
 
 export const MAX_ADDRESS_LENGTH = 200;
 

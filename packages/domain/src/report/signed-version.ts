@@ -1,7 +1,7 @@
 import type { Parsed } from '../input/parsed.ts';
-import { missingToConfirm, type Missing } from '../review/missing.ts';
 import type { Instant } from '../time.ts';
 import { contentOf, fingerprintOf, type ReportContent } from './fingerprint.ts';
+import { missingToConfirm, type Missing } from './missing.ts';
 import type { Role } from './party.ts';
 
 export const SIGNATURE_BOX = { width: 600, height: 300 } as const;

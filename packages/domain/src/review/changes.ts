@@ -1,5 +1,5 @@
-import { MEDIA_KINDS, type MediaKind } from '../media/media.ts';
 import { isSame, type ReportContent } from '../report/fingerprint.ts';
+import { MEDIA_KINDS, type MediaKind } from '../report/media.ts';
 import { BLANK_SECTION, ROLES, type PartySection, type Role } from '../report/party.ts';
 import { partyOf } from '../report/report.ts';
 import { sketchDrawing } from '../sketch/sketch.ts';

@@ -1,3 +1,3 @@
 export * from './changes.ts';
 export * from './doubts.ts';
-export * from './missing.ts';
+export * from '../report/missing.ts';

@@ -1,5 +1,5 @@
+import type { RoadLayout } from '../report/placement.ts';
 import { circle, group, path, type Shape } from './drawing.ts';
-import type { RoadLayout } from './placement.ts';
 
 // Lanes are 48 wide. No layout has a stop line, a sign or a light: a claims handler would read
 // priority into it, and neither driver has said that there was one.

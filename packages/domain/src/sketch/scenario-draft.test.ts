@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
 import { BLANK_SECTION } from '../report/party.ts';
+import { SCENARIO_IDS } from '../report/placement.ts';
 import { doubtsAbout } from '../review/doubts.ts';
 import { turned } from './drawing.ts';
-import { SCENARIO_IDS } from './placement.ts';
 import { canBeMirrored, oppositeChoice, redraft, scenarioDraft } from './scenario-draft.ts';
 
 const choiceOf = (id, mirrored = false) => ({ id, car: 'first', mirrored });

@@ -1,8 +1,6 @@
 import { LANGUAGES, type Language } from '../account/account.ts';
 import { isSame } from '../report/fingerprint.ts';
 import { otherRole, type PartySection, type Role } from '../report/party.ts';
-import { ROLE_COLOURS, zonesAt } from './car.ts';
-import { group, turned, type Drawing } from './drawing.ts';
 import {
   SCENARIO_CARS,
   SKETCH_SIZE,
@@ -10,7 +8,9 @@ import {
   type ScenarioCar,
   type ScenarioChoice,
   type ScenarioId,
-} from './placement.ts';
+} from '../report/placement.ts';
+import { ROLE_COLOURS, zonesAt } from './car.ts';
+import { group, turned, type Drawing } from './drawing.ts';
 import { scenarioStatement } from './scenario-wording.ts';
 import { SCENARIOS, type Staging } from './scenarios.ts';
 import { carsOnRoad } from './sketch.ts';

@@ -1,5 +1,5 @@
 import type { Language } from '../account/account.ts';
-import type { ScenarioCar, ScenarioChoice, ScenarioId } from './placement.ts';
+import type { ScenarioCar, ScenarioChoice, ScenarioId } from '../report/placement.ts';
 
 interface CarWording {
   /** Answers "Which car was yours?". */

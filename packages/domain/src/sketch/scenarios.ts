@@ -1,7 +1,12 @@
 import type { Circumstance } from '../report/circumstances.ts';
 import type { ImpactPoint } from '../report/party.ts';
+import {
+  SKETCH_SIZE,
+  type RoadLayout,
+  type ScenarioCar,
+  type ScenarioId,
+} from '../report/placement.ts';
 import type { Point } from './drawing.ts';
-import { SKETCH_SIZE, type RoadLayout, type ScenarioCar, type ScenarioId } from './placement.ts';
 
 interface StagedCar {
   heading: number;

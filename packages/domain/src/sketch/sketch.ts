@@ -1,8 +1,8 @@
+import { SKETCH_SIZE, type CarPlacement, type RoadLayout } from '../report/placement.ts';
 import type { Party } from '../report/report.ts';
 import type { Scene } from '../report/scene.ts';
 import { ROLE_COLOURS } from './car.ts';
 import { group, turned, type Drawing, type Point, type Shape } from './drawing.ts';
-import { SKETCH_SIZE, type CarPlacement, type RoadLayout } from './placement.ts';
 import { roadShapes, SAME_WAY_ARROWS } from './roads.ts';
 import {
   bodyShapes,

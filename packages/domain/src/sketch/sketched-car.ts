@@ -1,8 +1,8 @@
 import type { PartySection } from '../report/party.ts';
+import type { CarPlacement } from '../report/placement.ts';
 import { carShapes, DAMAGE, IMPACT_SPOTS, INK, type CarColours } from './car.ts';
 import { group, path, turned, type Point, type Shape } from './drawing.ts';
 import { movementOf, type Movement } from './movement.ts';
-import type { CarPlacement } from './placement.ts';
 import { arrowAlong, trailOf } from './trail.ts';
 
 /** As much of a driver's section as decides how their car is drawn. */

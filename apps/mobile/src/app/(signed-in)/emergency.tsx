@@ -1,1 +1,1 @@
-export { EmergencyScreen as default } from '../../features/reports/start/emergency-screen.tsx';
+export { EmergencyScreen as default } from '../../features/start/emergency-screen.tsx';

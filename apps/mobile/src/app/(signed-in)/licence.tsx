@@ -1,1 +1,1 @@
-export { LicenceScreen as default } from '../../features/reports/details/licence-screen.tsx';
+export { LicenceScreen as default } from '../../features/profile/licence-screen.tsx';

@@ -1,1 +1,1 @@
-export { StartScreen as default } from '../../features/reports/start/start-screen.tsx';
+export { StartScreen as default } from '../../features/start/start-screen.tsx';

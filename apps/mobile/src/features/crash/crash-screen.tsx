@@ -4,7 +4,7 @@ import Wrench from 'lucide-react-native/icons/wrench';
 import { useEffect, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useRuntime } from '../../runtime.ts';
+import { useRuntime } from '../../session/runtime.ts';
 import { Button, EmptyState, SPACE, Text, useAnnouncement, useColours } from '../../ui/index.ts';
 import { useCrashSending } from './use-crash-sending.ts';
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
-import { useRuntime } from '../../runtime.ts';
+import { useRuntime } from '../../session/runtime.ts';
 
 /** Apart from the sync loop, so that an error report never delays a driver's report. */
 export function useCrashSending(): void {

@@ -4,7 +4,7 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failureCodeOf } from '../../api/failure.ts';
-import { useAction } from '../../api/use-action.ts';
+import { usePolicies, useRefreshPolicies } from '../../parts/policies/use-policies.ts';
 import {
   Column,
   FailureNotice,
@@ -14,7 +14,7 @@ import {
   Notice,
   Text,
 } from '../../ui/index.ts';
-import { usePolicies, useRefreshPolicies } from './use-policies.ts';
+import { useAction } from '../../ui/use-action.ts';
 
 /** Stands in for the policies on a phone that has never had them. */
 export function AwaitingPolicies(): ReactNode {

@@ -8,6 +8,8 @@ import Umbrella from 'lucide-react-native/icons/umbrella';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ExpiredNotice } from '../../parts/account/expired-notice.tsx';
+import { usePolicies, useRefreshPolicies } from '../../parts/policies/use-policies.ts';
 import {
   Column,
   EmptyState,
@@ -16,13 +18,11 @@ import {
   ListScreen,
   SPACE,
   Text,
-  type Glyph,
   useToday,
+  type Glyph,
 } from '../../ui/index.ts';
-import { ExpiredNotice } from '../auth/expired-notice.tsx';
 import { AwaitingPolicies, LastUpdated } from './list-notices.tsx';
 import { PolicyCard } from './policy-card.tsx';
-import { usePolicies, useRefreshPolicies } from './use-policies.ts';
 
 const BRANCH_GLYPHS: Record<Branch, Glyph> = {
   traffic: CarFront,

@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { policyPath } from '../../parts/policies/policy-path.ts';
 import { Card, Column, Icon, Inline, Plate, Text, Touchable } from '../../ui/index.ts';
-import { policyPath } from './policy-path.ts';
 import { PolicyTerm, type PolicyInList } from './policy-term.tsx';
 
 export function PolicyCard({ policy, policies }: PolicyInList): ReactNode {

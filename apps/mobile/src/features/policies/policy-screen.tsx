@@ -5,7 +5,9 @@ import Copy from 'lucide-react-native/icons/copy';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../runtime.ts';
+import { policyPath } from '../../parts/policies/policy-path.ts';
+import { usePolicies } from '../../parts/policies/use-policies.ts';
+import { useDevice } from '../../session/runtime.ts';
 import {
   Band,
   Button,
@@ -24,10 +26,8 @@ import {
 } from '../../ui/index.ts';
 import { AwaitingPolicies, LastUpdated } from './list-notices.tsx';
 import { PolicyFacts } from './policy-facts.tsx';
-import { policyPath } from './policy-path.ts';
 import { PolicyTerm, type PolicyInList } from './policy-term.tsx';
 import { ReminderSwitch } from './reminder-switch.tsx';
-import { usePolicies } from './use-policies.ts';
 
 export function PolicyScreen(): ReactNode {
   const { t } = useTranslation();

@@ -8,6 +8,7 @@ import {
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { timeLeft } from '../../parts/policies/describe-policy.ts';
 import {
   Column,
   SPACE,
@@ -15,10 +16,9 @@ import {
   Text,
   TONES,
   useColours,
-  type Tone,
   useToday,
+  type Tone,
 } from '../../ui/index.ts';
-import { timeLeft } from './wording.ts';
 
 const STATUS_TONES: Record<PolicyStatus, Tone> = {
   upcoming: 'info',

@@ -2,9 +2,9 @@ import { dayInIstanbul, formatDay, reminderTime, type Policy } from '@tutanak/do
 import Bell from 'lucide-react-native/icons/bell';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNotificationPermission } from '../../device/use-notification-permission.ts';
+import { NotificationsBlocked } from '../../parts/notifications/notifications-blocked.tsx';
+import { useNotificationPermission } from '../../parts/notifications/use-notification-permission.ts';
 import { Column, FailureNotice, List, SwitchRow } from '../../ui/index.ts';
-import { NotificationsBlocked } from '../profile/notifications-blocked.tsx';
 import { useReminderSwitch } from './use-reminder-switch.ts';
 
 /** Left out for a policy that will have ended by the next morning. */

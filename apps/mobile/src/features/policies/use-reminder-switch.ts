@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Policy, ReminderChoice } from '@tutanak/domain';
 import { failureCodeOf, type FailureCode } from '../../api/failure.ts';
-import { useSession } from '../auth/use-session.ts';
-import { useAdoptPolicy } from './use-policies.ts';
+import { useAdoptPolicy } from '../../parts/policies/use-policies.ts';
+import { useSession } from '../../session/use-session.ts';
 
 interface ReminderSwitch {
   isOn: boolean;

@@ -2,11 +2,11 @@ import { useIsRestoring } from '@tanstack/react-query';
 import { formatDay, pendingReminders } from '@tutanak/domain';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNotificationPermission } from '../../device/use-notification-permission.ts';
-import { useDevice } from '../../runtime.ts';
-import { policyPath } from './policy-path.ts';
-import { usePolicies } from './use-policies.ts';
-import { policyName } from './wording.ts';
+import { useNotificationPermission } from '../../parts/notifications/use-notification-permission.ts';
+import { policyName } from '../../parts/policies/describe-policy.ts';
+import { policyPath } from '../../parts/policies/policy-path.ts';
+import { usePolicies } from '../../parts/policies/use-policies.ts';
+import { useDevice } from '../../session/runtime.ts';
 
 /** Keeps the phone's scheduled notifications in step with the user's policies and language. */
 export function useReminders(): void {

@@ -4,14 +4,14 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../api/use-action.ts';
-import { useAsk } from '../../device/use-ask.ts';
-import { useRuntime } from '../../runtime.ts';
+import { ExpiredNotice } from '../../parts/account/expired-notice.tsx';
+import { useServiceInfo } from '../../parts/account/use-service-info.ts';
+import { useAsk } from '../../parts/use-ask.ts';
+import { useRuntime } from '../../session/runtime.ts';
 import { Button, FailureNotice, List, Notice, Row, Screen } from '../../ui/index.ts';
-import { ExpiredNotice } from '../auth/expired-notice.tsx';
+import { useAction } from '../../ui/use-action.ts';
 import { retentionPeriod } from './retention-period.ts';
 import { useHasUnsentWork } from './use-has-unsent-work.ts';
-import { useServiceInfo } from './use-service-info.ts';
 
 const STAGES = [
   { stage: 'now', icon: Smartphone },

@@ -5,10 +5,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../api/use-action.ts';
-import { useDevice } from '../../runtime.ts';
+import { useDevice } from '../../session/runtime.ts';
+import { useSession } from '../../session/use-session.ts';
 import { FailureNotice, List, Row, Section } from '../../ui/index.ts';
-import { useSession } from '../auth/use-session.ts';
+import { useAction } from '../../ui/use-action.ts';
 
 export function MyDataSection(): ReactNode {
   const { t } = useTranslation();

@@ -7,7 +7,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failureCodeOf } from '../../api/failure.ts';
-import { useNotificationPermission } from '../../device/use-notification-permission.ts';
+import { NotificationsBlocked } from '../../parts/notifications/notifications-blocked.tsx';
+import { PushInvitation } from '../../parts/notifications/push-invitation.tsx';
+import { useNotificationPermission } from '../../parts/notifications/use-notification-permission.ts';
+import { useSession } from '../../session/use-session.ts';
 import {
   FailureNotice,
   List,
@@ -18,9 +21,6 @@ import {
   Text,
   toggled,
 } from '../../ui/index.ts';
-import { useSession } from '../auth/use-session.ts';
-import { NotificationsBlocked } from './notifications-blocked.tsx';
-import { PushInvitation } from './push-invitation.tsx';
 import { useAdoptProfile, useProfile } from './use-profile.ts';
 
 const TOPIC_ICONS = { confirmation: FileCheck, insurer: ShieldCheck };

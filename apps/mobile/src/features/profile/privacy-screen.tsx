@@ -1,10 +1,10 @@
 import { DAYS_UNTIL_ERASURE } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServiceInfo } from '../../parts/account/use-service-info.ts';
 import { Card, Screen, Section, Text } from '../../ui/index.ts';
 import { retentionPeriod } from './retention-period.ts';
 import { SupportSection } from './support-section.tsx';
-import { useServiceInfo } from './use-service-info.ts';
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();

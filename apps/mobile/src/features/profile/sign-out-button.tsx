@@ -1,8 +1,8 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAsk } from '../../device/use-ask.ts';
-import { useRuntime } from '../../runtime.ts';
+import { useAsk } from '../../parts/use-ask.ts';
+import { useRuntime } from '../../session/runtime.ts';
 import { Button } from '../../ui/index.ts';
 import { useHasUnsentWork } from './use-has-unsent-work.ts';
 

@@ -3,9 +3,9 @@ import Phone from 'lucide-react-native/icons/phone';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDevice } from '../../runtime.ts';
+import { useServiceInfo } from '../../parts/account/use-service-info.ts';
+import { useDevice } from '../../session/runtime.ts';
 import { FailureNotice, List, Loading, Row, Section, showGoodNews } from '../../ui/index.ts';
-import { useServiceInfo } from './use-service-info.ts';
 
 export function SupportSection(): ReactNode {
   const { t } = useTranslation();

@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useSession } from '../auth/use-session.ts';
+import { useSession } from '../../session/use-session.ts';
 
 export function useHasUnsentWork(): boolean {
   return useStore(useSession().reports.index, (reports) => reports.some(({ unsent }) => unsent));

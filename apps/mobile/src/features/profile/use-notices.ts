@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
 import { useCallback, useEffect } from 'react';
-import { useNotificationPermission } from '../../device/use-notification-permission.ts';
 import { useLanguage } from '../../i18n/use-language.ts';
-import { useDevice } from '../../runtime.ts';
-import { useSession } from '../auth/use-session.ts';
+import { useNotificationPermission } from '../../parts/notifications/use-notification-permission.ts';
+import { useDevice } from '../../session/runtime.ts';
+import { useSession } from '../../session/use-session.ts';
 import { useUntilDone } from './use-until-done.ts';
 
 // The router would hand anything else to the browser.

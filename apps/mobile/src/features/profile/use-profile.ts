@@ -1,6 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Profile } from '@tutanak/domain';
-import { useSession } from '../auth/use-session.ts';
+import { useSession } from '../../session/use-session.ts';
 
 const queryKey = ['profile'];
 

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useDevice } from '../../runtime.ts';
+import { useDevice } from '../../session/runtime.ts';
 
 /** Runs the task, and until it has succeeded, again whenever the app or the connection returns. */
 export function useUntilDone(task: () => Promise<unknown>): void {

@@ -1,1 +1,1 @@
-export { ResultScreen as default } from '../../../features/damage/result/result-screen.tsx';
+export { ResultScreen as default } from '../../../features/damage-query/result/result-screen.tsx';

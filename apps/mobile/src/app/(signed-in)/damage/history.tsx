@@ -1,1 +1,1 @@
-export { HistoryScreen as default } from '../../../features/damage/history/history-screen.tsx';
+export { HistoryScreen as default } from '../../../features/damage-query/history/history-screen.tsx';

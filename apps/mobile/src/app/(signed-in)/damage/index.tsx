@@ -1,1 +1,1 @@
-export { QueryScreen as default } from '../../../features/damage/query/query-screen.tsx';
+export { QueryScreen as default } from '../../../features/damage-query/query/query-screen.tsx';

@@ -1,1 +1,1 @@
-export { ReportsScreen as default } from '../../../features/reports/list/reports-screen.tsx';
+export { ReportsScreen as default } from '../../../features/my-reports/reports-screen.tsx';

@@ -1,7 +1,7 @@
 import { parseEmail, type Profile } from '@tutanak/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAction } from '../../../api/use-action.ts';
+import { useSession } from '../../../session/use-session.ts';
 import {
   Button,
   Card,
@@ -12,7 +12,7 @@ import {
   Text,
   TextField,
 } from '../../../ui/index.ts';
-import { useSession } from '../../auth/use-session.ts';
+import { useAction } from '../../../ui/use-action.ts';
 import { useAdoptProfile, useProfile } from '../use-profile.ts';
 import { useSendCode } from './use-send-code.ts';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { useSession } from '../../../session/use-session.ts';
 import { stored } from '../../../storage/stored.ts';
-import { useSession } from '../../auth/use-session.ts';
 import { AddressStep } from './address-step.tsx';
 import { CodeStep } from './code-step.tsx';
 

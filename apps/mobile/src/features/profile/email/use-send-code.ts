@@ -1,6 +1,6 @@
-import { useAction, type Action } from '../../../api/use-action.ts';
 import { useLanguage } from '../../../i18n/use-language.ts';
-import { useSession } from '../../auth/use-session.ts';
+import { useSession } from '../../../session/use-session.ts';
+import { useAction, type Action } from '../../../ui/use-action.ts';
 
 export function useSendCode(onSent: (email: string) => void): Action<string> {
   const { api } = useSession();

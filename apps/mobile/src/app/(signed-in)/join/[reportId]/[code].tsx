@@ -1,1 +1,1 @@
-export { JoinScreen as default } from '../../../../features/reports/join/join-screen.tsx';
+export { JoinScreen as default } from '../../../../features/join/join-screen.tsx';

@@ -1,1 +1,1 @@
-export { CameraScreen as default } from '../../../../features/reports/media/camera/camera-screen.tsx';
+export { CameraScreen as default } from '../../../../features/media/camera/camera-screen.tsx';

@@ -1,1 +1,1 @@
-export { CircumstancesScreen as default } from '../../../../features/reports/circumstances/circumstances-screen.tsx';
+export { CircumstancesScreen as default } from '../../../../features/circumstances/circumstances-screen.tsx';

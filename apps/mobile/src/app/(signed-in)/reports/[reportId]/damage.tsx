@@ -1,1 +1,1 @@
-export { DamageScreen as default } from '../../../../features/reports/sketch/damage-screen.tsx';
+export { DamageScreen as default } from '../../../../features/sketch/damage-screen.tsx';

@@ -1,1 +1,1 @@
-export { DetailsScreen as default } from '../../../../features/reports/details/details-screen.tsx';
+export { DriverAndVehicleScreen as default } from '../../../../features/driver-and-vehicle/driver-and-vehicle-screen.tsx';

@@ -1,1 +1,1 @@
-export { IdentityScreen as default } from '../../../../features/reports/one-phone/identity-screen.tsx';
+export { IdentityScreen as default } from '../../../../features/one-phone/identity-screen.tsx';

@@ -1,1 +1,1 @@
-export { DetailScreen as default } from '../../../../features/reports/detail/detail-screen.tsx';
+export { OverviewScreen as default } from '../../../../features/overview/overview-screen.tsx';

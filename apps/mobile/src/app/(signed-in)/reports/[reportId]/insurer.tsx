@@ -1,1 +1,1 @@
-export { InsurerScreen as default } from '../../../../features/reports/details/insurer-screen.tsx';
+export { InsurerScreen as default } from '../../../../features/driver-and-vehicle/insurer-screen.tsx';

@@ -1,1 +1,1 @@
-export { InviteScreen as default } from '../../../../features/reports/join/invite-screen.tsx';
+export { InviteScreen as default } from '../../../../features/join/invite-screen.tsx';

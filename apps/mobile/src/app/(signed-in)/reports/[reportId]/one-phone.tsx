@@ -1,1 +1,1 @@
-export { OnePhoneScreen as default } from '../../../../features/reports/one-phone/one-phone-screen.tsx';
+export { OnePhoneScreen as default } from '../../../../features/one-phone/one-phone-screen.tsx';

@@ -1,1 +1,1 @@
-export { OneSidedScreen as default } from '../../../../features/reports/ways-out/one-sided-screen.tsx';
+export { OneSidedScreen as default } from '../../../../features/overview/one-sided-screen.tsx';

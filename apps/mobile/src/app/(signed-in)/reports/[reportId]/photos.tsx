@@ -1,1 +1,1 @@
-export { PhotosScreen as default } from '../../../../features/reports/media/photos-screen.tsx';
+export { PhotosScreen as default } from '../../../../features/media/photos-screen.tsx';

@@ -1,1 +1,1 @@
-export { ReadScreen as default } from '../../../../features/reports/review/read-screen.tsx';
+export { ReadScreen as default } from '../../../../features/review/read-screen.tsx';

@@ -1,1 +1,1 @@
-export { ReceiptScreen as default } from '../../../../features/reports/one-phone/receipt-screen.tsx';
+export { ReceiptScreen as default } from '../../../../features/one-phone/receipt-screen.tsx';

@@ -1,1 +1,1 @@
-export { ReviewScreen as default } from '../../../../features/reports/review/review-screen.tsx';
+export { ReviewScreen as default } from '../../../../features/review/review-screen.tsx';

@@ -1,1 +1,1 @@
-export { SceneScreen as default } from '../../../../features/reports/start/scene-screen.tsx';
+export { SceneScreen as default } from '../../../../features/start/scene-screen.tsx';

@@ -1,1 +1,1 @@
-export { SignScreen as default } from '../../../../features/reports/one-phone/sign-screen.tsx';
+export { SignScreen as default } from '../../../../features/one-phone/sign-screen.tsx';

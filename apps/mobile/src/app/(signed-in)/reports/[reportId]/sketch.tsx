@@ -1,1 +1,1 @@
-export { SketchScreen as default } from '../../../../features/reports/sketch/sketch-screen.tsx';
+export { SketchScreen as default } from '../../../../features/sketch/sketch-screen.tsx';

@@ -1,1 +1,1 @@
-export { ViewerScreen as default } from '../../../../../features/reports/media/viewer/viewer-screen.tsx';
+export { ViewerScreen as default } from '../../../../../features/media/viewer/viewer-screen.tsx';

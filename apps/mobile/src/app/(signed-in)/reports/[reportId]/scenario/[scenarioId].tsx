@@ -1,1 +1,1 @@
-export { WhichCarScreen as default } from '../../../../../features/reports/scenario/which-car-screen.tsx';
+export { WhichCarScreen as default } from '../../../../../features/scenario/which-car-screen.tsx';

@@ -1,1 +1,1 @@
-export { ScenarioScreen as default } from '../../../../../features/reports/scenario/scenario-screen.tsx';
+export { ScenarioScreen as default } from '../../../../../features/scenario/scenario-screen.tsx';

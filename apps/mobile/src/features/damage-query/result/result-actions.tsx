@@ -1,0 +1,63 @@
+import type { DamageQuery } from '@tutanak/domain';
+import Bookmark from 'lucide-react-native/icons/bookmark';
+import Check from 'lucide-react-native/icons/check';
+import Share from 'lucide-react-native/icons/share-2';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useDevice } from '../../../session/runtime.ts';
+import { useSession } from '../../../session/use-session.ts';
+import { Button, FailureNotice, showGoodNews, SPACE } from '../../../ui/index.ts';
+import { useAction } from '../../../ui/use-action.ts';
+import { useDamageWording } from '../use-damage-wording.ts';
+
+export function ResultActions({ query }: { query: DamageQuery }): ReactNode {
+  const { t } = useTranslation();
+  const { language } = useDamageWording();
+  const { otherApps } = useDevice();
+  const { api, damageHistory } = useSession();
+
+  const save = useAction(async () => {
+    await damageHistory.save(query.id);
+    showGoodNews(t('damageResult.savedNews'));
+  });
+
+  const share = useAction(async () => {
+    const path = `/v1/damage-queries/${query.id}/pdf`;
+    const bytes = await api.download(path, { searchParams: { language } });
+    const name = `${t('damageResult.file')}-${query.inputValue}.pdf`;
+    await otherApps.shareFile({ name, mimeType: 'application/pdf', bytes });
+  });
+
+  return (
+    <>
+      <FailureNotice failure={save.failure ?? share.failure} />
+      <View style={styles.buttons}>
+        <View style={styles.button}>
+          <Button
+            kind="secondary"
+            icon={Share}
+            label={t('damageResult.share')}
+            busy={share.busy}
+            onPress={share.run}
+          />
+        </View>
+        <View style={styles.button}>
+          <Button
+            icon={query.saved ? Check : Bookmark}
+            label={t(query.saved ? 'damageResult.saved' : 'common.save')}
+            disabled={query.saved}
+            busy={save.busy}
+            onPress={save.run}
+          />
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Side by side, until large text needs a line for each.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  button: { flexGrow: 1 },
+});

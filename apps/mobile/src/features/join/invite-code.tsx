@@ -1,0 +1,72 @@
+import { formatInstant, isLive, joinLink, type ReportView } from '@tutanak/domain';
+import Share from 'lucide-react-native/icons/share-2';
+import TimerOff from 'lucide-react-native/icons/timer-off';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useReport, useReportId } from '../../parts/report/use-report.ts';
+import { useRuntime } from '../../session/runtime.ts';
+import { useSession } from '../../session/use-session.ts';
+import {
+  Button,
+  Card,
+  EmptyState,
+  FailureNotice,
+  QrCode,
+  Section,
+  Text,
+  useNow,
+} from '../../ui/index.ts';
+import { useAction } from '../../ui/use-action.ts';
+
+export function InviteCode(): ReactNode {
+  const { t } = useTranslation();
+  const { apiUrl, device } = useRuntime();
+  const { id, invite } = useReport();
+  const now = useNow();
+  if (!invite || !isLive(invite, now)) return <Expired />;
+
+  const { code, expiresAt } = invite;
+  const link = joinLink(apiUrl, id, code);
+  return (
+    <Section title={t('invite.heading')} hint={t('invite.hint')}>
+      <Card>
+        <QrCode text={link} label={t('invite.qr')} />
+        <Text
+          variant="display"
+          centred
+          selectable
+          aria-label={t('invite.spokenCode', { code: Array.from(code).join(' ') })}
+          maxFontSizeMultiplier={1.3}
+          style={{ letterSpacing: 6 }}
+        >
+          {code}
+        </Text>
+        <Text variant="caption" colour="muted" centred>
+          {t('invite.validUntil', { time: formatInstant(expiresAt) })}
+        </Text>
+        <Button
+          kind="secondary"
+          icon={Share}
+          label={t('invite.sendLink')}
+          onPress={() => device.otherApps.shareText(t('invite.message', { link, code }))}
+        />
+      </Card>
+    </Section>
+  );
+}
+
+function Expired(): ReactNode {
+  const { t } = useTranslation();
+  const { api, reportSync } = useSession();
+  const id = useReportId();
+  const renew = useAction(() =>
+    reportSync.act(id, () => api.send<ReportView>('POST', `/v1/reports/${id}/invite`)),
+  );
+  return (
+    <>
+      <EmptyState tone="warning" icon={TimerOff} title={t('invite.expired')} />
+      <FailureNotice failure={renew.failure} />
+      <Button kind="secondary" label={t('invite.renew')} busy={renew.busy} onPress={renew.run} />
+    </>
+  );
+}

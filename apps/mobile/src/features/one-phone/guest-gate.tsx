@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { ReportIdContext } from '../../parts/report/use-report.ts';
+import { useSession } from '../../session/use-session.ts';
+import { LentScreen } from './lent-screen.tsx';
+
+const GUEST_PAGES = [
+  'identity',
+  'details',
+  'insurer',
+  'scenario/index',
+  'scenario/[scenarioId]',
+  'circumstances',
+  'damage',
+  'sketch',
+  'media/[mediaId]',
+  'review',
+  'sign',
+].map((page) => `reports/[reportId]/${page}`);
+
+interface GuestGateProps {
+  route: { name: string; params?: { reportId?: string } };
+  children: ReactNode;
+}
+
+/**
+ * Stands before every signed-in screen. While driver B holds the phone it lets only their own pages
+ * through, whether the way here was Back, a link, a notification or a restart.
+ */
+export function GuestGate({ route, children }: GuestGateProps): ReactNode {
+  const lentId = useStore(
+    useSession().reports.index,
+    (index) => index.find(({ lent }) => lent)?.id,
+  );
+  const isGuestPage = GUEST_PAGES.includes(route.name) && route.params?.reportId === lentId;
+  if (!lentId || isGuestPage || route.name === 'emergency') return children;
+  return (
+    <ReportIdContext value={lentId}>
+      <LentScreen />
+    </ReportIdContext>
+  );
+}

@@ -1,0 +1,79 @@
+import { fingerprintOf, partyOf, type Signature } from '@tutanak/domain';
+import { router, Stack, useLocalSearchParams } from 'expo-router';
+import FilePen from 'lucide-react-native/icons/file-pen';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useEditor, useReport } from '../../parts/report/use-report.ts';
+import { withReport } from '../../parts/report/with-report.tsx';
+import { withSignature } from '../../reports/handover.ts';
+import { useDevice } from '../../session/runtime.ts';
+import { Button, EmptyState, FieldError, Screen, Section } from '../../ui/index.ts';
+import { SignaturePad } from './signature-pad.tsx';
+
+// More than a stray touch leaves.
+const LEAST_POINTS = 8;
+
+export const SignScreen = withReport(SignWhatWasRead, { editing: true });
+
+/** Review hands on the fingerprint of what it showed. An edit can still arrive, as from A's tablet. */
+function SignWhatWasRead(): ReactNode {
+  const { t } = useTranslation();
+  const { read } = useLocalSearchParams<{ read?: string }>();
+  const report = useReport();
+  if (read === fingerprintOf(report)) return <Sign key={report.myRole} />;
+  return (
+    <Screen
+      title={t('signature.title')}
+      footer={
+        <Button
+          label={t('lent.changed.open')}
+          onPress={() => router.dismissTo(`/reports/${report.id}/review`)}
+        />
+      }
+    >
+      <EmptyState
+        tone="warning"
+        icon={FilePen}
+        title={t('lent.changed.title')}
+        text={t('signature.readFirst')}
+      />
+    </Screen>
+  );
+}
+
+function Sign(): ReactNode {
+  const { t } = useTranslation();
+  const { haptics } = useDevice();
+  const { edit } = useEditor();
+  const report = useReport();
+  const [signature, setSignature] = useState<Signature>([]);
+  const [checked, setChecked] = useState(false);
+  const isDrawn = signature.flat().length >= LEAST_POINTS;
+
+  function sign(): void {
+    if (!isDrawn) return setChecked(true);
+    edit((document) => withSignature(document, signature, new Date()));
+    haptics.success();
+    if (report.myRole === 'B') return router.dismissTo('/');
+    router.dismissTo(`/reports/${report.id}`);
+    router.push(`/reports/${report.id}/receipt`);
+  }
+
+  return (
+    <Screen
+      title={t('signature.title')}
+      footer={<Button label={t('signature.sign')} onPress={sign} />}
+    >
+      {/* A stroke to the right must not be taken for swiping back. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
+      <Section
+        title={t('signature.heading', { name: partyOf(report, report.myRole)?.fullName })}
+        hint={t('signature.meaning')}
+      >
+        <SignaturePad signature={signature} onChange={setSignature} />
+        <FieldError error={checked && !isDrawn ? t('signature.empty') : null} />
+        <Button kind="plain" label={t('signature.clear')} onPress={() => setSignature([])} />
+      </Section>
+    </Screen>
+  );
+}

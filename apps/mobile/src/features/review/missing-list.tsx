@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { changeStep } from '../../parts/report/navigation.ts';
+import { useDocument } from '../../parts/report/use-report.ts';
+import { shownReport } from '../../reports/document.ts';
+import { STEP_FOR } from '../../reports/steps.ts';
+import { List, RoleBadge, Row, Section } from '../../ui/index.ts';
+import { lacking } from './lacking.ts';
+
+/** The other driver's gaps that this driver can still do something about. */
+const SHARED_PARTS = ['second_driver', 'photo', 'video'];
+
+export function MissingList(): ReactNode {
+  const { t } = useTranslation();
+  const document = useDocument((whole) => whole);
+  const { id, myRole } = shownReport(document);
+  const missing = lacking(document);
+  if (missing.length === 0) return null;
+  return (
+    <Section title={t('review.missing')}>
+      <List>
+        {missing.map(({ role, part }) => {
+          const mine = role === myRole;
+          return (
+            <Row
+              key={role + part}
+              leading={<RoleBadge role={role} />}
+              title={t(`missing.${part}`)}
+              detail={mine ? undefined : t('review.fromOther')}
+              onPress={
+                mine || SHARED_PARTS.includes(part)
+                  ? () => changeStep(id, STEP_FOR[part])
+                  : undefined
+              }
+            />
+          );
+        })}
+      </List>
+    </Section>
+  );
+}

@@ -1,0 +1,144 @@
+import { useMutation } from '@tanstack/react-query';
+import {
+  formatCoordinates,
+  formatInstant,
+  hasPlace,
+  isInFuture,
+  MAX_ADDRESS_LENGTH,
+  type Scene,
+} from '@tutanak/domain';
+import Clock from 'lucide-react-native/icons/clock';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useChecked } from '../../parts/report/step-screen.tsx';
+import { useDevice } from '../../session/runtime.ts';
+import { Button, Card, Column, FieldError, Icon, Inline, Text, TextField } from '../../ui/index.ts';
+import { findPlace, type SceneChange } from './find-place.ts';
+
+/** Each field follows its own part of the scene, so a keystroke redraws the address alone. */
+interface LiveScene {
+  current: () => Scene;
+  subscribe: (listener: () => void) => () => void;
+}
+
+interface SceneFieldsProps {
+  scene: LiveScene;
+  onChange: (change: SceneChange) => void;
+  locateAtOnce?: boolean;
+}
+
+export function SceneFields(props: SceneFieldsProps): ReactNode {
+  return (
+    <Card>
+      <TimeField {...props} />
+      <PlaceFields {...props} />
+    </Card>
+  );
+}
+
+function useScene<Value>(scene: LiveScene, select: (scene: Scene) => Value): Value {
+  return useSyncExternalStore(scene.subscribe, () => select(scene.current()));
+}
+
+function TimeField({ scene, onChange }: SceneFieldsProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { DateTimePicker } = useDevice();
+  const [picking, setPicking] = useState(false);
+  const time = useScene(scene, ({ occurredAt }) => occurredAt);
+  return (
+    <>
+      <Inline gap="md">
+        <Icon glyph={Clock} />
+        <Column fill>
+          <Text variant="strong">{formatInstant(time)}</Text>
+        </Column>
+        <Button
+          kind="plain"
+          label={t(picking ? 'common.done' : 'common.change')}
+          spokenLabel={picking ? undefined : t('scene.changeTime')}
+          onPress={() => setPicking(!picking)}
+        />
+      </Inline>
+      {picking && (
+        <DateTimePicker
+          value={new Date(time)}
+          language={i18n.language}
+          onChange={(picked) => onChange(() => ({ occurredAt: picked.toISOString() }))}
+          onClose={() => setPicking(false)}
+        />
+      )}
+      <FieldError error={isInFuture(time, new Date()) ? t('failure.time_in_future') : null} />
+    </>
+  );
+}
+
+function PlaceFields({ scene, onChange, locateAtOnce = false }: SceneFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const { location } = useDevice();
+  const position = useScene(scene, ({ coordinates }) => coordinates);
+  const {
+    mutate: locate,
+    isPending,
+    data: search,
+  } = useMutation({ mutationFn: () => findPlace(location, onChange) });
+  const [locateOnOpening] = useState(locateAtOnce && !hasPlace(scene.current()));
+
+  useEffect(() => {
+    if (locateOnOpening) locate();
+  }, [locateOnOpening, locate]);
+
+  return (
+    <>
+      {position ? (
+        <Inline gap="md">
+          <Icon glyph={MapPin} />
+          <Column fill>
+            <Text variant="strong">{formatCoordinates(position)}</Text>
+          </Column>
+          <Button
+            kind="plain"
+            label={t('common.remove')}
+            spokenLabel={t('scene.removeCoordinates')}
+            onPress={() => onChange(() => ({ coordinates: null }))}
+          />
+        </Inline>
+      ) : (
+        <Button
+          kind="secondary"
+          icon={LocateFixed}
+          busy={isPending}
+          label={t(isPending ? 'scene.locating' : 'scene.locate')}
+          onPress={locate}
+        />
+      )}
+      <AddressField
+        scene={scene}
+        onChange={onChange}
+        hint={t(search && search !== 'found' ? `scene.${search}` : 'scene.addressHint')}
+      />
+    </>
+  );
+}
+
+function AddressField({ scene, onChange, hint }: SceneFieldsProps & { hint: string }): ReactNode {
+  const { t } = useTranslation();
+  const checked = useChecked();
+  const text = useScene(scene, ({ addressText }) => addressText);
+  const placeIsKnown = useScene(scene, hasPlace);
+  return (
+    <TextField
+      label={t('scene.address')}
+      hint={hint}
+      error={checked && !placeIsKnown ? t('scene.placeNeeded') : null}
+      value={text}
+      onChangeText={(addressText) => onChange(() => ({ addressText }))}
+      maxLength={MAX_ADDRESS_LENGTH}
+      autoCapitalize="words"
+      multiline
+      submitBehavior="blurAndSubmit"
+      returnKeyType="done"
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StepScreen } from '../../parts/report/step-screen.tsx';
+import { useEditor, useReportId } from '../../parts/report/use-report.ts';
+import { withReport } from '../../parts/report/with-report.tsx';
+import { shownReport } from '../../reports/document.ts';
+import { withSceneEdit } from '../../reports/edits.ts';
+import { useSession } from '../../session/use-session.ts';
+import { SceneFields } from './scene-fields.tsx';
+
+export const SceneScreen = withReport(SceneStep, { editing: true });
+
+function SceneStep(): ReactNode {
+  return (
+    <StepScreen step="scene">
+      <ReportScene />
+    </StepScreen>
+  );
+}
+
+function ReportScene(): ReactNode {
+  const { current, edit } = useEditor();
+  const { subscribe } = useSession().reports.follow(useReportId());
+  return (
+    <SceneFields
+      scene={{ current: () => shownReport(current()).scene, subscribe }}
+      onChange={(change) =>
+        edit((document) => withSceneEdit(document, change(shownReport(document).scene)))
+      }
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import { instantAfter, MINUTE, type Instant, type Scene } from '@tutanak/domain';
+import type { Device } from '../../device/device.ts';
+import { newId } from '../../device/new-id.ts';
+import type { Session } from '../../session/session.ts';
+import { stored, type Stored } from '../../storage/stored.ts';
+
+// Long enough to plug in a dead phone, and too short for the form to meet another accident.
+const KEPT_FOR = 30 * MINUTE;
+
+/** What the start screen holds before there is a report to hold it. */
+export interface StartForm {
+  reportId: string;
+  keptUntil: Instant;
+  scene: Scene;
+  /** The plate of the vehicle that was picked, `''` for another vehicle, or null before any pick. */
+  pickedPlate: string | null;
+  typedPlate: string;
+}
+
+/** Takes up a form that a killed app left behind, or else begins a new one. */
+export function openStartForm({ storage, reports }: Session, device: Device): Stored<StartForm> {
+  const now = new Date();
+  const blank: StartForm = {
+    reportId: newId(device),
+    keptUntil: instantAfter(now, KEPT_FOR),
+    scene: {
+      occurredAt: now.toISOString(),
+      coordinates: null,
+      addressText: '',
+      layout: 'straight',
+    },
+    pickedPlate: null,
+    typedPlate: '',
+  };
+  const form = stored(storage, 'start-form', blank);
+  const { keptUntil, reportId } = form.getState();
+  if (keptUntil <= now.toISOString() || reports.get(reportId)) form.save(blank);
+  return form;
+}
+
+export function changeStartForm(form: Stored<StartForm>, change: Partial<StartForm>): void {
+  form.save({ ...form.getState(), ...change });
+}

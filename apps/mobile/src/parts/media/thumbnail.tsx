@@ -1,0 +1,47 @@
+import { Image } from 'expo-image';
+import CirclePlay from 'lucide-react-native/icons/circle-play';
+import ImageGlyph from 'lucide-react-native/icons/image';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { Entry } from '../../reports/entries.ts';
+import { Icon, RADIUS, Text, useColours } from '../../ui/index.ts';
+import { usePhotoUri } from './use-source.ts';
+
+/** A square as wide as its parent. */
+export function Thumbnail({ entry }: { entry: Entry }): ReactNode {
+  const { t } = useTranslation();
+  const colours = useColours();
+  const { data: uri } = usePhotoUri(entry, 'thumbnail');
+  const { kind, durationSec } = entry.item;
+
+  if (kind === 'video') {
+    return (
+      <View style={[styles.square, { backgroundColor: 'black' }]}>
+        <Icon glyph={CirclePlay} colour="onBand" size={28} />
+        <Text variant="label" colour="onBand" maxFontSizeMultiplier={1.3}>
+          {t('media.seconds', { seconds: Math.round(durationSec ?? 0) })}
+        </Text>
+      </View>
+    );
+  }
+  return (
+    <View style={[styles.square, { backgroundColor: colours.mutedTint }]}>
+      {uri ? (
+        <Image source={{ uri }} cachePolicy="memory" style={StyleSheet.absoluteFill} />
+      ) : (
+        <Icon glyph={ImageGlyph} colour="muted" size={28} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  square: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS,
+    overflow: 'hidden',
+  },
+});

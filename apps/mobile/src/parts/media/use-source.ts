@@ -1,0 +1,61 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { SECOND } from '@tutanak/domain';
+import type { VideoPlayerProps } from '../../device/video-player.tsx';
+import type { Entry } from '../../reports/entries.ts';
+import { mediaUrl } from '../../reports/sync/push-media.ts';
+import { filePath } from '../../reports/user-files.ts';
+import { useDevice, useRuntime } from '../../session/runtime.ts';
+import { useSession } from '../../session/use-session.ts';
+import { useReportId } from '../report/use-report.ts';
+
+const RETRY_EVERY = 5 * SECOND;
+const URL_ENDINGS = { thumbnail: '/thumbnail', full: '' };
+
+/** A photo's address on this phone. The other driver's is fetched once, and then shows offline. */
+export function usePhotoUri(
+  { item, path }: Entry,
+  size: keyof typeof URL_ENDINGS,
+): UseQueryResult<string | null> {
+  const { files } = useDevice();
+  const { api, reports } = useSession();
+  const reportId = useReportId();
+
+  async function fetchOnce(): Promise<string | null> {
+    const copy = filePath(reports.folderOf(reportId), `${item.id}-${size}`, 'photo');
+    if ((await files.uriOf(copy)) === null) {
+      await files.write(copy, await api.download(mediaUrl(reportId, item.id) + URL_ENDINGS[size]));
+    }
+    return files.uriOf(copy);
+  }
+
+  return useQuery({
+    queryKey: ['photo', reportId, item.id, path ?? size],
+    queryFn: () => (path === null ? fetchOnce() : files.uriOf(path)),
+    enabled: item.kind === 'photo' && (path !== null || item.status === 'uploaded'),
+    staleTime: Infinity,
+    refetchInterval: ({ state }) => state.status === 'error' && RETRY_EVERY,
+  });
+}
+
+/** This phone's own file, or else a stream from the server. */
+export function useVideoSource({ item, path }: Entry): UseQueryResult<VideoPlayerProps['source']> {
+  const { device, apiUrl } = useRuntime();
+  const { api, tokens } = useSession();
+  const url = mediaUrl(useReportId(), item.id);
+
+  return useQuery({
+    queryKey: ['video', url],
+    async queryFn() {
+      const uri = path && (await device.files.uriOf(path));
+      if (uri) return { uri };
+      // The player can neither renew an access token nor say why it failed. Asking for a byte does both.
+      await api.download(url, { headers: { range: 'bytes=0-0' } });
+      return {
+        uri: apiUrl + url,
+        headers: { authorization: `Bearer ${await tokens.accessToken()}` },
+      };
+    },
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}

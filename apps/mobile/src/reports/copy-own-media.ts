@@ -1,0 +1,35 @@
+import { newId } from '../device/new-id.ts';
+import { withOwnMedia, type Transfer } from './own-media.ts';
+import type { SyncContext } from './sync/push.ts';
+import { filePath } from './user-files.ts';
+
+/**
+ * Copies this phone's own files from one report into another, as new unsent items. Repeating it
+ * adds nothing, and a file that the other report already lists as this driver's gets no second slot.
+ */
+export async function copyOwnMedia(
+  { device, reports }: Pick<SyncContext, 'device' | 'reports'>,
+  fromReportId: string,
+  toReportId: string,
+): Promise<void> {
+  const originals = reports.get(fromReportId)?.media;
+  for (const { declaration, path: fromPath } of originals ?? []) {
+    const { sha256, kind } = declaration;
+    const target = reports.get(toReportId);
+    if (!target || target.media.some((own) => own.declaration.sha256 === sha256)) continue;
+
+    const { media, myRole } = target.server;
+    const listed = media.find((item) => item.role === myRole && item.sha256 === sha256);
+    const id = listed?.id ?? newId(device);
+    const path = filePath(reports.folderOf(toReportId), id, kind);
+    const transfer: Transfer = { kind: listed?.status === 'uploaded' ? 'ended' : 'undeclared' };
+    await device.files.copy(fromPath, path);
+    reports.edit(toReportId, (document) =>
+      withOwnMedia(document, { id, path, declaration, transfer }),
+    );
+  }
+  // The driver may have taken another photo meanwhile.
+  if (reports.get(fromReportId)?.media !== originals) {
+    await copyOwnMedia({ device, reports }, fromReportId, toReportId);
+  }
+}

@@ -1,0 +1,108 @@
+import {
+  brokenLimit,
+  freeSlots,
+  MEDIA_KINDS,
+  MEDIA_LIMITS,
+  type MediaDeclaration,
+  type MediaKind,
+} from '@tutanak/domain';
+import { Failure } from '../api/failure.ts';
+import type { Device } from '../device/device.ts';
+import type { Capture } from '../device/gallery.ts';
+import { newId } from '../device/new-id.ts';
+import type { Storage } from '../device/storage.ts';
+import { successorOf } from '../features/overview/departure.ts';
+import { stored, type Stored } from '../storage/stored.ts';
+import { shownReport } from './document.ts';
+import { withOwnMedia } from './own-media.ts';
+import type { ReportStore } from './report-store.ts';
+import { filePath } from './user-files.ts';
+
+type Stamp = Pick<MediaDeclaration, 'takenAt' | 'coordinates'>;
+
+// A gallery pick may be from any day and place, so the present ones would be false evidence.
+const NO_STAMP: Stamp = { takenAt: null, coordinates: null };
+
+/** Takes files from the camera and the gallery into a report. Each refusal is a `Failure`. */
+export class MediaIntake {
+  /** The report that the open gallery is for. Android may kill the app behind the picker. */
+  readonly #pickingFor: Stored<string | null>;
+  readonly #device: Device;
+  readonly #reports: ReportStore;
+
+  constructor(storage: Storage, device: Device, reports: ReportStore) {
+    this.#pickingFor = stored<string | null>(storage, 'picking-for', null);
+    this.#device = device;
+    this.#reports = reports;
+  }
+
+  /** Ask before the camera runs, so that nobody films for a minute in vain. */
+  requireRoom(reportId: string, kind: MediaKind): void {
+    if (this.#freeSlots(reportId, kind) === 0) throw new Failure(`${kind}_limit`);
+    if (this.#device.files.freeBytes() < MEDIA_LIMITS[kind].sizeBytes)
+      throw new Failure('phone_full');
+  }
+
+  async add(reportId: string, { kind, uri, durationSec }: Capture, stamp: Stamp): Promise<void> {
+    const { files, reencodePhoto } = this.#device;
+    const id = newId(this.#device);
+    const encoded = kind === 'photo' ? await reencodePhoto(uri).catch(refuseAsWrongType) : uri;
+    const homeId = this.#homeFor(reportId);
+    const path = filePath(this.#reports.folderOf(homeId), id, kind);
+    const declaration = { kind, durationSec, ...stamp, ...(await files.keep(encoded, path)) };
+
+    const refusal = declaration.sizeBytes === 0 ? 'media_damaged' : brokenLimit(declaration);
+    if (refusal) {
+      files.erase(path);
+      throw new Failure(refusal);
+    }
+    this.#reports.edit(homeId, (document) =>
+      withOwnMedia(document, { id, path, declaration, transfer: { kind: 'undeclared' } }),
+    );
+  }
+
+  async pickFromGallery(reportId: string): Promise<void> {
+    const kinds = MEDIA_KINDS.filter((kind) => this.#freeSlots(reportId, kind) > 0);
+    if (kinds.length === 0) throw new Failure('photo_limit');
+    const limit = this.#freeSlots(reportId, 'photo') + this.#freeSlots(reportId, 'video');
+    this.#pickingFor.save(reportId);
+    await this.#addPicks(reportId, await this.#device.gallery.pick(kinds, limit));
+  }
+
+  /** Call it at launch. No screen is there to hear of a refusal, and the pick is still in the gallery. */
+  async recoverPicks(): Promise<void> {
+    const reportId = this.#pickingFor.getState();
+    if (reportId === null) return;
+    await Promise.allSettled([this.#addPicks(reportId, await this.#device.gallery.recover())]);
+  }
+
+  /** One refused pick does not cost the others. */
+  async #addPicks(reportId: string, picks: Capture[]): Promise<void> {
+    this.#pickingFor.save(null);
+    const refusals: unknown[] = [];
+    for (const pick of picks) {
+      try {
+        this.requireRoom(reportId, pick.kind);
+        await this.add(reportId, pick, NO_STAMP);
+      } catch (error) {
+        refusals.push(error);
+      }
+    }
+    if (refusals.length > 0) throw refusals[0];
+  }
+
+  /** The driver may have been removed from the report while the camera was running. */
+  #homeFor(reportId: string): string {
+    if (this.#reports.get(reportId)) return reportId;
+    return successorOf(reportId, this.#reports.index.getState()) ?? reportId;
+  }
+
+  #freeSlots(reportId: string, kind: MediaKind): number {
+    const document = this.#reports.get(reportId);
+    return document ? freeSlots(shownReport(document).media, kind) : 0;
+  }
+}
+
+function refuseAsWrongType(cause: unknown): never {
+  throw new Failure('media_wrong_type', { cause });
+}

@@ -1,0 +1,23 @@
+import { changesBetween, type ContentChange, type ReportContent } from '@tutanak/domain';
+import { isLent, shownReport, type ReportDocument } from './document.ts';
+import { isDone } from './steps.ts';
+
+interface Agreed {
+  by: 'confirming' | 'signing';
+  content: ReportContent;
+}
+
+/** What the driver who holds the phone last confirmed or signed. */
+export function lastAgreed(document: ReportDocument): Agreed | null {
+  const { confirmed, handover } = document;
+  if (confirmed && !isLent(document)) return { by: 'confirming', content: confirmed };
+  const signed = isLent(document) ? handover?.guestSigned : shownReport(document).signing;
+  return signed ? { by: 'signing', content: signed.content } : null;
+}
+
+/** None while a confirmation stands. */
+export function changesSinceAgreeing(document: ReportDocument): ContentChange[] {
+  const agreed = lastAgreed(document);
+  if (!agreed || isDone(document, 'review')) return [];
+  return changesBetween(agreed.content, shownReport(document));
+}

@@ -1,0 +1,89 @@
+import type { ReportSummary, ReportView } from '@tutanak/domain';
+import type { SyncLoop } from '../../api/sync-loop.ts';
+import { isOnServer } from '../document.ts';
+import { pullReport } from './pull.ts';
+import { pushReport, type SyncContext } from './push.ts';
+
+/** Decides which reports a round pushes and pulls, one request per report at a time. */
+export class ReportSync {
+  readonly #context: SyncContext;
+  readonly #loop: SyncLoop;
+  readonly #watches = new Set<{ id: string }>();
+  /** Reports to pull once, watched or not. */
+  readonly #doubted = new Set<string>();
+  readonly #lastTurns = new Map<string, Promise<unknown>>();
+  #listWanted = false;
+
+  constructor(context: SyncContext, loop: SyncLoop) {
+    this.#context = context;
+    this.#loop = loop;
+  }
+
+  /** Polls the report while it is on screen and unfinished. The result stops that. */
+  watch(id: string): () => void {
+    const watch = { id };
+    this.#watches.add(watch);
+    this.#loop.runSoon();
+    return () => this.#watches.delete(watch);
+  }
+
+  refreshList(): Promise<void> {
+    this.#context.reports.listWhatWasTyped();
+    this.#listWanted = true;
+    return this.#loop.run();
+  }
+
+  /** Makes a call that the driver waits for, such as Confirm, after sending what is unsent. */
+  act(id: string, call: () => Promise<ReportView>): Promise<ReportView> {
+    return this.#inTurn(id, async () => {
+      await pushReport(this.#context, id);
+      const answer = await call();
+      this.#context.reports.adopt(answer);
+      return answer;
+    });
+  }
+
+  /** Starts this round's jobs. */
+  sync(): Promise<void>[] {
+    this.#context.reports.listWhatWasTyped();
+    const unsent = this.#context.reports.index.getState().filter((entry) => entry.unsent);
+    const watched = Array.from(this.#watches).filter(({ id }) => !this.#hasEnded(id));
+    const ids = new Set([...[...unsent, ...watched].map(({ id }) => id), ...this.#doubted]);
+    const jobs = Array.from(ids, (id) => this.#inTurn(id, () => this.#syncReport(id)));
+    return this.#listWanted ? [...jobs, this.#pullList()] : jobs;
+  }
+
+  async #syncReport(id: string): Promise<void> {
+    await pushReport(this.#context, id);
+    const document = this.#context.reports.get(id);
+    const wanted =
+      this.#doubted.has(id) || Array.from(this.#watches).some((watch) => watch.id === id);
+    if (wanted && (!document || isOnServer(document))) await pullReport(this.#context, id);
+    this.#doubted.delete(id);
+  }
+
+  async #pullList(): Promise<void> {
+    const { api, reports } = this.#context;
+    const summaries = await api.get<ReportSummary[]>('/v1/reports');
+    this.#listWanted = false;
+    reports.adoptList(summaries);
+
+    // A report that the list lacks is gone, or newer than the list. Its own address tells which.
+    const listed = new Set(summaries.map(({ id }) => id));
+    for (const { id, version } of reports.index.getState()) {
+      if (version > 0 && !listed.has(id)) this.#doubted.add(id);
+    }
+    if (this.#doubted.size > 0) this.#loop.runSoon();
+  }
+
+  #hasEnded(id: string): boolean {
+    const kind = this.#context.reports.get(id)?.server.outcome.kind;
+    return kind === 'decided' || kind === 'withdrawn';
+  }
+
+  #inTurn<Result>(id: string, work: () => Promise<Result>): Promise<Result> {
+    const turn = Promise.allSettled([this.#lastTurns.get(id)]).then(work);
+    this.#lastTurns.set(id, turn);
+    return turn;
+  }
+}
