@@ -1,7 +1,9 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import imports from 'eslint-plugin-import';
 import globals from 'globals';
 import typescript from 'typescript-eslint';
+import { layerZones } from './eslint.layers.js';
 
 const TESTS = ['**/*.test.{ts,tsx}', 'test/**'];
 
@@ -58,6 +60,12 @@ export default defineConfig(
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
     },
+  },
+  {
+    files: ['{apps,packages}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    plugins: { layers: imports },
+    rules: { 'layers/no-restricted-paths': ['error', { zones: layerZones }] },
   },
   forbidImports('apps/mobile', [TOOLING, SERVER]),
   forbidImports('apps/server', [TOOLING, MOBILE]),

@@ -24,8 +24,7 @@ export default {
   // No screen differs by platform, so only the acceptance checks run twice.
   projects: [project(ios, ['**/*.test.tsx']), project(android, ['**/acceptance/*.test.tsx'])],
   maxWorkers: Math.min(availableParallelism(), 4),
-  // On a cold cache, a worker's first test waits for the whole app to be compiled.
-  testTimeout: 300_000,
+  testTimeout: 60_000,
   // A worker holds a server and its PDF thread, which can take more than half a second to end.
   workerGracefulExitTimeout: 5000,
 };

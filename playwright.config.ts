@@ -7,7 +7,7 @@ const executablePath =
 export default defineConfig({
   testDir: 'test',
   globalSetup: './test/browser/export-preview.ts',
-  timeout: 180_000,
+  timeout: 90_000,
   expect: { timeout: 20_000 },
   workers: 2,
   reporter: 'list',

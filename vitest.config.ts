@@ -7,6 +7,6 @@ export default defineConfig({
     // Each test has a server and a database of its own, so files can share their loaded modules.
     isolate: false,
     maxWorkers: Math.min(availableParallelism(), 4),
-    testTimeout: 180_000,
+    testTimeout: 30_000,
   },
 });

@@ -10,6 +10,7 @@ import type {
   Submission,
   SubmissionAnswer,
 } from '../../apps/server/src/insurer/insurer-client.ts';
+import type { InsurerReport } from '../../apps/server/src/insurer/insurer-report.ts';
 import { sampleDamageRecord } from './damage-records.ts';
 import { samplePolicies } from './policies.ts';
 
@@ -20,9 +21,12 @@ export function referenceFor(reportId: string): string {
   return `KTT-${reportId.slice(0, 13).toUpperCase()}`;
 }
 
-export class FakeInsurer extends EventEmitter<{ received: [Submission] }> implements InsurerClient {
+export class FakeInsurer
+  extends EventEmitter<{ received: [InsurerReport] }>
+  implements InsurerClient
+{
   /** One entry per report, by its idempotency key. */
-  readonly submissions = new Map<string, Submission>();
+  readonly submissions = new Map<string, InsurerReport & { pdf: Buffer }>();
   readonly #now: () => Date;
 
   constructor(now: () => Date) {
@@ -38,17 +42,17 @@ export class FakeInsurer extends EventEmitter<{ received: [Submission] }> implem
     return sampleDamageRecord(subject, dayInIstanbul(this.#now()));
   }
 
-  async submitReport(submission: Submission): Promise<SubmissionAnswer> {
-    if (submission.parties.some(({ section }) => section.policyNo === UNKNOWN_POLICY_NO)) {
+  async submitReport({ report, pdf }: Submission): Promise<SubmissionAnswer> {
+    if (report.parties.some(({ section }) => section.policyNo === UNKNOWN_POLICY_NO)) {
       return { kind: 'refused', reason: 'Poliçe bulunamadı.' };
     }
-    if (!this.submissions.has(submission.reportId)) {
-      this.submissions.set(submission.reportId, submission);
-      this.emit('received', submission);
+    if (!this.submissions.has(report.reportId)) {
+      this.submissions.set(report.reportId, { ...report, pdf });
+      this.emit('received', report);
     }
     return {
       kind: 'received',
-      insurerRef: referenceFor(submission.reportId),
+      insurerRef: referenceFor(report.reportId),
       receivedAt: this.#now().toISOString(),
     };
   }

@@ -1,14 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Verdict } from '@tutanak/domain';
 import { Webhook } from 'standardwebhooks';
-import type { Submission } from '../../apps/server/src/insurer/insurer-client.ts';
+import type { InsurerReport } from '../../apps/server/src/insurer/insurer-report.ts';
 import type { Settings } from '../../apps/server/src/services.ts';
 import { referenceFor } from './fake-insurer.ts';
 
 type Callback = Partial<Omit<Verdict, 'decidedAt'>> & { insurerRef: string };
 
 /** Rejects a report whose statement asks for it, and otherwise blames whoever hit a rear. */
-export function verdictOn({ reportId, parties }: Submission): Callback {
+export function verdictOn({ reportId, parties }: InsurerReport): Callback {
   const insurerRef = referenceFor(reportId);
   if (parties.some(({ section }) => /\b(reddet|reject)\b/i.test(section.statement))) {
     return { insurerRef, status: 'rejected', reason: 'Sürücü beyanları hasarla uyuşmuyor.' };

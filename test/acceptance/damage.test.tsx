@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
 import { phone, world } from '@tutanak/test/app';
-import { queryHistory, savedQuery } from '@tutanak/test/buyer';
 import { swipeAway } from '@tutanak/test/swipe';
 
 test('acceptance 9: the result for 34ABC12 lists its events and replaced parts', async () => {
@@ -33,7 +32,7 @@ test('acceptance 10: a 16-character chassis number is refused, and no call is ma
 
 test('acceptance 11: a query that was swiped away is gone after a restart', async () => {
   const buyer = await world.signIn('ayse');
-  await savedQuery(buyer);
+  await buyer.saveQuery();
   await phone.signIn('ayse', '/damage/history');
 
   await swipeAway('34 ABC 12');
@@ -41,5 +40,5 @@ test('acceptance 11: a query that was swiped away is gone after a restart', asyn
   await phone.restart('/damage/history');
 
   expect(await screen.findByText('No saved queries')).toBeOnTheScreen();
-  expect(await queryHistory(buyer)).toEqual([]);
+  expect(await buyer.queryHistory()).toEqual([]);
 });

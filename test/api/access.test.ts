@@ -1,7 +1,7 @@
+import { everythingStored } from '@tutanak/test/inspect';
 import { expect } from 'vitest';
-import { exampleOf, ROUTES, send } from '../support/examples.ts';
 import { test } from '../support/server-test.ts';
-import { everythingStored } from './everything-stored.ts';
+import { exampleOf, ROUTES, send } from './requests.ts';
 
 const REPORT_ROUTES = ROUTES.filter((route) => route.includes(' /v1/reports/:reportId'));
 

@@ -1,13 +1,11 @@
+import { everythingStored } from '@tutanak/test/inspect';
 import * as fc from 'fast-check';
 import { expect } from 'vitest';
 import { giveEmail } from '../support/account.ts';
-import { savedQuery } from '../support/buyer.ts';
-import { exampleOf, ROUTES, send } from '../support/examples.ts';
 import { samplePhoto, uploadMedia } from '../support/media.ts';
 import { test } from '../support/server-test.ts';
-import { everythingStored } from './everything-stored.ts';
-import { registeredRoutes } from './registered-routes.ts';
-import { idSwaps, malformations, MARK, oddities, spoil } from './spoilers.ts';
+import { idSwaps, malformedValues, MARK, oddValues, withBadValue } from './bad-values.ts';
+import { exampleOf, registeredRoutes, ROUTES, send } from './requests.ts';
 
 const registered = await registeredRoutes();
 const ROUTES_WITH_BODY = ROUTES.filter((route) => registered.get(route).schema?.body);
@@ -30,8 +28,8 @@ test.for(ROUTES_WITH_BODY)(
     const example = await exampleOf(world, route);
     const before = everythingStored(world);
 
-    const property = fc.asyncProperty(malformations(example), async (spoiler) => {
-      const answer = await send(world, spoil(example, spoiler));
+    const property = fc.asyncProperty(malformedValues(example), async (badValue) => {
+      const answer = await send(world, withBadValue(example, badValue));
 
       expect(answer.json().code).toBeOneOf(['invalid_request', 'too_large', 'signature_invalid']);
       expect(answer.body).not.toContain(MARK);
@@ -47,10 +45,10 @@ test.for(ROUTES)(
   async (route, { world }) => {
     let example = await exampleOf(world, route);
 
-    const property = fc.asyncProperty(oddities(example), async (spoiler) => {
+    const property = fc.asyncProperty(oddValues(example), async (badValue) => {
       const before = storedApartFromTries(world);
 
-      const answer = await send(world, spoil(example, spoiler));
+      const answer = await send(world, withBadValue(example, badValue));
 
       expect(answer.statusCode).toBeLessThan(500);
       const changed = storedApartFromTries(world).join() !== before.join();
@@ -73,7 +71,7 @@ async function bystander(world) {
   const photo = await samplePhoto();
   const report = await deniz.startReport({ scene: { addressText: 'Kordon, Alsancak' } });
   await uploadMedia(deniz, report, photo);
-  const query = await savedQuery(deniz, '35GZL35');
+  const query = await deniz.saveQuery('35GZL35');
   const [policy] = (await deniz.call('GET', '/v1/policies')).policies;
   const { account } = deniz.session;
   return {
@@ -91,7 +89,7 @@ async function answersToIds(world, ids) {
   const answers = [];
   for (const route of ROUTES) {
     const example = await exampleOf(world, route);
-    const swapped = idSwaps(example, ids).map((swap) => spoil(example, swap));
+    const swapped = idSwaps(example, ids).map((swap) => withBadValue(example, swap));
     for (const request of [...swapped, example]) {
       answers.push({ route, ...(await send(world, request)) });
     }

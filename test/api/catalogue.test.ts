@@ -1,7 +1,6 @@
 import { expect } from 'vitest';
-import { exampleOf, ROUTES, send } from '../support/examples.ts';
 import { test } from '../support/server-test.ts';
-import { registeredRoutes } from './registered-routes.ts';
+import { exampleOf, registeredRoutes, ROUTES, send } from './requests.ts';
 
 test('the catalogue has every route of the server', async () => {
   const registered = await registeredRoutes();

@@ -1,9 +1,9 @@
 import { DAY, SUBMISSION_OVERDUE_AFTER } from '@tutanak/domain';
 import { expect, vi } from 'vitest';
 import { eraseAccount, giveEmail, givePushToken } from '../support/account.ts';
-import { exampleOf, ROUTES, send } from '../support/examples.ts';
 import { test } from '../support/server-test.ts';
 import { confirmedReport } from '../support/stages.ts';
+import { exampleOf, ROUTES, send } from './requests.ts';
 
 // An automatic index is built by a scan, and a search by a flag alone reads half of its table.
 const SCAN = /^SCAN |AUTOMATIC|\(saved=\?\)/;

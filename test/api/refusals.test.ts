@@ -1,7 +1,7 @@
 import { MAX_SIGNATURE_POINTS } from '@tutanak/domain';
+import { sampleSignedVersion } from '@tutanak/test/samples';
 import { expect } from 'vitest';
 import { test } from '../support/server-test.ts';
-import { sampleSignedVersion } from '../support/signing.ts';
 import { draftReport } from '../support/stages.ts';
 
 test.for([

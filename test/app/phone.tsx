@@ -20,6 +20,10 @@ export class Phone {
     this.device = new TestDevice(world);
   }
 
+  get session() {
+    return this.runtime?.auth.session.getState();
+  }
+
   // expo-router's own `renderRouter` fakes the timers, under which every real request times out.
   async open(path = '/') {
     this.runtime = createRuntime(this.device, this.#world.url);
@@ -31,7 +35,7 @@ export class Phone {
   }
 
   async kill() {
-    this.runtime?.auth.session.getState()?.stop();
+    this.session?.stop();
     // Unmounting runs clean-ups that a killed app never would, so what they store is undone.
     const stored = new Map(this.device.stored);
     await cleanup();
@@ -82,7 +86,7 @@ export class Phone {
     await this.answerSafetyQuestions();
     await screen.findByRole('radio', { name: 'Another vehicle' });
     await this.tap('Start the report');
-    return this.runtime.auth.session.getState().reports.index.getState()[0].id;
+    return this.session.reports.list.getState()[0].id;
   }
 
   async scan(link: string) {

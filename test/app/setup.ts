@@ -1,5 +1,6 @@
 import 'expo-router/testing-library';
 import { configure } from '@testing-library/react-native';
+import { getMockContext } from 'expo-router/testing-library';
 
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
@@ -14,3 +15,7 @@ beforeEach(() => {
   // The app runs live against a real server, so its updates come when they come, not inside `act`.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
 });
+
+// Loaded here, so that on a cold cache no test's time goes on compiling the app.
+const routes = getMockContext('apps/mobile/src/app');
+routes.keys().forEach(routes);

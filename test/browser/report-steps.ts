@@ -47,3 +47,11 @@ export async function pickScenario(phone: BrowserPhone, id: ScenarioId, car: Sce
 export async function pickCar(phone: BrowserPhone, id: ScenarioId, car: ScenarioCar) {
   await phone.tap(new RegExp(`· ${scenarioCarName({ id, car }, LOOK.language)}$`), 'radio');
 }
+
+/** One tap each. After the last, the camera goes on by itself. */
+export async function takeSuggestedPhotos(phone: BrowserPhone) {
+  for (const shot of ['scene', 'otherSide', 'ownDamage', 'otherDamage']) {
+    await phone.sees(t(`media.shot.${shot}`));
+    await phone.tap(t('media.shutter'));
+  }
+}

@@ -1,11 +1,10 @@
 import { expect } from '@playwright/test';
 import { test } from '../browser/browser-test.ts';
 import { t } from '../browser/look.ts';
-import { queryHistory, savedQuery } from '../support/buyer.ts';
 
 test('dragging a saved query to the left deletes it', async ({ newPhone, world }) => {
   const buyer = await world.signIn('ayse');
-  await savedQuery(buyer);
+  await buyer.saveQuery();
   const phone = await newPhone();
   await phone.signIn('Ayşe Deneme');
   await phone.restart('/damage/history');
@@ -17,5 +16,5 @@ test('dragging a saved query to the left deletes it', async ({ newPhone, world }
   await phone.page.mouse.up();
 
   await phone.sees(t('damageHistory.none'));
-  await expect.poll(() => queryHistory(buyer)).toEqual([]);
+  await expect.poll(() => buyer.queryHistory()).toEqual([]);
 });

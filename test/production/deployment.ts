@@ -3,12 +3,10 @@ import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
-import ky from 'ky';
+import { httpTo, signInCode, signInWith } from '@tutanak/test/sign-in';
 import { test as base } from 'vitest';
-import { hashSecret, randomSecret } from '../../apps/server/src/auth/secrets.ts';
 import { FakeInsurer } from '../../dev/insurer/fake-insurer.ts';
 import { sendVerdict, verdictOn } from '../../dev/insurer/verdicts.ts';
-import { Driver } from '../support/driver.ts';
 import { requiredEnvironment } from '../support/environment.ts';
 import { openExpoPeer } from '../support/expo-peer.ts';
 import { openInsurerPeer } from '../support/insurer-peer.ts';
@@ -66,27 +64,20 @@ async function deploy() {
   };
   Object.assign(server, await startServer(env));
 
-  const http = ky.create({
-    baseUrl: proxy.url,
-    retry: 0,
-    timeout: false,
-    throwHttpErrors: false,
-    redirect: 'manual',
-  });
+  const http = httpTo(proxy.url);
   /** Every code and token that has passed through a sign-in. */
   const signInSecrets = [];
 
   async function signIn(name: string) {
-    const codeVerifier = randomSecret();
-    const request = { codeChallenge: hashSecret(codeVerifier), redirectUri: 'tutanak://welcome' };
-    const { url } = await http.post('/v1/auth/sign-ins', { json: request }).json();
-    const callback = await peers.oidc.visit(url, name);
-    const { headers } = await http.get(callback);
-    const code = new URL(headers.get('location')).searchParams.get('code');
-    const session = await http.post('/v1/auth/sessions', { json: { code, codeVerifier } }).json();
-    signInSecrets.push(callback.searchParams.get('code'), code, codeVerifier);
-    signInSecrets.push(session.accessToken, session.refreshToken);
-    return new Driver(http, session);
+    const exchange = await signInCode(http, async (url) => {
+      const callback = await peers.oidc.visit(url, name);
+      signInSecrets.push(callback.searchParams.get('code'));
+      return callback;
+    });
+    const driver = await signInWith(http, exchange);
+    signInSecrets.push(exchange.code, exchange.codeVerifier);
+    signInSecrets.push(driver.session.accessToken, driver.session.refreshToken);
+    return driver;
   }
 
   async function restart(change = {}) {

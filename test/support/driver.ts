@@ -1,7 +1,10 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import {
+  APP_VERSION_HEADER,
   makeJoinCode,
+  OLDEST_APP_VERSION,
   partyOf,
+  type DamageQuery,
   type ErrorBody,
   type NewSession,
   type PartySection,
@@ -13,6 +16,8 @@ import {
 } from '@tutanak/domain';
 import type { KyInstance, Options } from 'ky';
 import { sampleScene } from './samples.ts';
+
+export const APP_HEADERS = { [APP_VERSION_HEADER]: OLDEST_APP_VERSION };
 
 type Identified = { id: string };
 type Revision = Pick<ReportView, 'id' | 'revision'>;
@@ -139,5 +144,25 @@ export class Driver {
 
   claim({ id }: Identified) {
     return this.call('POST', '/v1/claims', { reportId: id });
+  }
+
+  queryPlate(inputValue = '34ABC12') {
+    return this.call<DamageQuery>('POST', '/v1/damage-queries', { inputType: 'plate', inputValue });
+  }
+
+  queryChassis(inputValue: string) {
+    return this.call<DamageQuery>('POST', '/v1/damage-queries', {
+      inputType: 'chassis',
+      inputValue,
+    });
+  }
+
+  async saveQuery(plate?: string) {
+    const { id } = await this.queryPlate(plate);
+    return this.call<DamageQuery>('PUT', `/v1/damage-queries/${id}/saved`);
+  }
+
+  queryHistory() {
+    return this.call<DamageQuery[]>('GET', '/v1/damage-queries');
   }
 }

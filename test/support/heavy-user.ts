@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { DAY, instantAfter } from '@tutanak/domain';
-import { savedQuery } from './buyer.ts';
 import { submittedReport } from './stages.ts';
 import type { World } from './world.ts';
 
@@ -11,7 +10,7 @@ export const HEAVY_USER = { reports: 500, policies: 100, savedQueries: 500 };
 export async function giveHistory(world: World, counts: typeof HEAVY_USER) {
   givePolicies(world, counts.policies);
   const { driverA, report } = await submittedReport(world);
-  const query = await savedQuery(driverA);
+  const query = await driverA.saveQuery();
 
   world.services.db.$client.transaction(() => {
     for (let age = 1; age < counts.reports; age++) {

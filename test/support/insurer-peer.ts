@@ -50,8 +50,7 @@ export async function openInsurerPeer(fake: FakeInsurer) {
     const form = await request.formData();
     for (const file of form.getAll('media')) files.set(file.name, Buffer.from(await file.bytes()));
     const { kind, ...answer } = await fake.submitReport({
-      ...JSON.parse(form.get('report')),
-      reportId: request.headers['idempotency-key'],
+      report: { ...JSON.parse(form.get('report')), reportId: request.headers['idempotency-key'] },
       pdf: Buffer.from(await form.get('pdf').bytes()),
     });
     return reply.status(kind === 'received' ? 201 : 422).send(answer);

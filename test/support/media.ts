@@ -8,7 +8,7 @@ import {
   Output,
 } from 'mediabunny';
 import sharp from 'sharp';
-import type { Driver } from './driver.ts';
+import { APP_HEADERS, type Driver } from './driver.ts';
 
 type Identified = { id: string };
 
@@ -94,6 +94,7 @@ export function removeMedia(driver: Driver, report: Identified, item: Identified
 export async function putChunk(url: string, { bytes }: SampleFile, start = 0): Promise<number> {
   const body = bytes.subarray(start, start + UPLOAD_CHUNK_BYTES);
   const headers = {
+    ...APP_HEADERS,
     'content-type': 'application/octet-stream',
     'content-range': `bytes ${start}-${start + body.length - 1}/${bytes.length}`,
   };

@@ -1,11 +1,22 @@
 import {
   BLANK_SECTION,
+  deriveState,
   instantAfter,
+  maskId,
   MINUTE,
+  NEWEST_FORMAT,
   scenarioDraft,
+  signedVersionOf,
+  type Party,
   type PartySection,
+  type ReportContent,
+  type ReportView,
+  type Role,
   type Scene,
+  type Signature,
+  type SignedVersionWrite,
 } from '@tutanak/domain';
+import { IDENTITIES } from '../../dev/identities.ts';
 
 export function sampleScene(): Scene {
   return {
@@ -45,3 +56,73 @@ export const SECTION_B: PartySection = {
   ...scenarioDraft({ id: 'rear_end', car: 'first', mirrored: false }, 'tr'),
   statement: 'Öndeki araç durduğunda fren yaptım.',
 };
+
+/** A party with a complete section, who has not confirmed. */
+export function sampleParty(role: Role, { section = {}, ...change } = {}): Party {
+  const { fullName, nationalId } = role === 'A' ? IDENTITIES.ayse : IDENTITIES.burak;
+  return {
+    role,
+    fullName,
+    maskedId: maskId(nationalId),
+    verified: true,
+    confirmedAt: null,
+    section: { ...(role === 'A' ? SECTION_A : SECTION_B), ...section },
+    ...change,
+  };
+}
+
+/** A complete report as driver A sees it, made without a server, for the tables of rules. */
+export function sampleReport(change: Partial<ReportView> = {}): ReportView {
+  const scene = sampleScene();
+  const report = {
+    id: '7d0c1a52-6f0e-4c57-9d55-0b5e6a3f1c11',
+    format: NEWEST_FORMAT,
+    myRole: 'A',
+    revision: 1,
+    version: 1,
+    scene,
+    parties: [sampleParty('A'), sampleParty('B')],
+    media: [],
+    invite: null,
+    signing: null,
+    origin: null,
+    outcome: { kind: 'open' },
+    timeline: [],
+    createdAt: scene.occurredAt,
+    updatedAt: scene.occurredAt,
+    ...change,
+  };
+  return { ...report, state: deriveState(report) };
+}
+
+/** A row of loops with a line under it. */
+export function sampleSignature(loops: number): Signature {
+  const scribble = Array.from({ length: 120 }, (_, step): [number, number] => {
+    const angle = (step / 120) * loops * 2 * Math.PI;
+    const x = 110 + step * 3 + 35 * Math.cos(angle);
+    return [Math.round(x), Math.round(140 + (85 - step / 2) * Math.sin(angle))];
+  });
+  // prettier-ignore
+  return [scribble, [[90, 250], [520, 215]]];
+}
+
+/** What Ayşe's phone sends once she and Burak have signed on it. */
+export function sampleSignedVersion(
+  report: ReportContent,
+  guest: Partial<ReportContent['parties'][number]> = {},
+): SignedVersionWrite {
+  const { ayse, burak } = IDENTITIES;
+  const parties: ReportContent['parties'] = [
+    { role: 'A', fullName: ayse.fullName, maskedId: maskId(ayse.nationalId), section: SECTION_A },
+    {
+      role: 'B',
+      fullName: burak.fullName,
+      maskedId: maskId(burak.nationalId),
+      section: SECTION_B,
+      ...guest,
+    },
+  ];
+  const signatures = { A: sampleSignature(4), B: sampleSignature(6) };
+  const version = signedVersionOf({ ...report, parties }, signatures, new Date());
+  return { ...version, nationalId: burak.nationalId };
+}

@@ -1,6 +1,7 @@
+import type { InsurerPolicy, Policy, PolicyList } from '@tutanak/domain';
+import { IDENTITIES } from '../../dev/identities.ts';
 import type { SampleFile } from './media.ts';
-import { SECTION_A, SECTION_B } from './samples.ts';
-import { sampleSignedVersion } from './signing.ts';
+import { sampleSignedVersion, SECTION_A, SECTION_B } from './samples.ts';
 import type { World } from './world.ts';
 
 // Each stage takes Ayşe (A) and Burak (B) one step further through a report, over HTTP.
@@ -54,4 +55,32 @@ export async function signedAheadOf(world: World, photo: SampleFile) {
   const media = [{ ...photo.declaration, id: photo.id, role: 'A' as const }];
   const signedVersion = sampleSignedVersion({ ...stage.report, media });
   return { ...stage, report: await stage.driverA.sign(stage.report, signedVersion) };
+}
+
+/**
+ * Ayşe over HTTP, with her two policies in the server's cache. The traffic one ends in 20 days.
+ * From here on the insurer's answer stays as it is, whatever the clock says, until a test changes it.
+ */
+export async function driverWithPolicies(world: World) {
+  const { insurer } = world.services;
+  const driver = await world.signIn('ayse');
+  const [traffic, comprehensive] = await insurer.fetchPolicies(IDENTITIES.ayse.nationalId);
+
+  const stage = {
+    driver,
+    traffic,
+    comprehensive,
+    insurerAnswers(policies: InsurerPolicy[]) {
+      insurer.fetchPolicies = async () => policies;
+    },
+    insurerFails() {
+      insurer.fetchPolicies = () => Promise.reject(new Error('The insurer is down.'));
+    },
+    list: () => driver.call<PolicyList>('GET', '/v1/policies'),
+    refresh: () => driver.call<PolicyList>('POST', '/v1/policies/refresh'),
+    remind: ({ id }: InsurerPolicy, remindRenewal = true) =>
+      driver.call<Policy>('PUT', '/v1/policies/reminder', { policyId: id, remindRenewal }),
+  };
+  stage.insurerAnswers([traffic, comprehensive]);
+  return { ...stage, cached: await stage.list() };
 }

@@ -1,15 +1,13 @@
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { withCheckDigits, type NewSession, type Verdict } from '@tutanak/domain';
-import ky from 'ky';
-import { hashSecret, randomSecret } from '../../apps/server/src/auth/secrets.ts';
+import { withCheckDigits, type Verdict } from '@tutanak/domain';
 import { runDueWork } from '../../apps/server/src/due-work.ts';
 import type { Services, Settings } from '../../apps/server/src/services.ts';
 import { referenceFor } from '../../dev/insurer/fake-insurer.ts';
 import { sendVerdict } from '../../dev/insurer/verdicts.ts';
 import { buildDevServer, devServices } from '../../dev/services.ts';
-import { Driver } from './driver.ts';
+import { httpTo, signInCode, signInWith, visitAs } from './sign-in.ts';
 
 export type World = Awaited<ReturnType<typeof openWorld>>;
 
@@ -17,11 +15,14 @@ interface WorldOptions {
   previewUrl?: string;
   settings?: Partial<Settings>;
   log?: Services['log'];
+  /** Fills the data folder before the server opens it. */
+  prepare?: (dataDir: string) => void;
 }
 
 /** The real server on loopback, with its own SQLite file, the stand-ins and a clock to wind on. */
-export async function openWorld({ previewUrl, settings, log }: WorldOptions = {}) {
+export async function openWorld({ previewUrl, settings, log, prepare }: WorldOptions = {}) {
   const dataDir = await mkdtemp(join(tmpdir(), 'tutanak-'));
+  prepare?.(dataDir);
   let clockAhead = 0;
   const services = devServices({
     dataDir,
@@ -33,33 +34,15 @@ export async function openWorld({ previewUrl, settings, log }: WorldOptions = {}
   const app = buildDevServer(services, previewUrl);
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   services.settings.publicUrl = url;
-  const http = ky.create({
-    baseUrl: url,
-    retry: 0,
-    timeout: false,
-    throwHttpErrors: false,
-    redirect: 'manual',
-  });
+  const http = httpTo(url);
 
   /** Plays the browser sheet: picks an identity, and gives the address that leads back to the app. */
   async function chooseIdentity(signInUrl: string, name: string) {
-    const state = new URL(signInUrl).searchParams.get('state') ?? '';
-    const response = await http.get(await services.authProvider.callbackPath(state, name));
+    const response = await http.get(await visitAs(name, services.authProvider)(signInUrl));
     return response.headers.get('location') ?? '';
   }
 
-  async function signInCode(name: string) {
-    const codeVerifier = randomSecret();
-    const json = { codeChallenge: hashSecret(codeVerifier), redirectUri: 'tutanak://welcome' };
-    const signIn = await http.post('/v1/auth/sign-ins', { json }).json<{ url: string }>();
-    const code = new URL(await chooseIdentity(signIn.url, name)).searchParams.get('code');
-    return { code, codeVerifier };
-  }
-
-  async function signIn(name: string) {
-    const json = await signInCode(name);
-    return new Driver(http, await http.post('/v1/auth/sessions', { json }).json<NewSession>());
-  }
+  const codeFor = (name: string) => signInCode(http, visitAs(name, services.authProvider));
 
   /** Makes up one more person, with no policies, and gives the name to sign in with. */
   function addIdentity(fullName = 'Yeni Sürücü') {
@@ -76,8 +59,8 @@ export async function openWorld({ previewUrl, settings, log }: WorldOptions = {}
     http,
     services,
     chooseIdentity,
-    signInCode,
-    signIn,
+    signInCode: codeFor,
+    signIn: async (name: string) => signInWith(http, await codeFor(name)),
     addIdentity,
     passTime(milliseconds: number) {
       clockAhead += milliseconds;

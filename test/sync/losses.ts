@@ -7,22 +7,19 @@ import {
   type MediaItem,
   type ReportView,
 } from '@tutanak/domain';
+import { SimulatedPhone } from '@tutanak/test/simulated-phone';
 import type { InsurerPeer } from '../support/insurer-peer.ts';
 import { mediaUrl } from '../support/media.ts';
-import type { SimulatedDriver } from './simulated-driver.ts';
 
 // Each check holds the report against what a driver did, and yields a line for each loss.
 
-export function* differenceFromServer({ role, shown }: SimulatedDriver, report: ReportView) {
-  // A server that is delivering the report may finish at any moment. Only its content stands still.
-  const isEqual =
-    shown.state === 'submitting'
-      ? !isOpen(report) && fingerprintOf(shown) === fingerprintOf(report)
-      : isSame(shown, report);
-  if (!isEqual) yield `${role}'s phone (${shown.state}) differs from the server (${report.state})`;
+export function* differenceFromServer({ role, shown }: SimulatedPhone, report: ReportView) {
+  const { holderRole, ...onPhone } = shown;
+  if (!isSame(onPhone, report))
+    yield `${role}'s phone (${shown.state}) differs from the server (${report.state})`;
 }
 
-export function* undoneEdits({ role, did, shown }: SimulatedDriver) {
+export function* undoneEdits({ role, did, shown }: SimulatedPhone) {
   if (did.party && !isSame(did.party, partyOf(shown, role).section)) {
     yield `${role}'s phone has undone an edit of the party`;
   }
@@ -31,7 +28,7 @@ export function* undoneEdits({ role, did, shown }: SimulatedDriver) {
   }
 }
 
-export function* lostEdits({ role, did, document }: SimulatedDriver, report: ReportView) {
+export function* lostEdits({ role, did, document }: SimulatedPhone, report: ReportView) {
   const held = { party: partyOf(report, role).section, scene: report.scene };
   for (const section of ['party', 'scene']) {
     const written = did[section];
@@ -41,8 +38,8 @@ export function* lostEdits({ role, did, document }: SimulatedDriver, report: Rep
   }
 }
 
-export function* lostFiles(driver: SimulatedDriver, report: ReportView, droppedIds: Set<string>) {
-  const { role, did, document, phone } = driver;
+export function* lostFiles(phone: SimulatedPhone, report: ReportView, droppedIds: Set<string>) {
+  const { role, did, document } = phone;
   for (const sha256 of did.kept) {
     const own = document.media.find(({ declaration }) => declaration.sha256 === sha256);
     if (!own || !phone.device.files.kept.has(own.path)) {
@@ -64,14 +61,14 @@ export function* lostFiles(driver: SimulatedDriver, report: ReportView, droppedI
   }
 }
 
-export async function* alteredFiles({ direct }: SimulatedDriver, report: ReportView) {
+export async function* alteredFiles({ driver }: SimulatedPhone, report: ReportView) {
   for (const item of report.media.filter(({ status }) => status === 'uploaded')) {
-    const download = await direct.request('GET', mediaUrl(report, item));
+    const download = await driver.request('GET', mediaUrl(report, item));
     if (!isFileOf(item, await download.bytes())) yield `the server has altered a ${item.kind}`;
   }
 }
 
-export function* unseenConfirmation({ role, did }: SimulatedDriver, report: ReportView) {
+export function* unseenConfirmation({ role, did }: SimulatedPhone, report: ReportView) {
   if (partyOf(report, role)?.confirmedAt && !did.confirmed.some((seen) => covers(seen, report))) {
     yield `${role}'s confirmation stands for something that ${role} did not see`;
   }
@@ -84,7 +81,9 @@ export function* lostOnWayToInsurer(insurer: InsurerPeer, report: ReportView) {
     yield 'the insurer has no record under the report’s id';
     return;
   }
-  if (fingerprintOf({ ...record, id: report.id }) !== fingerprintOf(report)) {
+  if (
+    fingerprintOf({ ...record, id: report.id, format: report.format }) !== fingerprintOf(report)
+  ) {
     yield 'the insurer holds something other than what was agreed';
   }
   for (const item of report.media) {

@@ -1,46 +1,46 @@
 import { partyOf } from '@tutanak/domain';
 import { sampleVideo } from '@tutanak/test/media';
 import { expect, vi } from 'vitest';
-import { successorOf } from '../../apps/mobile/src/features/overview/departure.ts';
-import { test } from './roadside-test.ts';
+import { successorOf } from '../../apps/mobile/src/reports/report-list.ts';
+import { test } from './simulation-test.ts';
 
-async function reportLeftWith({ direct, reportId }) {
-  return direct.read({ id: successorOf(reportId, await direct.list()) });
+async function reportLeftWith({ driver, reportId }) {
+  return driver.read({ id: successorOf(reportId, await driver.list()) });
 }
 
 test('an edit made while Submit is being refused is still sent', async ({
-  roadside,
-  driverA,
-  driverB,
+  simulation,
+  phoneA,
+  phoneB,
 }) => {
-  await roadside.bothPress('confirm');
-  driverB.writeStatement('Sonradan ekledim.');
-  await driverB.phone.catchUp();
-  driverA.submit();
-  await driverA.phone.struggle(['reply_overtaken']);
+  await simulation.bothConfirm();
+  phoneB.writeStatement('Sonradan ekledim.');
+  await phoneB.catchUp();
+  phoneA.submit();
+  await phoneA.syncOverBadSignal(['reply_overtaken']);
 
-  driverA.writeStatement('Ben de ekledim.');
-  await roadside.settle();
+  phoneA.writeStatement('Ben de ekledim.');
+  await simulation.settle();
 
-  expect(partyOf(await roadside.read(), 'A').section.statement).toBe('Ben de ekledim.');
+  expect(partyOf(await simulation.read(), 'A').section.statement).toBe('Ben de ekledim.');
 });
 
 test('a video that was turned away is sent once a late request wins it the slot', async ({
-  roadside,
-  driverA,
-  driverB,
+  simulation,
+  phoneA,
+  phoneB,
 }) => {
-  await driverA.shoot('video');
-  await driverB.shoot('video');
-  await driverB.phone.struggle(['late']);
-  await roadside.settle();
-  driverA.deleteFile(1);
-  await driverA.phone.catchUp();
+  await phoneA.shoot('video');
+  await phoneB.shoot('video');
+  await phoneB.syncOverBadSignal(['late']);
+  await simulation.settle();
+  phoneA.deleteFile(1);
+  await phoneA.catchUp();
 
-  await driverB.phone.signal.deliverStragglers();
-  await roadside.settle();
+  await phoneB.signal.deliverLateRequests();
+  await simulation.settle();
 
-  expect((await roadside.read()).media.at(-1)).toMatchObject({
+  expect((await simulation.read()).media.at(-1)).toMatchObject({
     role: 'B',
     kind: 'video',
     status: 'uploaded',
@@ -48,61 +48,62 @@ test('a video that was turned away is sent once a late request wins it the slot'
 });
 
 test('a reply to an earlier sign-in does not overwrite what was typed since', async ({
-  driverA,
+  world,
+  phoneA,
 }) => {
-  driverA.writeStatement('Önce.');
-  await driverA.phone.struggle(['reply_overtaken']);
-  await driverA.phone.signIn();
-  driverA.writeStatement('Sonra.');
+  phoneA.writeStatement('Önce.');
+  await phoneA.syncOverBadSignal(['reply_overtaken']);
+  await phoneA.signIn(world, 'ayse');
+  phoneA.writeStatement('Sonra.');
 
-  await driverA.phone.signal.deal('answered');
-  await driverA.phone.killAndRelaunch();
+  await phoneA.signal.settleNext('answered');
+  await phoneA.killAndRelaunch();
 
-  expect(partyOf(driverA.shown, 'A').section.statement).toBe('Sonra.');
+  expect(partyOf(phoneA.shown, 'A').section.statement).toBe('Sonra.');
 });
 
 test('a photo deleted offline stays deleted when its driver is removed', async ({
-  driverA,
-  driverB,
+  phoneA,
+  phoneB,
 }) => {
-  driverB.deleteFile(0);
-  await driverA.direct.separate(driverA.shown);
+  phoneB.deleteFile(0);
+  await phoneA.driver.separate(phoneA.shown);
 
-  await driverB.phone.catchUp();
-  await driverB.phone.catchUp();
+  await phoneB.catchUp();
+  await phoneB.catchUp();
 
-  expect((await reportLeftWith(driverB)).media).toEqual([]);
+  expect((await reportLeftWith(phoneB)).media).toEqual([]);
 });
 
 test('a photo taken while a removed driver’s files are being moved goes with them', async ({
-  driverA,
-  driverB,
+  phoneA,
+  phoneB,
 }) => {
-  await driverA.direct.separate(driverA.shown);
-  const { files } = driverB.phone.device;
+  await phoneA.driver.separate(phoneA.shown);
+  const { files } = phoneB.device;
   vi.spyOn(files, 'copy').mockImplementationOnce(async (from, to) => {
-    await driverB.shoot('photo');
+    await phoneB.shoot('photo');
     await files.copy(from, to);
   });
 
-  await driverB.phone.catchUp();
-  await driverB.phone.catchUp();
+  await phoneB.catchUp();
+  await phoneB.catchUp();
 
-  expect((await reportLeftWith(driverB)).media).toHaveLength(2);
+  expect((await reportLeftWith(phoneB)).media).toHaveLength(2);
 });
 
 test('a video that ends after its driver was removed reaches their own report', async ({
-  driverA,
-  driverB,
+  phoneA,
+  phoneB,
 }) => {
-  const { session, device } = driverB.phone;
+  const { session, device } = phoneB;
   const recording = device.files.capture(await sampleVideo());
-  await driverA.direct.separate({ id: driverA.reportId });
-  await driverB.phone.catchUp();
+  await phoneA.driver.separate({ id: phoneA.reportId });
+  await phoneB.catchUp();
 
-  await session.mediaIntake.add(driverB.reportId, recording, { takenAt: null, coordinates: null });
-  await driverB.phone.catchUp();
+  await session.mediaIntake.add(phoneB.reportId, recording, { takenAt: null, coordinates: null });
+  await phoneB.catchUp();
 
-  const { media } = await reportLeftWith(driverB);
+  const { media } = await reportLeftWith(phoneB);
   expect(media.at(-1)).toMatchObject({ kind: 'video', status: 'uploaded' });
 });

@@ -1,8 +1,11 @@
-import { ROLES, type MediaKind, type Role } from '@tutanak/domain';
+import { HOUR, ROLES, type MediaKind, type Role } from '@tutanak/domain';
+import type { InsurerPeer } from '@tutanak/test/insurer-peer';
+import type { World } from '@tutanak/test/world';
 import * as fc from 'fast-check';
-import { MISHAPS, type Fate } from './bad-signal.ts';
+import { FAILED_OUTCOMES, type RequestOutcome } from '../support/bad-signal.ts';
+import { Simulation } from './simulation.ts';
 
-/** A method of `SimulatedDriver`, and its argument. */
+/** A method of `SimulatedPhone`, and its argument. */
 type Action =
   | { kind: 'writeStatement' | 'writeAddress'; role: Role; argument: string }
   | { kind: 'shoot'; role: Role; argument: MediaKind }
@@ -11,15 +14,15 @@ type Action =
 
 export type Step =
   | Action
-  | { kind: 'badSignal'; role: Role; fates: Fate[] }
-  | { kind: 'stragglersArrive' | 'appKilled'; role: Role }
+  | { kind: 'badSignal'; role: Role; outcomes: RequestOutcome[] }
+  | { kind: 'lateRequestsArrive' | 'appKilled'; role: Role }
   | { kind: 'hourPasses' | 'goodSignal' };
 
 const role = fc.constantFrom(...ROLES);
 // Few enough that a driver often goes back to an earlier one.
 const text = fc.constantFrom('bir', 'iki', 'üç', 'dört', 'beş');
 const choice = fc.nat(9);
-const fate = fc.oneof(fc.constant('answered'), fc.constantFrom(...MISHAPS));
+const outcome = fc.oneof(fc.constant('answered'), fc.constantFrom(...FAILED_OUTCOMES));
 
 function step(kind: Step['kind'], fields = {}) {
   return fc.record({ kind: fc.constant(kind), ...fields }, { noNullPrototype: true });
@@ -39,8 +42,8 @@ const anyStep = weighted(
   [3, step('offerFileAgain', { argument: choice })],
   [3, step('confirm')],
   [1, step('submit')],
-  [50, step('badSignal', { fates: fc.array(fate, { minLength: 1, maxLength: 3 }) })],
-  [5, step('stragglersArrive')],
+  [50, step('badSignal', { outcomes: fc.array(outcome, { minLength: 1, maxLength: 3 }) })],
+  [5, step('lateRequestsArrive')],
   [4, step('appKilled')],
   [1, step('hourPasses')],
 );
@@ -73,3 +76,41 @@ export const schedules: fc.Arbitrary<Step[]> = fc
     bursts(1, 4),
   )
   .map((parts) => parts.flat(2));
+
+/** Takes two new drivers through the schedule and on to the insurer. */
+export async function runSchedule(world: World, insurer: InsurerPeer, schedule: Step[]) {
+  const simulation = await Simulation.open(world, world.addIdentity(), world.addIdentity());
+  for (const step of schedule) {
+    await take(step, simulation, world);
+    await simulation.checkInvariants();
+  }
+
+  await simulation.settle();
+  for (const { signal } of simulation.phones) await signal.deliverLateRequests();
+  await simulation.settle();
+  await simulation.agreeAndSubmit();
+  await world.runDueWork();
+  await simulation.checkDelivered(insurer);
+  return {
+    losses: [...simulation.losses],
+    signedOut: simulation.phones.filter((phone) => phone.isSignedOut).length,
+  };
+}
+
+function take(step: Step, simulation: Simulation, world: World) {
+  const phone = simulation.phones[ROLES.indexOf(step.role)];
+  switch (step.kind) {
+    case 'goodSignal':
+      return simulation.settle();
+    case 'badSignal':
+      return phone.syncOverBadSignal(step.outcomes);
+    case 'lateRequestsArrive':
+      return phone.signal.deliverLateRequests();
+    case 'appKilled':
+      return phone.killAndRelaunch();
+    case 'hourPasses':
+      return world.passTime(HOUR);
+    default:
+      return phone.canAct && phone[step.kind](step.argument);
+  }
+}

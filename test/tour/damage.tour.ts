@@ -1,6 +1,6 @@
+import { USED_CARS } from '../../dev/insurer/damage-records.ts';
 import { test } from '../browser/browser-test.ts';
 import { t } from '../browser/look.ts';
-import { USED_CARS } from '../support/buyer.ts';
 
 async function query(phone, number) {
   await phone.restart();

@@ -1,7 +1,7 @@
 import { expect } from '@playwright/test';
 import { test } from '../browser/browser-test.ts';
 import { t } from '../browser/look.ts';
-import { takeSuggestedPhotos } from '../browser/media-steps.ts';
+import { takeSuggestedPhotos } from '../browser/report-steps.ts';
 import { declareMedia, samplePhoto } from '../support/media.ts';
 import { completedReport } from '../support/stages.ts';
 

@@ -3,9 +3,10 @@ import { MINUTE } from '@tutanak/domain';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { accountRoutes, serviceInfoRoutes } from './account/routes.ts';
 import { requireSignIn } from './auth/caller.ts';
-import { authRoutes } from './auth/routes.ts';
+import { authRoutes, signInReturnRoutes } from './auth/routes.ts';
 import { crashRoutes } from './crashes/routes.ts';
 import { damageRoutes } from './damage/routes.ts';
+import { requireCurrentApp } from './http/app-version.ts';
 import { handleErrors, refusePath } from './http/error-handler.ts';
 import { collectOpenApi, describeAsSignedIn, openApiRoutes } from './http/openapi.ts';
 import { limitEachAddress, limitEachUser } from './http/rate-limits.ts';
@@ -24,15 +25,18 @@ const MAX_BODY_BYTES = 64 * 1024;
 // Long enough for a chunk of video to arrive over one bar of signal.
 const LONGEST_REQUEST = 5 * MINUTE;
 
+/** For browsers, the insurer, and an app of any age. */
 const PUBLIC_ROUTES = [
-  authRoutes,
+  signInReturnRoutes,
   serviceInfoRoutes,
   callbackRoutes,
-  uploadRoutes,
   verificationRoutes,
   linkRoutes,
   openApiRoutes,
 ];
+
+/** For the app, with no access token. */
+const APP_ROUTES = [authRoutes, uploadRoutes];
 const SIGNED_IN_ROUTES = [
   accountRoutes,
   reportRoutes,
@@ -61,8 +65,9 @@ export function buildServer(services: Services): FastifyInstance {
   app.get('/health', { logLevel: 'warn' }, () => ({ status: 'ok' }));
 
   // Each group is counted apart, so that a flood of one kind leaves the others open.
-  for (const routes of PUBLIC_ROUTES) {
+  for (const routes of [...PUBLIC_ROUTES, ...APP_ROUTES]) {
     app.register(async (open) => {
+      if (APP_ROUTES.includes(routes)) requireCurrentApp(open);
       open.register(helmet);
       limitEachAddress(open, requestsPerMinute.address);
       open.register(routes, services);
@@ -71,6 +76,7 @@ export function buildServer(services: Services): FastifyInstance {
 
   // A browser cannot open these, having no token, so they go without helmet's headers.
   app.register(async (signedIn) => {
+    requireCurrentApp(signedIn);
     requireSignIn(signedIn, services);
     limitEachUser(signedIn, requestsPerMinute.user);
     describeAsSignedIn(signedIn);

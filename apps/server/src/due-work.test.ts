@@ -43,7 +43,10 @@ test('a slow submission does not hold up other due work', async ({ world, hangin
 test('a submission that is under way is not sent again', async ({ world, hanging }) => {
   world.passTime(HOUR);
 
-  await world.runDueWork();
+  // A later submission goes out behind it in the queue.
+  const { driverA, report } = await confirmedReport(world);
+  await driverA.submit(report);
+  await expect.poll(() => driverA.read(report), PATIENTLY).toMatchObject({ state: 'submitted' });
 
   expect(world.services.insurer.submissions.has(hanging.id)).toBe(false);
 });

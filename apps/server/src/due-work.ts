@@ -10,7 +10,7 @@ import { sendDuePushes } from './notices/send-pushes.ts';
 import { eraseOldQuotaUses } from './quotas/quotas.ts';
 import { eraseDueFiles } from './report-store/erasure.ts';
 import type { Services } from './services.ts';
-import { DELIVERIES_AT_ONCE, deliverNextSubmission } from './submissions/deliver.ts';
+import { Deliveries } from './submissions/deliver.ts';
 import { alertOverdueSubmissions } from './submissions/overdue.ts';
 
 // A job that keeps failing, on a full disk for one, must not flood the log and the monitor.
@@ -20,7 +20,6 @@ const PAUSE_AFTER = { done: SECOND / 4, failed: 10 * SECOND };
 type Job = (services: Services, now: Date) => void | Promise<void>;
 
 const JOBS: Job[] = [
-  ...Array.from({ length: DELIVERIES_AT_ONCE }, () => deliverNextSubmission),
   alertOverdueSubmissions,
   eraseNextAccount,
   eraseReportsPastRetention,
@@ -34,6 +33,9 @@ const JOBS: Job[] = [
 
 /** Runs every job once, in order. */
 export async function runDueWork(services: Services, now: Date): Promise<void> {
+  const deliveries = new Deliveries(services);
+  deliveries.startDue(now);
+  await deliveries.finished();
   for (const job of JOBS) await runJob(job, services, now);
 }
 
@@ -43,7 +45,9 @@ export async function runDueWork(services: Services, now: Date): Promise<void> {
  */
 export function startDueWork(services: Services): () => Promise<void> {
   let stopped = false;
-  const loops = JOBS.map(async (job) => {
+  const deliveries = new Deliveries(services);
+  const startDeliveries: Job = (_services, now) => deliveries.startDue(now);
+  const loops = [startDeliveries, ...JOBS].map(async (job) => {
     while (!stopped) {
       const outcome = await runJob(job, services, services.now());
       await sleep(PAUSE_AFTER[outcome]);
@@ -52,6 +56,7 @@ export function startDueWork(services: Services): () => Promise<void> {
   return async () => {
     stopped = true;
     await Promise.all(loops);
+    await deliveries.finished();
   };
 }
 

@@ -1,3 +1,4 @@
+import { OLDEST_APP_VERSION } from '@tutanak/domain';
 import type { Device } from '../../../apps/mobile/src/device/device.ts';
 import { BrowserCamera } from './camera.tsx';
 import { BrowserDateTimePicker } from './date-time-picker.tsx';
@@ -12,6 +13,8 @@ const KADIKOY = { lat: 40.96634, lng: 29.06291 };
 
 export function browserDevice(): Device {
   return {
+    platform: 'android',
+    appVersion: OLDEST_APP_VERSION,
     languageCode: navigator.language.slice(0, 2),
     randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
     storage: {
@@ -59,7 +62,10 @@ export function browserDevice(): Device {
       onTap: () => () => undefined,
     },
     screenLock: { isOwner: async (prompt) => confirm(prompt) },
-    onUncaughtError: (listener) => addEventListener('error', ({ error }) => listener(error)),
+    onUncaughtError(listener) {
+      addEventListener('error', ({ error }) => listener(error));
+      addEventListener('unhandledrejection', ({ reason }) => listener(reason));
+    },
     Camera: BrowserCamera,
     VideoPlayer: BrowserVideoPlayer,
     QrScanner: BrowserQrScanner,

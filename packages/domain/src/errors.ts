@@ -5,6 +5,7 @@ export const ERROR_STATUS = {
   not_allowed: 403,
   not_found: 404,
   too_large: 413,
+  app_outdated: 426,
   rate_limited: 429,
   internal: 500,
   busy: 503,

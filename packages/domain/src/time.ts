@@ -15,6 +15,10 @@ export function instantAfter(start: Date | Instant, milliseconds: number): Insta
   return new Date(new Date(start).getTime() + milliseconds).toISOString();
 }
 
+export function laterOf(one: Instant, other: Instant): Instant {
+  return one > other ? one : other;
+}
+
 export function dayInIstanbul(at: Date | Instant): Day {
   return instantAfter(at, ISTANBUL_OFFSET).slice(0, 10);
 }

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { OLDEST_APP_VERSION } from '@tutanak/domain';
 import type { Device } from '../../../apps/mobile/src/device/device.ts';
 import type { World } from '../world.ts';
 import { TestCamera } from './camera.ts';
@@ -39,6 +40,17 @@ export class TestDevice implements Device {
     this.#listeners.forEach((listener) => listener());
   }
 
+  /** Another phone with the same disk. */
+  copy() {
+    const copy = new TestDevice(this.#world);
+    this.stored.forEach((value, key) => copy.stored.set(key, value));
+    this.secrets.forEach((secret, name) => copy.secrets.set(name, secret));
+    this.files.kept.forEach((bytes, path) => copy.files.kept.set(path, bytes));
+    return copy;
+  }
+
+  platform = 'ios';
+  appVersion = OLDEST_APP_VERSION;
   languageCode = 'en';
 
   randomBytes = (count) => new Uint8Array(randomBytes(count));

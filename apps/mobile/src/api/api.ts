@@ -1,40 +1,130 @@
-import type { KyInstance, Options } from 'ky';
-import { failureCodeOf } from './failure.ts';
-import { readBytes, readJson } from './http.ts';
-import type { TokenKeeper } from './token-keeper.ts';
+import type {
+  Account,
+  Crash,
+  DamageQuery,
+  DamageSubject,
+  DeclarationAnswer,
+  DecodedChassis,
+  JoinRequest,
+  Language,
+  MediaDeclaration,
+  NewDraft,
+  PartySection,
+  Policy,
+  PolicyList,
+  Profile,
+  ProfileChange,
+  ReminderChoice,
+  ReportSummary,
+  ReportView,
+  SavedDetails,
+  Scene,
+  SectionWrite,
+  SignedVersionWrite,
+} from '@tutanak/domain';
+import { SignedInClient, type Bytes } from './signed-in-client.ts';
 
-/** The API, called as the signed-in user. Every method rejects with a `Failure`. */
-export interface Api {
-  get<Answer>(path: string, options?: Options): Promise<Answer>;
-  send<Answer = null>(
-    method: 'POST' | 'PUT' | 'PATCH' | 'DELETE',
-    path: string,
-    json?: unknown,
-  ): Promise<Answer>;
-  download(path: string, options?: Options): Promise<Uint8Array<ArrayBuffer>>;
+const PDF_PATHS = { report: 'pdf', oneSided: 'pdf/one-sided', signed: 'pdf/signed' };
+export type PdfKind = keyof typeof PDF_PATHS;
+
+/** One function for each endpoint of a signed-in user. Each rejects with a `Failure`. */
+export type Api = ReturnType<typeof createApi>;
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- `Api` is inferred from it.
+export function createApi(client: SignedInClient) {
+  return {
+    listReports: (): Promise<ReportSummary[]> => client.get('/v1/reports'),
+    readReport: (id: string): Promise<ReportView> => client.get(reportPath(id)),
+    /** Null if the report is still at that version. */
+    readReportIfChanged: (id: string, version: number): Promise<ReportView | null> =>
+      client.get(reportPath(id), { headers: { 'if-none-match': `"${version}"` } }),
+    createDraft: (id: string, draft: NewDraft): Promise<ReportView> =>
+      client.send('PUT', reportPath(id), draft),
+    deleteDraft: (id: string): Promise<null> => client.send('DELETE', reportPath(id)),
+    saveScene: (id: string, write: SectionWrite<Scene>): Promise<ReportView> =>
+      client.send('PUT', `${reportPath(id)}/scene`, write),
+    saveParty: (id: string, write: SectionWrite<PartySection>): Promise<ReportView> =>
+      client.send('PUT', `${reportPath(id)}/party`, write),
+    saveSignedVersion: (id: string, write: SignedVersionWrite): Promise<ReportView> =>
+      client.send('PUT', `${reportPath(id)}/signed-version`, write),
+    join: (request: JoinRequest): Promise<ReportView> => client.send('POST', '/v1/joins', request),
+    claim: (reportId: string): Promise<ReportView> =>
+      client.send('POST', '/v1/claims', { reportId }),
+    renewInvite: (id: string): Promise<ReportView> =>
+      client.send('POST', `${reportPath(id)}/invite`),
+    confirm: (id: string, revision: number): Promise<ReportView> =>
+      client.send('POST', `${reportPath(id)}/confirmation`, { revision }),
+    submit: (id: string, revision: number): Promise<ReportView> =>
+      client.send('POST', `${reportPath(id)}/submission`, { revision }),
+    separate: (id: string): Promise<ReportView> =>
+      client.send('POST', `${reportPath(id)}/separation`),
+    withdraw: (id: string): Promise<ReportView> =>
+      client.send('POST', `${reportPath(id)}/withdrawal`),
+    correct: (id: string): Promise<ReportView> =>
+      client.send('POST', `${reportPath(id)}/correction`),
+    downloadPdf: (id: string, kind: PdfKind): Promise<Bytes> =>
+      client.download(`${reportPath(id)}/${PDF_PATHS[kind]}`),
+
+    declareMedia: (
+      id: string,
+      mediaId: string,
+      declaration: MediaDeclaration,
+    ): Promise<DeclarationAnswer> => client.send('PUT', mediaPath(id, mediaId), declaration),
+    removeMedia: (id: string, mediaId: string): Promise<ReportView> =>
+      client.send('DELETE', mediaPath(id, mediaId)),
+    downloadMedia: (id: string, mediaId: string): Promise<Bytes> =>
+      client.download(mediaPath(id, mediaId)),
+    downloadThumbnail: (id: string, mediaId: string): Promise<Bytes> =>
+      client.download(`${mediaPath(id, mediaId)}/thumbnail`),
+    downloadFirstByte: (id: string, mediaId: string): Promise<Bytes> =>
+      client.download(mediaPath(id, mediaId), { headers: { range: 'bytes=0-0' } }),
+
+    listPolicies: (): Promise<PolicyList> => client.get('/v1/policies'),
+    refreshPolicies: (): Promise<PolicyList> => client.send('POST', '/v1/policies/refresh'),
+    chooseReminder: (choice: ReminderChoice): Promise<Policy> =>
+      client.send('PUT', '/v1/policies/reminder', choice),
+
+    decodeChassis: (chassis: string): Promise<DecodedChassis> =>
+      client.send('POST', '/v1/chassis-decodings', { chassis }),
+    runDamageQuery: (subject: DamageSubject): Promise<DamageQuery> =>
+      client.send('POST', '/v1/damage-queries', subject),
+    listDamageQueries: (): Promise<DamageQuery[]> => client.get('/v1/damage-queries'),
+    listDamageQueryIds: (): Promise<string[]> => client.get('/v1/damage-query-ids'),
+    readDamageQuery: (id: string): Promise<DamageQuery> => client.get(damageQueryPath(id)),
+    saveDamageQuery: (id: string): Promise<DamageQuery> =>
+      client.send('PUT', `${damageQueryPath(id)}/saved`),
+    deleteDamageQuery: (id: string): Promise<null> => client.send('DELETE', damageQueryPath(id)),
+    downloadDamagePdf: (id: string, language: Language): Promise<Bytes> =>
+      client.download(`${damageQueryPath(id)}/pdf`, { searchParams: { language } }),
+
+    readProfile: (): Promise<Profile> => client.get('/v1/me'),
+    changeProfile: (change: ProfileChange): Promise<Profile> =>
+      client.send('PATCH', '/v1/me', change),
+    readSavedDetails: (): Promise<SavedDetails> => client.get('/v1/me/details'),
+    saveDetails: (details: SavedDetails): Promise<SavedDetails> =>
+      client.send('PUT', '/v1/me/details', details),
+    savePushToken: (token: string): Promise<null> =>
+      client.send('PUT', '/v1/me/push-token', { token }),
+    sendEmailCode: (email: string, language: Language): Promise<null> =>
+      client.send('POST', '/v1/me/email-code', { email, language }),
+    verifyEmail: (code: string): Promise<Profile> => client.send('PUT', '/v1/me/email', { code }),
+    removeEmail: (): Promise<Profile> => client.send('DELETE', '/v1/me/email'),
+    downloadMyData: (): Promise<Bytes> => client.download('/v1/me/export'),
+    requestDeletion: (): Promise<null> => client.send('POST', '/v1/me/deletion'),
+    keepAccount: (): Promise<Account> => client.send('DELETE', '/v1/me/deletion'),
+    reportCrash: (crash: Crash): Promise<null> => client.send('POST', '/v1/crashes', crash),
+  };
 }
 
-const DOWNLOAD_TIMEOUT_MS = 120_000;
+export function mediaPath(reportId: string, mediaId: string): string {
+  return `${reportPath(reportId)}/media/${mediaId}`;
+}
 
-export function createApi(http: KyInstance, tokens: TokenKeeper): Api {
-  function bearing(token: string): KyInstance {
-    return http.extend({ headers: { authorization: `Bearer ${token}` } });
-  }
+// These two ids can come from a link.
+function reportPath(id: string): string {
+  return `/v1/reports/${encodeURIComponent(id)}`;
+}
 
-  async function signedIn<Answer>(call: (client: KyInstance) => Promise<Answer>): Promise<Answer> {
-    const token = await tokens.accessToken();
-    try {
-      return await call(bearing(token));
-    } catch (error) {
-      if (failureCodeOf(error) !== 'unauthenticated') throw error;
-      return call(bearing(await tokens.refresh()));
-    }
-  }
-
-  return {
-    get: (path, options) => signedIn((client) => readJson(client(path, options))),
-    send: (method, path, json) => signedIn((client) => readJson(client(path, { method, json }))),
-    download: (path, options) =>
-      signedIn((client) => readBytes(client(path, { timeout: DOWNLOAD_TIMEOUT_MS, ...options }))),
-  };
+function damageQueryPath(id: string): string {
+  return `/v1/damage-queries/${encodeURIComponent(id)}`;
 }

@@ -1,8 +1,8 @@
 import type { ErrorCode } from '@tutanak/domain';
 
-export type FailureCode = ErrorCode | 'offline' | 'phone_full';
+export type FailureCode = ErrorCode | 'offline' | 'phone_full' | 'keychain_failed' | 'app_bug';
 
-/** A call that the server refused or never answered. */
+/** An expected failure, such as a call that was refused or never answered. Anything else is a bug. */
 export class Failure extends Error {
   readonly code: FailureCode;
 
@@ -12,8 +12,15 @@ export class Failure extends Error {
   }
 }
 
+/** For `catch`, where a part of the phone is known to fail now and then. */
+export function failWith(code: FailureCode): (cause: unknown) => never {
+  return (cause) => {
+    throw new Failure(code, { cause });
+  };
+}
+
 export function failureCodeOf(error: unknown): FailureCode {
-  return error instanceof Failure ? error.code : 'internal';
+  return error instanceof Failure ? error.code : 'app_bug';
 }
 
 const TEMPORARY: FailureCode[] = [
@@ -23,6 +30,9 @@ const TEMPORARY: FailureCode[] = [
   'rate_limited',
   'unauthenticated',
   'deletion_pending',
+  'app_outdated',
+  'keychain_failed',
+  'app_bug',
 ];
 
 /** Whether the same call can succeed later, with nothing about it changed. */

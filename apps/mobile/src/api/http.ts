@@ -1,11 +1,29 @@
-import { ERROR_STATUS, SECOND, type ErrorBody } from '@tutanak/domain';
+import { APP_VERSION_HEADER, ERROR_STATUS, SECOND, type ErrorBody } from '@tutanak/domain';
 import ky, { isHTTPError, type KyInstance, type ResponsePromise } from 'ky';
-import type { Network } from '../device/network.ts';
+import type { Device } from '../device/device.ts';
 import { Failure } from './failure.ts';
 
 /** It never retries: the sync loop and the queries each decide that for themselves. */
-export function createHttp({ fetch }: Network, apiUrl: string): KyInstance {
-  return ky.create({ baseUrl: apiUrl, fetch, retry: 0, timeout: 15 * SECOND });
+export function createHttp(
+  { network, appVersion }: Device,
+  apiUrl: string,
+  onOutdated: () => void,
+): KyInstance {
+  return ky.create({
+    baseUrl: apiUrl,
+    fetch: network.fetch,
+    headers: { [APP_VERSION_HEADER]: appVersion },
+    retry: 0,
+    timeout: 15 * SECOND,
+    hooks: {
+      beforeError: [
+        ({ error }) => {
+          if (toFailure(error).code === 'app_outdated') onOutdated();
+          return error;
+        },
+      ],
+    },
+  });
 }
 
 // These read through ky's body shortcuts, whose time-out also covers a body that hangs.

@@ -13,13 +13,19 @@ export class SyncLoop {
   readonly obstacle = createStore<FailureCode | null>(() => null);
   readonly #network: Network;
   readonly #startJobs: () => Promise<void>[];
+  readonly #onError: (error: unknown) => void;
   #stopListening: (() => void) | null = null;
   #timer: ReturnType<typeof setTimeout> | undefined;
   #lastRound = Promise.resolve();
   #roundWaiting = false;
   #failures = 0;
 
-  constructor(network: Network, startJobs: () => Promise<void>[]) {
+  constructor(
+    network: Network,
+    startJobs: () => Promise<void>[],
+    onError: (error: unknown) => void,
+  ) {
+    this.#onError = onError;
     this.#network = network;
     this.#startJobs = startJobs;
   }
@@ -58,12 +64,19 @@ export class SyncLoop {
 
   async #round(): Promise<void> {
     this.#roundWaiting = false;
-    const results = await Promise.allSettled(this.#startJobs());
-    const failed = results.find((result) => result.status === 'rejected');
+    const errors = await this.#runJobs().catch((error: unknown) => [error]);
+    for (const error of errors) this.#onError(error);
+    const failed = errors.length > 0;
     this.#failures = failed ? this.#failures + 1 : 0;
-    this.obstacle.setState(failed ? failureCodeOf(failed.reason) : null);
+    this.obstacle.setState(failed ? failureCodeOf(errors[0]) : null);
     if (this.#timer === undefined)
       this.#schedule(failed ? backoff(this.#failures, RETRY_DELAYS) : ROUND_EVERY);
+  }
+
+  /** Gives the errors. One job's failure stops no other. */
+  async #runJobs(): Promise<unknown[]> {
+    const results = await Promise.allSettled(this.#startJobs());
+    return results.filter((result) => result.status === 'rejected').map(({ reason }) => reason);
   }
 
   #schedule(delay: number): void {

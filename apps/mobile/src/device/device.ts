@@ -20,6 +20,8 @@ import type { VideoPlayerProps } from './video-player.tsx';
 
 /** The app's whole outside world. An entry point decides what to hand in. */
 export interface Device {
+  platform: 'ios' | 'android';
+  appVersion: string;
   /** The phone's language, such as `tr`. */
   languageCode: string;
   /** From a secure generator. */

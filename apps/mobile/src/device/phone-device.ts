@@ -1,5 +1,7 @@
+import Constants from 'expo-constants';
 import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
+import { Platform } from 'react-native';
 import { PhoneCamera } from './camera.tsx';
 import { PhoneDateTimePicker } from './date-time-picker.tsx';
 import type { Device } from './device.ts';
@@ -22,6 +24,8 @@ import { PhoneVideoPlayer } from './video-player.tsx';
 
 export function phoneDevice(): Device {
   return {
+    platform: Platform.OS === 'ios' ? 'ios' : 'android',
+    appVersion: Constants.expoConfig?.version ?? '',
     languageCode: getLocales()[0].languageCode ?? 'tr',
     randomBytes: (count) => getRandomValues(new Uint8Array(count)),
     storage: phoneStorage,

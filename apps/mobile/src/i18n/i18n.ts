@@ -1,8 +1,8 @@
-import type { Language } from '@tutanak/domain';
+import { inLanguage, type Language } from '@tutanak/domain';
 import { createInstance, type i18n } from 'i18next';
 import type { Device } from '../device/device.ts';
 import { stored } from '../storage/stored.ts';
-import { wordsIn, type Words } from './words.ts';
+import { APP_WORDING, type Words } from './words.ts';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
@@ -14,7 +14,10 @@ export function createI18n(language: Language): i18n {
   const instance = createInstance();
   void instance.init({
     lng: language,
-    resources: { tr: { translation: wordsIn('tr') }, en: { translation: wordsIn('en') } },
+    resources: {
+      tr: { translation: inLanguage(APP_WORDING, 'tr') },
+      en: { translation: inLanguage(APP_WORDING, 'en') },
+    },
     initAsync: false,
     // Nothing here is rendered as HTML.
     interpolation: { escapeValue: false },

@@ -1,93 +1,65 @@
-import { bilingual } from './bilingual.ts';
-
-export const SKETCH = bilingual(
-  {
-    scenario: {
-      heading: 'Kazanıza en yakın resmi seçin',
-      hint: 'Beyanınız, hasar ve kroki buna göre hazırlanır.',
-      somethingElse: 'Başka bir durum',
-      whichCar: 'Hangi araç sizindi?',
-      carNeeded: 'Hangi aracın sizin olduğunu seçin.',
-      mirror: 'Sağı ve solu değiştir',
-      editable: 'Onaylamadan önce hepsini değiştirebilirsiniz. Bu bir kusur kabulü değildir.',
-      offer: 'Kaza böyle mi oldu?',
-      offerHint: '{{name}} bu resmi seçti: {{title}}.',
-      yourCar: 'Sizin aracınız: {{car}}',
-      accept: 'Evet, böyle oldu',
-      myOwnWay: 'Hayır, kendim anlatayım',
-      chosen: '{{title}}: {{car}}',
-      chosenMirrored: '{{title}} (öbür taraftan): {{car}}',
+export default {
+  sketch: {
+    heading: {
+      tr: 'Aracınız ({{role}}) çarpışma anında neredeydi?',
+      en: 'Where was your car ({{role}}) at the impact?',
     },
-    layout: {
-      straight: 'Düz yol',
-      junction: 'Dört yol kavşağı',
-      t_junction: 'T kavşak',
-      roundabout: 'Dönel kavşak',
-      car_park: 'Otopark',
+    hint: {
+      tr: 'Aracı sürükleyin, yanındaki tutamaçla döndürün.',
+      en: 'Drag the car, and turn it by the knob beside it.',
     },
-    sketch: {
-      heading: 'Aracınız ({{role}}) çarpışma anında neredeydi?',
-      hint: 'Aracı sürükleyin, yanındaki tutamaçla döndürün.',
-      notPlaced: 'Aracınız, siz yerini değiştirince krokiye girer.',
-      placeAgain: 'Aracınız başka bir yol tipine yerleştirilmişti. Bu yolda yeniden yerleştirin.',
-      road: 'Yol tipi',
-      roadByA: 'Yol tipini sürücü A seçer: {{layout}}.',
-      position: 'Soldan yüzde {{across}}, üstten yüzde {{down}}, yön {{heading}} derece',
-      move: {
-        left: 'Sola kaydır',
-        right: 'Sağa kaydır',
-        up: 'Yukarı kaydır',
-        down: 'Aşağı kaydır',
-        turnLeft: 'Sola döndür',
-        turnRight: 'Sağa döndür',
-      },
-      legend: 'Ok gidiş yönünü, yıldız çarpışma noktasını gösterir. P: park, R: geri gidiş.',
-      absent: '{{role}} aracı krokiye yerleştirilmedi.',
+    notPlaced: {
+      tr: 'Aracınız, siz yerini değiştirince krokiye girer.',
+      en: 'Your car becomes part of the sketch once you move it.',
+    },
+    placeAgain: {
+      tr: 'Aracınız başka bir yol tipine yerleştirilmişti. Bu yolda yeniden yerleştirin.',
+      en: 'Your car was placed on another kind of road. Place it again on this one.',
+    },
+    road: { tr: 'Yol tipi', en: 'Kind of road' },
+    roadByA: {
+      tr: 'Yol tipini sürücü A seçer: {{layout}}.',
+      en: 'Driver A chooses the kind of road: {{layout}}.',
+    },
+    position: {
+      tr: 'Soldan yüzde {{across}}, üstten yüzde {{down}}, yön {{heading}} derece',
+      en: '{{across}}% from the left, {{down}}% from the top, heading {{heading}} degrees',
+    },
+    move: {
+      left: { tr: 'Sola kaydır', en: 'Move left' },
+      right: { tr: 'Sağa kaydır', en: 'Move right' },
+      up: { tr: 'Yukarı kaydır', en: 'Move up' },
+      down: { tr: 'Aşağı kaydır', en: 'Move down' },
+      turnLeft: { tr: 'Sola döndür', en: 'Turn left' },
+      turnRight: { tr: 'Sağa döndür', en: 'Turn right' },
+    },
+    legend: {
+      tr: 'Ok gidiş yönünü, yıldız çarpışma noktasını gösterir. P: park, R: geri gidiş.',
+      en: 'An arrow is the direction of travel, and the star the impact. P: parking, R: reversing.',
+    },
+    absent: {
+      tr: '{{role}} aracı krokiye yerleştirilmedi.',
+      en: 'Car {{role}} has not been placed on the sketch.',
     },
   },
-  {
-    scenario: {
-      heading: 'Pick the closest picture',
-      hint: 'It drafts your statement, the damage and the sketch.',
-      somethingElse: 'Something else',
-      whichCar: 'Which car was yours?',
-      carNeeded: 'Choose which car was yours.',
-      mirror: 'Swap left and right',
-      editable: 'You can change all of this before you confirm. It is not an admission of fault.',
-      offer: 'Is this what happened?',
-      offerHint: '{{name}} picked this picture: {{title}}.',
-      yourCar: 'Yours: {{car}}',
-      accept: 'Yes, that is what happened',
-      myOwnWay: 'No, I will tell it my own way',
-      chosen: '{{title}}: {{car}}',
-      chosenMirrored: '{{title}} (from the other side): {{car}}',
-    },
-    layout: {
-      straight: 'Straight road',
-      junction: 'Junction',
-      t_junction: 'T-junction',
-      roundabout: 'Roundabout',
-      car_park: 'Car park',
-    },
-    sketch: {
-      heading: 'Where was your car ({{role}}) at the impact?',
-      hint: 'Drag the car, and turn it by the knob beside it.',
-      notPlaced: 'Your car becomes part of the sketch once you move it.',
-      placeAgain: 'Your car was placed on another kind of road. Place it again on this one.',
-      road: 'Kind of road',
-      roadByA: 'Driver A chooses the kind of road: {{layout}}.',
-      position: '{{across}}% from the left, {{down}}% from the top, heading {{heading}} degrees',
-      move: {
-        left: 'Move left',
-        right: 'Move right',
-        up: 'Move up',
-        down: 'Move down',
-        turnLeft: 'Turn left',
-        turnRight: 'Turn right',
-      },
-      legend:
-        'An arrow is the direction of travel, and the star the impact. P: parking, R: reversing.',
-      absent: 'Car {{role}} has not been placed on the sketch.',
-    },
+  layout: {
+    straight: { tr: 'Düz yol', en: 'Straight road' },
+    junction: { tr: 'Dört yol kavşağı', en: 'Junction' },
+    t_junction: { tr: 'T kavşak', en: 'T-junction' },
+    roundabout: { tr: 'Dönel kavşak', en: 'Roundabout' },
+    car_park: { tr: 'Otopark', en: 'Car park' },
   },
-);
+  damageStep: {
+    heading: { tr: 'Aracınızın neresi hasar gördü?', en: 'Where is your vehicle damaged?' },
+    hint: {
+      tr: 'Hasarlı bölgelere, sonra ilk darbenin geldiği halkaya dokunun.',
+      en: 'Tap the damaged zones, then the ring where the first impact came from.',
+    },
+    zones: { tr: 'Hasarlı bölgeler', en: 'Damaged zones' },
+    zoneNeeded: {
+      tr: 'En az bir bölge seçin. Hasar yoksa temas eden yeri seçin.',
+      en: 'Choose at least one zone. With no damage, choose where the vehicles touched.',
+    },
+    impact: { tr: 'İlk darbe noktası', en: 'First point of impact' },
+  },
+};

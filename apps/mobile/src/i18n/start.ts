@@ -1,108 +1,100 @@
-import { bilingual } from './bilingual.ts';
-
-export const START = bilingual(
-  {
-    safety: {
-      injured: 'Yaralanan var mı?',
-      injuredHint: 'Yolcuları ve yayaları da düşünün. Hafif bir ağrı bile yaralanma sayılır.',
-      injuredYes: 'Evet, yaralı var',
-      injuredNo: 'Hayır, kimse yaralanmadı',
-      police: 'Bunlardan biri geçerli mi?',
-      policeHint: 'Geçerliyse tutanağı polis veya jandarma tutar.',
-      noLicence: 'Sürücülerden biri ehliyetsiz, belge sınıfı yetersiz veya yaşı küçük',
-      impaired: 'Alkol, uyuşturucu veya bilinç bozukluğu şüphesi var',
-      uninsured: 'Araçlardan birinin trafik sigortası yok',
-      publicVehicle: 'Araçlardan biri kamu kurumuna ait',
-      property: 'Kamu malı veya üçüncü kişinin malı zarar gördü',
-      oneVehicle: 'Kazaya tek araç karıştı',
-      threeVehicles: 'Üç veya daha fazla araç varsa kâğıt tutanak doldurmanız gerekir.',
-      oneApplies: 'Evet, biri geçerli',
-      noneApply: 'Hiçbiri geçerli değil',
+export default {
+  safety: {
+    injured: { tr: 'Yaralanan var mı?', en: 'Was anyone injured?' },
+    injuredHint: {
+      tr: 'Yolcuları ve yayaları da düşünün. Hafif bir ağrı bile yaralanma sayılır.',
+      en: 'Think of passengers and pedestrians too. Even slight pain counts.',
     },
-    emergency: {
-      title: 'Acil çağrı',
-      injury: {
-        title: 'Hemen 112’yi arayın',
-        text: 'Yaralanmalı kazada tutanağı sürücüler tutamaz. Tehlike yoksa yaralıyı ve araçları yerinden oynatmayın.',
+    injuredYes: { tr: 'Evet, yaralı var', en: 'Yes, someone is injured' },
+    injuredNo: { tr: 'Hayır, kimse yaralanmadı', en: 'No, nobody is injured' },
+    police: { tr: 'Bunlardan biri geçerli mi?', en: 'Do any of these apply?' },
+    policeHint: {
+      tr: 'Geçerliyse tutanağı polis veya jandarma tutar.',
+      en: 'If so, the police must write the report.',
+    },
+    noLicence: {
+      tr: 'Sürücülerden biri ehliyetsiz, belge sınıfı yetersiz veya yaşı küçük',
+      en: 'A driver has no licence, the wrong class, or is under age',
+    },
+    impaired: {
+      tr: 'Alkol, uyuşturucu veya bilinç bozukluğu şüphesi var',
+      en: 'Alcohol, drugs or impairment is suspected',
+    },
+    uninsured: {
+      tr: 'Araçlardan birinin trafik sigortası yok',
+      en: 'A vehicle has no traffic insurance',
+    },
+    publicVehicle: {
+      tr: 'Araçlardan biri kamu kurumuna ait',
+      en: 'A public body’s vehicle is involved',
+    },
+    property: {
+      tr: 'Kamu malı veya üçüncü kişinin malı zarar gördü',
+      en: 'Public or third-party property is damaged',
+    },
+    oneVehicle: { tr: 'Kazaya tek araç karıştı', en: 'Only one vehicle is involved' },
+    threeVehicles: {
+      tr: 'Üç veya daha fazla araç varsa kâğıt tutanak doldurmanız gerekir.',
+      en: 'Three or more vehicles need the paper form.',
+    },
+    oneApplies: { tr: 'Evet, biri geçerli', en: 'One of these applies' },
+    noneApply: { tr: 'Hiçbiri geçerli değil', en: 'None of these apply' },
+  },
+  emergency: {
+    title: { tr: 'Acil çağrı', en: 'Emergency call' },
+    injury: {
+      title: { tr: 'Hemen 112’yi arayın', en: 'Call 112 now' },
+      text: {
+        tr: 'Yaralanmalı kazada tutanağı sürücüler tutamaz. Tehlike yoksa yaralıyı ve araçları yerinden oynatmayın.',
+        en: 'Drivers cannot write their own report when someone is injured. Unless there is danger, move neither the injured nor the vehicles.',
       },
-      police: {
-        title: 'Polis için 112’yi arayın',
-        text: 'Bu kazanın tutanağını polis veya jandarma tutmalı. Ekip gelene kadar olay yerinden ayrılmayın.',
+    },
+    police: {
+      title: { tr: 'Polis için 112’yi arayın', en: 'Call 112 for the police' },
+      text: {
+        tr: 'Bu kazanın tutanağını polis veya jandarma tutmalı. Ekip gelene kadar olay yerinden ayrılmayın.',
+        en: 'The police must write the report for this accident. Stay at the scene until they come.',
       },
-      whileWaiting: 'Dörtlüleri yakın, reflektörü yerleştirin ve trafikten uzakta bekleyin.',
-      call: '112’yi ara',
-      cannotDial: 'Arama başlatılamadı. Bir telefondan 112’yi tuşlayın.',
     },
-    start: {
-      title: 'Yeni tutanak',
-      vehicle: 'Hangi aracı kullanıyordunuz?',
-      start: 'Tutanağı başlat',
-      foreign: 'Yabancı plakayla devam et',
+    whileWaiting: {
+      tr: 'Dörtlüleri yakın, reflektörü yerleştirin ve trafikten uzakta bekleyin.',
+      en: 'Turn on the hazard lights, set out the triangle and wait away from traffic.',
     },
-    scene: {
-      time: 'Tarih ve saat',
-      changeTime: 'Tarih ve saati değiştir',
-      address: 'Kaza yeri',
-      addressHint: 'Cadde veya sokak, mahalle, ilçe, il',
-      coordinates: 'Koordinatlar',
-      removeCoordinates: 'Koordinatları kaldır',
-      locate: 'Konumumu kullan',
-      locating: 'Konum aranıyor',
-      denied: 'Konum izni verilmedi. Adresi yazın.',
-      not_found: 'Konum bulunamadı. Adresi yazın.',
-      placeNeeded: 'Adresi yazın veya konumunuzu kullanın.',
+    call: { tr: '112’yi ara', en: 'Call 112' },
+    cannotDial: {
+      tr: 'Arama başlatılamadı. Bir telefondan 112’yi tuşlayın.',
+      en: 'The call could not be started. Dial 112 on any phone.',
     },
   },
-  {
-    safety: {
-      injured: 'Was anyone injured?',
-      injuredHint: 'Think of passengers and pedestrians too. Even slight pain counts.',
-      injuredYes: 'Yes, someone is injured',
-      injuredNo: 'No, nobody is injured',
-      police: 'Do any of these apply?',
-      policeHint: 'If so, the police must write the report.',
-      noLicence: 'A driver has no licence, the wrong class, or is under age',
-      impaired: 'Alcohol, drugs or impairment is suspected',
-      uninsured: 'A vehicle has no traffic insurance',
-      publicVehicle: 'A public body’s vehicle is involved',
-      property: 'Public or third-party property is damaged',
-      oneVehicle: 'Only one vehicle is involved',
-      threeVehicles: 'Three or more vehicles need the paper form.',
-      oneApplies: 'One of these applies',
-      noneApply: 'None of these apply',
+  start: {
+    title: { tr: 'Yeni tutanak', en: 'New report' },
+    vehicle: { tr: 'Hangi aracı kullanıyordunuz?', en: 'Which vehicle were you driving?' },
+    start: { tr: 'Tutanağı başlat', en: 'Start the report' },
+    foreign: { tr: 'Yabancı plakayla devam et', en: 'Go on with a foreign plate' },
+  },
+  scene: {
+    time: { tr: 'Tarih ve saat', en: 'Date and time' },
+    changeTime: { tr: 'Tarih ve saati değiştir', en: 'Change the date and time' },
+    address: { tr: 'Kaza yeri', en: 'Place of the accident' },
+    addressHint: {
+      tr: 'Cadde veya sokak, mahalle, ilçe, il',
+      en: 'Street, neighbourhood, district, province',
     },
-    emergency: {
-      title: 'Emergency call',
-      injury: {
-        title: 'Call 112 now',
-        text: 'Drivers cannot write their own report when someone is injured. Unless there is danger, move neither the injured nor the vehicles.',
-      },
-      police: {
-        title: 'Call 112 for the police',
-        text: 'The police must write the report for this accident. Stay at the scene until they come.',
-      },
-      whileWaiting: 'Turn on the hazard lights, set out the triangle and wait away from traffic.',
-      call: 'Call 112',
-      cannotDial: 'The call could not be started. Dial 112 on any phone.',
+    coordinates: { tr: 'Koordinatlar', en: 'Coordinates' },
+    removeCoordinates: { tr: 'Koordinatları kaldır', en: 'Remove the coordinates' },
+    locate: { tr: 'Konumumu kullan', en: 'Use my location' },
+    locating: { tr: 'Konum aranıyor', en: 'Finding your location' },
+    denied: {
+      tr: 'Konum izni verilmedi. Adresi yazın.',
+      en: 'Location is not allowed. Type the address.',
     },
-    start: {
-      title: 'New report',
-      vehicle: 'Which vehicle were you driving?',
-      start: 'Start the report',
-      foreign: 'Go on with a foreign plate',
+    not_found: {
+      tr: 'Konum bulunamadı. Adresi yazın.',
+      en: 'Your location was not found. Type the address.',
     },
-    scene: {
-      time: 'Date and time',
-      changeTime: 'Change the date and time',
-      address: 'Place of the accident',
-      addressHint: 'Street, neighbourhood, district, province',
-      coordinates: 'Coordinates',
-      removeCoordinates: 'Remove the coordinates',
-      locate: 'Use my location',
-      locating: 'Finding your location',
-      denied: 'Location is not allowed. Type the address.',
-      not_found: 'Your location was not found. Type the address.',
-      placeNeeded: 'Type the address or use your location.',
+    placeNeeded: {
+      tr: 'Adresi yazın veya konumunuzu kullanın.',
+      en: 'Type the address or use your location.',
     },
   },
-);
+};

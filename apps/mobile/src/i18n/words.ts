@@ -1,46 +1,54 @@
-import { REPORT_WORDING, type Language } from '@tutanak/domain';
-import { COMMON } from './common.ts';
-import { FAILURES } from './failures.ts';
-import { FAULTS } from './faults.ts';
-import { JOIN } from './join.ts';
-import { ONE_PHONE } from './one-phone.ts';
-import { PROGRESS } from './progress.ts';
-import { WAYS_OUT } from './ways-out.ts';
-import { PARTY } from './party.ts';
-import { REPORTS } from './reports.ts';
-import { REVIEW } from './review.ts';
-import { CRASH } from './crash.ts';
-import { DAMAGE } from './damage.ts';
-import { MEDIA } from './media.ts';
-import { POLICIES } from './policies.ts';
-import { PRIVACY } from './privacy.ts';
-import { PROFILE } from './profile.ts';
-import { SKETCH } from './sketch.ts';
-import { START } from './start.ts';
+import { REPORT_WORDING, type InOneLanguage } from '@tutanak/domain';
+import circumstances from './circumstances.ts';
+import common from './common.ts';
+import crash from './crash.ts';
+import damageQuery from './damage-query.ts';
+import driverAndVehicle from './driver-and-vehicle.ts';
+import failures from './failures.ts';
+import home from './home.ts';
+import join from './join.ts';
+import media from './media.ts';
+import myReports from './my-reports.ts';
+import onePhone from './one-phone.ts';
+import overview from './overview.ts';
+import policies from './policies.ts';
+import privacy from './privacy.ts';
+import profile from './profile.ts';
+import report from './report.ts';
+import review from './review.ts';
+import scenario from './scenario.ts';
+import sketch from './sketch.ts';
+import start from './start.ts';
+import typingMistakes from './typing-mistakes.ts';
+import update from './update.ts';
+import welcome from './welcome.ts';
 
-export type Words = ReturnType<typeof wordsIn>;
+/** Each feature's words are in the file of its name. */
+export const APP_WORDING = {
+  ...REPORT_WORDING,
+  ...circumstances,
+  ...common,
+  ...crash,
+  ...damageQuery,
+  ...driverAndVehicle,
+  ...failures,
+  ...home,
+  ...join,
+  ...media,
+  ...myReports,
+  ...onePhone,
+  ...overview,
+  ...policies,
+  ...privacy,
+  ...profile,
+  ...report,
+  ...review,
+  ...scenario,
+  ...sketch,
+  ...start,
+  ...typingMistakes,
+  ...update,
+  ...welcome,
+};
 
-// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- `Words` is inferred from it.
-export function wordsIn(language: Language) {
-  return {
-    ...REPORT_WORDING[language],
-    ...COMMON[language],
-    ...FAILURES[language],
-    ...FAULTS[language],
-    ...JOIN[language],
-    ...ONE_PHONE[language],
-    ...PROGRESS[language],
-    ...WAYS_OUT[language],
-    ...PARTY[language],
-    ...REPORTS[language],
-    ...REVIEW[language],
-    ...CRASH[language],
-    ...DAMAGE[language],
-    ...MEDIA[language],
-    ...POLICIES[language],
-    ...PRIVACY[language],
-    ...PROFILE[language],
-    ...SKETCH[language],
-    ...START[language],
-  };
-}
+export type Words = InOneLanguage<typeof APP_WORDING>;

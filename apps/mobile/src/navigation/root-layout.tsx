@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
@@ -7,18 +8,16 @@ import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
-import { useCrashSending } from '../features/crash/use-crash-sending.ts';
+import { useUpdatePrompt } from '../features/update/update-screen.tsx';
 import { useRuntime } from '../session/runtime.ts';
 import { FONT_FILES, GoodNewsToast } from '../ui/index.ts';
 import { useStackOptions } from './use-stack-options.ts';
 
 export function RootLayout(): ReactNode {
-  const { i18n } = useRuntime();
+  const { i18n, queryClient } = useRuntime();
   const scheme = useColorScheme();
-  const stackOptions = useStackOptions();
   const [fontsLoaded, fontError] = useFonts(FONT_FILES);
   const ready = fontsLoaded || fontError !== null;
-  useCrashSending();
   useEffect(() => {
     if (ready) SplashScreen.hide();
   }, [ready]);
@@ -30,13 +29,22 @@ export function RootLayout(): ReactNode {
         <I18nextProvider i18n={i18n}>
           <ThemeProvider value={scheme === 'dark' ? DarkTheme : DefaultTheme}>
             <StatusBar style="light" />
-            <Stack screenOptions={stackOptions}>
-              <Stack.Screen name="(signed-in)" options={{ headerShown: false }} />
-            </Stack>
+            <QueryClientProvider client={queryClient}>
+              <RootStack />
+            </QueryClientProvider>
             <GoodNewsToast />
           </ThemeProvider>
         </I18nextProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>
+  );
+}
+
+function RootStack(): ReactNode {
+  useUpdatePrompt();
+  return (
+    <Stack screenOptions={useStackOptions()}>
+      <Stack.Screen name="(signed-in)" options={{ headerShown: false }} />
+    </Stack>
   );
 }

@@ -5,7 +5,7 @@ import { GuestGate } from '../features/one-phone/guest-gate.tsx';
 import { useReminders } from '../features/policies/use-reminders.ts';
 import { useNotices } from '../features/profile/use-notices.ts';
 import { useServiceInfo } from '../parts/account/use-service-info.ts';
-import { useKeepPoliciesCurrent } from '../parts/policies/use-policies.ts';
+import { usePolicies } from '../parts/policies/use-policies.ts';
 import { useRuntime } from '../session/runtime.ts';
 import { SessionProvider } from '../session/session-provider.tsx';
 import { useStackOptions } from './use-stack-options.ts';
@@ -19,6 +19,7 @@ export function SignedInLayout(): ReactNode {
   return (
     <SessionProvider key={auth.sessionNumber} session={session}>
       <SignedInStack />
+      <Housekeeping />
     </SessionProvider>
   );
 }
@@ -35,11 +36,6 @@ function ToWelcome(): ReactNode {
 function SignedInStack(): ReactNode {
   const { openedLink } = useRuntime().auth;
   const stackOptions = useStackOptions();
-  // Fetched early, so that with no signal a report can still be prefilled and support called.
-  useKeepPoliciesCurrent();
-  useServiceInfo();
-  useReminders();
-  useNotices();
 
   useEffect(() => {
     const path = openedLink.getState();
@@ -51,7 +47,19 @@ function SignedInStack(): ReactNode {
   return (
     <Stack
       screenOptions={stackOptions}
+      // Covered screens follow the same report, and must not redraw on each keystroke.
+      activityEnabled={1}
       screenLayout={({ route, children }) => <GuestGate route={route}>{children}</GuestGate>}
     />
   );
+}
+
+/** It draws nothing, so that what it follows redraws no screen. */
+function Housekeeping(): null {
+  // Fetched early, so that with no signal a report can still be prefilled and support called.
+  usePolicies();
+  useServiceInfo();
+  useReminders();
+  useNotices();
+  return null;
 }

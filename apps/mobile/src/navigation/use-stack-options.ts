@@ -11,7 +11,5 @@ export function useStackOptions(): NativeStackNavigationOptions {
     headerBackButtonDisplayMode: 'minimal',
     headerShadowVisible: false,
     contentStyle: { backgroundColor: colours.ground },
-    // Screens further down the stack follow the same report, and need not redraw on each keystroke.
-    freezeOnBlur: true,
   };
 }

@@ -1,6 +1,7 @@
 import { newId } from '../device/new-id.ts';
+import type { SyncContext } from './context.ts';
+import { heldReport, ownerRole } from './document.ts';
 import { withOwnMedia, type Transfer } from './own-media.ts';
-import type { SyncContext } from './sync/push.ts';
 import { filePath } from './user-files.ts';
 
 /**
@@ -18,8 +19,9 @@ export async function copyOwnMedia(
     const target = reports.get(toReportId);
     if (!target || target.media.some((own) => own.declaration.sha256 === sha256)) continue;
 
-    const { media, myRole } = target.server;
-    const listed = media.find((item) => item.role === myRole && item.sha256 === sha256);
+    const listed = heldReport(target)?.media.find(
+      (item) => item.role === ownerRole(target) && item.sha256 === sha256,
+    );
     const id = listed?.id ?? newId(device);
     const path = filePath(reports.folderOf(toReportId), id, kind);
     const transfer: Transfer = { kind: listed?.status === 'uploaded' ? 'ended' : 'undeclared' };

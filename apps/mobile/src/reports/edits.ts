@@ -6,15 +6,15 @@ import {
   type PartySection,
   type Scene,
 } from '@tutanak/domain';
-import { isLent, ownSection, shownReport, type ReportDocument } from './document.ts';
+import { isLent, type ReportDocument } from './document.ts';
 import { withGuest } from './handover.ts';
+import { ownSection, shownReport } from './shown-report.ts';
 
 export function withSceneEdit(document: ReportDocument, change: Partial<Scene>): ReportDocument {
   const { scene } = shownReport(document);
   const value = { ...scene, ...change };
   if (isSame(value, scene)) return document;
-  const seq = document.seq + 1;
-  return { ...document, seq, unsent: { ...document.unsent, scene: { seq, value } } };
+  return { ...document, unsent: { ...document.unsent, scene: { seq: document.seq, value } } };
 }
 
 export function withPartyEdit(
@@ -28,8 +28,11 @@ export function withPartyEdit(
   );
   if (isSame(value, section)) return { ...document, halfTyped };
   if (isLent(document)) return withGuest({ ...document, halfTyped }, { section: value });
-  const seq = document.seq + 1;
-  return { ...document, halfTyped, seq, unsent: { ...document.unsent, party: { seq, value } } };
+  return {
+    ...document,
+    halfTyped,
+    unsent: { ...document.unsent, party: { seq: document.seq, value } },
+  };
 }
 
 export function withTyping(

@@ -1,7 +1,8 @@
 import type { MediaItem, MediaStatus } from '@tutanak/domain';
 import type { FailureCode } from '../api/failure.ts';
-import { isLent, shownReport, type ReportDocument } from './document.ts';
+import { isLent, type ReportDocument } from './document.ts';
 import { asPendingItem, type OwnMedia } from './own-media.ts';
+import { shownReport } from './shown-report.ts';
 
 /** An item as the screens show it: what the server says of it, and what this phone knows better. */
 export interface Entry {

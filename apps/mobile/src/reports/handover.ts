@@ -6,7 +6,8 @@ import {
   type Role,
   type Signature,
 } from '@tutanak/domain';
-import { shownReport, type Guest, type Handover, type ReportDocument } from './document.ts';
+import type { Guest, Handover, ReportDocument } from './document.ts';
+import { shownReport } from './shown-report.ts';
 
 const NEW_HANDOVER: Handover = {
   holder: 'A',

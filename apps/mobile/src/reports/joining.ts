@@ -1,10 +1,15 @@
 import {
+  BLANK_SECTION,
+  dayInIstanbul,
   instantAfter,
+  isSame,
   JOIN_CODE_LIFETIME,
   parseClaimLink,
   parseJoinLink,
+  type Day,
   type Instant,
   type JoinRequest,
+  type PartySection,
   type ReportView,
 } from '@tutanak/domain';
 import type { Api } from '../api/api.ts';
@@ -12,7 +17,10 @@ import { failureCodeOf, isTemporary, type FailureCode } from '../api/failure.ts'
 import type { SyncLoop } from '../api/sync-loop.ts';
 import type { Storage } from '../device/storage.ts';
 import { stored, type Stored } from '../storage/stored.ts';
+import type { SyncContext } from './context.ts';
+import { withPartyEdit } from './edits.ts';
 import type { ReportStore } from './report-store.ts';
+import { ownSection } from './shown-report.ts';
 
 /** A way into a report: its code, or else the claim of the driver who signed it on another phone. */
 export type Admission = JoinRequest | { code: null; reportId: string };
@@ -29,6 +37,8 @@ export type JoinAttempt =
   | { status: 'refused'; request: Admission; reason: FailureCode }
   | { status: 'joined'; reportId: string };
 
+type KnownDetails = (day: Day) => Promise<Partial<PartySection>>;
+
 /** The driver's attempt to join a report, which carries on through lost signal and restarts. */
 export class Joining {
   readonly attempt: Stored<JoinAttempt | null>;
@@ -36,7 +46,15 @@ export class Joining {
   readonly #reports: ReportStore;
   readonly #loop: SyncLoop;
 
-  constructor(storage: Storage, api: Api, reports: ReportStore, loop: SyncLoop) {
+  readonly #knownDetails: KnownDetails;
+
+  constructor(
+    storage: Storage,
+    { api, reports }: SyncContext,
+    loop: SyncLoop,
+    knownDetails: KnownDetails,
+  ) {
+    this.#knownDetails = knownDetails;
     this.attempt = stored<JoinAttempt | null>(storage, 'join-attempt', null);
     this.#api = api;
     this.#reports = reports;
@@ -69,7 +87,7 @@ export class Joining {
 
     try {
       const report = await this.#send(request);
-      this.#reports.adopt(report);
+      await this.#enter(report);
       this.attempt.save({ status: 'joined', reportId: report.id });
     } catch (error) {
       if (this.attempt.getState() !== attempt) return;
@@ -82,9 +100,16 @@ export class Joining {
     }
   }
 
+  async #enter(report: ReportView): Promise<void> {
+    const known = await this.#knownDetails(dayInIstanbul(report.scene.occurredAt));
+    this.#reports.adopt(report);
+    // Scanning the code a second time must not replace what the driver has written since.
+    this.#reports.edit(report.id, (document) =>
+      isSame(ownSection(document), BLANK_SECTION) ? withPartyEdit(document, known) : document,
+    );
+  }
+
   #send({ code, reportId }: Admission): Promise<ReportView> {
-    return code === null
-      ? this.#api.send('POST', '/v1/claims', { reportId })
-      : this.#api.send('POST', '/v1/joins', { code, reportId });
+    return code === null ? this.#api.claim(reportId) : this.#api.join({ code, reportId });
   }
 }

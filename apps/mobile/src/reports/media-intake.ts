@@ -6,16 +6,16 @@ import {
   type MediaDeclaration,
   type MediaKind,
 } from '@tutanak/domain';
-import { Failure } from '../api/failure.ts';
+import { Failure, failWith } from '../api/failure.ts';
 import type { Device } from '../device/device.ts';
 import type { Capture } from '../device/gallery.ts';
 import { newId } from '../device/new-id.ts';
 import type { Storage } from '../device/storage.ts';
-import { successorOf } from '../features/overview/departure.ts';
 import { stored, type Stored } from '../storage/stored.ts';
-import { shownReport } from './document.ts';
 import { withOwnMedia } from './own-media.ts';
+import { successorOf } from './report-list.ts';
 import type { ReportStore } from './report-store.ts';
+import { shownReport } from './shown-report.ts';
 import { filePath } from './user-files.ts';
 
 type Stamp = Pick<MediaDeclaration, 'takenAt' | 'coordinates'>;
@@ -46,7 +46,8 @@ export class MediaIntake {
   async add(reportId: string, { kind, uri, durationSec }: Capture, stamp: Stamp): Promise<void> {
     const { files, reencodePhoto } = this.#device;
     const id = newId(this.#device);
-    const encoded = kind === 'photo' ? await reencodePhoto(uri).catch(refuseAsWrongType) : uri;
+    const encoded =
+      kind === 'photo' ? await reencodePhoto(uri).catch(failWith('media_wrong_type')) : uri;
     const homeId = this.#homeFor(reportId);
     const path = filePath(this.#reports.folderOf(homeId), id, kind);
     const declaration = { kind, durationSec, ...stamp, ...(await files.keep(encoded, path)) };
@@ -94,15 +95,11 @@ export class MediaIntake {
   /** The driver may have been removed from the report while the camera was running. */
   #homeFor(reportId: string): string {
     if (this.#reports.get(reportId)) return reportId;
-    return successorOf(reportId, this.#reports.index.getState()) ?? reportId;
+    return successorOf(reportId, this.#reports.list.getState()) ?? reportId;
   }
 
   #freeSlots(reportId: string, kind: MediaKind): number {
     const document = this.#reports.get(reportId);
     return document ? freeSlots(shownReport(document).media, kind) : 0;
   }
-}
-
-function refuseAsWrongType(cause: unknown): never {
-  throw new Failure('media_wrong_type', { cause });
 }

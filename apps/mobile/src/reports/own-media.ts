@@ -1,6 +1,6 @@
 import type { MediaDeclaration, MediaItem, Upload } from '@tutanak/domain';
 import type { FailureCode } from '../api/failure.ts';
-import type { ReportDocument } from './document.ts';
+import { ownerRole, type ReportDocument } from './document.ts';
 
 /** How far a file has got on its way to the server. */
 export type Transfer =
@@ -25,22 +25,22 @@ export function mediaIn(document: ReportDocument, kind: Transfer['kind']): OwnMe
   return document.media.filter(({ transfer }) => transfer.kind === kind);
 }
 
-export function asPendingItem(
-  { server }: ReportDocument,
-  { id, declaration }: OwnMedia,
-): MediaItem {
-  return { ...declaration, id, role: server.myRole, status: 'pending', uploadedAt: null };
+export function asPendingItem(document: ReportDocument, { id, declaration }: OwnMedia): MediaItem {
+  return { ...declaration, id, role: ownerRole(document), status: 'pending', uploadedAt: null };
 }
 
 /** The report's items once the server has heard from this phone, and whether that is an edit. */
-export function overlayMedia(document: ReportDocument): { media: MediaItem[]; isEdit: boolean } {
-  const { server, removals } = document;
+export function overlayMedia(
+  listed: MediaItem[],
+  document: ReportDocument,
+): { media: MediaItem[]; isEdit: boolean } {
+  const { removals } = document;
   const added = mediaIn(document, 'undeclared')
-    .filter((own) => !server.media.some(({ id }) => id === own.id))
+    .filter((own) => !listed.some(({ id }) => id === own.id))
     .map((own) => asPendingItem(document, own));
-  const removed = server.media.filter(({ id }) => removals.includes(id));
+  const removed = listed.filter(({ id }) => removals.includes(id));
   return {
-    media: [...server.media.filter((item) => !removed.includes(item)), ...added],
+    media: [...listed.filter((item) => !removed.includes(item)), ...added],
     isEdit: added.length > 0 || removed.some(({ status }) => status === 'uploaded'),
   };
 }

@@ -10,7 +10,7 @@ test('a driver who claims a report is shown what changed after they signed', asy
 
   const claimed = await (await world.signIn('burak')).claim(report);
 
-  expect(changesSinceAgreeing(newDocument(claimed, 'writer'))).toEqual([
-    { part: 'section', role: 'A', entry: 'statement' },
-  ]);
+  expect(
+    changesSinceAgreeing(newDocument(claimed.id, { kind: 'held', report: claimed }, 'writer')),
+  ).toEqual([{ part: 'section', role: 'A', entry: 'statement' }]);
 });

@@ -1,5 +1,6 @@
 import { changesBetween, type ContentChange, type ReportContent } from '@tutanak/domain';
-import { isLent, shownReport, type ReportDocument } from './document.ts';
+import { isLent, type ReportDocument } from './document.ts';
+import { shownReport } from './shown-report.ts';
 import { isDone } from './steps.ts';
 
 interface Agreed {

@@ -1,11 +1,12 @@
 import {
+  hasConfirmed,
   missingToConfirm,
-  partyOf,
   type MissingPart,
   type PartyField,
   type Role,
 } from '@tutanak/domain';
-import { isLent, ownSection, shownReport, type ReportDocument } from './document.ts';
+import { isLent, ownerRole, type ReportDocument } from './document.ts';
+import { ownSection, shownReport } from './shown-report.ts';
 
 const STEPS = [
   'scene',
@@ -48,7 +49,7 @@ const CIRCUMSTANCE_FIELDS: string[] = [
 ] satisfies PartyField[];
 
 export function stepsOf(document: ReportDocument): Step[] {
-  const writer = isLent(document) ? 'guest' : document.server.myRole;
+  const writer = isLent(document) ? 'guest' : ownerRole(document);
   return STEPS.filter((step) => !NOT_FOR[writer].includes(step));
 }
 
@@ -63,7 +64,7 @@ export function isDone(document: ReportDocument, step: Step): boolean {
   const report = shownReport(document);
   if (step === 'photos') return report.media.length > 0;
   if (step === 'invite') return report.parties.length === 2;
-  if (step === 'review') return Boolean(partyOf(report, report.myRole)?.confirmedAt);
+  if (step === 'review') return hasConfirmed(report, report.holderRole);
   const { scenario, circumstances, car } = ownSection(document);
   if (step === 'scenario') return scenario !== null || circumstances.length > 0;
   // Everyone is led to the sketch, though a report can do without it.
@@ -78,8 +79,8 @@ export function needsMending(document: ReportDocument, step: Step): boolean {
     return !guest?.fullName || !guest.maskedId || !guest.section.phone;
   }
   const report = shownReport(document);
-  const lacking = missingToConfirm(report).filter(({ role }) => role === report.myRole);
-  return [...lacking.map(({ part }) => STEP_FOR[part]), ...halfTypedSteps(document)].includes(step);
+  const missing = missingToConfirm(report).filter(({ role }) => role === report.holderRole);
+  return [...missing.map(({ part }) => STEP_FOR[part]), ...halfTypedSteps(document)].includes(step);
 }
 
 /** The first unfinished step that follows `after`. Review comes last, finished or not. */

@@ -1,9 +1,8 @@
 import type { Account, NewSession } from '@tutanak/domain';
-import type { KyInstance } from 'ky';
 import { createStore } from 'zustand/vanilla';
-import { createHttp } from '../api/http.ts';
 import type { Device } from '../device/device.ts';
 import { stored, type Stored } from '../storage/stored.ts';
+import type { Connection } from './connection.ts';
 import { eraseUserData } from './erase-user-data.ts';
 import { createSession, type Session } from './session.ts';
 import { SignIn } from './sign-in.ts';
@@ -23,12 +22,13 @@ export class Auth {
   // reply may have been stored afterwards.
   readonly #erasedUserId: Stored<string | null>;
   readonly #device: Device;
-  readonly #http: KyInstance;
+  readonly #connection: Connection;
 
-  constructor(device: Device, apiUrl: string) {
+  constructor(connection: Connection) {
+    const { device, publicApi } = connection;
     this.#device = device;
-    this.#http = createHttp(device.network, apiUrl);
-    this.signIn = new SignIn(device, this.#http, (newSession) => this.#adopt(newSession));
+    this.#connection = connection;
+    this.signIn = new SignIn(device, publicApi, (newSession) => this.#adopt(newSession));
     this.openedLink = stored<string | null>(device.storage, 'opened-link', null);
     this.#account = stored<Account | null>(device.storage, 'account', null);
     this.#erasedUserId = stored<string | null>(device.storage, 'erased-user', null);
@@ -36,7 +36,7 @@ export class Auth {
 
     // Opening the app needs neither the network nor the keychain.
     const account = this.#account.getState();
-    if (account) this.#switchTo(createSession(device, this.#http, account));
+    if (account) this.#switchTo(createSession(connection, account));
   }
 
   /** Unsent work stays in the user's own storage until they sign in again. */
@@ -54,7 +54,7 @@ export class Auth {
   }
 
   async requestDeletion(): Promise<void> {
-    await this.session.getState()?.api.send('POST', '/v1/me/deletion');
+    await this.session.getState()?.api.requestDeletion();
     await this.leaveForGood();
   }
 
@@ -71,15 +71,15 @@ export class Auth {
 
   /** Takes a deletion request back. */
   async keepAccount(): Promise<void> {
-    const account = await this.session.getState()?.api.send<Account>('DELETE', '/v1/me/deletion');
+    const account = await this.session.getState()?.api.keepAccount();
     if (!account) return;
     this.#account.save(account);
-    this.#switchTo(createSession(this.#device, this.#http, account));
+    this.#switchTo(createSession(this.#connection, account));
   }
 
   async #adopt({ account, ...tokens }: NewSession): Promise<void> {
     this.#finishErasure();
-    const session = createSession(this.#device, this.#http, account);
+    const session = createSession(this.#connection, account);
     await session.tokens.keep(tokens);
     this.#account.save(account);
     this.#switchTo(session);

@@ -1,50 +1,50 @@
 import { CRASH_LIMITS, redact, toError, type Crash } from '@tutanak/domain';
-import Constants from 'expo-constants';
-import { Platform } from 'react-native';
 import type { Api } from '../api/api.ts';
-import { isTemporary } from '../api/failure.ts';
-import type { Storage } from '../device/storage.ts';
+import { Failure, isTemporary } from '../api/failure.ts';
+import type { Device } from '../device/device.ts';
 import { stored, type Stored } from '../storage/stored.ts';
 
 // The first errors of a run say most: the rest tend to follow from them.
 const MOST_WAITING = 10;
 
-/** Errors that nothing caught. They are stored first, since the app may be about to end. */
+/** The app's own bugs. They are stored first, since the app may be about to end. */
 export class CrashReports {
-  readonly waiting: Stored<Crash[]>;
-  #sending = false;
+  readonly #waiting: Stored<Crash[]>;
+  /** A bug in the sync loop comes back with every round, and is reported once. */
+  readonly #seen = new Set<string>();
+  readonly #release: string;
 
-  constructor(storage: Storage) {
-    this.waiting = stored<Crash[]>(storage, 'crashes', []);
+  constructor({ storage, appVersion, platform }: Device) {
+    this.#waiting = stored<Crash[]>(storage, 'crashes', []);
+    this.#release = `${appVersion} ${platform}`;
   }
+
+  readonly recordIfBug = (thrown: unknown): void => {
+    if (!(thrown instanceof Failure)) this.record(thrown);
+  };
 
   record(thrown: unknown): void {
     const { name, message, stack = '' } = toError(thrown);
+    if (this.#seen.has(message)) return;
+    this.#seen.add(message);
     const crash = {
       name: name.slice(0, CRASH_LIMITS.name),
       message: redact(message).slice(0, CRASH_LIMITS.message),
       stack: redact(stack).slice(0, CRASH_LIMITS.stack),
-      release: `${Constants.expoConfig?.version} ${Platform.OS}`,
+      release: this.#release,
       occurredAt: new Date().toISOString(),
     };
-    this.waiting.save([...this.waiting.getState(), crash].slice(0, MOST_WAITING));
+    this.#waiting.save([...this.#waiting.getState(), crash].slice(0, MOST_WAITING));
   }
 
-  async send(api: Api): Promise<void> {
-    if (this.#sending) return;
-    this.#sending = true;
-    let [crash] = this.waiting.getState();
-    while (crash && (await isDoneWith(crash, api))) {
-      this.waiting.save(this.waiting.getState().slice(1));
-      [crash] = this.waiting.getState();
+  async sync(api: Api): Promise<void> {
+    for (const crash of this.#waiting.getState()) {
+      try {
+        await api.reportCrash(crash);
+      } catch (error) {
+        if (isTemporary(error)) throw error;
+      }
+      this.#waiting.save(this.#waiting.getState().filter((other) => other !== crash));
     }
-    this.#sending = false;
   }
-}
-
-function isDoneWith(crash: Crash, api: Api): Promise<boolean> {
-  return api.send('POST', '/v1/crashes', crash).then(
-    () => true,
-    (failure: unknown) => !isTemporary(failure),
-  );
 }

@@ -24,7 +24,7 @@ export class DamageHistory {
   }
 
   async save(queryId: string): Promise<void> {
-    const saved = await this.#api.send<DamageQuery>('PUT', `/v1/damage-queries/${queryId}/saved`);
+    const saved = await this.#api.saveDamageQuery(queryId);
     const others = this.state.getState().queries.filter(({ id }) => id !== queryId);
     this.#change({ queries: [saved, ...others].sort(newestFirst) });
   }
@@ -40,7 +40,7 @@ export class DamageHistory {
 
   async sync(): Promise<void> {
     for (const queryId of this.state.getState().deletedIds) {
-      await this.#api.send('DELETE', `/v1/damage-queries/${queryId}`);
+      await this.#api.deleteDamageQuery(queryId);
       this.#change({ deletedIds: this.state.getState().deletedIds.filter((id) => id !== queryId) });
     }
   }
@@ -50,10 +50,10 @@ export class DamageHistory {
     await this.sync();
     const before = this.state.getState().queries;
     // A result never changes, so the same ids mean the same history and nothing to download.
-    const ids = await this.#api.get<string[]>('/v1/damage-query-ids');
+    const ids = await this.#api.listDamageQueryIds();
     if (isSame(ids.sort(), before.map(({ id }) => id).sort())) return;
 
-    const queries = await this.#api.get<DamageQuery[]>('/v1/damage-queries');
+    const queries = await this.#api.listDamageQueries();
     // A save or a delete in the meantime is newer than this answer.
     const now = this.state.getState();
     if (now.queries === before && now.deletedIds.length === 0) this.#change({ queries });

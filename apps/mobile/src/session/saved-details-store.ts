@@ -31,8 +31,8 @@ export class SavedDetailsStore {
     const before = this.state.getState();
     if (this.#fetched && !before.unsent) return;
     const details = before.unsent
-      ? await this.#api.send<SavedDetails>('PUT', '/v1/me/details', before.details)
-      : await this.#api.get<SavedDetails>('/v1/me/details');
+      ? await this.#api.saveDetails(before.details)
+      : await this.#api.readSavedDetails();
     this.#fetched = true;
     if (this.state.getState() === before) this.state.save({ details, unsent: false });
   }

@@ -1,14 +1,7 @@
-import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { Query } from '@tanstack/react-query';
-import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
-import { useState, type ReactNode } from 'react';
+import { QueryClientProvider } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
 import type { Session } from './session.ts';
 import { SessionContext } from './use-session.ts';
-
-/** A query with `meta: { offline: true }` keeps its last answer through restarts and failures. */
-function shouldDehydrateQuery(query: Query): boolean {
-  return query.meta?.offline === true && query.state.data !== undefined;
-}
 
 export function SessionProvider({
   session,
@@ -17,20 +10,9 @@ export function SessionProvider({
   session: Session;
   children: ReactNode;
 }): ReactNode {
-  const { get, set, remove } = session.storage;
-  const [persister] = useState(() =>
-    createAsyncStoragePersister({
-      key: 'queries',
-      storage: { getItem: get, setItem: set, removeItem: remove },
-      throttleTime: 0,
-    }),
-  );
   return (
-    <PersistQueryClientProvider
-      client={session.queryClient}
-      persistOptions={{ persister, maxAge: Infinity, dehydrateOptions: { shouldDehydrateQuery } }}
-    >
+    <QueryClientProvider client={session.queryClient}>
       <SessionContext value={session}>{children}</SessionContext>
-    </PersistQueryClientProvider>
+    </QueryClientProvider>
   );
 }

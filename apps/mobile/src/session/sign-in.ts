@@ -1,10 +1,9 @@
 import { sha256 } from '@noble/hashes/sha2.js';
 import { utf8ToBytes } from '@noble/hashes/utils.js';
 import { base64urlnopad } from '@scure/base';
-import { SIGN_IN_TIMEOUT, type NewSession, type SignInFailure } from '@tutanak/domain';
-import type { KyInstance } from 'ky';
+import type { NewSession, SignInFailure } from '@tutanak/domain';
 import { createStore } from 'zustand/vanilla';
-import { readJson } from '../api/http.ts';
+import { PublicApi } from '../api/public-api.ts';
 import type { Device } from '../device/device.ts';
 import { stored, type Stored } from '../storage/stored.ts';
 
@@ -24,13 +23,13 @@ export class SignIn {
   // Stored, because Android may kill the app while its user fetches a two-factor code.
   readonly #codeVerifier: Stored<string | null>;
   readonly #device: Device;
-  readonly #http: KyInstance;
+  readonly #api: PublicApi;
   readonly #onSignedIn: OnSignedIn;
 
-  constructor(device: Device, http: KyInstance, onSignedIn: OnSignedIn) {
+  constructor(device: Device, api: PublicApi, onSignedIn: OnSignedIn) {
     this.#codeVerifier = stored<string | null>(device.storage, 'code-verifier', null);
     this.#device = device;
-    this.#http = http;
+    this.#api = api;
     this.#onSignedIn = onSignedIn;
   }
 
@@ -42,7 +41,7 @@ export class SignIn {
     this.status.setState('working');
     try {
       const { redirectUri } = signInSheet;
-      const { url } = await this.#post<{ url: string }>('/v1/auth/sign-ins', {
+      const { url } = await this.#api.beginSignIn({
         codeChallenge,
         redirectUri,
       });
@@ -63,14 +62,10 @@ export class SignIn {
 
     this.status.setState('working');
     try {
-      await this.#onSignedIn(await this.#post('/v1/auth/sessions', { code, codeVerifier }));
+      await this.#onSignedIn(await this.#api.openSession({ code, codeVerifier }));
       this.status.setState('idle');
     } catch {
       this.status.setState('unavailable');
     }
-  }
-
-  #post<Answer>(path: string, json: unknown): Promise<Answer> {
-    return readJson(this.#http.post(path, { json, totalTimeout: SIGN_IN_TIMEOUT }));
   }
 }

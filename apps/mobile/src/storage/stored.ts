@@ -1,8 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Storage } from '../device/storage.ts';
-
-/** Written beside every value, so that a later release can tell what it has to migrate. */
-const FORMAT_VERSION = 1;
+import { migrate, STORAGE_VERSION } from './migrate.ts';
 
 /** A value that outlives the app. Screens follow it with zustand's `useStore`. */
 export interface Stored<Value> extends Omit<StoreApi<Value>, 'setState'> {
@@ -13,13 +11,13 @@ export interface Stored<Value> extends Omit<StoreApi<Value>, 'setState'> {
 export function stored<Value>(storage: Storage, key: string, initial: Value): Stored<Value> {
   const text = storage.get(key);
   const { setState, ...store } = createStore<Value>(() =>
-    text === null ? initial : (JSON.parse(text) as { value: Value }).value,
+    text === null ? initial : (migrate(key, JSON.parse(text)) as Value),
   );
   return {
     ...store,
     save(value) {
       if (value === null) storage.remove(key);
-      else storage.set(key, JSON.stringify({ version: FORMAT_VERSION, value }));
+      else storage.set(key, JSON.stringify({ version: STORAGE_VERSION, value }));
       setState(value, true);
     },
   };

@@ -6,7 +6,8 @@ import { transact } from '../db/database.ts';
 import { mails } from '../db/schema/notices.ts';
 import { emailCodes } from '../db/schema/users.ts';
 import { Refusal } from '../http/refusal.ts';
-import { codeMail } from '../notices/account-mail.ts';
+import { codeLetter } from '../notices/account-mail.ts';
+import { asMail } from '../notices/letter.ts';
 import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
 import type { Services } from '../services.ts';
 
@@ -36,7 +37,7 @@ export async function sendEmailCode(
 
   const code = String(randomInt(10 ** EMAIL_CODE.digits)).padStart(EMAIL_CODE.digits, '0');
   const answer = await mailer
-    .send({ to: email, ...codeMail(language, code, settings), attachments: [] })
+    .send({ to: email, ...asMail(codeLetter(code), language, settings), attachments: [] })
     .catch((cause: unknown) => {
       throw new Refusal('mail_unavailable', { cause });
     });

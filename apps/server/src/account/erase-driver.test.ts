@@ -1,17 +1,16 @@
 import { HOUR, partyOf } from '@tutanak/domain';
 import { eraseAccount, giveEmail } from '@tutanak/test/account';
-import { savedQuery } from '@tutanak/test/buyer';
+import { tracesOf } from '@tutanak/test/inspect';
 import { addPhoto, declareMedia, downloadMedia, putChunk, sampleVideo } from '@tutanak/test/media';
-import { policyholder } from '@tutanak/test/policyholder';
 import { SECTION_A, SECTION_B } from '@tutanak/test/samples';
 import { test } from '@tutanak/test/server-test';
 import {
   completedReport,
   confirmedReport,
+  driverWithPolicies,
   signedReport,
   submittedReport,
 } from '@tutanak/test/stages';
-import { tracesOf } from '@tutanak/test/traces';
 import { describe, expect, vi } from 'vitest';
 import { loadUser } from '../auth/users.ts';
 
@@ -21,9 +20,9 @@ describe('erasing an account', () => {
     const report = await ayse.saveParty(await ayse.startReport(), SECTION_A);
     const photo = await addPhoto(ayse, report);
     await giveEmail(world, ayse);
-    const { remind, traffic } = await policyholder(world);
+    const { remind, traffic } = await driverWithPolicies(world);
     await remind(traffic);
-    await savedQuery(ayse, '34ABC12');
+    await ayse.saveQuery('34ABC12');
     const hers = [
       ayse.session.account.id,
       'Ayşe Deneme',

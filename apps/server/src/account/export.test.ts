@@ -1,5 +1,4 @@
 import { giveEmail, givePushToken } from '@tutanak/test/account';
-import { queryPlate } from '@tutanak/test/buyer';
 import { SECTION_A } from '@tutanak/test/samples';
 import { test } from '@tutanak/test/server-test';
 import { draftReport, signedReport, submittedReport } from '@tutanak/test/stages';
@@ -11,7 +10,7 @@ test('the export holds each kind of data that is kept about the user', async ({ 
   const { driverA, signedVersion } = await signedReport(world);
   await giveEmail(world, driverA);
   await driverA.call('GET', '/v1/policies');
-  await queryPlate(driverA, '34ABC12');
+  await driverA.queryPlate('34ABC12');
 
   expect(await exportOf(driverA)).toMatchObject({
     account: { fullName: 'Ayşe Deneme', maskedId: '11*******10', email: 'ayse@example.com' },

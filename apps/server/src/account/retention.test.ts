@@ -1,5 +1,6 @@
 import { DAY } from '@tutanak/domain';
 import { eraseAccount } from '@tutanak/test/account';
+import { tracesOf } from '@tutanak/test/inspect';
 import { addPhoto } from '@tutanak/test/media';
 import { SECTION_A } from '@tutanak/test/samples';
 import { test } from '@tutanak/test/server-test';
@@ -9,7 +10,6 @@ import {
   signedReport,
   submittedReport,
 } from '@tutanak/test/stages';
-import { tracesOf } from '@tutanak/test/traces';
 import { describe, expect } from 'vitest';
 
 const YEAR = 366 * DAY;

@@ -12,6 +12,7 @@ import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import { accountOf, loadUser, updateUser } from '../auth/users.ts';
 import { oneOf, parsedBy } from '../http/validation.ts';
+import { storesOf } from '../links/app-identity.ts';
 import { savePushToken } from '../push/tokens.ts';
 import { driverDetails, vehicleDetails } from '../reports/schemas.ts';
 import type { Services } from '../services.ts';
@@ -44,6 +45,7 @@ export async function serviceInfoRoutes(
   app.get('/v1/service', (): ServiceInfo => ({
     support: settings.support,
     retentionYears: settings.retentionYears,
+    stores: storesOf(settings.phoneApp),
   }));
 }
 

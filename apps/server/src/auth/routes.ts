@@ -27,18 +27,21 @@ const EXPIRED_PAGE: Page = {
   ],
 };
 
+/** Where the sign-in service sends the browser back to. */
+export async function signInReturnRoutes(app: FastifyInstance, services: Services): Promise<void> {
+  app.get(CALLBACK_PATH, async (request, reply) => {
+    const { searchParams } = new URL(request.url, services.settings.publicUrl);
+    const appUrl = await returnFromProvider(services, searchParams);
+    return appUrl ? reply.redirect(appUrl) : sendPage(reply.status(400), EXPIRED_PAGE);
+  });
+}
+
 export async function authRoutes(app: FastifyInstance, services: Services): Promise<void> {
   app.post<{ Body: SignInRequest }>(
     '/v1/auth/sign-ins',
     { schema: { body: signInRequest } },
     ({ body }) => beginSignIn(services, body),
   );
-
-  app.get(CALLBACK_PATH, async (request, reply) => {
-    const { searchParams } = new URL(request.url, services.settings.publicUrl);
-    const appUrl = await returnFromProvider(services, searchParams);
-    return appUrl ? reply.redirect(appUrl) : sendPage(reply.status(400), EXPIRED_PAGE);
-  });
 
   app.post<{ Body: CodeExchange }>(
     '/v1/auth/sessions',

@@ -29,10 +29,10 @@ export function refreshSession(services: Services, presented: string): Tokens {
   // request that arrives late cannot replace the token that the phone now holds.
   const secret = createHmac('sha256', settings.tokenKey).update(`refresh:${presented}`);
   const successor = `${session.id}.${secret.digest('base64url')}`;
-  if (![presented, successor].map(hashSecret).includes(session.refreshTokenHash)) {
-    endSession(services, presented);
-    throw new Refusal('unauthenticated');
-  }
+  const isCurrent = [presented, successor].map(hashSecret).includes(session.refreshTokenHash);
+  // An older token may only be a request that was long on its way, so it ends nothing here. If a
+  // phone is really waiting for this refusal, its token was stolen, and the phone ends the sign-in.
+  if (!isCurrent) throw new Refusal('unauthenticated');
 
   db.update(sessions).set(renewal(services, successor)).where(thisSession).run();
   return { refreshToken: successor, accessToken: signAccessToken(services, session) };

@@ -1,26 +1,25 @@
 import { DAY, MINUTE } from '@tutanak/domain';
-import { queryHistory, queryPlate, savedQuery } from '@tutanak/test/buyer';
 import { test } from '@tutanak/test/server-test';
 import { expect } from 'vitest';
 
 test('the history lists only saved queries, newest first', async ({ world }) => {
   const buyer = await world.signIn('ayse');
-  const first = await savedQuery(buyer);
-  await queryPlate(buyer);
+  const first = await buyer.saveQuery();
+  await buyer.queryPlate();
   world.passTime(MINUTE);
-  const second = await savedQuery(buyer);
+  const second = await buyer.saveQuery();
 
-  expect(await queryHistory(buyer)).toEqual([second, first]);
+  expect(await buyer.queryHistory()).toEqual([second, first]);
 });
 
 test('deleting a query can be repeated', async ({ world }) => {
   const buyer = await world.signIn('ayse');
-  const { id } = await savedQuery(buyer);
+  const { id } = await buyer.saveQuery();
 
   await buyer.call('DELETE', `/v1/damage-queries/${id}`);
   await buyer.call('DELETE', `/v1/damage-queries/${id}`);
 
-  expect(await queryHistory(buyer)).toEqual([]);
+  expect(await buyer.queryHistory()).toEqual([]);
 });
 
 test.for([
@@ -28,7 +27,7 @@ test.for([
   ['GET', '/pdf?language=tr'],
   ['PUT', '/saved'],
 ])('%s%s of another user’s query finds nothing', async ([method, rest], { world }) => {
-  const { id } = await queryPlate(await world.signIn('ayse'));
+  const { id } = await (await world.signIn('ayse')).queryPlate();
   const stranger = await world.signIn('burak');
 
   const response = await stranger.request(method, `/v1/damage-queries/${id}${rest}`);
@@ -38,11 +37,11 @@ test.for([
 
 test('another user cannot delete a query', async ({ world }) => {
   const buyer = await world.signIn('ayse');
-  const saved = await savedQuery(buyer);
+  const saved = await buyer.saveQuery();
 
   await (await world.signIn('burak')).call('DELETE', `/v1/damage-queries/${saved.id}`);
 
-  expect(await queryHistory(buyer)).toEqual([saved]);
+  expect(await buyer.queryHistory()).toEqual([saved]);
 });
 
 test.for([
@@ -50,7 +49,7 @@ test.for([
   ['erased after a day', DAY, 404],
 ])('an unsaved result is %s', async ([, wait, status], { world }) => {
   const buyer = await world.signIn('ayse');
-  const { id } = await queryPlate(buyer);
+  const { id } = await buyer.queryPlate();
 
   world.passTime(wait);
   await world.runDueWork();
@@ -60,10 +59,10 @@ test.for([
 
 test('a saved result outlasts the day', async ({ world }) => {
   const buyer = await world.signIn('ayse');
-  const saved = await savedQuery(buyer);
+  const saved = await buyer.saveQuery();
 
   world.passTime(30 * DAY);
   await world.runDueWork();
 
-  expect(await queryHistory(buyer)).toEqual([saved]);
+  expect(await buyer.queryHistory()).toEqual([saved]);
 });

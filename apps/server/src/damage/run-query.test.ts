@@ -1,29 +1,29 @@
 import { DAMAGE_QUERIES_A_DAY, DAY } from '@tutanak/domain';
-import { queryChassis, queryPlate, savedQuery, USED_CARS } from '@tutanak/test/buyer';
 import { INSURER_FAULTS } from '@tutanak/test/insurer-peer';
 import { test } from '@tutanak/test/server-test';
 import { expect } from 'vitest';
+import { USED_CARS } from '../../../../dev/insurer/damage-records.ts';
 import { damageQueriesOf } from './queries.ts';
 
 function queryAtOnce(buyer, count) {
-  return Promise.allSettled(Array.from({ length: count }, () => queryPlate(buyer)));
+  return Promise.allSettled(Array.from({ length: count }, () => buyer.queryPlate()));
 }
 
 test('a plate is cleaned before the insurer is asked', async ({ world, insurerPeer }) => {
-  const query = await queryPlate(await world.signIn('ayse'), 'tr 34-abc 12');
+  const query = await (await world.signIn('ayse')).queryPlate('tr 34-abc 12');
 
   expect(insurerPeer.calls).toEqual(['GET /hub/damage?plate=34ABC12']);
   expect(query.result.replacedParts).toContain('front bumper');
 });
 
 test('a chassis query keeps what the number says of the vehicle', async ({ world }) => {
-  const query = await queryChassis(await world.signIn('ayse'), USED_CARS.repaired.chassis);
+  const query = await (await world.signIn('ayse')).queryChassis(USED_CARS.repaired.chassis);
 
   expect(query.decoded).toEqual({ make: 'Volkswagen', model: 'Golf', year: 2019 });
 });
 
 test('a chassis number with a wrong check digit is accepted', async ({ world }) => {
-  const query = await queryChassis(await world.signIn('ayse'), '1HGCM82603A004352');
+  const query = await (await world.signIn('ayse')).queryChassis('1HGCM82603A004352');
 
   expect(query.inputValue).toBe('1HGCM82603A004352');
 });
@@ -31,13 +31,13 @@ test('a chassis number with a wrong check digit is accepted', async ({ world }) 
 test('a malformed number is refused with its cause, unasked', async ({ world, insurerPeer }) => {
   const buyer = await world.signIn('ayse');
 
-  await expect(queryPlate(buyer, '99 AB 123')).rejects.toMatchObject({ reason: 'province' });
-  await expect(queryChassis(buyer, '34ABC12')).rejects.toMatchObject({ reason: 'length' });
+  await expect(buyer.queryPlate('99 AB 123')).rejects.toMatchObject({ reason: 'province' });
+  await expect(buyer.queryChassis('34ABC12')).rejects.toMatchObject({ reason: 'length' });
   expect(insurerPeer.calls).toEqual([]);
 });
 
 test('a vehicle with no records is a result, not an error', async ({ world }) => {
-  const query = await queryPlate(await world.signIn('ayse'), '16 KLM 45');
+  const query = await (await world.signIn('ayse')).queryPlate('16 KLM 45');
 
   expect(query.result).toEqual({ events: [], replacedParts: [], insuranceHistory: [] });
 });
@@ -46,10 +46,10 @@ test.for(INSURER_FAULTS)(
   'a reply that is %s is a failure, which adds no result and erases none',
   async (fault, { world, insurerPeer }) => {
     const buyer = await world.signIn('ayse');
-    const saved = await savedQuery(buyer);
+    const saved = await buyer.saveQuery();
     insurerPeer.become(fault);
 
-    await expect(queryPlate(buyer)).rejects.toMatchObject({ code: 'insurer_unavailable' });
+    await expect(buyer.queryPlate()).rejects.toMatchObject({ code: 'insurer_unavailable' });
 
     expect(damageQueriesOf(world.services, buyer.session.account.id)).toEqual([saved]);
   },
@@ -58,7 +58,7 @@ test.for(INSURER_FAULTS)(
 test('a reply without its events is not a clean car', async ({ world, insurerPeer }) => {
   insurerPeer.answerWith((reply) => reply.send({ replacedParts: [], insuranceHistory: [] }));
 
-  await expect(queryPlate(await world.signIn('ayse'))).rejects.toMatchObject({ status: 502 });
+  await expect((await world.signIn('ayse')).queryPlate()).rejects.toMatchObject({ status: 502 });
 });
 
 test('queries beyond the daily quota are refused, even when made at once', async ({ world }) => {
@@ -75,7 +75,7 @@ test('the quota is back after a day', async ({ world }) => {
 
   world.passTime(DAY);
 
-  await expect(queryPlate(buyer)).resolves.toMatchObject({ inputValue: '34ABC12' });
+  await expect(buyer.queryPlate()).resolves.toMatchObject({ inputValue: '34ABC12' });
 });
 
 test('a query that the insurer did not answer costs no quota', async ({ world, insurerPeer }) => {
@@ -85,5 +85,5 @@ test('a query that the insurer did not answer costs no quota', async ({ world, i
 
   insurerPeer.recover();
 
-  await expect(queryPlate(buyer)).resolves.toMatchObject({ inputValue: '34ABC12' });
+  await expect(buyer.queryPlate()).resolves.toMatchObject({ inputValue: '34ABC12' });
 });

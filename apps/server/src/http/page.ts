@@ -1,3 +1,4 @@
+import type { Bilingual } from '@tutanak/domain';
 import escapeHtml from 'escape-html';
 import type { FastifyReply } from 'fastify';
 
@@ -8,11 +9,6 @@ export interface Page {
   code?: string;
   paragraphs: Bilingual[];
   links?: { label: string; href: string }[];
-}
-
-interface Bilingual {
-  tr: string;
-  en: string;
 }
 
 const STYLE = `

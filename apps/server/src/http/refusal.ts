@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@tutanak/domain';
+import { refusalOf, type ErrorCode, type ReportAction, type ReportView } from '@tutanak/domain';
 
 /** An expected failure. Thrown anywhere under a route, it is answered with its code. */
 export class Refusal extends Error {
@@ -8,4 +8,9 @@ export class Refusal extends Error {
     super(code, options);
     this.code = code;
   }
+}
+
+export function requirePermission(report: ReportView, action: ReportAction): void {
+  const code = refusalOf(report, action);
+  if (code) throw new Refusal(code);
 }

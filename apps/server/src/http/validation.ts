@@ -40,6 +40,12 @@ export function oneOf(values: readonly string[]): Joi.StringSchema {
 /** Lower case only, since ids name rows and files. */
 export const uuid = Joi.string().pattern(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/);
 
+export interface ReportParams {
+  reportId: string;
+}
+
+export const reportParams = Joi.object({ reportId: uuid });
+
 export const sha256 = Joi.string().pattern(/^[\da-f]{64}$/);
 
 export const day = parsedBy(parseDay);

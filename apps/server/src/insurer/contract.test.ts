@@ -9,11 +9,13 @@ import { samplePolicies } from '../../../../dev/insurer/policies.ts';
 
 function submissionWith(section) {
   return {
-    reportId: '7d0c1a52-6f0e-4c57-9d55-0b5e6a3f1c11',
-    fingerprint: 'ab12',
-    parties: [{ role: 'A', nationalId: IDENTITIES.ayse.nationalId, section }],
+    report: {
+      reportId: '7d0c1a52-6f0e-4c57-9d55-0b5e6a3f1c11',
+      fingerprint: 'ab12',
+      parties: [{ role: 'A', nationalId: IDENTITIES.ayse.nationalId, section }],
+    },
     pdf: Buffer.from('%PDF-1.3'),
-    media: [],
+    files: [],
   };
 }
 
@@ -55,7 +57,9 @@ describe.for([
     const submission = submissionWith(SECTION_A);
 
     expect(await insurer.submitReport(submission)).toMatchObject({ kind: 'received' });
-    expect([...insurerPeer.fake.submissions.values()]).toEqual([submission]);
+    expect([...insurerPeer.fake.submissions.values()]).toEqual([
+      { ...submission.report, pdf: submission.pdf },
+    ]);
   });
 
   test('answers a repeated report with its first reference', async ({ insurer, insurerPeer }) => {

@@ -4,7 +4,11 @@ import { expect } from 'vitest';
 
 const NATIONAL_ID = '11111111110';
 const PLATE = { inputType: 'plate', inputValue: '34ABC12' };
-const SUBMISSION = { reportId: 'report-1', parties: [], pdf: Buffer.from('%PDF'), media: [] };
+const SUBMISSION = {
+  report: { reportId: 'report-1', parties: [] },
+  pdf: Buffer.from('%PDF'),
+  files: [],
+};
 const NO_DAMAGE = { events: [], replacedParts: [], insuranceHistory: [] };
 const EVENT = { date: '2023-04-11', type: 'collision' };
 const POLICY = {

@@ -47,8 +47,9 @@ export function httpInsurer({ url, apiKey }: InsurerSettings, limits = TIME_LIMI
     },
 
     async submitReport(submission) {
-      const response = await http.post(`reports/${submission.reportId}/submit`, {
-        headers: { 'idempotency-key': submission.reportId },
+      const { reportId } = submission.report;
+      const response = await http.post(`reports/${reportId}/submit`, {
+        headers: { 'idempotency-key': reportId },
         body: await formOf(submission),
         signal: AbortSignal.timeout(limits.submission),
         throwHttpErrors: (status) => status !== REFUSED_FOR_GOOD,
@@ -60,12 +61,11 @@ export function httpInsurer({ url, apiKey }: InsurerSettings, limits = TIME_LIMI
   };
 }
 
-async function formOf({ pdf, media, ...report }: Submission): Promise<FormData> {
+async function formOf({ report, pdf, files }: Submission): Promise<FormData> {
   const form = new FormData();
-  const items = media.map(({ path, ...item }) => item);
-  form.set('report', JSON.stringify({ ...report, media: items }));
+  form.set('report', JSON.stringify(report));
   form.set('pdf', new Blob([new Uint8Array(pdf)], { type: 'application/pdf' }), 'report.pdf');
-  for (const { id, kind, path } of media) {
+  for (const { id, kind, path } of files) {
     form.append('media', await openAsBlob(path, { type: MEDIA_TYPES[kind] }), id);
   }
   return form;

@@ -3,20 +3,14 @@ import type {
   DamageSubject,
   Instant,
   InsurerPolicy,
-  MediaItem,
-  Party,
-  Scene,
+  MediaKind,
 } from '@tutanak/domain';
+import type { InsurerReport } from './insurer-report.ts';
 
 export interface Submission {
-  /** Also the idempotency key: the insurer records a report once, however often it is sent. */
-  reportId: string;
-  fingerprint: string;
-  scene: Scene;
-  /** `nationalId` is null for a driver whose account was erased before delivery. */
-  parties: (Party & { nationalId: string | null })[];
+  report: InsurerReport;
   pdf: Buffer;
-  media: (MediaItem & { path: string })[];
+  files: { id: string; kind: MediaKind; path: string }[];
 }
 
 export type SubmissionAnswer =

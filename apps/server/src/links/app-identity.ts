@@ -1,3 +1,5 @@
+import type { ServiceInfo } from '@tutanak/domain';
+
 export const APP_SCHEME = 'tutanak://';
 
 /** How the stores know the phone app. All but `id` come with publishing it. */
@@ -8,4 +10,8 @@ export interface AppIdentity {
   appStoreUrl: string | null;
   /** SHA-256, of each certificate that signs the Android app. */
   androidFingerprints: string[];
+}
+
+export function storesOf({ id, appStoreUrl }: AppIdentity): ServiceInfo['stores'] {
+  return { ios: appStoreUrl, android: `https://play.google.com/store/apps/details?id=${id}` };
 }

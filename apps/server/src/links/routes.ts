@@ -1,8 +1,9 @@
 import type { FastifyInstance } from 'fastify';
 import { sendPage, type Page } from '../http/page.ts';
-import { joinCode, reportParams, type ReportParams } from '../reports/schemas.ts';
+import { reportParams, type ReportParams } from '../http/validation.ts';
+import { joinCode } from '../reports/schemas.ts';
 import type { Services } from '../services.ts';
-import { APP_SCHEME, type AppIdentity } from './app-identity.ts';
+import { APP_SCHEME, storesOf, type AppIdentity } from './app-identity.ts';
 import { BROKEN_LINK_PAGE, CLAIM_PAGE, JOIN_PAGE } from './pages.ts';
 
 /** The pages behind the app's links, and the files that let a phone open those links in the app. */
@@ -36,10 +37,11 @@ export async function linkRoutes(app: FastifyInstance, { settings }: Services): 
   }
 }
 
-function linksTo({ id, appStoreUrl }: AppIdentity, screen: string): Page['links'] {
+function linksTo(phoneApp: AppIdentity, screen: string): Page['links'] {
+  const { ios, android } = storesOf(phoneApp);
   return [
-    ...(appStoreUrl ? [{ label: 'App Store', href: appStoreUrl }] : []),
-    { label: 'Google Play', href: `https://play.google.com/store/apps/details?id=${id}` },
+    ...(ios ? [{ label: 'App Store', href: ios }] : []),
+    { label: 'Google Play', href: android },
     { label: 'Uygulamada aç / Open in the app', href: APP_SCHEME + screen },
   ];
 }

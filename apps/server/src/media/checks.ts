@@ -8,7 +8,7 @@ import {
 import { FilePathSource, Input, MP4, QTFF } from 'mediabunny';
 import sharp from 'sharp';
 import { Refusal } from '../http/refusal.ts';
-import { finalHash } from './hashing.ts';
+import { sha256OfFile } from '../report-store/files.ts';
 import { hasWholeBoxes } from './mp4-boxes.ts';
 
 /** What a JPEG begins with, and what an MP4 or QuickTime file does. */
@@ -29,7 +29,7 @@ export async function checkFile(
   path: string,
   declared: MediaDeclaration,
 ): Promise<Pick<MediaDeclaration, 'durationSec'>> {
-  if ((await finalHash(path)) !== declared.sha256) throw new Refusal('media_hash_mismatch');
+  if ((await sha256OfFile(path)) !== declared.sha256) throw new Refusal('media_hash_mismatch');
   if (declared.kind === 'photo') {
     await checkPhoto(await readFile(path));
     return { durationSec: null };

@@ -12,8 +12,7 @@ import {
 import { test } from '@tutanak/test/server-test';
 import { completedReport, joinedReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
-import { reportFolder } from '../report-store/files.ts';
-import { partialPath } from './partial-files.ts';
+import { partialPath, reportFolder } from '../report-store/files.ts';
 
 const video = await sampleVideo({ sizeBytes: 2.5 * MEGABYTE });
 
@@ -164,7 +163,7 @@ test('Submit waits for the video, whose arrival leaves the confirmations standin
   expect((await driverB.submit(report)).state).toBe('submitting');
 });
 
-test('the insurer receives every file of both drivers', async ({ world }) => {
+test('the insurer receives every file of both drivers', async ({ world, insurerPeer }) => {
   const { driverA, driverB, ...stage } = await completedReport(world);
   const files = [await samplePhoto(), video, await samplePhoto()];
   await uploadMedia(driverA, stage.report, files[0]);
@@ -176,8 +175,7 @@ test('the insurer receives every file of both drivers', async ({ world }) => {
   await driverA.submit(report);
   await world.runDueWork();
 
-  const { media } = world.services.insurer.submissions.get(report.id);
-  expect(media.map(({ path }) => readFileSync(path, 'base64'))).toEqual(
+  expect(files.map(({ id }) => insurerPeer.files.get(id).toString('base64'))).toEqual(
     files.map(({ bytes }) => bytes.toString('base64')),
   );
 });

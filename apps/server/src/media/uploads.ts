@@ -1,14 +1,13 @@
 import type { MediaItem } from '@tutanak/domain';
 import { Refusal } from '../http/refusal.ts';
+import { eraseMediaFiles, partialPath } from '../report-store/files.ts';
 import { recordUploadProgress, requireItem, type MediaKey } from '../report-store/media-rows.ts';
 import type { Services } from '../services.ts';
 import { checkFile, checkFirstBytes } from './checks.ts';
 import type { Chunk } from './chunk.ts';
 import {
   appendToPartial,
-  eraseMediaFiles,
   keepPartial,
-  partialPath,
   receivedBytes,
   requireDiskSpace,
   syncPartial,

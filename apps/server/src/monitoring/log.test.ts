@@ -1,4 +1,4 @@
-import { keptLog } from '@tutanak/test/kept-log';
+import { keptLog } from '@tutanak/test/inspect';
 import { openWorld } from '@tutanak/test/world';
 import { expect, onTestFinished, test } from 'vitest';
 

@@ -1,4 +1,4 @@
-import { keptLog } from '@tutanak/test/kept-log';
+import { keptLog } from '@tutanak/test/inspect';
 import { openRaygunPeer } from '@tutanak/test/raygun-peer';
 import { expect, test as base } from 'vitest';
 import { RaygunMonitor } from './raygun.ts';

@@ -1,28 +1,24 @@
-import type { Language } from '@tutanak/domain';
-import type { PushEvent } from './events.ts';
+import type { Bilingual } from '@tutanak/domain';
+import type { PushEvent } from '../db/schema/notice-events.ts';
 
 /** A push passes through Expo and Apple or Google, and shows on a locked phone. So it names nobody. */
-export const PUSH_WORDING: Record<Language, Record<PushEvent, { title: string; body: string }>> = {
-  tr: {
-    confirmation_needed: {
-      title: 'Onayınız bekleniyor',
-      body: 'Diğer sürücü tutanağı onayladı. Okuyup siz de onaylayın.',
+export const PUSH_WORDING: Record<PushEvent, { title: Bilingual; body: Bilingual }> = {
+  confirmation_needed: {
+    title: { tr: 'Onayınız bekleniyor', en: 'Your confirmation is needed' },
+    body: {
+      tr: 'Diğer sürücü tutanağı onayladı. Okuyup siz de onaylayın.',
+      en: 'The other driver has confirmed the report. Read it and confirm.',
     },
-    submission_overdue: {
-      title: 'Tutanak henüz iletilemedi',
-      body: 'Denemeye devam ediyoruz. PDF’i sigorta şirketinize kendiniz de verebilirsiniz.',
-    },
-    verdict: { title: 'Sigorta şirketi yanıt verdi', body: 'Sonucu görmek için tutanağı açın.' },
   },
-  en: {
-    confirmation_needed: {
-      title: 'Your confirmation is needed',
-      body: 'The other driver has confirmed the report. Read it and confirm.',
+  submission_overdue: {
+    title: { tr: 'Tutanak henüz iletilemedi', en: 'Your report has not been delivered yet' },
+    body: {
+      tr: 'Denemeye devam ediyoruz. PDF’i sigorta şirketinize kendiniz de verebilirsiniz.',
+      en: 'We keep trying. You can also hand the PDF to your insurer yourself.',
     },
-    submission_overdue: {
-      title: 'Your report has not been delivered yet',
-      body: 'We keep trying. You can also hand the PDF to your insurer yourself.',
-    },
-    verdict: { title: 'The insurer has answered', body: 'Open the report to see the answer.' },
+  },
+  verdict: {
+    title: { tr: 'Sigorta şirketi yanıt verdi', en: 'The insurer has answered' },
+    body: { tr: 'Sonucu görmek için tutanağı açın.', en: 'Open the report to see the answer.' },
   },
 };

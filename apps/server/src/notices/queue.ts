@@ -1,11 +1,11 @@
 import type { PushTopic, Role } from '@tutanak/domain';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import { loadUser, type User } from '../auth/users.ts';
+import type { MailEvent, PushEvent, ReportEvent } from '../db/schema/notice-events.ts';
 import { mails, pushes } from '../db/schema/notices.ts';
 import { sessions } from '../db/schema/sessions.ts';
 import { userIdOfParty } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
-import type { MailEvent, PushEvent, ReportEvent } from './events.ts';
 
 const TOPIC_OF: Record<PushEvent, PushTopic> = {
   confirmation_needed: 'confirmation',

@@ -1,84 +1,73 @@
-import {
-  formatInstant,
-  insurerRefOf,
-  type Language,
-  type Report,
-  type ServiceInfo,
-} from '@tutanak/domain';
-import type { ReportMailEvent } from './events.ts';
-import { letter, type Letter } from './letter.ts';
+import { formatInstant, insurerRefOf, joined, type Bilingual, type Report } from '@tutanak/domain';
+import type { ReportMailEvent } from '../db/schema/notice-events.ts';
+import type { Letter } from './letter.ts';
 
-const TURKISH = {
+const WORDING = {
   subject: {
-    submitted: 'Kaza tutanağınız iletildi',
-    submission_overdue: 'Kaza tutanağınız henüz iletilemedi',
-    verdict: 'Sigorta şirketi tutanağınızı yanıtladı',
+    submitted: { tr: 'Kaza tutanağınız iletildi', en: 'Your accident report has been submitted' },
+    submission_overdue: {
+      tr: 'Kaza tutanağınız henüz iletilemedi',
+      en: 'Your accident report has not been delivered yet',
+    },
+    verdict: {
+      tr: 'Sigorta şirketi tutanağınızı yanıtladı',
+      en: 'The insurer has answered your report',
+    },
   },
-  submitted: 'Tutanağınız sigorta şirketlerine ulaştı.',
-  submission_overdue:
-    'Tutanağınızı sigorta şirketlerine henüz ulaştıramadık; denemeye devam ediyoruz. Tutanak kazadan sonraki 5 iş günü içinde ulaşmalıdır. Ekteki PDF’i şirketinize kendiniz de verebilirsiniz.',
-  verdict: 'Sigorta şirketi tutanağınızı değerlendirdi.',
-  accepted: 'Sonuç: kabul edildi.',
-  rejected: 'Sonuç: reddedildi. Uygulamadan düzeltip yeniden gönderebilirsiniz.',
-  accident: 'Kaza zamanı',
-  reference: 'Sigorta dosya numarası',
-  reason: 'Gerekçe',
-  faultShare: (name: string, share: number): string => `Kusur oranı, ${name}: %${share}`,
-  objection:
-    'Bu ilk karardır. 5 iş günü içinde sigorta şirketiniz veya SBM üzerinden bir kez itiraz edebilirsiniz.',
-  attached: 'Tutanağın PDF’i ektedir.',
+  submitted: {
+    tr: 'Tutanağınız sigorta şirketlerine ulaştı.',
+    en: 'Your report has reached the insurers.',
+  },
+  submission_overdue: {
+    tr: 'Tutanağınızı sigorta şirketlerine henüz ulaştıramadık; denemeye devam ediyoruz. Tutanak kazadan sonraki 5 iş günü içinde ulaşmalıdır. Ekteki PDF’i şirketinize kendiniz de verebilirsiniz.',
+    en: 'We have not been able to deliver your report yet, and keep trying. It should reach the insurer within 5 business days of the accident. You can also hand in the attached PDF yourself.',
+  },
+  verdict: {
+    tr: 'Sigorta şirketi tutanağınızı değerlendirdi.',
+    en: 'The insurer has considered your report.',
+  },
+  accepted: { tr: 'Sonuç: kabul edildi.', en: 'Result: accepted.' },
+  rejected: {
+    tr: 'Sonuç: reddedildi. Uygulamadan düzeltip yeniden gönderebilirsiniz.',
+    en: 'Result: rejected. You can correct it in the app and send it again.',
+  },
+  accident: { tr: 'Kaza zamanı', en: 'Time of the accident' },
+  reference: { tr: 'Sigorta dosya numarası', en: 'Insurer’s reference' },
+  reason: { tr: 'Gerekçe', en: 'Reason' },
+  faultShare: (name: string, share: number): Bilingual => ({
+    tr: `Kusur oranı, ${name}: %${share}`,
+    en: `Share of fault, ${name}: ${share}%`,
+  }),
+  objection: {
+    tr: 'Bu ilk karardır. 5 iş günü içinde sigorta şirketiniz veya SBM üzerinden bir kez itiraz edebilirsiniz.',
+    en: 'This is the first decision. You may object once, through your insurer or SBM, within 5 business days.',
+  },
+  attached: { tr: 'Tutanağın PDF’i ektedir.', en: 'The report is attached as a PDF.' },
 };
 
-const ENGLISH: typeof TURKISH = {
-  subject: {
-    submitted: 'Your accident report has been submitted',
-    submission_overdue: 'Your accident report has not been delivered yet',
-    verdict: 'The insurer has answered your report',
-  },
-  submitted: 'Your report has reached the insurers.',
-  submission_overdue:
-    'We have not been able to deliver your report yet, and keep trying. It should reach the insurer within 5 business days of the accident. You can also hand in the attached PDF yourself.',
-  verdict: 'The insurer has considered your report.',
-  accepted: 'Result: accepted.',
-  rejected: 'Result: rejected. You can correct it in the app and send it again.',
-  accident: 'Time of the accident',
-  reference: 'Insurer’s reference',
-  reason: 'Reason',
-  faultShare: (name, share) => `Share of fault, ${name}: ${share}%`,
-  objection:
-    'This is the first decision. You may object once, through your insurer or SBM, within 5 business days.',
-  attached: 'The report is attached as a PDF.',
-};
-
-export function reportMail(
-  language: Language,
-  event: ReportMailEvent,
-  report: Report,
-  service: ServiceInfo,
-): Letter {
-  const words = { tr: TURKISH, en: ENGLISH }[language];
+export function reportLetter(event: ReportMailEvent, report: Report): Letter {
   const insurerRef = insurerRefOf(report);
-  const facts = [`${words.accident}: ${formatInstant(report.scene.occurredAt)}`];
-  if (insurerRef) facts.push(`${words.reference}: ${insurerRef}`);
-
-  return letter(language, service, words.subject[event], [
-    words[event],
-    facts.join('\n'),
-    ...(event === 'verdict' ? describeVerdict(words, report) : []),
-    words.attached,
-  ]);
+  const facts = [fact(WORDING.accident, formatInstant(report.scene.occurredAt))];
+  if (insurerRef) facts.push(fact(WORDING.reference, insurerRef));
+  const paragraphs = [WORDING[event], joined(facts, '\n')];
+  if (event === 'verdict') paragraphs.push(...describeVerdict(report));
+  return { subject: WORDING.subject[event], paragraphs: [...paragraphs, WORDING.attached] };
 }
 
-function describeVerdict(words: typeof TURKISH, { outcome, parties }: Report): string[] {
+function describeVerdict({ outcome, parties }: Report): Bilingual[] {
   if (outcome.kind !== 'decided') return [];
   const { status, reason, faultShares } = outcome.verdict;
-  const paragraphs = [words[status]];
-  if (reason) paragraphs.push(`${words.reason}: ${reason}`);
+  const paragraphs = [WORDING[status]];
+  if (reason) paragraphs.push(fact(WORDING.reason, reason));
   if (faultShares) {
     const shares = parties.map(({ role, fullName }) =>
-      words.faultShare(fullName, faultShares[role]),
+      WORDING.faultShare(fullName, faultShares[role]),
     );
-    paragraphs.push(shares.join('\n'), words.objection);
+    paragraphs.push(joined(shares, '\n'), WORDING.objection);
   }
   return paragraphs;
+}
+
+function fact(label: Bilingual, value: string): Bilingual {
+  return { tr: `${label.tr}: ${value}`, en: `${label.en}: ${value}` };
 }

@@ -6,9 +6,10 @@ import type { Mail } from '../mail/mailer.ts';
 import { reportPdf } from '../pdf/pdfs.ts';
 import { loadReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
-import { accountMail } from './account-mail.ts';
+import { accountLetter } from './account-mail.ts';
 import { attempt } from './attempt.ts';
-import { reportMail } from './report-mail.ts';
+import { asMail } from './letter.ts';
+import { reportLetter } from './report-mail.ts';
 import { isStillTrue } from './still-true.ts';
 
 const MAILS_AT_ONCE = 4;
@@ -43,13 +44,15 @@ async function compose(
   services: Services,
   { userId, email: to, language, event, reportId, queuedAt }: DueMail,
 ): Promise<Mail | null> {
+  const { settings } = services;
   if (event === 'deletion_requested' || event === 'account_erased') {
-    return { to, ...accountMail(language, event, queuedAt, services.settings), attachments: [] };
+    const letter = accountLetter(event, queuedAt, settings.retentionYears);
+    return { to, ...asMail(letter, language, settings), attachments: [] };
   }
   if (!userId || !reportId || !isStillTrue(services, { event, userId, reportId })) return null;
 
   const report = loadReport(services, reportId);
   const filename = `tutanak-${dayInIstanbul(report.scene.occurredAt)}.pdf`;
   const attachments = [{ filename, content: await reportPdf(services, report) }];
-  return { to, ...reportMail(language, event, report, services.settings), attachments };
+  return { to, ...asMail(reportLetter(event, report), language, settings), attachments };
 }

@@ -1,4 +1,4 @@
-import { instantAfter, MINUTE } from '@tutanak/domain';
+import { inLanguage, instantAfter, MINUTE } from '@tutanak/domain';
 import { eq, getTableColumns, lte } from 'drizzle-orm';
 import { loadUser } from '../auth/users.ts';
 import { pushes } from '../db/schema/notices.ts';
@@ -49,6 +49,6 @@ async function send(
 ): Promise<{ ticket: string } | 'unregistered' | 'overtaken'> {
   if (!token || !isStillTrue(services, { event, userId, reportId })) return 'overtaken';
 
-  const words = PUSH_WORDING[loadUser(services, userId).language][event];
+  const words = inLanguage(PUSH_WORDING[event], loadUser(services, userId).language);
   return services.push.send({ token, ...words, path: `/reports/${reportId}` });
 }

@@ -1,7 +1,7 @@
-import { isOpen, otherRole, partyOf, type ReportView } from '@tutanak/domain';
+import { hasConfirmed, isOpen, otherRole, type ReportView } from '@tutanak/domain';
+import type { ReportEvent } from '../db/schema/notice-events.ts';
 import { loadReport, roleOf } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
-import type { ReportEvent } from './events.ts';
 
 interface ReportNotice {
   event: ReportEvent;
@@ -24,7 +24,6 @@ export function isStillTrue(
 }
 
 function lacksOnlyMyConfirmation(report: ReportView): boolean {
-  const mine = partyOf(report, report.myRole)?.confirmedAt;
-  const theirs = partyOf(report, otherRole(report.myRole))?.confirmedAt;
-  return isOpen(report) && !mine && Boolean(theirs);
+  const { myRole } = report;
+  return isOpen(report) && !hasConfirmed(report, myRole) && hasConfirmed(report, otherRole(myRole));
 }

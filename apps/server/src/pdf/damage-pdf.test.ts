@@ -1,11 +1,11 @@
-import { queryPlate, USED_CARS } from '@tutanak/test/buyer';
 import { overlappingWords, pdfText } from '@tutanak/test/pdf';
 import { test } from '@tutanak/test/server-test';
 import { expect } from 'vitest';
+import { USED_CARS } from '../../../../dev/insurer/damage-records.ts';
 
 async function pdfOf(world, plate, language = 'tr') {
   const buyer = await world.signIn('ayse');
-  const { id } = await queryPlate(buyer, plate);
+  const { id } = await buyer.queryPlate(plate);
   return buyer.download(`/v1/damage-queries/${id}/pdf?language=${language}`);
 }
 

@@ -10,6 +10,7 @@ import {
   eventsByDate,
   formatDay,
   formatInstant,
+  inLanguage,
   rangeLabel,
   sortParts,
   subjectLabel,
@@ -41,8 +42,8 @@ export function drawDamageQuery({
   language: Language;
 }): Promise<Buffer> {
   const letterhead = {
-    title: { tr: DAMAGE_WORDING.tr.title, en: DAMAGE_WORDING.en.title },
-    footer: [subjectLabel(query), DAMAGE_WORDING[language].source],
+    title: DAMAGE_WORDING.title,
+    footer: [subjectLabel(query), DAMAGE_WORDING.source[language]],
   };
   return renderPdf(letterhead, (pdf) => {
     for (const section of SECTIONS) {
@@ -54,14 +55,14 @@ export function drawDamageQuery({
 }
 
 function vehicle(query: DamageQuery, language: Language): Block[] {
-  const words = DAMAGE_WORDING[language];
+  const words = inLanguage(DAMAGE_WORDING, language);
   const subject = figure({ label: words[query.inputType], value: subjectLabel(query) });
   const time = figure({ label: words.queriedAt, value: formatInstant(query.queriedAt) });
   return [row([stack([subject, text(decodedLabel(query.decoded))]), time])];
 }
 
 function notices({ result }: DamageQuery, language: Language): Block[] {
-  const words = DAMAGE_WORDING[language];
+  const words = inLanguage(DAMAGE_WORDING, language);
   const summary = summariseDamage(result);
   return (['heavyDamage', 'neverInsured', 'noDamage'] as const)
     .filter((finding) => summary[finding])
@@ -82,7 +83,7 @@ function figures(query: DamageQuery, language: Language): Block[] {
 }
 
 function events({ result }: DamageQuery, language: Language): Block[] {
-  const words = DAMAGE_WORDING[language];
+  const words = inLanguage(DAMAGE_WORDING, language);
   const lines = eventsByDate(result.events).map(({ date, type, amountKurus, heavyDamage }) =>
     line([
       text(formatDay(date)),
@@ -95,7 +96,7 @@ function events({ result }: DamageQuery, language: Language): Block[] {
 }
 
 function parts({ result }: DamageQuery, language: Language): Block[] {
-  const words = DAMAGE_WORDING[language];
+  const words = inLanguage(DAMAGE_WORDING, language);
   if (summariseDamage(result).noDamage) return [];
   if (result.replacedParts.length === 0) return titled(words.parts, [text(words.noParts)]);
 
@@ -110,7 +111,7 @@ function parts({ result }: DamageQuery, language: Language): Block[] {
 }
 
 function cover(query: DamageQuery, language: Language): Block[] {
-  const words = DAMAGE_WORDING[language];
+  const words = inLanguage(DAMAGE_WORDING, language);
   if (query.result.insuranceHistory.length === 0) return [];
 
   const entries = coverTimeline(query);

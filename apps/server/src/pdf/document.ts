@@ -1,9 +1,10 @@
 import { buffer } from 'node:stream/consumers';
+import type { Bilingual } from '@tutanak/domain';
 import PDFDocument from 'pdfkit';
 import { box, row, stack, type Block, type Pdf } from './blocks.ts';
 import { printable, registerFonts } from './fonts.ts';
 import { COLOURS, TYPE } from './style.ts';
-import { bilingual, setStyle, text, type Bilingual } from './text.ts';
+import { bilingual, setStyle, text } from './text.ts';
 
 const MARGINS = { top: 72, bottom: 60, left: 30, right: 30 };
 const HEADER_TOP = 26;

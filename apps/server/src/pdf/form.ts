@@ -1,7 +1,8 @@
+import type { Bilingual } from '@tutanak/domain';
 import { box, row, type Block } from './blocks.ts';
 import { printable } from './fonts.ts';
 import { COLOURS, TYPE, type TextStyle } from './style.ts';
-import { bilingual, bilingualLine, text, type Bilingual } from './text.ts';
+import { bilingual, bilingualLine, text } from './text.ts';
 
 /** How far text stands from the edge of its box. */
 export const INSET = 4;

@@ -10,7 +10,7 @@ const SCENE_BY_A = {
 /** The reader's own account and photos, for when the other driver refuses or has driven off. */
 export function drawOneSided(source: Source & { report: ReportView }): Promise<Buffer> {
   const { report } = source;
-  const { id, scene, myRole } = report;
+  const { myRole } = report;
   const parties = report.parties.filter(({ role }) => role === myRole);
   const media = report.media.filter(({ role }) => role === myRole);
   const ownAccount = {
@@ -24,7 +24,7 @@ export function drawOneSided(source: Source & { report: ReportView }): Promise<B
       tr: 'TEK TARAFLI: diğer sürücünün onayını içermez',
       en: 'One-sided: carries no confirmation by the other driver',
     },
-    content: { id, scene, parties, media },
+    content: { ...report, parties, media },
     fingerprint: null,
     notes: [ownAccount, myRole === 'B' ? SCENE_BY_A : null],
   });

@@ -13,7 +13,7 @@ import type { Services } from '../services.ts';
 import { readStoredPdf, storePdf } from './stored-pdf.ts';
 import type * as worker from './worker.ts';
 
-// Setting a PDF's text takes tens of milliseconds, for which every request would have to wait.
+// Generating a PDF takes tens of milliseconds, for which every request would have to wait.
 // One thread, so that a run of submissions leaves the other cores to drivers at the roadside.
 const threads = new Piscina({
   filename: new URL('./worker.ts', import.meta.url).href,

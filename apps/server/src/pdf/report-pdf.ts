@@ -1,4 +1,10 @@
-import { fingerprintOf, insurerRefOf, type ReportState } from '@tutanak/domain';
+import {
+  bothConfirmed,
+  fingerprintOf,
+  insurerRefOf,
+  type Bilingual,
+  type ReportState,
+} from '@tutanak/domain';
 import { row } from './blocks.ts';
 import { place } from './document.ts';
 import { GAP } from './form.ts';
@@ -8,7 +14,6 @@ import { renderEdition } from './report/edition.ts';
 import { insurerAnswer, placeVerdictReason } from './report/insurer.ts';
 import { lateVideoNote } from './report/notes.ts';
 import { REPORT_TITLE } from './report/words.ts';
-import type { Bilingual } from './text.ts';
 
 const NOT_SUBMITTED = {
   tr: 'TASLAK: sigorta şirketine gönderilmedi',
@@ -31,8 +36,7 @@ export function drawReport({
   ...source
 }: Source & { publicUrl: string }): Promise<Buffer> {
   const { report } = source;
-  const bothConfirmed = report.parties.filter(({ confirmedAt }) => confirmedAt).length === 2;
-  const fingerprint = bothConfirmed ? fingerprintOf(report) : null;
+  const fingerprint = bothConfirmed(report) ? fingerprintOf(report) : null;
   const insurerRef = insurerRefOf(report);
   const label = { tr: 'Sigorta referans no', en: 'Insurer’s reference' };
   const closing = [

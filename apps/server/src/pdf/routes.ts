@@ -1,8 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
 import { sendPage } from '../http/page.ts';
+import { reportParams, type ReportParams } from '../http/validation.ts';
 import { viewReport } from '../report-store/load.ts';
-import { reportParams, type ReportParams } from '../reports/schemas.ts';
 import type { Services } from '../services.ts';
 import { oneSidedPdf, reportPdf, signedPdf } from './pdfs.ts';
 import { agreementPage, NO_AGREEMENT_PAGE } from './verification.ts';

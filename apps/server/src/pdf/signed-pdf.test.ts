@@ -1,9 +1,8 @@
 import { fingerprintOf } from '@tutanak/domain';
 import { samplePhoto, uploadMedia } from '@tutanak/test/media';
 import { downloadPdf, pdfImages, pdfPages, pdfStrokeLengths, pdfText } from '@tutanak/test/pdf';
-import { SECTION_A, SECTION_B } from '@tutanak/test/samples';
+import { sampleSignedVersion, SECTION_A, SECTION_B } from '@tutanak/test/samples';
 import { test } from '@tutanak/test/server-test';
-import { sampleSignedVersion } from '@tutanak/test/signing';
 import { completedReport, draftReport, signedAheadOf, signedReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
 

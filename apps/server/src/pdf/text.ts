@@ -1,9 +1,7 @@
-import type { Language } from '@tutanak/domain';
+import type { Bilingual } from '@tutanak/domain';
 import { row, stack, type Block, type Pdf } from './blocks.ts';
 import { printable } from './fonts.ts';
 import { COLOURS, TYPE, type TextStyle } from './style.ts';
-
-export type Bilingual = Record<Language, string>;
 
 export function setStyle(pdf: Pdf, { font, size, colour }: TextStyle): Pdf {
   return pdf.font(font, size).fillColor(colour);

@@ -1,11 +1,11 @@
 import { HOUR } from '@tutanak/domain';
 import { INSURER_FAULTS } from '@tutanak/test/insurer-peer';
-import { policyholder } from '@tutanak/test/policyholder';
 import { test } from '@tutanak/test/server-test';
+import { driverWithPolicies } from '@tutanak/test/stages';
 import { expect } from 'vitest';
 
 test('for 12 hours the cache answers in place of the insurer', async ({ world }) => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   ayse.insurerFails();
 
   world.passTime(11.9 * HOUR);
@@ -14,7 +14,7 @@ test('for 12 hours the cache answers in place of the insurer', async ({ world })
 });
 
 test('after 12 hours the insurer is asked again', async ({ world }) => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   ayse.insurerAnswers([{ ...ayse.traffic, premiumKurus: 1_300_000 }]);
 
   world.passTime(12 * HOUR);
@@ -23,7 +23,7 @@ test('after 12 hours the insurer is asked again', async ({ world }) => {
 });
 
 test('a refresh keeps the vehicle current', async ({ world }) => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   const vehicle = { ...ayse.traffic.vehicle, plate: '16YNI16' };
   ayse.insurerAnswers([{ ...ayse.traffic, vehicle }]);
 
@@ -33,7 +33,7 @@ test('a refresh keeps the vehicle current', async ({ world }) => {
 });
 
 test('a refresh drops what the insurer dropped', async ({ world }) => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   ayse.insurerAnswers([ayse.comprehensive]);
 
   expect((await ayse.refresh()).policies).toMatchObject([ayse.comprehensive]);
@@ -65,14 +65,14 @@ test('with nothing cached, an empty reply does not read as no policies', async (
 });
 
 test('a list that is suddenly empty does not erase the cache', async ({ world }) => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   ayse.insurerAnswers([]);
 
   expect(await ayse.refresh()).toEqual({ ...ayse.cached, refreshFailed: true });
 });
 
 test('a list that is still empty 12 hours later is believed', async ({ world }) => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   ayse.insurerAnswers([]);
   await ayse.refresh();
 
@@ -82,7 +82,7 @@ test('a list that is still empty 12 hours later is believed', async ({ world }) 
 });
 
 test('a good answer between two empty ones starts the 12 hours again', async ({ world }) => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   ayse.insurerAnswers([]);
   await ayse.refresh();
   ayse.insurerAnswers([ayse.traffic]);
@@ -105,7 +105,7 @@ test('a user with no policies gets an empty list, and nobody else’s', async ({
 });
 
 test('the 61st forced refresh in an hour is refused', async ({ world }) => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   await Promise.all(Array.from({ length: 60 }, ayse.refresh));
 
   await expect(ayse.refresh()).rejects.toMatchObject({ code: 'rate_limited' });

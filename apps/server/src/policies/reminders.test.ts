@@ -1,10 +1,10 @@
 import { addDays, DAY, hourInIstanbul } from '@tutanak/domain';
-import { policyholder } from '@tutanak/test/policyholder';
 import { test } from '@tutanak/test/server-test';
+import { driverWithPolicies } from '@tutanak/test/stages';
 import { expect } from 'vitest';
 
 test('a refresh keeps the reminder choices', async ({ world }) => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   await ayse.remind(ayse.comprehensive);
 
   const { policies } = await ayse.refresh();
@@ -13,7 +13,7 @@ test('a refresh keeps the reminder choices', async ({ world }) => {
 });
 
 test('a reminder can be turned off again', async ({ world }) => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   await ayse.remind(ayse.traffic);
 
   await ayse.remind(ayse.traffic, false);
@@ -22,7 +22,7 @@ test('a reminder can be turned off again', async ({ world }) => {
 });
 
 test('a reminder follows a changed end date', async ({ world }) => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   await ayse.remind(ayse.traffic);
   const endDate = addDays(ayse.traffic.endDate, 90);
   ayse.insurerAnswers([{ ...ayse.traffic, endDate }]);
@@ -33,7 +33,7 @@ test('a reminder follows a changed end date', async ({ world }) => {
 });
 
 test('a reminder that has gone off is not moved to the next morning', async ({ world }) => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   const { remindAt } = await ayse.remind(ayse.traffic);
 
   world.passTime(3 * DAY);
@@ -42,7 +42,7 @@ test('a reminder that has gone off is not moved to the next morning', async ({ w
 });
 
 test('turning on a reminder that is on changes nothing', async ({ world }) => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   const first = await ayse.remind(ayse.traffic);
 
   world.passTime(3 * DAY);
@@ -51,7 +51,7 @@ test('turning on a reminder that is on changes nothing', async ({ world }) => {
 });
 
 test('a policy that one answer left out comes back with its reminder', async ({ world }) => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   const reminding = await ayse.remind(ayse.traffic);
   ayse.insurerAnswers([ayse.comprehensive]);
   await ayse.refresh();
@@ -62,7 +62,7 @@ test('a policy that one answer left out comes back with its reminder', async ({ 
 });
 
 test('another user’s policy takes no reminder', async ({ world }) => {
-  const { traffic } = await policyholder(world);
+  const { traffic } = await driverWithPolicies(world);
   const burak = await world.signIn('burak');
 
   await expect(

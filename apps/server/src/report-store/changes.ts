@@ -1,6 +1,9 @@
 import {
+  bothConfirmed,
   deriveState,
   fingerprintOf,
+  laterOf,
+  NEWEST_FORMAT,
   timelineUpTo,
   type Outcome,
   type Report,
@@ -23,6 +26,7 @@ const updates = prepared((db) => {
     progress: db
       .update(reports)
       .set({
+        format: placeholderFor(reports.format),
         state: placeholderFor(reports.state),
         timeline: placeholderFor(reports.timeline),
         revision: placeholderFor(reports.revision),
@@ -40,7 +44,7 @@ const updates = prepared((db) => {
 export function recordEdit(services: Services, reportId: string): Report {
   updates(services.db).clearConfirmations.run({ reportId });
   const report = loadReport(services, reportId);
-  return advance(services, { ...report, revision: report.revision + 1 });
+  return advance(services, { ...report, format: NEWEST_FORMAT, revision: report.revision + 1 });
 }
 
 export function recordOutcome(services: Services, reportId: string, outcome: Outcome): Report {
@@ -59,7 +63,7 @@ function advance(services: Services, report: Report): Report {
   const timeline = timelineUpTo(report.timeline, state, updatedAt);
   const advanced = { ...report, state, timeline, updatedAt, version: report.version + 1 };
   updates(services.db).progress.run({ ...advanced, reportId: report.id });
-  keepAgreement(services, report);
+  if (bothConfirmed(report)) keepAgreement(services, report);
   return advanced;
 }
 
@@ -81,9 +85,8 @@ export function updateParty(
 }
 
 function keepAgreement({ db }: Services, report: Report): void {
-  // They agreed at the second confirmation, if there has been one.
-  const [, agreedAt] = report.parties.flatMap(({ confirmedAt }) => confirmedAt ?? []).sort();
-  if (!agreedAt) return;
+  const confirmationTimes = report.parties.map(({ confirmedAt }) => confirmedAt ?? '');
+  const agreedAt = confirmationTimes.reduce(laterOf);
   db.insert(agreements)
     .values({ fingerprint: fingerprintOf(report), reportId: report.id, agreedAt })
     .onConflictDoNothing()

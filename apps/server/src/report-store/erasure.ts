@@ -3,9 +3,8 @@ import { eraseForGood } from '../db/database.ts';
 import { fileErasures } from '../db/schema/erasures.ts';
 import { media } from '../db/schema/media.ts';
 import { reports } from '../db/schema/reports.ts';
-import { eraseMediaFiles } from '../media/partial-files.ts';
 import type { Services } from '../services.ts';
-import { eraseReportFiles } from './files.ts';
+import { eraseMediaFiles, eraseReportFiles } from './files.ts';
 import { reportExists } from './load.ts';
 import { findItem, isItem, type MediaKey } from './media-rows.ts';
 

@@ -1,6 +1,18 @@
+import { createHash } from 'node:crypto';
+import {
+  closeSync,
+  createReadStream,
+  fsyncSync,
+  linkSync,
+  mkdirSync,
+  openSync,
+  rmSync,
+} from 'node:fs';
 import { rm } from 'node:fs/promises';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
+import { MEGABYTE } from '@tutanak/domain';
 import type { Services } from '../services.ts';
+import type { MediaKey } from './media-rows.ts';
 
 export function reportFolder({ settings }: Services, reportId: string): string {
   return join(settings.dataDir, 'reports', reportId);
@@ -12,4 +24,50 @@ export function mediaPath(services: Services, reportId: string, mediaId: string)
 
 export function eraseReportFiles(services: Services, reportId: string): Promise<void> {
   return rm(reportFolder(services, reportId), { recursive: true, force: true });
+}
+
+/** Where an upload grows. Only a file that has passed every check gets the item's own name. */
+export function partialPath(services: Services, { reportId, mediaId }: MediaKey): string {
+  return `${mediaPath(services, reportId, mediaId)}.part`;
+}
+
+/** Gives a new report the same files. Hard links take no room, and outlive each other's erasure. */
+export function linkMediaFiles(
+  services: Services,
+  fromReportId: string,
+  toReportId: string,
+  items: { id: string }[],
+): void {
+  mkdirSync(reportFolder(services, toReportId), { recursive: true });
+  for (const { id } of items) {
+    linkSync(mediaPath(services, fromReportId, id), mediaPath(services, toReportId, id));
+  }
+  syncNames(reportFolder(services, toReportId));
+}
+
+export function eraseMediaFiles(services: Services, key: MediaKey): void {
+  rmSync(partialPath(services, key), { force: true });
+  rmSync(mediaPath(services, key.reportId, key.mediaId), { force: true });
+}
+
+/** A new name survives a power cut only once the folder that lists it has been synced. */
+export function syncNames(folder: string): void {
+  syncFolder(folder);
+  syncFolder(dirname(folder));
+}
+
+function syncFolder(path: string): void {
+  const descriptor = openSync(path, 'r');
+  try {
+    fsyncSync(descriptor);
+  } finally {
+    closeSync(descriptor);
+  }
+}
+
+export async function sha256OfFile(path: string): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const piece of createReadStream(path, { highWaterMark: MEGABYTE }))
+    hash.update(piece as Buffer);
+  return hash.digest('hex');
 }

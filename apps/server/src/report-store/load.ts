@@ -1,4 +1,4 @@
-import { isOpen, type Report, type ReportView, type Role } from '@tutanak/domain';
+import type { Report, ReportView, Role } from '@tutanak/domain';
 import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { prepared } from '../db/database.ts';
 import { media } from '../db/schema/media.ts';
@@ -51,12 +51,6 @@ export function roleOf({ db }: Services, userId: string, reportId: string): Role
 export function viewReport(services: Services, userId: string, reportId: string): ReportView {
   const { role } = requireParty(services, userId, reportId);
   return { ...loadReport(services, reportId), myRole: role };
-}
-
-export function viewOpenReport(services: Services, userId: string, reportId: string): ReportView {
-  const report = viewReport(services, userId, reportId);
-  if (!isOpen(report)) throw new Refusal('report_closed');
-  return report;
 }
 
 /** Checks no access: for the server's own work. A route uses `viewReport`. */

@@ -1,13 +1,6 @@
-import {
-  isOpen,
-  missingToConfirm,
-  missingToSubmit,
-  otherRole,
-  partyOf,
-  type ReportView,
-} from '@tutanak/domain';
+import { hasConfirmed, isOpen, otherRole, type ReportView } from '@tutanak/domain';
 import { transact } from '../db/database.ts';
-import { Refusal } from '../http/refusal.ts';
+import { Refusal, requirePermission } from '../http/refusal.ts';
 import { queueNotice } from '../notices/queue.ts';
 import { recordOutcome, recordProgress, updateParty } from '../report-store/changes.ts';
 import { viewReport } from '../report-store/load.ts';
@@ -23,11 +16,11 @@ export function confirmReport(
   return transact(services.db, () => {
     const report = viewRevision(services, userId, reportId, revision);
     const { myRole } = report;
-    if (partyOf(report, myRole)?.confirmedAt) return report;
-    if (missingToConfirm(report).length > 0) throw new Refusal('report_incomplete');
+    if (hasConfirmed(report, myRole)) return report;
+    requirePermission(report, 'confirm');
 
     updateParty(services, reportId, myRole, { confirmedAt: services.now().toISOString() });
-    if (!partyOf(report, otherRole(myRole))?.confirmedAt) {
+    if (!hasConfirmed(report, otherRole(myRole))) {
       queueNotice(services, 'confirmation_needed', reportId, [otherRole(myRole)]);
     }
     return { ...recordProgress(services, reportId), myRole };
@@ -44,7 +37,7 @@ export function submitReport(
   return transact(services.db, () => {
     const report = viewRevision(services, userId, reportId, revision);
     if (!isOpen(report)) return report;
-    if (missingToSubmit(report).length > 0) throw new Refusal('report_incomplete');
+    requirePermission(report, 'submit');
 
     const submittedAt = services.now().toISOString();
     queueSubmission(services, reportId, submittedAt);

@@ -2,7 +2,7 @@ import { otherRole, type Report, type ReportView } from '@tutanak/domain';
 import { and, eq, isNotNull, ne } from 'drizzle-orm';
 import { transact } from '../db/database.ts';
 import { parties, reports } from '../db/schema/reports.ts';
-import { Refusal } from '../http/refusal.ts';
+import { requirePermission } from '../http/refusal.ts';
 import { requireQuota, spendQuota } from '../quotas/quotas.ts';
 import { userIdOfParty, viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
@@ -13,7 +13,7 @@ import { NEW_REPORTS } from './drafts.ts';
 export function correctReport(services: Services, userId: string, reportId: string): ReportView {
   return transact(services.db, () => {
     const rejected = viewReport(services, userId, reportId);
-    if (rejected.state !== 'rejected') throw new Refusal('not_allowed');
+    requirePermission(rejected, 'correct');
 
     const begun = findCorrection(services, userId, reportId);
     const { id } = begun ?? startCorrection(services, userId, rejected);

@@ -3,25 +3,21 @@ import {
   DAY,
   inviteFrom,
   isInFuture,
+  NEWEST_FORMAT,
+  type NewDraft,
   type Origin,
   type ReportView,
   type Role,
-  type Scene,
 } from '@tutanak/domain';
 import { loadUser } from '../auth/users.ts';
 import { transact } from '../db/database.ts';
 import { parties, reports } from '../db/schema/reports.ts';
-import { Refusal } from '../http/refusal.ts';
+import { Refusal, requirePermission } from '../http/refusal.ts';
 import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
 import { eraseReport } from '../report-store/erasure.ts';
 import { reportExists, viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { freeJoinCode } from './invites.ts';
-
-export interface NewDraft {
-  joinCode: string;
-  scene: Scene;
-}
 
 // Far above any driver's need. It also stops anyone from finding live codes by clashing with them.
 export const NEW_REPORTS: Quota = {
@@ -52,8 +48,7 @@ export function createDraft(
 }
 
 export function deleteDraft(services: Services, userId: string, reportId: string): void {
-  // A draft has one party, so whoever can see it is its creator.
-  if (viewReport(services, userId, reportId).state !== 'draft') throw new Refusal('not_a_draft');
+  requirePermission(viewReport(services, userId, reportId), 'delete');
   transact(services.db, () => eraseReport(services, reportId));
 }
 
@@ -67,6 +62,7 @@ export function insertDraft(
   db.insert(reports)
     .values({
       id,
+      format: NEWEST_FORMAT,
       state: 'draft',
       revision: 1,
       version: 1,

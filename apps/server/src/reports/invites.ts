@@ -3,16 +3,16 @@ import { inviteFrom, isLive, makeJoinCode, type ReportView } from '@tutanak/doma
 import { eq } from 'drizzle-orm';
 import { transact } from '../db/database.ts';
 import { reports } from '../db/schema/reports.ts';
-import { Refusal } from '../http/refusal.ts';
+import { requirePermission } from '../http/refusal.ts';
 import { recordProgress, updateReport } from '../report-store/changes.ts';
-import { viewOpenReport } from '../report-store/load.ts';
+import { viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 
 /** Replaces an expired code. A live one stays, since the other driver may already hold it. */
 export function renewInvite(services: Services, userId: string, reportId: string): ReportView {
   return transact(services.db, () => {
-    const report = viewOpenReport(services, userId, reportId);
-    if (report.parties.length > 1) throw new Refusal('report_full');
+    const report = viewReport(services, userId, reportId);
+    requirePermission(report, 'invite');
     if (isLive(report.invite, services.now())) return report;
     replaceJoinCode(services, reportId);
     return { ...recordProgress(services, reportId), myRole: report.myRole };

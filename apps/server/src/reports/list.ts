@@ -38,6 +38,6 @@ export function listReports({ db }: Services, userId: string): ReportSummary[] {
     .map(({ report, plateA, plateB }) => {
       const first = { role: 'A', section: plateA } as const;
       const drivers = plateB ? [first, { role: 'B', section: plateB } as const] : [first];
-      return summarise({ ...report, parties: drivers });
+      return { ...summarise({ ...report, parties: drivers }), version: report.version };
     });
 }

@@ -1,7 +1,6 @@
 import { DAY } from '@tutanak/domain';
-import { SECTION_A, SECTION_B } from '@tutanak/test/samples';
+import { sampleSignedVersion, SECTION_A, SECTION_B } from '@tutanak/test/samples';
 import { test } from '@tutanak/test/server-test';
-import { sampleSignedVersion } from '@tutanak/test/signing';
 import {
   confirmedReport,
   draftReport,

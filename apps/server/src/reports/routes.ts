@@ -1,10 +1,11 @@
-import type { JoinRequest, PartySection, Scene, SectionWrite } from '@tutanak/domain';
+import type { JoinRequest, NewDraft, PartySection, Scene, SectionWrite } from '@tutanak/domain';
 import type { FastifyInstance } from 'fastify';
+import { reportParams, type ReportParams } from '../http/validation.ts';
 import { loadReport, requireParty } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { confirmReport, submitReport } from './agree.ts';
 import { correctReport } from './correction.ts';
-import { createDraft, deleteDraft, type NewDraft } from './drafts.ts';
+import { createDraft, deleteDraft } from './drafts.ts';
 import { renewInvite } from './invites.ts';
 import { joinReport } from './join.ts';
 import { listReports } from './list.ts';
@@ -12,11 +13,9 @@ import {
   joinRequest,
   newDraft,
   partySection,
-  reportParams,
   revisionRead,
   scene,
   sectionWrite,
-  type ReportParams,
 } from './schemas.ts';
 import { saveParty, saveScene } from './sections.ts';
 import { separateDrivers } from './separation.ts';

@@ -19,12 +19,6 @@ import {
 import Joi from 'joi';
 import { instant, line, oneOf, parsedBy, toJoi, typedText, uuid } from '../http/validation.ts';
 
-export interface ReportParams {
-  reportId: string;
-}
-
-export const reportParams = Joi.object({ reportId: uuid });
-
 export const joinCode = parsedBy(parseJoinCode);
 
 export const coordinates = Joi.object({

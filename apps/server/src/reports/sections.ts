@@ -12,7 +12,7 @@ import {
 import { and, eq, lt, sql } from 'drizzle-orm';
 import { placeholderFor, prepared, transact } from '../db/database.ts';
 import { parties, sectionWrites } from '../db/schema/reports.ts';
-import { Refusal } from '../http/refusal.ts';
+import { Refusal, requirePermission } from '../http/refusal.ts';
 import { recordEdit, updateReport } from '../report-store/changes.ts';
 import { viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
@@ -55,7 +55,7 @@ export function saveScene(
 ): ReportView {
   return transact(services.db, () => {
     const report = viewReport(services, userId, reportId);
-    if (report.myRole !== 'A') throw new Refusal('not_allowed');
+    requirePermission(report, 'editScene');
     if (!admitEdit(services, report, 'scene', write)) return report;
     if (isInFuture(write.value.occurredAt, services.now())) throw new Refusal('time_in_future');
 

@@ -1,20 +1,19 @@
 import { partyOf, type Report, type ReportView } from '@tutanak/domain';
 import { transact } from '../db/database.ts';
 import { parties } from '../db/schema/reports.ts';
-import { Refusal } from '../http/refusal.ts';
+import { requirePermission } from '../http/refusal.ts';
 import { recordEdit } from '../report-store/changes.ts';
 import { eraseMediaItem } from '../report-store/erasure.ts';
-import { isParty, viewOpenReport } from '../report-store/load.ts';
+import { isParty, viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { copyOwnWork } from './copies.ts';
 import { replaceJoinCode } from './invites.ts';
 
 /** A removes B, or B leaves. Gives the report that the caller is left with. */
 export function separateDrivers(services: Services, userId: string, reportId: string): ReportView {
-  const report = viewOpenReport(services, userId, reportId);
-  // Both signers must keep their way to the signed version. They can still withdraw.
-  if (report.signing) throw new Refusal('report_signed');
+  const report = viewReport(services, userId, reportId);
   if (!partyOf(report, 'B')) return report;
+  requirePermission(report, 'separate');
 
   const leftWith = transact(services.db, () => {
     const reportOfB = moveOutSecondDriver(services, report);

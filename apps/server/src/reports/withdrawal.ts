@@ -1,6 +1,6 @@
-import { isOpen, type ReportView } from '@tutanak/domain';
+import type { ReportView } from '@tutanak/domain';
 import { transact } from '../db/database.ts';
-import { Refusal } from '../http/refusal.ts';
+import { requirePermission } from '../http/refusal.ts';
 import { recordOutcome } from '../report-store/changes.ts';
 import { viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
@@ -11,7 +11,7 @@ export function withdrawReport(services: Services, userId: string, reportId: str
     const report = viewReport(services, userId, reportId);
     const { myRole } = report;
     if (report.state === 'withdrawn') return report;
-    if (!isOpen(report)) throw new Refusal('report_closed');
+    requirePermission(report, 'withdraw');
 
     return { ...recordOutcome(services, reportId, { kind: 'withdrawn', by: myRole }), myRole };
   });

@@ -1,6 +1,6 @@
 import { partyOf } from '@tutanak/domain';
+import { sampleSignedVersion } from '@tutanak/test/samples';
 import { test } from '@tutanak/test/server-test';
-import { sampleSignedVersion } from '@tutanak/test/signing';
 import { draftReport, signedReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
 

@@ -1,6 +1,6 @@
 import type { SignedVersionWrite } from '@tutanak/domain';
 import type { FastifyInstance } from 'fastify';
-import { reportParams, type ReportParams } from '../reports/schemas.ts';
+import { reportParams, type ReportParams } from '../http/validation.ts';
 import type { Services } from '../services.ts';
 import { claimReport } from './claim.ts';
 import { signedVersionWrite } from './schemas.ts';

@@ -1,4 +1,5 @@
 import {
+  CONTENT_FORMATS,
   MAX_SIGNATURE_POINTS,
   MEDIA_LIMITS,
   parseFullName,
@@ -28,6 +29,7 @@ const mediaItem = mediaFacts.keys({ id: uuid, role: oneOf(['A']) });
 
 const content = Joi.object({
   id: uuid,
+  format: Joi.valid(...CONTENT_FORMATS),
   scene,
   parties: Joi.array().ordered(party('A', Joi.string()), party('B', parsedBy(parseFullName))),
   media: Joi.array()

@@ -1,7 +1,6 @@
 import { fingerprintOf, partyOf } from '@tutanak/domain';
-import { SECTION_A, SECTION_B } from '@tutanak/test/samples';
+import { sampleSignedVersion, SECTION_A, SECTION_B } from '@tutanak/test/samples';
 import { test } from '@tutanak/test/server-test';
-import { sampleSignedVersion } from '@tutanak/test/signing';
 import { completedReport, draftReport, signedReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
 

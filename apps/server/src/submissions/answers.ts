@@ -6,8 +6,7 @@ import type { SubmissionAnswer } from '../insurer/insurer-client.ts';
 import { queueNotice } from '../notices/queue.ts';
 import { recordOutcome } from '../report-store/changes.ts';
 import type { Services } from '../services.ts';
-
-type QueuedSubmission = typeof submissions.$inferSelect;
+import type { QueuedSubmission } from './queue.ts';
 
 /** The insurer's answer to a delivery. Only the first one counts. */
 export function recordAnswer(

@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { MINUTE } from '@tutanak/domain';
 import { test } from '@tutanak/test/server-test';
 import { confirmedReport, submittedReport } from '@tutanak/test/stages';
@@ -53,4 +54,14 @@ test('a permanent refusal reaches the drivers as a rejection', async ({ world, i
     state: 'rejected',
     outcome: { verdict: { reason } },
   });
+});
+
+test('every key that the insurer gets is on the insurer’s page', async ({ world }) => {
+  const { report } = await submittedReport(world);
+  const { pdf, ...received } = world.services.insurer.submissions.get(report.id);
+  const [party] = received.parties;
+
+  const page = readFileSync('docs/insurer.md', 'utf8');
+  const keys = [received, received.scene, party, party.section].flatMap(Object.keys);
+  expect(keys.filter((key) => !new RegExp(`["\`]${key}["\`]`).test(page))).toEqual([]);
 });

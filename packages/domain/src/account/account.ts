@@ -1,8 +1,5 @@
 import type { Instant } from '../time.ts';
 
-export const LANGUAGES = ['tr', 'en'] as const;
-export type Language = (typeof LANGUAGES)[number];
-
 export interface Account {
   id: string;
   fullName: string;

@@ -1,4 +1,4 @@
-import type { Language } from './account.ts';
+import type { Language } from '../wording.ts';
 
 export const PUSH_TOPICS = ['confirmation', 'insurer'] as const;
 export type PushTopic = (typeof PUSH_TOPICS)[number];
@@ -20,4 +20,6 @@ export type ProfileChange = Partial<Pick<Profile, 'language' | 'pushTopics'>>;
 export interface ServiceInfo {
   support: { phone: string; email: string };
   retentionYears: number;
+  /** Where the app is updated. The App Store's address comes with publishing it. */
+  stores: { ios: string | null; android: string };
 }

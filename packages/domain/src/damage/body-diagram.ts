@@ -1,5 +1,5 @@
-import type { Language } from '../account/account.ts';
 import { circle, group, path, type Drawing, type Point, type Shape } from '../sketch/drawing.ts';
+import { inLanguage, type Language } from '../wording.ts';
 import { PANELS, type Panel } from './panels.ts';
 import { DAMAGE_WORDING } from './wording.ts';
 
@@ -77,7 +77,7 @@ const SCREENS =
 
 /** Each replaced panel is filled and carries its place in `replaced`, counted from 1. */
 export function bodyDiagram(replaced: Panel[], language: Language): Drawing {
-  const { side } = DAMAGE_WORDING[language];
+  const { side } = inLanguage(DAMAGE_WORDING, language);
   const shapes = [
     ...PANELS.flatMap((panel) => drawPanel(PANEL_SHAPES[panel], replaced.indexOf(panel))),
     path(SCREENS, { fill: GLASS }),

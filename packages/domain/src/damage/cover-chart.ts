@@ -1,6 +1,6 @@
-import type { Language } from '../account/account.ts';
 import { circle, path, type Drawing, type Shape } from '../sketch/drawing.ts';
 import { daysBetween, type Day } from '../time.ts';
+import { inLanguage, type Language } from '../wording.ts';
 import { coverGaps, recordedRange, type AnsweredQuery, type DayRange } from './cover.ts';
 import { DAMAGE_WORDING } from './wording.ts';
 
@@ -50,7 +50,7 @@ export function coverChart(query: AnsweredQuery, language: Language): Drawing {
 }
 
 function drawKey(language: Language): Shape[] {
-  const { chartKey } = DAMAGE_WORDING[language];
+  const { chartKey } = inLanguage(DAMAGE_WORDING, language);
   return (['covered', 'gap', 'event'] as const).flatMap((mark, index): Shape[] => {
     const x = (SIZE.width / 3) * (index + 0.5);
     const fill = COVER_COLOURS[mark];

@@ -1,8 +1,8 @@
-import type { Language } from '../account/account.ts';
 import { formatPlate } from '../input/plate.ts';
 import { formatMoney } from '../money.ts';
 import { INSURERS } from '../policy/insurers.ts';
 import { formatDay } from '../time.ts';
+import { inLanguage, type Language } from '../wording.ts';
 import { coverGaps, type AnsweredQuery, type CoverEntry, type DayRange } from './cover.ts';
 import type { DecodedChassis } from './damage-query.ts';
 import type { DamageSubject } from './damage-record.ts';
@@ -21,7 +21,7 @@ export function summaryFacts(
   query: AnsweredQuery,
   language: Language,
 ): { headline: Figure[]; details: Figure[] } {
-  const words = DAMAGE_WORDING[language];
+  const words = inLanguage(DAMAGE_WORDING, language);
   const { eventCount, totalKurus, eventsWithoutAmount } = summariseDamage(query.result);
   const { panels, others } = sortParts(query.result.replacedParts);
   const unreported = { label: words.eventsWithoutAmount, value: String(eventsWithoutAmount) };
@@ -50,12 +50,12 @@ export function decodedLabel(decoded: DecodedChassis | null): string {
 export function amountLabel(amountKurus: number | null, language: Language): string {
   return isReportedAmount(amountKurus)
     ? formatMoney(amountKurus)
-    : DAMAGE_WORDING[language].noAmount;
+    : DAMAGE_WORDING.noAmount[language];
 }
 
 /** A type that we have no word for is shown in the insurer's words. */
 export function eventLabel(type: string, language: Language): string {
-  const words = DAMAGE_WORDING[language];
+  const words = inLanguage(DAMAGE_WORDING, language);
   const kind = eventKind(type);
   if (kind) return words.eventKind[kind];
   const spaced = type.replace(/_/g, ' ').trim();
@@ -63,7 +63,7 @@ export function eventLabel(type: string, language: Language): string {
 }
 
 export function coverLabel(entry: CoverEntry, language: Language): string {
-  const words = DAMAGE_WORDING[language];
+  const words = inLanguage(DAMAGE_WORDING, language);
   if (entry.kind === 'gap') return words.gap;
   const insurer = INSURERS.find(({ code }) => code === entry.insurerCode);
   const insurerName = insurer?.name ?? `${words.insurerCode} ${entry.insurerCode}`;

@@ -5,7 +5,7 @@ import { DAMAGE_WORDING } from './wording.ts';
 test.each(['tr', 'en'])(
   'every panel is known by its own name in %s, in capitals too',
   (language) => {
-    const names = PANELS.map((panel) => DAMAGE_WORDING[language].panel[panel]);
+    const names = PANELS.map((panel) => DAMAGE_WORDING.panel[panel][language]);
     const capitals = names.map((name) => name.toLocaleUpperCase('tr'));
 
     expect(sortParts(names).panels).toEqual(PANELS);

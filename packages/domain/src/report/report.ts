@@ -8,6 +8,10 @@ import type { ReportState, TimelineEntry } from './state.ts';
 /** A submission undelivered for this long is reported to both drivers and to the operator. */
 export const SUBMISSION_OVERDUE_AFTER = HOUR;
 
+export const CONTENT_FORMATS = [1] as const;
+export type ContentFormat = (typeof CONTENT_FORMATS)[number];
+export const NEWEST_FORMAT: ContentFormat = 1;
+
 export const FAULT_SHARES = [0, 50, 100] as const;
 type FaultShare = (typeof FAULT_SHARES)[number];
 
@@ -52,6 +56,8 @@ export interface Origin {
 
 export interface Report {
   id: string;
+  /** Says what its fingerprint covers. Only an edit moves a report to the newest format. */
+  format: ContentFormat;
   state: ReportState;
   /** Rises with each change of content. A confirmation names the revision that was read. */
   revision: number;
@@ -81,6 +87,12 @@ export interface SectionWrite<Section> {
   value: Section;
 }
 
+/** What a phone sends to bring a report into being. */
+export interface NewDraft {
+  joinCode: string;
+  scene: Scene;
+}
+
 export interface ReportSummary extends Pick<
   Report,
   'id' | 'state' | 'version' | 'origin' | 'createdAt'
@@ -90,19 +102,19 @@ export interface ReportSummary extends Pick<
   vehicles: { role: Role; plate: string; foreignPlate: boolean }[];
 }
 
-type Summarised = Pick<Report, 'id' | 'state' | 'version' | 'origin' | 'createdAt' | 'scene'> & {
+type Summarised = Pick<Report, 'id' | 'state' | 'origin' | 'createdAt' | 'scene'> & {
   parties: { role: Role; section: Pick<PartySection, 'plate' | 'foreignPlate'> }[];
 };
 
-export function summarise(report: Summarised): ReportSummary {
-  const { id, state, version, origin, createdAt, scene, parties } = report;
+export function summarise(report: Summarised): Omit<ReportSummary, 'version'> {
+  const { id, state, origin, createdAt, scene, parties } = report;
   const vehicles = parties.map(({ role, section: { plate, foreignPlate } }) => ({
     role,
     plate,
     foreignPlate,
   }));
   const place = describePlace(scene);
-  return { id, state, version, origin, createdAt, occurredAt: scene.occurredAt, place, vehicles };
+  return { id, state, origin, createdAt, occurredAt: scene.occurredAt, place, vehicles };
 }
 
 export function partyOf<Entry extends { role: Role }>(
@@ -114,6 +126,14 @@ export function partyOf<Entry extends { role: Role }>(
 
 export function isOpen(report: Pick<Report, 'outcome'>): boolean {
   return report.outcome.kind === 'open';
+}
+
+export function hasConfirmed(report: Pick<Report, 'parties'>, role: Role): boolean {
+  return Boolean(partyOf(report, role)?.confirmedAt);
+}
+
+export function bothConfirmed(report: Pick<Report, 'parties'>): boolean {
+  return hasConfirmed(report, 'A') && hasConfirmed(report, 'B');
 }
 
 export function insurerRefOf({ outcome }: Pick<Report, 'outcome'>): string | null {

@@ -1,6 +1,7 @@
 import type { Parsed } from '../input/parsed.ts';
 import type { Instant } from '../time.ts';
-import { contentOf, fingerprintOf, type ReportContent } from './fingerprint.ts';
+import { contentOf, type ReportContent } from './content.ts';
+import { fingerprintOf } from './fingerprint.ts';
 import { missingToConfirm, type Missing } from './missing.ts';
 import type { Role } from './party.ts';
 

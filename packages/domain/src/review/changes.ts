@@ -1,4 +1,5 @@
-import { isSame, type ReportContent } from '../report/fingerprint.ts';
+import { isSame } from '../json.ts';
+import type { ReportContent } from '../report/content.ts';
 import { MEDIA_KINDS, type MediaKind } from '../report/media.ts';
 import { BLANK_SECTION, ROLES, type PartySection, type Role } from '../report/party.ts';
 import { partyOf } from '../report/report.ts';

@@ -1,4 +1,4 @@
-import { isSame } from '../report/fingerprint.ts';
+import { isSame } from '../json.ts';
 import type { PartySection, Role } from '../report/party.ts';
 import type { Party } from '../report/report.ts';
 import type { Scene } from '../report/scene.ts';

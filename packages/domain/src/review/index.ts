@@ -1,3 +1,2 @@
 export * from './changes.ts';
 export * from './doubts.ts';
-export * from '../report/missing.ts';

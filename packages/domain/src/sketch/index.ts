@@ -1,6 +1,5 @@
 export * from './car.ts';
 export * from './drawing.ts';
-export * from '../report/placement.ts';
 export * from './qr.ts';
 export * from './scenario-draft.ts';
 export * from './scenario-wording.ts';

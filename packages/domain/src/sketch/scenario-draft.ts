@@ -1,5 +1,4 @@
-import { LANGUAGES, type Language } from '../account/account.ts';
-import { isSame } from '../report/fingerprint.ts';
+import { isSame } from '../json.ts';
 import { otherRole, type PartySection, type Role } from '../report/party.ts';
 import {
   SCENARIO_CARS,
@@ -9,6 +8,7 @@ import {
   type ScenarioChoice,
   type ScenarioId,
 } from '../report/placement.ts';
+import { LANGUAGES, type Language } from '../wording.ts';
 import { ROLE_COLOURS, zonesAt } from './car.ts';
 import { group, turned, type Drawing } from './drawing.ts';
 import { scenarioStatement } from './scenario-wording.ts';

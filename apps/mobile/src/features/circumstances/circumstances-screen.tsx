@@ -6,8 +6,8 @@ import { SectionField } from '../../parts/fields/section-field.tsx';
 import { StepScreen, useChecked } from '../../parts/report/step-screen.tsx';
 import { useDocument, useEditor } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
-import { ownSection } from '../../reports/document.ts';
 import { withPartyEdit } from '../../reports/edits.ts';
+import { ownSection } from '../../reports/shown-report.ts';
 import { Card, Choice, FieldError, List, Section, toggled } from '../../ui/index.ts';
 import { Witnesses } from './witnesses.tsx';
 

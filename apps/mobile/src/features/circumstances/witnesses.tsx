@@ -3,8 +3,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDocument, useEditor } from '../../parts/report/use-report.ts';
-import { ownSection } from '../../reports/document.ts';
 import { withPartyEdit } from '../../reports/edits.ts';
+import { ownSection } from '../../reports/shown-report.ts';
 import { Button, Column, Fold, Inline, Text, TextField } from '../../ui/index.ts';
 
 const NOBODY: Witness = { name: '', phone: '', address: '' };

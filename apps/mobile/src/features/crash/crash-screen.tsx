@@ -6,7 +6,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useRuntime } from '../../session/runtime.ts';
 import { Button, EmptyState, SPACE, Text, useAnnouncement, useColours } from '../../ui/index.ts';
-import { useCrashSending } from './use-crash-sending.ts';
 
 /** Takes the place of the root layout and its providers. `retry` mounts them afresh, at Home. */
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
@@ -15,7 +14,6 @@ export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactNode {
   const colours = useColours();
   const { top, bottom } = useSafeAreaInsets();
   useEffect(() => crashes.record(error), [crashes, error]);
-  useCrashSending();
   useAnnouncement(t('crash.title'));
 
   return (

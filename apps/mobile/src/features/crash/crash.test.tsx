@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { phone, world } from '@tutanak/test/app';
+import { draftReport } from '@tutanak/test/stages';
 
 async function reportedCrashes() {
   const { reports } = world.services.monitor;
@@ -52,4 +53,26 @@ test('an identity number in an error is not even stored', async () => {
 
   expect(phone.device.stored.get('crashes')).toContain('Cannot read [redacted]');
   expect(phone.device.stored.get('crashes')).not.toContain('11111111110');
+});
+
+async function syncWithBug() {
+  const { report } = await draftReport(world);
+  await phone.signIn('ayse', `/reports/${report.id}`);
+  await screen.findByText('Your steps');
+  const { api, syncLoop } = phone.session;
+  api.readReportIfChanged = () => undefined.version;
+  await syncLoop.run();
+  await syncLoop.run();
+}
+
+test('a bug in the sync loop is reported, once', async () => {
+  await syncWithBug();
+
+  expect(await reportedCrashes()).toEqual([expect.stringContaining('version')]);
+});
+
+test('a bug in the sync loop is not blamed on the server', async () => {
+  await syncWithBug();
+
+  expect(await screen.findByText(/The app ran into a problem/)).toBeVisible();
 });

@@ -6,10 +6,12 @@ import { OptionalFields } from '../../parts/fields/optional-fields.tsx';
 import { SectionField } from '../../parts/fields/section-field.tsx';
 import { useVehicleChoices, VehiclePicker } from '../../parts/fields/vehicle-picker.tsx';
 import { StepScreen, useChecked } from '../../parts/report/step-screen.tsx';
-import { useDocument, useEditor } from '../../parts/report/use-report.ts';
+import { useDocument, useEditor, useReportId } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
-import { isLent, ownSection, shownReport } from '../../reports/document.ts';
+import { chooseVehicle } from '../../reports/commands/start.ts';
+import { isLent } from '../../reports/document.ts';
 import { withForeignPlate, withPartyEdit } from '../../reports/edits.ts';
+import { ownSection, shownReport } from '../../reports/shown-report.ts';
 import { useSession } from '../../session/use-session.ts';
 import { Card, Choice, List, Section } from '../../ui/index.ts';
 import { InsurerField } from './insurer-field.tsx';
@@ -92,7 +94,8 @@ function LicenceClass(): ReactNode {
 }
 
 function KnownVehicles(): ReactNode {
-  const { edit } = useEditor();
+  const session = useSession();
+  const id = useReportId();
   const day = useDocument((document) => dayInIstanbul(shownReport(document).scene.occurredAt));
   const vehicles = useVehicleChoices(day);
   const picked = useDocument((document) =>
@@ -103,7 +106,7 @@ function KnownVehicles(): ReactNode {
       vehicles={vehicles}
       day={day}
       picked={picked}
-      onPick={(vehicle) => edit((document) => withPartyEdit(document, vehicle))}
+      onPick={(vehicle) => chooseVehicle(session, id, vehicle)}
     />
   );
 }

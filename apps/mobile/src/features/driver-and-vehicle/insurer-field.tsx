@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChecked } from '../../parts/report/step-screen.tsx';
 import { useDocument, useReportId } from '../../parts/report/use-report.ts';
-import { ownSection } from '../../reports/document.ts';
+import { ownSection } from '../../reports/shown-report.ts';
 import {
   Column,
   FIELD_BOX,
@@ -21,7 +21,7 @@ export function InsurerField(): ReactNode {
   const colours = useColours();
   const reportId = useReportId();
   const name = useDocument((document) => ownSection(document).insurerName);
-  const error = useChecked() && name === '' ? t('fault.required') : null;
+  const error = useChecked() && name === '' ? t('mistake.required') : null;
   return (
     <Column gap="xs">
       <Text variant="label" aria-hidden>

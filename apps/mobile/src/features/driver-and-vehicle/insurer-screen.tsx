@@ -6,8 +6,8 @@ import { useTranslation } from 'react-i18next';
 import { SectionField } from '../../parts/fields/section-field.tsx';
 import { useDocument, useEditor } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
-import { ownSection } from '../../reports/document.ts';
 import { withPartyEdit, withTyping } from '../../reports/edits.ts';
+import { ownSection } from '../../reports/shown-report.ts';
 import { Button, Card, Choice, List, Row, Screen, TextField } from '../../ui/index.ts';
 
 export const InsurerScreen = withReport(InsurerPicker, { editing: true });

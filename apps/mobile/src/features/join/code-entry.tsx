@@ -49,7 +49,7 @@ export function CodeEntry({ refused }: { refused: Refused }): ReactNode {
         label={t('join.code')}
         value={typed}
         onChangeText={setTyped}
-        error={checked && !code.ok ? t(`fault.${code.reason}`) : null}
+        error={checked && !code.ok ? t(`mistake.${code.reason}`) : null}
         autoCapitalize="characters"
         autoCorrect={false}
         returnKeyType="join"

@@ -1,9 +1,10 @@
-import { formatInstant, isLive, joinLink, type ReportView } from '@tutanak/domain';
+import { formatInstant, isLive, joinLink } from '@tutanak/domain';
 import Share from 'lucide-react-native/icons/share-2';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReport, useReportId } from '../../parts/report/use-report.ts';
+import { renewInvite } from '../../reports/commands/start.ts';
 import { useRuntime } from '../../session/runtime.ts';
 import { useSession } from '../../session/use-session.ts';
 import {
@@ -57,11 +58,9 @@ export function InviteCode(): ReactNode {
 
 function Expired(): ReactNode {
   const { t } = useTranslation();
-  const { api, reportSync } = useSession();
+  const session = useSession();
   const id = useReportId();
-  const renew = useAction(() =>
-    reportSync.act(id, () => api.send<ReportView>('POST', `/v1/reports/${id}/invite`)),
-  );
+  const renew = useAction(() => renewInvite(session, id));
   return (
     <>
       <EmptyState tone="warning" icon={TimerOff} title={t('invite.expired')} />

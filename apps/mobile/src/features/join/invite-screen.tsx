@@ -8,9 +8,9 @@ import { SignedVersionCard } from '../../parts/one-phone/signed-version-card.tsx
 import { useContinue } from '../../parts/report/navigation.ts';
 import { SyncNotice } from '../../parts/report/sync-notice.tsx';
 import { useReport } from '../../parts/report/use-report.ts';
+import { useSeparation } from '../../parts/report/use-separation.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
 import { Button, EmptyState, FailureNotice, Screen } from '../../ui/index.ts';
-import { useSeparation } from '../overview/use-separation.ts';
 import { InviteCode } from './invite-code.tsx';
 
 export const InviteScreen = withReport(InviteStep, { editing: true });

@@ -1,15 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { newId } from '../../device/new-id.ts';
-import { useEditor } from '../../parts/report/use-report.ts';
+import { useReportId } from '../../parts/report/use-report.ts';
 import { useAsk } from '../../parts/use-ask.ts';
-import { isInReport, type Entry } from '../../reports/entries.ts';
-import {
-  withMediaDeleted,
-  withMediaDropped,
-  withMediaOffered,
-  withTransfer,
-} from '../../reports/own-media.ts';
-import { useDevice } from '../../session/runtime.ts';
+import { deleteFile, dropFile, retryFile, swapFile } from '../../reports/commands/media.ts';
+import type { Entry } from '../../reports/entries.ts';
+import { useSession } from '../../session/use-session.ts';
 
 interface MediaActions {
   /** Sends a file that failed or was left out. */
@@ -22,33 +16,22 @@ interface MediaActions {
 
 export function useMediaActions(): MediaActions {
   const { t } = useTranslation();
-  const device = useDevice();
+  const session = useSession();
   const ask = useAsk();
-  const { edit } = useEditor();
+  const id = useReportId();
 
   return {
-    retry(entry) {
-      edit((document) =>
-        isInReport(entry)
-          ? withTransfer(document, entry.item.id, { kind: 'sending', upload: null })
-          : withMediaOffered(document, entry.item.id, newId(device)),
-      );
+    retry: (entry) => retryFile(session, id, entry),
+    swap: (entry, replaced) => swapFile(session, id, entry, replaced),
+    async drop(entry) {
+      const agreed = await ask(t('media.drop', { returnObjects: true }));
+      if (agreed) dropFile(session, id, entry);
+      return agreed;
     },
-    swap({ item }, replaced) {
-      edit((document) =>
-        withMediaOffered(withMediaDropped(document, replaced.item.id), item.id, newId(device)),
-      );
-    },
-    async drop({ item }) {
-      if (!(await ask(t('media.drop', { returnObjects: true })))) return false;
-      edit((document) => withMediaDropped(document, item.id));
-      return true;
-    },
-    async erase({ item, path }) {
-      if (!(await ask(t('media.delete', { returnObjects: true })))) return false;
-      edit((document) => withMediaDeleted(document, item.id));
-      if (path !== null) device.files.erase(path);
-      return true;
+    async erase(entry) {
+      const agreed = await ask(t('media.delete', { returnObjects: true }));
+      if (agreed) deleteFile(session, id, entry);
+      return agreed;
     },
   };
 }

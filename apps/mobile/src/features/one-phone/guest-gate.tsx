@@ -28,10 +28,7 @@ interface GuestGateProps {
  * through, whether the way here was Back, a link, a notification or a restart.
  */
 export function GuestGate({ route, children }: GuestGateProps): ReactNode {
-  const lentId = useStore(
-    useSession().reports.index,
-    (index) => index.find(({ lent }) => lent)?.id,
-  );
+  const lentId = useStore(useSession().reports.list, (index) => index.find(({ lent }) => lent)?.id);
   const isGuestPage = GUEST_PAGES.includes(route.name) && route.params?.reportId === lentId;
   if (!lentId || isGuestPage || route.name === 'emergency') return children;
   return (

@@ -69,7 +69,7 @@ function NameField(): ReactNode {
       label={t('identity.fullName')}
       value={typed}
       onChangeText={type}
-      error={checked && !name.ok ? t(`fault.${name.reason}`) : null}
+      error={checked && !name.ok ? t(`mistake.${name.reason}`) : null}
       autoCapitalize="words"
       autoComplete="off"
       autoCorrect={false}
@@ -115,7 +115,7 @@ function NumberField({ idKind }: Pick<Guest, 'idKind'>): ReactNode {
         label={t(`identity.${idKind}`)}
         value={typed}
         onChangeText={type}
-        error={checked && !saved && !number.ok ? t(`fault.${number.reason}`) : null}
+        error={checked && !saved && !number.ok ? t(`mistake.${number.reason}`) : null}
         hint={
           saved && typed === ''
             ? t('identity.saved', { number: saved })

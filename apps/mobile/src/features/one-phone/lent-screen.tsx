@@ -7,9 +7,11 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openStep } from '../../parts/report/navigation.ts';
 import { useDocument, useEditor, useReportId } from '../../parts/report/use-report.ts';
-import { guestProgress, withHolder } from '../../reports/handover.ts';
+import { takeBack } from '../../reports/commands/one-phone.ts';
+import { guestProgress } from '../../reports/handover.ts';
 import { nextStep } from '../../reports/steps.ts';
 import { useDevice } from '../../session/runtime.ts';
+import { useSession } from '../../session/use-session.ts';
 import { Button, EmptyState, FailureNotice, Screen } from '../../ui/index.ts';
 import { useAction } from '../../ui/use-action.ts';
 
@@ -28,14 +30,15 @@ export const LentScreen = memo(Lent);
 function Lent(): ReactNode {
   const { t } = useTranslation();
   const { screenLock } = useDevice();
-  const { current, edit } = useEditor();
+  const session = useSession();
+  const { current } = useEditor();
   const reportId = useReportId();
   const progress = useDocument(guestProgress);
   const signed = progress === 'signed';
 
-  const takeBack = useAction(async () => {
+  const unlock = useAction(async () => {
     if (!(await screenLock.isOwner(t('lent.unlock')))) return;
-    edit((document) => withHolder(document, 'A'));
+    takeBack(session, reportId);
     router.push(`/reports/${reportId}`);
     openStep(reportId, 'review');
   });
@@ -49,14 +52,14 @@ function Lent(): ReactNode {
       title={t('report.title')}
       footer={
         <>
-          <FailureNotice failure={takeBack.failure} />
+          <FailureNotice failure={unlock.failure} />
           {signed && <Button kind="plain" label={t('lent.signed.open')} onPress={openOwnPart} />}
           <Button
             kind={signed ? 'primary' : 'plain'}
             icon={LockKeyhole}
             label={t('lent.takeBack')}
-            busy={takeBack.busy}
-            onPress={takeBack.run}
+            busy={unlock.busy}
+            onPress={unlock.run}
           />
           {!signed && <Button label={t(`lent.${progress}.open`)} onPress={openOwnPart} />}
         </>

@@ -6,9 +6,9 @@ import { OnePhonePlan } from '../../parts/one-phone/one-phone-plan.tsx';
 import { useContinue } from '../../parts/report/navigation.ts';
 import { useDocument, useEditor, useReport } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
+import { missingToAgree } from '../../reports/agreement.ts';
 import { withHandover } from '../../reports/handover.ts';
 import { Button, Screen } from '../../ui/index.ts';
-import { lacking } from '../review/lacking.ts';
 
 export const OnePhoneScreen = withReport(OnePhone, { editing: true });
 
@@ -18,7 +18,7 @@ function OnePhone(): ReactNode {
   const { id, signing } = useReport();
   const goOn = useContinue('invite');
   const ownPartDone = useDocument((document) =>
-    lacking(withHandover(document)).every(({ role }) => role === 'B'),
+    missingToAgree(withHandover(document)).every(({ role }) => role === 'B'),
   );
 
   function begin(): void {

@@ -3,10 +3,11 @@ import { router, Stack, useLocalSearchParams } from 'expo-router';
 import FilePen from 'lucide-react-native/icons/file-pen';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useEditor, useReport } from '../../parts/report/use-report.ts';
+import { useReport } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
-import { withSignature } from '../../reports/handover.ts';
+import { signReport } from '../../reports/commands/one-phone.ts';
 import { useDevice } from '../../session/runtime.ts';
+import { useSession } from '../../session/use-session.ts';
 import { Button, EmptyState, FieldError, Screen, Section } from '../../ui/index.ts';
 import { SignaturePad } from './signature-pad.tsx';
 
@@ -20,7 +21,7 @@ function SignWhatWasRead(): ReactNode {
   const { t } = useTranslation();
   const { read } = useLocalSearchParams<{ read?: string }>();
   const report = useReport();
-  if (read === fingerprintOf(report)) return <Sign key={report.myRole} />;
+  if (read === fingerprintOf(report)) return <Sign key={report.holderRole} />;
   return (
     <Screen
       title={t('signature.title')}
@@ -44,7 +45,7 @@ function SignWhatWasRead(): ReactNode {
 function Sign(): ReactNode {
   const { t } = useTranslation();
   const { haptics } = useDevice();
-  const { edit } = useEditor();
+  const session = useSession();
   const report = useReport();
   const [signature, setSignature] = useState<Signature>([]);
   const [checked, setChecked] = useState(false);
@@ -52,9 +53,9 @@ function Sign(): ReactNode {
 
   function sign(): void {
     if (!isDrawn) return setChecked(true);
-    edit((document) => withSignature(document, signature, new Date()));
+    signReport(session, report.id, signature);
     haptics.success();
-    if (report.myRole === 'B') return router.dismissTo('/');
+    if (report.holderRole === 'B') return router.dismissTo('/');
     router.dismissTo(`/reports/${report.id}`);
     router.push(`/reports/${report.id}/receipt`);
   }
@@ -67,7 +68,7 @@ function Sign(): ReactNode {
       {/* A stroke to the right must not be taken for swiping back. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
       <Section
-        title={t('signature.heading', { name: partyOf(report, report.myRole)?.fullName })}
+        title={t('signature.heading', { name: partyOf(report, report.holderRole)?.fullName })}
         hint={t('signature.meaning')}
       >
         <SignaturePad signature={signature} onChange={setSignature} />

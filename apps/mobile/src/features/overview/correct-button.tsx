@@ -1,21 +1,19 @@
-import type { ReportView } from '@tutanak/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReportId } from '../../parts/report/use-report.ts';
+import { correctReport } from '../../reports/commands/start.ts';
 import { useSession } from '../../session/use-session.ts';
 import { Button, FailureNotice } from '../../ui/index.ts';
 import { useAction } from '../../ui/use-action.ts';
 
 export function CorrectButton(): ReactNode {
   const { t } = useTranslation();
-  const { api, reports } = useSession();
+  const session = useSession();
   const rejectedId = useReportId();
 
   const correct = useAction(async () => {
-    const copy = await api.send<ReportView>('POST', `/v1/reports/${rejectedId}/correction`);
-    reports.adopt(copy);
-    router.replace(`/reports/${copy.id}`);
+    router.replace(`/reports/${await correctReport(session, rejectedId)}`);
   });
 
   return (

@@ -1,4 +1,3 @@
-import { isOpen } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionField } from '../../parts/fields/section-field.tsx';
@@ -8,6 +7,7 @@ import { SyncNotice } from '../../parts/report/sync-notice.tsx';
 import { useDocument, useReportId } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
 import { CallEmergencyButton } from '../../parts/safety/call-emergency-button.tsx';
+import { isClosed } from '../../reports/document.ts';
 import type { Step } from '../../reports/steps.ts';
 import { Card, List, Row, Screen, Section } from '../../ui/index.ts';
 
@@ -18,7 +18,7 @@ export const OneSidedScreen = withReport(OneSided);
 function OneSided(): ReactNode {
   const { t } = useTranslation();
   const reportId = useReportId();
-  const open = useDocument(({ server }) => isOpen(server));
+  const open = !useDocument(isClosed);
   return (
     <Screen title={t('oneSided.title')} footer={<SharePdfButton pdf="oneSided" kind="primary" />}>
       <Card>

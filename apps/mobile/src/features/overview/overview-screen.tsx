@@ -1,4 +1,4 @@
-import { describePlace, formatInstant, isOpen, summarise } from '@tutanak/domain';
+import { describePlace, formatInstant, isOpen, may, summarise } from '@tutanak/domain';
 import { router } from 'expo-router';
 import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactNode } from 'react';
@@ -76,7 +76,7 @@ function MainButton(): ReactNode {
   const { t } = useTranslation();
   const { current } = useEditor();
   const report = useReport();
-  if (report.state === 'rejected') return <CorrectButton />;
+  if (may(report, 'correct')) return <CorrectButton />;
   if (!isOpen(report)) return <SharePdfButton pdf="report" kind="primary" />;
   return (
     <Button

@@ -6,16 +6,16 @@ import {
   isOpen,
   otherRole,
   partyOf,
-  type ReportView,
 } from '@tutanak/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StateTag } from '../../parts/report-card/state-tag.tsx';
+import type { ShownReport } from '../../reports/shown-report.ts';
 import { Card, Column, Notice, Text, useNow } from '../../ui/index.ts';
 import { whatNext } from './what-next.ts';
 
-export function StatusCard({ report }: { report: ReportView }): ReactNode {
+export function StatusCard({ report }: { report: ShownReport }): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const next = whatNext(report, now);
@@ -43,7 +43,7 @@ export function StatusCard({ report }: { report: ReportView }): ReactNode {
   );
 }
 
-function HandInPeriod({ report, now }: { report: ReportView; now: Date }): ReactNode {
+function HandInPeriod({ report, now }: { report: ShownReport; now: Date }): ReactNode {
   const { t } = useTranslation();
   const lastDay = deadlineAfter(report.scene.occurredAt);
   const passed = lastDay < dayInIstanbul(now);

@@ -1,11 +1,11 @@
-import { missingToSubmit, otherRole, partyOf, type ReportView } from '@tutanak/domain';
+import { missingToSubmit, otherRole, partyOf } from '@tutanak/domain';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleDashed from 'lucide-react-native/icons/circle-dashed';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openStep } from '../../parts/report/navigation.ts';
 import { useDocument } from '../../parts/report/use-report.ts';
-import { shownReport } from '../../reports/document.ts';
+import { shownReport, type ShownReport } from '../../reports/shown-report.ts';
 import { isDone, stepsOf } from '../../reports/steps.ts';
 import { Icon, List, RoleBadge, Row, Section } from '../../ui/index.ts';
 
@@ -42,7 +42,7 @@ export function TaskList(): ReactNode {
   );
 }
 
-function OtherDriver({ report }: { report: ReportView }): ReactNode {
+function OtherDriver({ report }: { report: ShownReport }): ReactNode {
   const { t } = useTranslation();
   const other = partyOf(report, otherRole(report.myRole));
   if (!other?.verified) return null;

@@ -1,16 +1,11 @@
-import {
-  dayInIstanbul,
-  deadlineAfter,
-  formatDay,
-  type ReportView,
-  type Verdict,
-} from '@tutanak/domain';
+import { dayInIstanbul, deadlineAfter, formatDay, type Verdict } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ShownReport } from '../../reports/shown-report.ts';
 import { List, Notice, RoleBadge, Row, Section, Text } from '../../ui/index.ts';
 
 interface VerdictCardProps {
-  report: ReportView;
+  report: ShownReport;
   verdict: Verdict;
 }
 

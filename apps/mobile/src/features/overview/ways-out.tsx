@@ -1,4 +1,4 @@
-import { isOpen, partyOf } from '@tutanak/domain';
+import { may } from '@tutanak/domain';
 import { router } from 'expo-router';
 import Siren from 'lucide-react-native/icons/siren';
 import Trash from 'lucide-react-native/icons/trash';
@@ -7,10 +7,11 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDocument, useEditor, useReport } from '../../parts/report/use-report.ts';
+import { useSeparation } from '../../parts/report/use-separation.ts';
 import { useAsk } from '../../parts/use-ask.ts';
+import { endReport, wayToEnd } from '../../reports/commands/ways-out.ts';
+import { useSession } from '../../session/use-session.ts';
 import { FailureNotice, List, Notice, Row, Section } from '../../ui/index.ts';
-import { useDiscardHandover } from '../one-phone/use-discard-handover.ts';
-import { useSeparation } from './use-separation.ts';
 
 const QUESTIONS = { delete: 'waysOut.deleteDraft', withdraw: 'waysOut.withdraw' } as const;
 
@@ -18,21 +19,19 @@ const QUESTIONS = { delete: 'waysOut.deleteDraft', withdraw: 'waysOut.withdraw' 
 export function WaysOut(): ReactNode {
   const { t } = useTranslation();
   const ask = useAsk();
-  const { current, edit } = useEditor();
+  const session = useSession();
+  const { current } = useEditor();
   const report = useReport();
-  const withdrawing = useDocument(({ request }) => request?.kind === 'withdraw');
+  const withdrawing = useDocument(({ ending }) => ending?.kind === 'withdraw');
+  const ending = useDocument(wayToEnd);
   const separation = useSeparation();
-  const discardHandover = useDiscardHandover();
-  const open = isOpen(report) && !withdrawing;
-  const ending = report.state === 'draft' ? 'delete' : 'withdraw';
 
-  async function end(): Promise<void> {
-    const question = t(QUESTIONS[ending], { returnObjects: true });
+  async function end(kind: 'delete' | 'withdraw'): Promise<void> {
+    const question = t(QUESTIONS[kind], { returnObjects: true });
     const message = current().handover ? t('waysOut.withdrawUnsigned') : question.message;
     if (!(await ask({ ...question, message }))) return;
-    await discardHandover();
-    edit((document) => ({ ...document, request: { kind: ending } }));
-    if (ending === 'delete') router.back();
+    await endReport(session, report.id, kind);
+    if (kind === 'delete') router.back();
   }
 
   return (
@@ -43,19 +42,19 @@ export function WaysOut(): ReactNode {
           title={t('oneSided.entry')}
           onPress={() => router.push(`/reports/${report.id}/one-sided`)}
         />
-        {open && !report.signing && partyOf(report, 'B')?.verified && (
+        {!withdrawing && may(report, 'separate') && (
           <Row
             icon={UserX}
             title={t(report.myRole === 'A' ? 'waysOut.remove.action' : 'waysOut.leave.action')}
             onPress={() => separation.run()}
           />
         )}
-        {open && (
+        {ending && (
           <Row
             danger
             icon={ending === 'delete' ? Trash : Undo}
             title={t(`${QUESTIONS[ending]}.action`)}
-            onPress={end}
+            onPress={() => end(ending)}
           />
         )}
       </List>

@@ -4,16 +4,16 @@ import {
   partyOf,
   SUBMISSION_OVERDUE_AFTER,
   type MissingPart,
-  type ReportView,
 } from '@tutanak/domain';
 import type { Words } from '../../i18n/words.ts';
+import type { ShownReport } from '../../reports/shown-report.ts';
 
 export type Next = keyof Words['next'];
 
 const UPLOADS: MissingPart[] = ['photo', 'video'];
 
 /** What happens next to a report, and who is waited for, as seen by this phone's driver. */
-export function whatNext(report: ReportView, now: Date): Next {
+export function whatNext(report: ShownReport, now: Date): Next {
   const { outcome, myRole } = report;
   switch (outcome.kind) {
     case 'open':
@@ -31,7 +31,7 @@ export function whatNext(report: ReportView, now: Date): Next {
   }
 }
 
-function nextWhileOpen(report: ReportView): Next {
+function nextWhileOpen(report: ShownReport): Next {
   const second = partyOf(report, 'B');
   if (report.signing && !second?.verified) return report.signing.claimable ? 'claim' : 'visitor';
 

@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { addDays, DAY, dayInIstanbul, formatInstant, HOUR } from '@tutanak/domain';
 import { phone, world } from '@tutanak/test/app';
-import { policyholder } from '@tutanak/test/policyholder';
+import { driverWithPolicies } from '@tutanak/test/stages';
 import { RefreshControl } from 'react-native';
 
 test('Home’s banner leads to the policy that is due', async () => {
@@ -36,7 +36,7 @@ test('a link to a policy that the insurer has dropped says so', async () => {
 });
 
 test('pulling down asks the insurer at once', async () => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   await phone.signIn('ayse', '/policies');
   await screen.findByText('Due soon');
   ayse.insurerAnswers([{ ...ayse.traffic, endDate: dayInIstanbul(new Date()) }]);
@@ -47,7 +47,7 @@ test('pulling down asks the insurer at once', async () => {
 });
 
 test('returning to the app after 12 hours brings the list up to date', async () => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   await phone.signIn('ayse', '/policies');
   await screen.findByText('Due soon');
   ayse.insurerAnswers([{ ...ayse.traffic, endDate: addDays(dayInIstanbul(new Date()), -1) }]);
@@ -59,7 +59,7 @@ test('returning to the app after 12 hours brings the list up to date', async () 
 });
 
 test('when the insurer fails, the cached list shows with its time', async () => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   ayse.insurerFails();
   world.passTime(DAY);
 

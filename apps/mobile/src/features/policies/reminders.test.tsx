@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { addDays, DAY, formatDay, hourInIstanbul } from '@tutanak/domain';
 import { phone, world } from '@tutanak/test/app';
-import { policyholder } from '@tutanak/test/policyholder';
+import { driverWithPolicies } from '@tutanak/test/stages';
 
 const scheduled = (reminders) =>
   waitFor(() => expect(phone.device.notifications.reminders).toMatchObject(reminders));
@@ -10,7 +10,7 @@ const thirtyDaysBefore = (endDate) => hourInIstanbul(addDays(endDate, -30), 10);
 
 /** Ayşe turned a reminder on elsewhere, and has now signed in on this phone. */
 async function restoredReminder() {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   await ayse.remind(ayse.comprehensive);
   await phone.signIn('ayse');
   await scheduled([{ id: ayse.comprehensive.id }]);
@@ -18,7 +18,7 @@ async function restoredReminder() {
 }
 
 test('the switch schedules a notification for 30 days before the end', async () => {
-  const { comprehensive } = await policyholder(world);
+  const { comprehensive } = await driverWithPolicies(world);
   await phone.signIn('ayse', `/policies/${comprehensive.id}`);
 
   await phone.tap('Renewal reminder', 'switch');
@@ -91,7 +91,7 @@ test('a reminder is scheduled after an ended sign-in was renewed', async () => {
 });
 
 test('tapping the notification opens the policy, whatever its id looks like', async () => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   const policy = { ...ayse.comprehensive, id: '007/KASKO 2026#1?ş' };
   ayse.insurerAnswers([policy]);
   await ayse.refresh();
@@ -116,7 +116,7 @@ test('denied notifications show a hint that leads to the settings', async () => 
 });
 
 test('allowing notifications in the settings schedules what was waiting', async () => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   const { remindAt } = await ayse.remind(ayse.traffic);
   phone.device.notifications.status = 'denied';
   await phone.signIn('ayse', `/policies/${ayse.traffic.id}`);

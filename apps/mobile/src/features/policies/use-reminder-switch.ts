@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import type { Policy, ReminderChoice } from '@tutanak/domain';
+import type { Policy } from '@tutanak/domain';
 import { failureCodeOf, type FailureCode } from '../../api/failure.ts';
 import { useAdoptPolicy } from '../../parts/policies/use-policies.ts';
 import { useSession } from '../../session/use-session.ts';
@@ -16,8 +16,7 @@ export function useReminderSwitch(policy: Policy): ReminderSwitch {
   const { mutate, isPending, variables, error } = useMutation({
     // One at a time, so that quick taps arrive in order.
     scope: { id: 'reminder-choice' },
-    mutationFn: (choice: ReminderChoice) =>
-      api.send<Policy>('PUT', '/v1/policies/reminder', choice),
+    mutationFn: api.chooseReminder,
     onSuccess: useAdoptPolicy(),
   });
   return {

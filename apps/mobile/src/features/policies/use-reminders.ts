@@ -1,4 +1,3 @@
-import { useIsRestoring } from '@tanstack/react-query';
 import { formatDay, pendingReminders } from '@tutanak/domain';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +12,6 @@ export function useReminders(): void {
   const { t } = useTranslation();
   const { notifications } = useDevice();
   const { permission, ask } = useNotificationPermission();
-  const isRestoring = useIsRestoring();
   const { data: list } = usePolicies();
 
   // This asks when the first reminder is turned on, and on a new phone that has some to restore.
@@ -23,8 +21,7 @@ export function useReminders(): void {
   }, [ask, isWanted, permission]);
 
   useEffect(() => {
-    // Until the stored list has been read, it would look as if there were nothing to remind of.
-    if (isRestoring || permission !== 'granted') return;
+    if (permission !== 'granted') return;
     void notifications.replaceReminders(
       pendingReminders(list?.policies ?? [], new Date()).map(({ policy, at }) => ({
         id: policy.id,
@@ -34,5 +31,5 @@ export function useReminders(): void {
         at,
       })),
     );
-  }, [isRestoring, list, notifications, permission, t]);
+  }, [list, notifications, permission, t]);
 }

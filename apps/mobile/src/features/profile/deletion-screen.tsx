@@ -24,7 +24,7 @@ export function DeletionScreen(): ReactNode {
   const { auth } = useRuntime();
   const ask = useAsk();
   const hasUnsentWork = useHasUnsentWork();
-  const periods = { days: DAYS_UNTIL_ERASURE, period: retentionPeriod(t, useServiceInfo().info) };
+  const periods = { days: DAYS_UNTIL_ERASURE, period: retentionPeriod(t, useServiceInfo().data) };
   const request = useAction(() => auth.requestDeletion());
 
   async function confirm(): Promise<void> {

@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { requestDeletion } from '@tutanak/test/account';
 import { phone, world } from '@tutanak/test/app';
-import { policyholder } from '@tutanak/test/policyholder';
-import { draftReport } from '@tutanak/test/stages';
+import { draftReport, driverWithPolicies } from '@tutanak/test/stages';
 
 async function signInDuringDeletion() {
   await requestDeletion((await draftReport(world)).driverA);
@@ -12,7 +11,7 @@ async function signInDuringDeletion() {
 }
 
 test('a deletion request erases the user from the phone at once', async () => {
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   await ayse.remind(ayse.comprehensive);
   await phone.signIn('ayse');
   await phone.startReport();

@@ -18,7 +18,7 @@ export function MyDataSection(): ReactNode {
   const download = useAction(async () => {
     // The server writes the file, so it must have the latest edits first.
     await syncLoop.run();
-    const bytes = await api.download('/v1/me/export');
+    const bytes = await api.downloadMyData();
     const name = `${t('myData.file')}-${dayInIstanbul(new Date())}.json`;
     await otherApps.shareFile({ name, mimeType: 'application/json', bytes });
   });

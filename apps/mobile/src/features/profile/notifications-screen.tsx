@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { PUSH_TOPICS, type Profile, type PushTopic } from '@tutanak/domain';
+import { PUSH_TOPICS, type PushTopic } from '@tutanak/domain';
 import { router } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import FileCheck from 'lucide-react-native/icons/file-check';
@@ -58,7 +58,7 @@ function TopicSwitches({ saved }: { saved: PushTopic[] }): ReactNode {
   const { mutate, isPending, variables, error } = useMutation({
     // One at a time, so that quick taps arrive in order.
     scope: { id: 'push-topics' },
-    mutationFn: (pushTopics: PushTopic[]) => api.send<Profile>('PATCH', '/v1/me', { pushTopics }),
+    mutationFn: (pushTopics: PushTopic[]) => api.changeProfile({ pushTopics }),
     onSuccess: useAdoptProfile(),
   });
   const topics = isPending ? variables : saved;

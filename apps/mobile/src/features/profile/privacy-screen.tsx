@@ -8,7 +8,7 @@ import { SupportSection } from './support-section.tsx';
 
 export function PrivacyScreen(): ReactNode {
   const { t } = useTranslation();
-  const period = retentionPeriod(t, useServiceInfo().info);
+  const period = retentionPeriod(t, useServiceInfo().data);
   const parts = t('privacy.parts', { returnObjects: true, days: DAYS_UNTIL_ERASURE, period });
   return (
     <Screen title={t('auth.privacy')}>

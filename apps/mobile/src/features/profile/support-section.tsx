@@ -3,6 +3,7 @@ import Phone from 'lucide-react-native/icons/phone';
 import Send from 'lucide-react-native/icons/send';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { failureCodeOf } from '../../api/failure.ts';
 import { useServiceInfo } from '../../parts/account/use-service-info.ts';
 import { useDevice } from '../../session/runtime.ts';
 import { FailureNotice, List, Loading, Row, Section, showGoodNews } from '../../ui/index.ts';
@@ -10,7 +11,8 @@ import { FailureNotice, List, Loading, Row, Section, showGoodNews } from '../../
 export function SupportSection(): ReactNode {
   const { t } = useTranslation();
   const { otherApps } = useDevice();
-  const { info, failure, reload } = useServiceInfo();
+  const { data: info, error, refetch } = useServiceInfo();
+  const failure = !info && error ? failureCodeOf(error) : null;
 
   async function reach(scheme: 'tel' | 'mailto', address: string): Promise<void> {
     try {
@@ -24,7 +26,7 @@ export function SupportSection(): ReactNode {
 
   return (
     <Section title={t('support.title')}>
-      <FailureNotice failure={failure} onRetry={reload} />
+      <FailureNotice failure={failure} onRetry={() => void refetch()} />
       {!info && !failure && <Loading />}
       {info && (
         <List>

@@ -6,7 +6,7 @@ const queryKey = ['profile'];
 
 export function useProfile(): UseQueryResult<Profile> {
   const { api } = useSession();
-  return useQuery({ queryKey, meta: { offline: true }, queryFn: () => api.get<Profile>('/v1/me') });
+  return useQuery({ queryKey, meta: { offline: true }, queryFn: api.readProfile });
 }
 
 /** Gives a function that takes in the server's answer to a change. */

@@ -3,15 +3,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useDocument } from '../../parts/report/use-report.ts';
+import { mayConfirm, maySubmit, missingToAgree } from '../../reports/agreement.ts';
 import { confirmReport, submitReport } from '../../reports/commands/agree.ts';
-import { hasUnsentContent, shownReport } from '../../reports/document.ts';
+import type { ReportDocument } from '../../reports/document.ts';
+import { shownReport } from '../../reports/shown-report.ts';
 import { changesSinceAgreeing } from '../../reports/since-agreeing.ts';
 import { isDone } from '../../reports/steps.ts';
+import { hasUnsentContent } from '../../reports/waiting.ts';
 import { useDevice } from '../../session/runtime.ts';
 import { useSession } from '../../session/use-session.ts';
 import { Button, Column, FailureNotice, Inline, Text } from '../../ui/index.ts';
 import { useAction } from '../../ui/use-action.ts';
-import { lacking } from './lacking.ts';
 
 export function AgreeButtons(): ReactNode {
   const { t } = useTranslation();
@@ -21,11 +23,10 @@ export function AgreeButtons(): ReactNode {
   const document = useDocument((whole) => whole);
   const report = shownReport(document);
   const confirmed = isDone(document, 'review');
-  const submitting = document.request?.kind === 'submit';
-  const [missing] = lacking(document);
-  const ready = !missing && !hasUnsentContent(document);
+  const submitting = document.ending?.kind === 'submit';
+  const [missing] = missingToAgree(document);
 
-  const confirm = useAction(async (shown: typeof report) => {
+  const confirm = useAction(async (shown: ReportDocument) => {
     await confirmReport(session, shown);
     haptics.success();
   });
@@ -34,7 +35,7 @@ export function AgreeButtons(): ReactNode {
     if (submitting && obstacle) return t('review.submitQueued');
     if (missing)
       return t('review.waitingFor', { what: t(`missing.${missing.part}`), role: missing.role });
-    if (!ready) return t('review.unsent');
+    if (hasUnsentContent(document)) return t('review.unsent');
     if (confirmed) return t('review.bothConfirmed');
     // These two appear at the top, perhaps while the driver is reading far below.
     if (changesSinceAgreeing(document).length > 0) return t('review.changesAbove');
@@ -53,17 +54,17 @@ export function AgreeButtons(): ReactNode {
         <Column fill>
           <Button
             label={t('review.confirm')}
-            disabled={confirmed || !ready}
+            disabled={!mayConfirm(document)}
             busy={confirm.busy}
-            onPress={() => confirm.run(report)}
+            onPress={() => confirm.run(document)}
           />
         </Column>
         <Column fill>
           <Button
             label={t('review.submit')}
-            disabled={!confirmed || !ready}
+            disabled={!maySubmit(document)}
             busy={submitting}
-            onPress={() => submitReport(session, report)}
+            onPress={() => submitReport(session, document)}
           />
         </Column>
       </Inline>

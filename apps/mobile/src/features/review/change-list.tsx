@@ -12,7 +12,7 @@ import { View } from 'react-native';
 import { sceneFact, sectionFact } from '../../parts/reading/facts.ts';
 import { SketchPicture } from '../../parts/reading/sketch-picture.tsx';
 import { useDocument } from '../../parts/report/use-report.ts';
-import { shownReport } from '../../reports/document.ts';
+import { shownReport } from '../../reports/shown-report.ts';
 import { changesSinceAgreeing, lastAgreed } from '../../reports/since-agreeing.ts';
 import {
   Card,

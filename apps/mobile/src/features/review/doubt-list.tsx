@@ -38,7 +38,7 @@ export function DoubtList(): ReactNode {
             key={`${kind} ${role}`}
             tone="warning"
             text={t(`doubt.${kind}`, { role })}
-            action={role === null || role === report.myRole ? mend : undefined}
+            action={role === null || role === report.holderRole ? mend : undefined}
           />
         );
       })}

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { changeStep } from '../../parts/report/navigation.ts';
 import { useDocument } from '../../parts/report/use-report.ts';
-import { shownReport } from '../../reports/document.ts';
+import { missingToAgree } from '../../reports/agreement.ts';
+import { shownReport } from '../../reports/shown-report.ts';
 import { STEP_FOR } from '../../reports/steps.ts';
 import { List, RoleBadge, Row, Section } from '../../ui/index.ts';
-import { lacking } from './lacking.ts';
 
 /** The other driver's gaps that this driver can still do something about. */
 const SHARED_PARTS = ['second_driver', 'photo', 'video'];
@@ -13,14 +13,14 @@ const SHARED_PARTS = ['second_driver', 'photo', 'video'];
 export function MissingList(): ReactNode {
   const { t } = useTranslation();
   const document = useDocument((whole) => whole);
-  const { id, myRole } = shownReport(document);
-  const missing = lacking(document);
+  const { id, holderRole } = shownReport(document);
+  const missing = missingToAgree(document);
   if (missing.length === 0) return null;
   return (
     <Section title={t('review.missing')}>
       <List>
         {missing.map(({ role, part }) => {
-          const mine = role === myRole;
+          const mine = role === holderRole;
           return (
             <Row
               key={role + part}

@@ -5,19 +5,20 @@ import { useTranslation } from 'react-i18next';
 import { HandOverButton } from '../../parts/one-phone/hand-over-button.tsx';
 import { changeStep } from '../../parts/report/navigation.ts';
 import { useDocument } from '../../parts/report/use-report.ts';
-import { isLent, shownReport } from '../../reports/document.ts';
+import { missingToAgree } from '../../reports/agreement.ts';
+import { isLent } from '../../reports/document.ts';
 import { guestProgress } from '../../reports/handover.ts';
+import { shownReport } from '../../reports/shown-report.ts';
 import { changesSinceAgreeing } from '../../reports/since-agreeing.ts';
 import { needsMending } from '../../reports/steps.ts';
 import { Button, Text } from '../../ui/index.ts';
-import { lacking } from './lacking.ts';
 
 /** Review's footer on one phone, in place of Confirm and Submit. */
 export function SigningButtons(): ReactNode {
   const { t } = useTranslation();
   const document = useDocument((whole) => whole);
   const report = shownReport(document);
-  const missing = lacking(document);
+  const missing = missingToAgree(document);
   const lent = isLent(document);
   const progress = guestProgress(document);
   const signsNext = lent || progress === 'signed';

@@ -1,14 +1,15 @@
-import { isOpen, type ReportView } from '@tutanak/domain';
+import { isOpen } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { PartyCard } from '../../parts/reading/party-card.tsx';
 import { SceneCard } from '../../parts/reading/scene-card.tsx';
 import { useDocument } from '../../parts/report/use-report.ts';
 import { isLent } from '../../reports/document.ts';
+import type { ShownReport } from '../../reports/shown-report.ts';
 import { MediaCard } from './media-card.tsx';
 import { SketchCard } from './sketch-card.tsx';
 
-export function WholeReport({ report }: { report: ReportView }): ReactNode {
-  const writer = isOpen(report) ? report.myRole : null;
+export function WholeReport({ report }: { report: ShownReport }): ReactNode {
+  const writer = isOpen(report) ? report.holderRole : null;
   const lent = useDocument(isLent);
   return (
     <>

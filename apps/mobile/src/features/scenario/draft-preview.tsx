@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language.ts';
 import { sectionFact } from '../../parts/reading/facts.ts';
 import { useDocument } from '../../parts/report/use-report.ts';
-import { ownSection } from '../../reports/document.ts';
+import { ownSection } from '../../reports/shown-report.ts';
 import { Card, Facts, Text } from '../../ui/index.ts';
 import { withScenario } from './with-scenario.ts';
 

@@ -24,7 +24,7 @@ interface ScenarioOfferProps {
 export function ScenarioOffer({ from, choice, onDecline }: ScenarioOfferProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { myRole } = useReport();
+  const { holderRole } = useReport();
   const choose = useChooseScenario();
   return (
     <Screen
@@ -41,10 +41,13 @@ export function ScenarioOffer({ from, choice, onDecline }: ScenarioOfferProps): 
         title={t('scenario.offer')}
         hint={t('scenario.offerHint', { name: from, title: scenarioTitle(choice.id, language) })}
       >
-        <SketchPicture small drawing={scenarioDrawing(choice, { role: myRole, car: choice.car })} />
+        <SketchPicture
+          small
+          drawing={scenarioDrawing(choice, { role: holderRole, car: choice.car })}
+        />
         <List>
           <Row
-            leading={<RoleBadge role={myRole} />}
+            leading={<RoleBadge role={holderRole} />}
             title={t('scenario.yourCar', { car: scenarioCarName(choice, language) })}
           />
           <DraftPreview choice={choice} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SyncNotice } from '../../parts/report/sync-notice.tsx';
 import { useDocument, useReport } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
-import { ownSection } from '../../reports/document.ts';
+import { ownSection } from '../../reports/shown-report.ts';
 import { Screen, Section } from '../../ui/index.ts';
 import { ScenarioGrid } from './scenario-grid.tsx';
 import { ScenarioOffer } from './scenario-offer.tsx';
@@ -16,7 +16,7 @@ function ScenarioStep(): ReactNode {
   const report = useReport();
   const chosen = useDocument((document) => ownSection(document).scenario);
   const [declined, setDeclined] = useState(false);
-  const other = partyOf(report, otherRole(report.myRole));
+  const other = partyOf(report, otherRole(report.holderRole));
   const offered = other?.section.scenario && oppositeChoice(other.section.scenario);
 
   if (other && offered && !declined && !isSame(offered, chosen)) {

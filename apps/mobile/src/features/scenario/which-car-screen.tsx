@@ -16,7 +16,7 @@ import { useLanguage } from '../../i18n/use-language.ts';
 import { SketchPicture } from '../../parts/reading/sketch-picture.tsx';
 import { useDocument, useReport, useReportId } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
-import { ownSection } from '../../reports/document.ts';
+import { ownSection } from '../../reports/shown-report.ts';
 import { Button, Choice, Column, FieldError, List, Screen, Section } from '../../ui/index.ts';
 import { DraftPreview } from './draft-preview.tsx';
 import { useChooseScenario } from './use-choose-scenario.ts';
@@ -33,7 +33,7 @@ function ScenarioInAddress(): ReactNode {
 function WhichCar({ id }: { id: ScenarioId }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { myRole } = useReport();
+  const { holderRole } = useReport();
   const choose = useChooseScenario();
   const stored = useDocument((document) => ownSection(document).scenario);
   const earlier = stored?.id === id ? stored : null;
@@ -41,7 +41,7 @@ function WhichCar({ id }: { id: ScenarioId }): ReactNode {
   const [mirrored, setMirrored] = useState(earlier?.mirrored ?? false);
   const [checked, setChecked] = useState(false);
   const choice = car && { id, car, mirrored };
-  const claim = car && { role: myRole, car };
+  const claim = car && { role: holderRole, car };
 
   return (
     <Screen

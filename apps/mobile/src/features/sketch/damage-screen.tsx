@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { StepScreen, useChecked } from '../../parts/report/step-screen.tsx';
 import { useDocument, useEditor, useReport } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
-import { ownSection } from '../../reports/document.ts';
 import { withPartyEdit } from '../../reports/edits.ts';
+import { ownSection } from '../../reports/shown-report.ts';
 import { Card, Chip, Column, FieldError, Inline, Section, Text, toggled } from '../../ui/index.ts';
 import { TappableCar } from './tappable-car.tsx';
 
@@ -24,7 +24,7 @@ function DamageFields(): ReactNode {
   const { t } = useTranslation();
   const { edit } = useEditor();
   const checked = useChecked();
-  const { myRole } = useReport();
+  const { holderRole } = useReport();
   const section = useDocument(ownSection);
   const { damageZones, impactPoint } = section;
 
@@ -47,7 +47,7 @@ function DamageFields(): ReactNode {
   return (
     <Section title={t('damageStep.heading')} hint={t('damageStep.hint')}>
       <Card fill="paper">
-        <TappableCar role={myRole} section={section} onZone={toggleZone} onImpact={setImpact} />
+        <TappableCar role={holderRole} section={section} onZone={toggleZone} onImpact={setImpact} />
       </Card>
       <Column>
         <Text variant="strong">{t('damageStep.zones')}</Text>

@@ -10,8 +10,8 @@ import { useTranslation } from 'react-i18next';
 import { StepScreen, useChecked } from '../../parts/report/step-screen.tsx';
 import { useDocument, useEditor, useReport } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
-import { ownSection } from '../../reports/document.ts';
 import { withPartyEdit, withSceneEdit } from '../../reports/edits.ts';
+import { ownSection } from '../../reports/shown-report.ts';
 import { Chip, Column, FieldError, Inline, Section, Text } from '../../ui/index.ts';
 import { MoveButtons } from './move-buttons.tsx';
 import { SketchBoard } from './sketch-board.tsx';
@@ -31,20 +31,23 @@ function OwnCar(): ReactNode {
   const { t } = useTranslation();
   const { edit } = useEditor();
   const checked = useChecked();
-  const { scene, parties, myRole } = useReport();
+  const { scene, parties, holderRole } = useReport();
   const section = useDocument(ownSection);
   const placed = section.car?.layout === scene.layout ? section.car : null;
-  const placement = placed ?? startingPlacement(myRole, scene.layout);
+  const placement = placed ?? startingPlacement(holderRole, scene.layout);
 
   function place(moved: CarPlacement): void {
     edit((document) => withPartyEdit(document, { car: settledPlacement(moved) }));
   }
 
   return (
-    <Section title={t('sketch.heading', { role: myRole })} hint={t('sketch.hint')}>
+    <Section title={t('sketch.heading', { role: holderRole })} hint={t('sketch.hint')}>
       <SketchBoard
-        backdrop={sketchDrawing({ scene, parties: parties.filter(({ role }) => role !== myRole) })}
-        driver={{ role: myRole, section }}
+        backdrop={sketchDrawing({
+          scene,
+          parties: parties.filter(({ role }) => role !== holderRole),
+        })}
+        driver={{ role: holderRole, section }}
         placement={placement}
         faint={!placed}
         onPlace={place}
@@ -63,8 +66,8 @@ function OwnCar(): ReactNode {
 function RoadChoice(): ReactNode {
   const { t } = useTranslation();
   const { edit } = useEditor();
-  const { scene, myRole } = useReport();
-  if (myRole === 'B') {
+  const { scene, holderRole } = useReport();
+  if (holderRole === 'B') {
     return (
       <Text variant="caption" colour="muted">
         {t('sketch.roadByA', { layout: t(`layout.${scene.layout}`) })}

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { StepScreen } from '../../parts/report/step-screen.tsx';
 import { useEditor, useReportId } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
-import { shownReport } from '../../reports/document.ts';
 import { withSceneEdit } from '../../reports/edits.ts';
+import { shownReport } from '../../reports/shown-report.ts';
 import { useSession } from '../../session/use-session.ts';
 import { SceneFields } from './scene-fields.tsx';
 

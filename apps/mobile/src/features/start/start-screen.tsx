@@ -6,8 +6,9 @@ import { FieldInput } from '../../parts/fields/field-input.tsx';
 import { useVehicleChoices, VehiclePicker } from '../../parts/fields/vehicle-picker.tsx';
 import { enterReport } from '../../parts/report/navigation.ts';
 import { SafetyQuestions } from '../../parts/safety/safety-questions.tsx';
-import { shownReport } from '../../reports/document.ts';
+import { startReport } from '../../reports/commands/start.ts';
 import { withSceneEdit, withTyping } from '../../reports/edits.ts';
+import { shownReport } from '../../reports/shown-report.ts';
 import { useDevice } from '../../session/runtime.ts';
 import { useSession } from '../../session/use-session.ts';
 import type { Stored } from '../../storage/stored.ts';
@@ -15,7 +16,6 @@ import { Button, Card, Screen, Section } from '../../ui/index.ts';
 import type { SceneChange } from './find-place.ts';
 import { SceneFields } from './scene-fields.tsx';
 import { changeStartForm, openStartForm, type StartForm } from './start-form.ts';
-import { startReport } from './start-report.ts';
 
 export function StartScreen(): ReactNode {
   const { t } = useTranslation();
@@ -51,7 +51,7 @@ function Start(): ReactNode {
       ...savedDetails.get().driver,
       ...(vehicle ?? { ...BLANK_VEHICLE, foreignPlate }),
     };
-    startReport({ device, reports }, { id: reportId, driver: account, scene, section });
+    startReport(session, { id: reportId, driver: account, scene, section });
     if (!vehicle) reports.edit(reportId, (document) => withTyping(document, 'plate', typedPlate));
     enterReport(reportId, 'photos');
   }

@@ -1,8 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { DAY, HOUR } from '@tutanak/domain';
 import { phone, world } from '@tutanak/test/app';
-import { policyholder } from '@tutanak/test/policyholder';
-import { draftReport } from '@tutanak/test/stages';
+import { draftReport, driverWithPolicies } from '@tutanak/test/stages';
 
 test('closing the sheet says that the sign-in was cancelled', async () => {
   await phone.open();
@@ -88,7 +87,7 @@ test('signing in again catches up with what changed meanwhile', async () => {
   phone.device.secrets.clear();
   await phone.restart();
   await phone.tap(/Sign in again/);
-  const ayse = await policyholder(world);
+  const ayse = await driverWithPolicies(world);
   await ayse.remind(ayse.comprehensive);
 
   await phone.tap('Sign in with e-Government');

@@ -6,7 +6,6 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useRuntime } from '../../session/runtime.ts';
-import { SessionProvider } from '../../session/session-provider.tsx';
 import { Band, Button, HeaderButton, List, Notice, Row, Screen, Text } from '../../ui/index.ts';
 import { KeepAccountScreen } from './keep-account-screen.tsx';
 import { WelcomePicture } from './welcome-picture.tsx';
@@ -30,11 +29,7 @@ export function WelcomeScreen(): ReactNode {
   }, [session]);
 
   if (session?.account.deletionRequestedAt) {
-    return (
-      <SessionProvider session={session}>
-        <KeepAccountScreen requestedAt={session.account.deletionRequestedAt} />
-      </SessionProvider>
-    );
+    return <KeepAccountScreen requestedAt={session.account.deletionRequestedAt} />;
   }
 
   return (

@@ -72,8 +72,8 @@ export function FieldInput({
 
   function error(): string | null {
     if (!parsed.ok)
-      return checked || parsed.reason === 'too_long' ? t(`fault.${parsed.reason}`) : null;
-    return checked && required && parsed.value === '' ? t('fault.required') : null;
+      return checked || parsed.reason === 'too_long' ? t(`mistake.${parsed.reason}`) : null;
+    return checked && required && parsed.value === '' ? t('mistake.required') : null;
   }
 
   const hints: Partial<Record<PartyField, string>> = {

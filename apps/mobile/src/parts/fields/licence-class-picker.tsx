@@ -34,7 +34,7 @@ export function LicenceClassPicker({ value, onPick, checked }: LicenceClassPicke
           <Button kind="plain" label={t('details.otherClasses')} onPress={() => setShowAll(true)} />
         )}
       </Inline>
-      <FieldError error={checked && value === '' ? t('fault.licence_class') : null} />
+      <FieldError error={checked && value === '' ? t('mistake.licence_class') : null} />
     </Column>
   );
 }

@@ -1,7 +1,8 @@
 import { requiredDetails, type PartyField } from '@tutanak/domain';
 import type { ReactNode } from 'react';
-import { isLent, ownSection } from '../../reports/document.ts';
+import { isLent } from '../../reports/document.ts';
 import { fieldText, withTyping } from '../../reports/edits.ts';
+import { ownSection } from '../../reports/shown-report.ts';
 import { useChecked } from '../report/step-screen.tsx';
 import { useDocument, useEditor } from '../report/use-report.ts';
 import { FieldInput } from './field-input.tsx';

@@ -1,20 +1,19 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { SECOND } from '@tutanak/domain';
+import { APP_VERSION_HEADER, SECOND } from '@tutanak/domain';
+import { mediaPath } from '../../api/api.ts';
 import type { VideoPlayerProps } from '../../device/video-player.tsx';
 import type { Entry } from '../../reports/entries.ts';
-import { mediaUrl } from '../../reports/sync/push-media.ts';
 import { filePath } from '../../reports/user-files.ts';
 import { useDevice, useRuntime } from '../../session/runtime.ts';
 import { useSession } from '../../session/use-session.ts';
 import { useReportId } from '../report/use-report.ts';
 
 const RETRY_EVERY = 5 * SECOND;
-const URL_ENDINGS = { thumbnail: '/thumbnail', full: '' };
 
 /** A photo's address on this phone. The other driver's is fetched once, and then shows offline. */
 export function usePhotoUri(
   { item, path }: Entry,
-  size: keyof typeof URL_ENDINGS,
+  size: 'thumbnail' | 'full',
 ): UseQueryResult<string | null> {
   const { files } = useDevice();
   const { api, reports } = useSession();
@@ -23,7 +22,8 @@ export function usePhotoUri(
   async function fetchOnce(): Promise<string | null> {
     const copy = filePath(reports.folderOf(reportId), `${item.id}-${size}`, 'photo');
     if ((await files.uriOf(copy)) === null) {
-      await files.write(copy, await api.download(mediaUrl(reportId, item.id) + URL_ENDINGS[size]));
+      const download = size === 'full' ? api.downloadMedia : api.downloadThumbnail;
+      await files.write(copy, await download(reportId, item.id));
     }
     return files.uriOf(copy);
   }
@@ -41,18 +41,21 @@ export function usePhotoUri(
 export function useVideoSource({ item, path }: Entry): UseQueryResult<VideoPlayerProps['source']> {
   const { device, apiUrl } = useRuntime();
   const { api, tokens } = useSession();
-  const url = mediaUrl(useReportId(), item.id);
+  const reportId = useReportId();
 
   return useQuery({
-    queryKey: ['video', url],
+    queryKey: ['video', reportId, item.id],
     async queryFn() {
       const uri = path && (await device.files.uriOf(path));
       if (uri) return { uri };
       // The player can neither renew an access token nor say why it failed. Asking for a byte does both.
-      await api.download(url, { headers: { range: 'bytes=0-0' } });
+      await api.downloadFirstByte(reportId, item.id);
       return {
-        uri: apiUrl + url,
-        headers: { authorization: `Bearer ${await tokens.accessToken()}` },
+        uri: apiUrl + mediaPath(reportId, item.id),
+        headers: {
+          authorization: `Bearer ${await tokens.accessToken()}`,
+          [APP_VERSION_HEADER]: device.appVersion,
+        },
       };
     },
     staleTime: Infinity,

@@ -1,5 +1,5 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import type { NotificationPermission } from '../../device/notifications.ts';
 import { useDevice } from '../../session/runtime.ts';
 
@@ -10,10 +10,9 @@ export function useNotificationPermission(): {
   permission: NotificationPermission | undefined;
   ask: () => Promise<void>;
 } {
-  const { notifications, network } = useDevice();
+  const { notifications } = useDevice();
   const queryClient = useQueryClient();
-  const { data, refetch } = useQuery({ queryKey, queryFn: () => notifications.permission() });
-  useEffect(() => network.onChanceToSync(() => void refetch()), [network, refetch]);
+  const { data } = useQuery({ queryKey, queryFn: () => notifications.permission() });
 
   const ask = useCallback(async () => {
     queryClient.setQueryData(queryKey, await notifications.requestPermission());

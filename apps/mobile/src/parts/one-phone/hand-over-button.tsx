@@ -1,18 +1,20 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { withHandover, withHolder } from '../../reports/handover.ts';
+import { handOver } from '../../reports/commands/one-phone.ts';
+import { useSession } from '../../session/use-session.ts';
 import { Button, type ButtonProps } from '../../ui/index.ts';
-import { useEditor } from '../report/use-report.ts';
+import { useReportId } from '../report/use-report.ts';
 
 export function HandOverButton(props: Pick<ButtonProps, 'kind' | 'disabled'>): ReactNode {
   const { t } = useTranslation();
-  const { edit } = useEditor();
+  const session = useSession();
+  const id = useReportId();
 
-  function handOver(): void {
-    edit((document) => withHolder(withHandover(document), 'B'));
+  function press(): void {
+    handOver(session, id);
     router.dismissTo('/');
   }
 
-  return <Button label={t('onePhone.handOver')} onPress={handOver} {...props} />;
+  return <Button label={t('onePhone.handOver')} onPress={press} {...props} />;
 }

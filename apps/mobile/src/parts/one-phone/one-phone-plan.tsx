@@ -1,7 +1,8 @@
 import { partyOf } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useDiscardHandover } from '../../features/one-phone/use-discard-handover.ts';
+import { discardHandover } from '../../reports/commands/one-phone.ts';
+import { useSession } from '../../session/use-session.ts';
 import { Button, List, Notice, RoleBadge, Row, Section } from '../../ui/index.ts';
 import { useDocument } from '../report/use-report.ts';
 import { useAsk } from '../use-ask.ts';
@@ -10,13 +11,13 @@ import { useAsk } from '../use-ask.ts';
 export function OnePhonePlan(): ReactNode {
   const { t } = useTranslation();
   const ask = useAsk();
-  const discardHandover = useDiscardHandover();
-  const { server, handover } = useDocument((whole) => whole);
-  const joined = partyOf(server, 'B');
+  const session = useSession();
+  const { id, server, handover } = useDocument((whole) => whole);
+  const joined = server.kind === 'held' && partyOf(server.report, 'B');
 
   async function cancel(): Promise<void> {
     const question = t('onePhone.cancel', { returnObjects: true });
-    if (await ask(question)) await discardHandover();
+    if (await ask(question)) await discardHandover(session, id);
   }
 
   return (

@@ -1,33 +1,25 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Policy, PolicyList } from '@tutanak/domain';
-import { useEffect } from 'react';
-import { useDevice } from '../../session/runtime.ts';
+import { POLICIES_QUERY } from '../../api/queries.ts';
 import { useSession } from '../../session/use-session.ts';
 
-const queryKey = ['policies'];
-const meta = { offline: true };
+const { queryKey } = POLICIES_QUERY;
 
 /** The phone's copy at once, and then the server's, which decides when to ask the insurer. */
 export function usePolicies(): UseQueryResult<PolicyList> {
   const { api } = useSession();
-  return useQuery({ queryKey, meta, queryFn: () => api.get<PolicyList>('/v1/policies') });
-}
-
-/** Fetches the policies when the app opens or returns, and when the connection does. */
-export function useKeepPoliciesCurrent(): void {
-  const { network } = useDevice();
-  const { refetch } = usePolicies();
-  useEffect(() => network.onChanceToSync(() => void refetch()), [network, refetch]);
+  return useQuery({ ...POLICIES_QUERY, queryFn: api.listPolicies });
 }
 
 /** Has the server ask the insurer now, however recent its copy is. */
 export function useRefreshPolicies(): () => Promise<void> {
   const { api, queryClient } = useSession();
-  const queryFn = (): Promise<PolicyList> => api.send('POST', '/v1/policies/refresh');
   return async () => {
     await queryClient.cancelQueries({ queryKey });
     // A failure reaches the screen through `usePolicies`.
-    await queryClient.query({ queryKey, meta, queryFn }).catch(() => undefined);
+    await queryClient
+      .query({ ...POLICIES_QUERY, queryFn: api.refreshPolicies })
+      .catch(() => undefined);
   };
 }
 

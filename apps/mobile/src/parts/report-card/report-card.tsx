@@ -1,8 +1,8 @@
-import { formatInstant, type ReportSummary } from '@tutanak/domain';
+import { formatInstant } from '@tutanak/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ListedReport } from '../../reports/report-store.ts';
+import type { ListedReport } from '../../reports/report-list.ts';
 import { Card, Column, Inline, Tag, Text, Touchable } from '../../ui/index.ts';
 import { StateTag } from './state-tag.tsx';
 import { Vehicles } from './vehicles.tsx';
@@ -14,10 +14,10 @@ export function ReportCard({ report }: { report: ListedReport }): ReactNode {
       <Card>
         <Inline wrap>
           <StateTag state={report.state} />
-          {report.unsent && (
+          {report.waiting && (
             <Tag
               tone="neutral"
-              label={t(report.version === 0 ? 'sync.onlyOnPhone' : 'sync.partlyOnPhone')}
+              label={t(report.version === null ? 'sync.onlyOnPhone' : 'sync.partlyOnPhone')}
             />
           )}
         </Inline>
@@ -27,7 +27,7 @@ export function ReportCard({ report }: { report: ListedReport }): ReactNode {
   );
 }
 
-export function ReportFacts({ report }: { report: ReportSummary }): ReactNode {
+export function ReportFacts({ report }: { report: ListedReport }): ReactNode {
   return (
     <>
       <Column gap="xs">

@@ -4,7 +4,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { successorOf } from '../../features/overview/departure.ts';
+import { successorOf } from '../../reports/report-list.ts';
 import { useSession } from '../../session/use-session.ts';
 import { Button, EmptyState, FailureNotice, Loading, Screen } from '../../ui/index.ts';
 
@@ -13,7 +13,7 @@ export function AbsentReport({ reportId }: { reportId: string }): ReactNode {
   const { t } = useTranslation();
   const { reports, syncLoop } = useSession();
   const gone = useStore(reports.gone, (ids) => reportId in ids);
-  const ownId = useStore(reports.index, (index) => successorOf(reportId, index));
+  const ownId = useStore(reports.list, (index) => successorOf(reportId, index));
   const obstacle = useStore(syncLoop.obstacle);
 
   function openOwn(): void {

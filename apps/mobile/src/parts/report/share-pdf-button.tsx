@@ -2,19 +2,19 @@ import { dayInIstanbul } from '@tutanak/domain';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { PdfKind } from '../../api/api.ts';
+import { shownReport } from '../../reports/shown-report.ts';
 import { useDevice } from '../../session/runtime.ts';
 import { useSession } from '../../session/use-session.ts';
 import { Button, FailureNotice, type ButtonProps } from '../../ui/index.ts';
 import { useAction } from '../../ui/use-action.ts';
 import { useEditor } from './use-report.ts';
 
-const PATHS = { report: 'pdf', oneSided: 'pdf/one-sided', signed: 'pdf/signed' };
-
 export function SharePdfButton({
   pdf,
   kind,
 }: {
-  pdf: keyof typeof PATHS;
+  pdf: PdfKind;
   kind: ButtonProps['kind'];
 }): ReactNode {
   const { t } = useTranslation();
@@ -25,8 +25,8 @@ export function SharePdfButton({
   const share = useAction(async () => {
     // The server draws the PDF, so it must have the latest edits first.
     await syncLoop.run();
-    const { id, scene } = current().server;
-    const bytes = await api.download(`/v1/reports/${id}/${PATHS[pdf]}`);
+    const { id, scene } = shownReport(current());
+    const bytes = await api.downloadPdf(id, pdf);
     const name = `${t(`pdf.${pdf}.file`)}-${dayInIstanbul(scene.occurredAt)}.pdf`;
     await otherApps.shareFile({ name, mimeType: 'application/pdf', bytes });
   });

@@ -1,8 +1,7 @@
-import type { ReportView } from '@tutanak/domain';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
-import { shownReport, type ReportDocument } from '../../reports/document.ts';
-import type { Change } from '../../reports/report-store.ts';
+import type { Change, ReportDocument } from '../../reports/document.ts';
+import { shownReport, type ShownReport } from '../../reports/shown-report.ts';
 import { useSession } from '../../session/use-session.ts';
 
 export const ReportIdContext = createContext('');
@@ -18,7 +17,7 @@ export function useDocument<Value>(select: (document: ReportDocument) => Value):
 }
 
 /** The whole report. A screen with text fields uses `useDocument` instead. */
-export function useReport(): ReportView {
+export function useReport(): ShownReport {
   return useDocument(shownReport);
 }
 

@@ -1,7 +1,7 @@
-import { isOpen } from '@tutanak/domain';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, type ComponentType } from 'react';
 import { useStore } from 'zustand';
+import { isClosed } from '../../reports/document.ts';
 import { useSession } from '../../session/use-session.ts';
 import { AbsentReport } from './absent-report.tsx';
 import { ReportIdContext } from './use-report.ts';
@@ -17,7 +17,7 @@ export function withReport(Content: ComponentType, { editing = false } = {}): Co
     const isHere = useStore(reports.follow(reportId), (document) => document !== null);
     const closed = useStore(
       reports.follow(reportId),
-      (document) => document !== null && !isOpen(document.server),
+      (document) => document !== null && isClosed(document),
     );
 
     useFocusEffect(useCallback(() => reportSync.watch(reportId), [reportSync, reportId]));

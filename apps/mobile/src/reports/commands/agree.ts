@@ -1,21 +1,34 @@
-import { contentOf, type ReportView } from '@tutanak/domain';
-import type { Session } from '../../session/session.ts';
+import { contentOf } from '@tutanak/domain';
+import { mayConfirm, maySubmit } from '../agreement.ts';
+import { heldReport, type ReportDocument } from '../document.ts';
+import { afterAskingFor, afterRetry } from '../transitions.ts';
+import type { CommandContext } from './context.ts';
 
-/** Confirms the report as it was shown. If it has changed since, the server refuses. */
+// Both commands take the document that was on screen. If it has changed since, the server refuses.
+
 export async function confirmReport(
-  { api, reports, reportSync }: Session,
-  shown: ReportView,
+  { api, reports, reportSync }: CommandContext,
+  shown: ReportDocument,
 ): Promise<void> {
-  const { id, revision } = shown;
+  const report = heldReport(shown);
+  if (!report || !mayConfirm(shown)) return;
   // Noted first, since the confirmation may count even though its reply is lost.
-  reports.edit(id, (document) => ({ ...document, confirmed: contentOf(shown) }));
-  await reportSync.act(id, () =>
-    api.send<ReportView>('POST', `/v1/reports/${id}/confirmation`, { revision }),
-  );
+  reports.edit(shown.id, (document) => ({ ...document, confirmed: contentOf(report) }));
+  await reportSync.act(shown.id, () => api.confirm(shown.id, report.revision));
 }
 
-/** The request is stored, so it goes out when the signal returns, even after a restart. */
-export function submitReport({ reports, syncLoop }: Session, { id, revision }: ReportView): void {
-  reports.edit(id, (document) => ({ ...document, request: { kind: 'submit', revision } }));
+/** It is stored, so it goes out when the signal returns, even after a restart. */
+export function submitReport({ reports, syncLoop }: CommandContext, shown: ReportDocument): void {
+  const report = heldReport(shown);
+  if (!report || !maySubmit(shown)) return;
+  reports.edit(shown.id, (document) =>
+    afterAskingFor(document, { kind: 'submit', revision: report.revision }),
+  );
+  syncLoop.runSoon();
+}
+
+/** Sends again what the server refused. */
+export function retry({ reports, syncLoop }: CommandContext, id: string): void {
+  reports.update(id, afterRetry);
   syncLoop.runSoon();
 }

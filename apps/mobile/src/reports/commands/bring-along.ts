@@ -1,15 +1,17 @@
-import { HOUR, type ReportSummary } from '@tutanak/domain';
+import { HOUR } from '@tutanak/domain';
+import type { SyncContext } from '../context.ts';
 import { copyOwnMedia } from '../copy-own-media.ts';
-import { ownSection } from '../document.ts';
 import { withPartyEdit } from '../edits.ts';
+import type { ListedReport } from '../report-list.ts';
 import type { ReportStore } from '../report-store.ts';
-import type { SyncContext } from '../sync/push.ts';
+import { ownSection } from '../shown-report.ts';
+import { afterAskingFor } from '../transitions.ts';
 
 const SAME_ACCIDENT_WITHIN = 12 * HOUR;
 
 /** A report that this driver began alone on this phone, at about the time of the one they joined. */
-export function findOwnStart(reports: ReportStore, occurredAt: string): ReportSummary | undefined {
-  return reports.index
+export function findOwnStart(reports: ReportStore, occurredAt: string): ListedReport | undefined {
+  return reports.list
     .getState()
     .filter(({ state, deleted }) => ['draft', 'awaiting_party_b'].includes(state) && !deleted)
     .filter(({ vehicles }) => vehicles.length === 1)
@@ -32,5 +34,5 @@ export async function bringAlong(
     ...withPartyEdit(joined, { ...ownSection(own), otherPlate: '' }),
     halfTyped: own.halfTyped,
   }));
-  reports.edit(ownId, (document) => ({ ...document, request: { kind: 'withdraw' } }));
+  reports.edit(ownId, (document) => afterAskingFor(document, { kind: 'withdraw' }));
 }

@@ -4,8 +4,9 @@ import { test } from '@tutanak/test/server-test';
 import { draftReport } from '@tutanak/test/stages';
 import Sqlite from 'better-sqlite3';
 import { expect, onTestFinished, vi } from 'vitest';
-import { createHttp } from '../../api/http.ts';
+import { Failure } from '../../api/failure.ts';
 import { SyncLoop } from '../../api/sync-loop.ts';
+import { createConnection } from '../../session/connection.ts';
 import { createSession } from '../../session/session.ts';
 import { withPartyEdit } from '../edits.ts';
 
@@ -28,9 +29,8 @@ test('a database time-out is a 503', async ({ world }) => {
 
 test('an edit that meets a database time-out is kept for the next round', async ({ world }) => {
   const { driverA, report } = await draftReport(world);
-  const device = new TestDevice(world);
-  const http = createHttp(device.network, world.url);
-  const { tokens, reports, syncLoop } = createSession(device, http, driverA.session.account);
+  const connection = createConnection(new TestDevice(world), world.url);
+  const { tokens, reports, syncLoop } = createSession(connection, driverA.session.account);
   await tokens.keep(driverA.session);
   reports.adopt(report);
   reports.edit(report.id, (document) => withPartyEdit(document, { make: 'Fiat' }));
@@ -48,10 +48,11 @@ test('after each failed round the app waits twice as long, up to half a minute',
   vi.useFakeTimers({ now: 0 });
   onTestFinished(() => vi.useRealTimers());
   const triedAt = [];
-  const loop = new SyncLoop(new TestDevice(null).network, () => {
+  function failingJobs() {
     triedAt.push(Date.now() / SECOND);
-    return [Promise.reject(new Error('The server is busy.'))];
-  });
+    return [Promise.reject(new Failure('busy'))];
+  }
+  const loop = new SyncLoop(new TestDevice(null).network, failingJobs, () => {});
 
   loop.start();
   await vi.advanceTimersByTimeAsync(100 * SECOND);

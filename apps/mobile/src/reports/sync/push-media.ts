@@ -1,32 +1,8 @@
-import { MEDIA_KINDS, type DeclarationAnswer, type ReportView } from '@tutanak/domain';
 import { failureCodeOf, isTemporary } from '../../api/failure.ts';
-import { withAnswer, type ReportDocument } from '../document.ts';
-import { mediaIn, withTransfer, type OwnMedia, type Transfer } from '../own-media.ts';
+import type { SyncContext } from '../context.ts';
+import { withTransfer, type OwnMedia, type Transfer } from '../own-media.ts';
+import { afterAnswer } from '../transitions.ts';
 import { pullReport } from './pull.ts';
-import type { SyncContext } from './push.ts';
-
-export function mediaUrl(reportId: string, mediaId: string): string {
-  return `/v1/reports/${reportId}/media/${mediaId}`;
-}
-
-/** Tells the server of removals first, since they free slots, then of photos, then of a video. */
-export async function pushMedia(context: SyncContext, reportId: string): Promise<void> {
-  const document = context.reports.get(reportId);
-  if (!document) return;
-  for (const mediaId of document.removals) await pushRemoval(context, reportId, mediaId);
-  for (const kind of MEDIA_KINDS) {
-    const added = toDeclare(document).filter((own) => own.declaration.kind === kind);
-    for (const own of added) await pushDeclaration(context, reportId, own);
-  }
-}
-
-/** A request that was long on its way can win a slot for a file that has been turned away since. */
-function toDeclare(document: ReportDocument): OwnMedia[] {
-  const listedAfterAll = mediaIn(document, 'turned_away').filter((own) =>
-    document.server.media.some(({ id }) => id === own.id),
-  );
-  return [...mediaIn(document, 'undeclared'), ...listedAfterAll];
-}
 
 /** For an item that has its slot, this only asks where its upload stands. */
 export async function declareMedia(
@@ -34,18 +10,14 @@ export async function declareMedia(
   reportId: string,
   own: OwnMedia,
 ): Promise<void> {
-  const { report, upload } = await api.send<DeclarationAnswer>(
-    'PUT',
-    mediaUrl(reportId, own.id),
-    own.declaration,
-  );
+  const { report, upload } = await api.declareMedia(reportId, own.id, own.declaration);
   const transfer: Transfer = upload ? { kind: 'sending', upload } : { kind: 'ended' };
   reports.update(reportId, (current) =>
-    withTransfer(withAnswer(current, report), own.id, transfer),
+    withTransfer(afterAnswer(current, report), own.id, transfer),
   );
 }
 
-async function pushDeclaration(
+export async function pushDeclaration(
   context: SyncContext,
   reportId: string,
   own: OwnMedia,
@@ -59,10 +31,14 @@ async function pushDeclaration(
   }
 }
 
-async function pushRemoval(context: SyncContext, reportId: string, mediaId: string): Promise<void> {
+export async function pushRemoval(
+  context: SyncContext,
+  reportId: string,
+  mediaId: string,
+): Promise<void> {
   const { api, reports } = context;
   try {
-    reports.adopt(await api.send<ReportView>('DELETE', mediaUrl(reportId, mediaId)));
+    reports.adopt(await api.removeMedia(reportId, mediaId));
   } catch (error) {
     if (!concernsOnlyTheItem(error)) throw error;
     // The item has arrived after all, or the report has closed. Either way it stays, and is shown.

@@ -1,21 +1,19 @@
 import { TestDevice } from '@tutanak/test/device/test-device';
 import { samplePhoto } from '@tutanak/test/media';
-import { SECTION_A } from '@tutanak/test/samples';
+import { sampleSignedVersion, SECTION_A } from '@tutanak/test/samples';
 import { test } from '@tutanak/test/server-test';
-import { sampleSignedVersion } from '@tutanak/test/signing';
 import { draftReport } from '@tutanak/test/stages';
 import { expect } from 'vitest';
-import { createHttp } from '../../api/http.ts';
+import { createConnection } from '../../session/connection.ts';
 import { createSession } from '../../session/session.ts';
-import { shownReport } from '../document.ts';
 import { withPartyEdit } from '../edits.ts';
+import { shownReport } from '../shown-report.ts';
 
 /** Ayşe's phone holds her section, a photo and both signatures. The server has only the draft. */
 async function signedOffline(world) {
   const { driverA, report } = await draftReport(world);
   const device = new TestDevice(world);
-  const http = createHttp(device.network, world.url);
-  const session = createSession(device, http, driverA.session.account);
+  const session = createSession(createConnection(device, world.url), driverA.session.account);
   await session.tokens.keep(driverA.session);
   session.reports.adopt(report);
   const shot = device.files.capture(await samplePhoto());

@@ -1,120 +1,114 @@
-import { inviteFrom, makeJoinCode, type ReportView } from '@tutanak/domain';
-import type { Api } from '../../api/api.ts';
-import { failureCodeOf, isTemporary } from '../../api/failure.ts';
-import type { Device } from '../../device/device.ts';
-import { isOnServer, shownReport, withAnswer, type ReportDocument } from '../document.ts';
-import type { ReportStore } from '../report-store.ts';
+import { failureCodeOf, failWith, isTemporary } from '../../api/failure.ts';
+import type { SyncContext } from '../context.ts';
+import { heldReport, type ReportDocument } from '../document.ts';
+import { guestIdEntry } from '../guest-id.ts';
+import { newInvite } from '../new-draft.ts';
+import { shownReport } from '../shown-report.ts';
+import {
+  afterAnswer,
+  afterCodeClash,
+  afterSectionSaved,
+  afterWorkRefused,
+} from '../transitions.ts';
+import { waitingIn, type UnsentWork } from '../waiting.ts';
 import { pullReport } from './pull.ts';
-import { pushMedia } from './push-media.ts';
-import { pushSigning } from './push-signing.ts';
-
-export interface SyncContext {
-  api: Api;
-  device: Device;
-  reports: ReportStore;
-}
+import { pushEnding } from './push-ending.ts';
+import { pushDeclaration, pushRemoval } from './push-media.ts';
 
 // The driver goes on editing while a request is under way, so each step reads the document afresh.
 
-/** Sends all that is unsent. A failure that may pass is thrown, for the loop to try again. */
+/** Sends all that is waiting. A failure that may pass is thrown, for the loop to try again. */
 export async function pushReport(context: SyncContext, id: string): Promise<void> {
   const document = context.reports.get(id);
   if (!document) return pullReport(context, id);
-  if (!document.refusal) await pushWork(context, document);
-  // Apart from the rest, so that work which is refused does not bar the way out.
-  await pushWithdrawal(context, id);
+  if (!document.refusal) await pushUnsentWork(context, document);
+  await pushEnding(context, id);
 }
 
-async function pushWork(context: SyncContext, document: ReportDocument): Promise<void> {
-  const { id } = document.server;
+async function pushUnsentWork(context: SyncContext, document: ReportDocument): Promise<void> {
+  const { reports } = context;
+  const { id } = document;
   try {
-    if (document.request?.kind === 'delete') return await pushDeletion(context, id);
-    await pushDraft(context, id);
-    await pushSigning(context, id);
-    await pushSection(context, id, 'party');
-    await pushSection(context, id, 'scene');
-    await pushMedia(context, id);
-    await pushSubmission(context, id);
+    for (const work of waitingIn(document).work) {
+      const current = reports.get(id);
+      if (current) await push(context, current, work);
+    }
   } catch (error) {
     if (isTemporary(error)) throw error;
     // A refusal mostly means that the report has moved on, so the driver is shown how it stands.
-    if (isOnServer(document)) await pullReport(context, id);
+    if (heldReport(document)) await pullReport(context, id);
     // What the driver has done meanwhile was not refused, so it gets its turn in the next round.
-    if (context.reports.get(id)?.seq !== document.seq) return;
-    context.reports.update(id, (current) => ({
-      ...current,
-      request: current.request?.kind === 'withdraw' ? current.request : null,
-      refusal: failureCodeOf(error),
-    }));
+    if (reports.get(id)?.seq !== document.seq) return;
+    reports.update(id, (current) => afterWorkRefused(current, failureCodeOf(error)));
   }
 }
 
-async function pushDraft(context: SyncContext, id: string): Promise<void> {
+function push(context: SyncContext, document: ReportDocument, work: UnsentWork): Promise<void> {
+  switch (work.kind) {
+    case 'draft':
+      return pushDraft(context, document);
+    case 'signing':
+      return pushSigning(context, document);
+    case 'removal':
+      return pushRemoval(context, document.id, work.mediaId);
+    case 'declaration':
+      return pushDeclaration(context, document.id, work.own);
+    case 'party':
+      return pushParty(context, document);
+    case 'scene':
+      return pushScene(context, document);
+  }
+}
+
+async function pushDraft(context: SyncContext, document: ReportDocument): Promise<void> {
   const { api, device, reports } = context;
-  const document = reports.get(id);
-  if (!document || isOnServer(document)) return;
-  const { invite, scene } = shownReport(document);
+  const { id, server } = document;
+  if (server.kind !== 'none') return;
   try {
-    reports.adopt(
-      await api.send<ReportView>('PUT', `/v1/reports/${id}`, { joinCode: invite?.code, scene }),
-    );
+    const { scene } = shownReport(document);
+    reports.adopt(await api.createDraft(id, { joinCode: server.draft.invite.code, scene }));
   } catch (error) {
     if (failureCodeOf(error) !== 'join_code_taken') throw error;
-    const another = inviteFrom(makeJoinCode(device.randomBytes), new Date());
-    reports.update(id, (current) => ({
-      ...current,
-      server: { ...current.server, invite: another },
-    }));
-    await pushDraft(context, id);
+    const invite = newInvite(device);
+    reports.update(id, (current) => afterCodeClash(current, invite));
+    await pushDraft(context, afterCodeClash(document, invite));
   }
 }
 
-async function pushSection(
-  { api, reports }: SyncContext,
-  id: string,
-  section: 'scene' | 'party',
+async function pushSigning(
+  { api, device, reports }: SyncContext,
+  { id, unsentSigning }: ReportDocument,
 ): Promise<void> {
-  const document = reports.get(id);
-  const sent = document?.unsent[section];
-  if (!document || !sent) return;
-
-  const write = { writerId: document.writerId, ...sent };
-  const answer = await api.send<ReportView>('PUT', `/v1/reports/${id}/${section}`, write);
-  reports.update(id, (current) => {
-    const editedSince = current.unsent[section]?.seq !== sent.seq;
-    const unsent = editedSince ? current.unsent : { ...current.unsent, [section]: null };
-    return { ...withAnswer(current, answer), unsent };
-  });
+  if (!unsentSigning) return;
+  const { keychain } = device;
+  const entry = guestIdEntry(id);
+  const nationalId = unsentSigning.claimable
+    ? await keychain.get(entry).catch(failWith('keychain_failed'))
+    : null;
+  const answer = await api.saveSignedVersion(id, { ...unsentSigning.version, nationalId });
+  // First, so that no kill leaves the number behind. A repeat is known by its fingerprint alone.
+  await keychain.remove(entry);
+  reports.update(id, (current) => ({ ...afterAnswer(current, answer), unsentSigning: null }));
 }
 
-async function pushSubmission({ api, reports }: SyncContext, id: string): Promise<void> {
-  const request = reports.get(id)?.request;
-  if (request?.kind !== 'submit') return;
-  const answer = await api.send<ReportView>('POST', `/v1/reports/${id}/submission`, {
-    revision: request.revision,
-  });
-  reports.update(id, (current) => ({ ...withAnswer(current, answer), request: null }));
+async function pushParty(
+  { api, reports }: SyncContext,
+  { id, writerId, unsent: { party } }: ReportDocument,
+): Promise<void> {
+  if (!party) return;
+  const answer = await api.saveParty(id, { writerId, ...party });
+  reports.update(id, (current) =>
+    afterSectionSaved(afterAnswer(current, answer), 'party', party.seq),
+  );
 }
 
-async function pushWithdrawal(context: SyncContext, id: string): Promise<void> {
-  const { api, reports } = context;
-  const document = reports.get(id);
-  if (document?.request?.kind !== 'withdraw' || !isOnServer(document)) return;
-  try {
-    reports.adopt(await api.send<ReportView>('POST', `/v1/reports/${id}/withdrawal`));
-  } catch (error) {
-    if (isTemporary(error)) throw error;
-    // The other driver was first, with Submit or a removal.
-    await pullReport(context, id);
-  }
-  reports.update(id, (current) => ({ ...current, request: null }));
-}
-
-async function pushDeletion({ api, reports }: SyncContext, id: string): Promise<void> {
-  try {
-    await api.send('DELETE', `/v1/reports/${id}`);
-  } catch (error) {
-    if (failureCodeOf(error) !== 'not_found') throw error;
-  }
-  reports.remove(id);
+async function pushScene(
+  { api, reports }: SyncContext,
+  { id, writerId, unsent: { scene } }: ReportDocument,
+): Promise<void> {
+  if (!scene) return;
+  const answer = await api.saveScene(id, { writerId, ...scene });
+  reports.update(id, (current) =>
+    afterSectionSaved(afterAnswer(current, answer), 'scene', scene.seq),
+  );
 }

@@ -1,8 +1,9 @@
-import type { ReportSummary, ReportView } from '@tutanak/domain';
+import type { ReportView } from '@tutanak/domain';
 import type { SyncLoop } from '../../api/sync-loop.ts';
-import { isOnServer } from '../document.ts';
+import type { SyncContext } from '../context.ts';
+import { heldReport } from '../document.ts';
 import { pullReport } from './pull.ts';
-import { pushReport, type SyncContext } from './push.ts';
+import { pushReport } from './push.ts';
 
 /** Decides which reports a round pushes and pulls, one request per report at a time. */
 export class ReportSync {
@@ -28,7 +29,6 @@ export class ReportSync {
   }
 
   refreshList(): Promise<void> {
-    this.#context.reports.listWhatWasTyped();
     this.#listWanted = true;
     return this.#loop.run();
   }
@@ -45,10 +45,12 @@ export class ReportSync {
 
   /** Starts this round's jobs. */
   sync(): Promise<void>[] {
-    this.#context.reports.listWhatWasTyped();
-    const unsent = this.#context.reports.index.getState().filter((entry) => entry.unsent);
     const watched = Array.from(this.#watches).filter(({ id }) => !this.#hasEnded(id));
-    const ids = new Set([...[...unsent, ...watched].map(({ id }) => id), ...this.#doubted]);
+    const ids = new Set([
+      ...this.#context.reports.waitingIds(),
+      ...watched.map(({ id }) => id),
+      ...this.#doubted,
+    ]);
     const jobs = Array.from(ids, (id) => this.#inTurn(id, () => this.#syncReport(id)));
     return this.#listWanted ? [...jobs, this.#pullList()] : jobs;
   }
@@ -58,26 +60,27 @@ export class ReportSync {
     const document = this.#context.reports.get(id);
     const wanted =
       this.#doubted.has(id) || Array.from(this.#watches).some((watch) => watch.id === id);
-    if (wanted && (!document || isOnServer(document))) await pullReport(this.#context, id);
+    if (wanted && (!document || heldReport(document))) await pullReport(this.#context, id);
     this.#doubted.delete(id);
   }
 
   async #pullList(): Promise<void> {
     const { api, reports } = this.#context;
-    const summaries = await api.get<ReportSummary[]>('/v1/reports');
+    const summaries = await api.listReports();
     this.#listWanted = false;
     reports.adoptList(summaries);
 
     // A report that the list lacks is gone, or newer than the list. Its own address tells which.
     const listed = new Set(summaries.map(({ id }) => id));
-    for (const { id, version } of reports.index.getState()) {
-      if (version > 0 && !listed.has(id)) this.#doubted.add(id);
+    for (const { id, version } of reports.list.getState()) {
+      if (version !== null && !listed.has(id)) this.#doubted.add(id);
     }
     if (this.#doubted.size > 0) this.#loop.runSoon();
   }
 
   #hasEnded(id: string): boolean {
-    const kind = this.#context.reports.get(id)?.server.outcome.kind;
+    const document = this.#context.reports.get(id);
+    const kind = document && heldReport(document)?.outcome.kind;
     return kind === 'decided' || kind === 'withdrawn';
   }
 

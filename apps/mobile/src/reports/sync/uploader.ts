@@ -1,13 +1,11 @@
-import { MINUTE, UPLOAD_CHUNK_BYTES, type Upload } from '@tutanak/domain';
-import type { KyInstance } from 'ky';
+import { UPLOAD_CHUNK_BYTES, type Upload } from '@tutanak/domain';
 import { Failure, failureCodeOf, isTemporary } from '../../api/failure.ts';
-import { readJson } from '../../api/http.ts';
-import { SyncLoop } from '../../api/sync-loop.ts';
+import { PublicApi } from '../../api/public-api.ts';
+import type { SyncContext } from '../context.ts';
 import { withTransfer, type OwnMedia, type Transfer } from '../own-media.ts';
+import { waitingIn } from '../waiting.ts';
 import { declareMedia } from './push-media.ts';
-import type { SyncContext } from './push.ts';
 
-const CHUNK_TIMEOUT = MINUTE;
 const SMALLEST_CHUNK_BYTES = UPLOAD_CHUNK_BYTES / 16;
 
 interface Sending {
@@ -16,30 +14,16 @@ interface Sending {
   upload: Upload | null;
 }
 
-/** Sends the bytes of declared files. It has a loop of its own, so a video holds up no edit. */
+/** Sends the bytes of declared files. */
 export class Uploader {
   readonly #context: SyncContext;
-  readonly #http: KyInstance;
-  readonly #loop: SyncLoop;
-  #stopWatching: (() => void) | null = null;
+  readonly #publicApi: PublicApi;
   /** Halves with each failure and doubles with each success, so that the weakest signal gets on. */
   #chunkBytes = UPLOAD_CHUNK_BYTES;
 
-  constructor(context: SyncContext, http: KyInstance) {
+  constructor(context: SyncContext, publicApi: PublicApi) {
     this.#context = context;
-    this.#http = http;
-    this.#loop = new SyncLoop(context.device.network, () => [this.#sendAll()]);
-  }
-
-  start(): void {
-    this.#stopWatching = this.#context.reports.index.subscribe(() => this.#loop.runSoon());
-    this.#loop.start();
-  }
-
-  stop(): void {
-    this.#stopWatching?.();
-    this.#stopWatching = null;
-    this.#loop.stop();
+    this.#publicApi = publicApi;
   }
 
   /** Makes one request, or says that none is needed. A failure that may pass is thrown. */
@@ -57,17 +41,18 @@ export class Uploader {
     return true;
   }
 
-  async #sendAll(): Promise<void> {
+  async sendAll(): Promise<void> {
     let hasMore = true;
-    while (hasMore && this.#stopWatching) hasMore = await this.sendNext();
+    while (hasMore && !this.#context.reports.isClosed) hasMore = await this.sendNext();
   }
 
   /** Chosen afresh for each chunk, so that a new photo overtakes a video that is under way. */
   #next(): Sending | undefined {
     const { reports } = this.#context;
     const waiting: Sending[] = [];
-    for (const { id: reportId } of reports.index.getState().filter(({ unsent }) => unsent)) {
-      for (const own of reports.get(reportId)?.media ?? []) {
+    for (const reportId of reports.waitingIds()) {
+      const document = reports.get(reportId);
+      for (const own of document ? waitingIn(document).uploads : []) {
         if (own.transfer.kind === 'sending')
           waiting.push({ reportId, own, upload: own.transfer.upload });
       }
@@ -77,13 +62,11 @@ export class Uploader {
 
   async #sendChunk(sending: Sending, { url, offset }: Upload): Promise<void> {
     const body = await this.#readChunk(sending.own, offset);
-    const headers = {
-      'content-type': 'application/octet-stream',
-      'content-range': `bytes ${offset}-${offset + body.length - 1}/${sending.own.declaration.sizeBytes}`,
-    };
     try {
-      const answer = await readJson<Pick<Upload, 'offset'>>(
-        this.#http.put(url, { body, headers, timeout: CHUNK_TIMEOUT }),
+      const answer = await this.#publicApi.uploadChunk(
+        { url, offset },
+        body,
+        sending.own.declaration.sizeBytes,
       );
       this.#chunkBytes = Math.min(this.#chunkBytes * 2, UPLOAD_CHUNK_BYTES);
       this.#note(sending, { kind: 'sending', upload: { url, offset: answer.offset } });

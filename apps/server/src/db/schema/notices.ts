@@ -1,6 +1,6 @@
 import type { Language } from '@tutanak/domain';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { MailEvent, PushEvent } from '../../notices/events.ts';
+import type { MailEvent, PushEvent } from './notice-events.ts';
 import { reports } from './reports.ts';
 import { sessions } from './sessions.ts';
 import { users } from './users.ts';

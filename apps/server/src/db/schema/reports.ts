@@ -1,4 +1,5 @@
 import type {
+  ContentFormat,
   Origin,
   Outcome,
   PartySection,
@@ -13,6 +14,7 @@ import { users } from './users.ts';
 
 export const reports = sqliteTable('reports', {
   id: text().primaryKey(),
+  format: integer().$type<ContentFormat>().notNull().default(1),
   state: text().$type<ReportState>().notNull(),
   revision: integer().notNull(),
   version: integer().notNull(),

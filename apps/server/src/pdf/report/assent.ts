@@ -1,8 +1,9 @@
 import {
+  formatFingerprint,
   formatInstant,
   qrDrawing,
-  formatFingerprint,
   signatureDrawing,
+  type Bilingual,
   type Party,
   type Role,
   type SignedVersion,
@@ -11,7 +12,7 @@ import { box, row, stack, type Block } from '../blocks.ts';
 import { picture } from '../drawing.ts';
 import { entry, field, GAP, heading, INSET, ruled } from '../form.ts';
 import { TYPE } from '../style.ts';
-import { bilingual, text, type Bilingual } from '../text.ts';
+import { bilingual, text } from '../text.ts';
 import type { PrintedParty } from './parties.ts';
 import { driverBand } from './role-band.ts';
 import { BOXES } from './words.ts';

@@ -1,6 +1,7 @@
 import {
   CIRCUMSTANCES,
   partyOf,
+  REPORT_WORDING,
   ROLE_COLOURS,
   type Circumstance,
   type ReportContent,
@@ -11,7 +12,7 @@ import { entry, heading } from '../form.ts';
 import { COLOURS, TYPE, type TextStyle } from '../style.ts';
 import { bilingual, text } from '../text.ts';
 import type { PrintedParty } from './parties.ts';
-import { BOXES, wording } from './words.ts';
+import { BOXES } from './words.ts';
 
 const LABEL: TextStyle = { ...TYPE.small, align: 'center' };
 const ANSWER: TextStyle = { ...TYPE.strong, size: 8, align: 'center' };
@@ -22,7 +23,7 @@ export function circumstanceColumn(content: ReportContent): Block {
   const ownWords = { tr: 'Her sürücünün kendi işaretledikleri', en: 'As each driver ticked them' };
   const tickCount = { tr: 'İşaretlenen kutu sayısı', en: 'Number of boxes ticked' };
   const measures = (['speedKmh', 'brakeMarkMetres'] as const).map((name) => {
-    const label = wording((words) => words.field[name]);
+    const label = REPORT_WORDING.field[name];
     return line(content, bilingual(label, LABEL), ({ section }) => entry(section[name], ANSWER));
   });
   return stack([
@@ -39,7 +40,7 @@ export function circumstanceColumn(content: ReportContent): Block {
 function circumstanceLine(content: ReportContent, circumstance: Circumstance): Block {
   const hasTicked = ({ section }: PrintedParty): boolean =>
     section.circumstances.includes(circumstance);
-  const label = wording((words) => words.circumstance[circumstance]);
+  const label = REPORT_WORDING.circumstance[circumstance];
   const font = content.parties.some(hasTicked) ? 'bold' : 'regular';
   return line(content, bilingual(label, { ...LABEL, font }), (party) =>
     tickBox(party.role, hasTicked(party)),

@@ -1,9 +1,9 @@
-import { formatFingerprint, type ReportContent } from '@tutanak/domain';
+import { formatFingerprint, type Bilingual, type ReportContent } from '@tutanak/domain';
 import { box, stack, type Pdf } from '../blocks.ts';
 import { fitsOnPage, place, placeAlongside, renderPdf, type Letterhead } from '../document.ts';
 import { GAP, INSET } from '../form.ts';
 import { COLOURS, TYPE } from '../style.ts';
-import { bilingual, type Bilingual } from '../text.ts';
+import { bilingual } from '../text.ts';
 import { loadAttachments, type Source } from './attachments.ts';
 import { placeMedia } from './media.ts';
 import { codePointNote, correctionNote, withdrawalNote } from './notes.ts';

@@ -1,9 +1,15 @@
-import { formatInstant, insurerRefOf, type Report, type Verdict } from '@tutanak/domain';
+import {
+  formatInstant,
+  insurerRefOf,
+  type Bilingual,
+  type Report,
+  type Verdict,
+} from '@tutanak/domain';
 import { stack, type Block, type Pdf } from '../blocks.ts';
 import { placeWithText } from '../document.ts';
 import { entry, field, GAP, heading, INSET } from '../form.ts';
 import { TYPE } from '../style.ts';
-import { bilingualLine, type Bilingual } from '../text.ts';
+import { bilingualLine } from '../text.ts';
 
 const DECISIONS: Record<Verdict['status'], Bilingual> = {
   accepted: { tr: 'Kabul edildi', en: 'Accepted' },

@@ -1,9 +1,9 @@
-import { formatCoordinates, formatInstant } from '@tutanak/domain';
+import { formatCoordinates, formatInstant, type Bilingual } from '@tutanak/domain';
 import { EMPTY, row, stack, type Block, type Pdf } from '../blocks.ts';
 import { place } from '../document.ts';
 import { GAP, heading, notice } from '../form.ts';
 import { TYPE } from '../style.ts';
-import { bilingualLine, text, type Bilingual } from '../text.ts';
+import { bilingualLine, text } from '../text.ts';
 import type { Attachment, Print } from './attachments.ts';
 import { driverName } from './words.ts';
 

@@ -1,6 +1,5 @@
-import type { Report, ReportContent } from '@tutanak/domain';
+import type { Bilingual, Report, ReportContent } from '@tutanak/domain';
 import { printable } from '../fonts.ts';
-import type { Bilingual } from '../text.ts';
 
 // What a reader must know before the form itself. Each gives no note when it does not apply.
 

@@ -2,6 +2,7 @@ import {
   formatPartyField,
   otherRole,
   partyOf,
+  REPORT_WORDING,
   type PartyField,
   type ReportContent,
   type Role,
@@ -12,7 +13,7 @@ import { TYPE } from '../style.ts';
 import { bilingual, bilingualLine } from '../text.ts';
 import { circumstanceColumn } from './circumstances.ts';
 import { vehicleBand } from './role-band.ts';
-import { BOXES, wording } from './words.ts';
+import { BOXES } from './words.ts';
 
 export const SIDE_WIDTH = 176;
 
@@ -45,10 +46,7 @@ function sideLines(content: ReportContent, role: Role): Block[] {
 
 function partyLines({ role, fullName, maskedId, section }: PrintedParty): Block[] {
   const line = (name: PartyField, value = formatPartyField(name, section[name])): Block =>
-    field(
-      wording((words) => words.field[name]),
-      entry(value),
-    );
+    field(REPORT_WORDING.field[name], entry(value));
   const nameLine = field({ tr: 'Adı soyadı', en: 'Name' }, entry(fullName, TYPE.strong));
   const { insurerName, insurerCode } = section;
 
@@ -88,10 +86,7 @@ function absentSide(content: ReportContent, role: Role): Block {
     en: `This document holds no details or statement given by driver ${role}.`,
   };
   const notedPlate = stack([
-    bilingualLine(
-      wording((words) => words.field.otherPlate),
-      TYPE.small,
-    ),
+    bilingualLine(REPORT_WORDING.field.otherPlate, TYPE.small),
     entry(partyOf(content, otherRole(role))?.section.otherPlate ?? '', {
       ...TYPE.strong,
       size: 13,

@@ -1,6 +1,7 @@
 import {
   formatCoordinates,
   formatInstant,
+  type Bilingual,
   type ReportContent,
   type Role,
   type Scene,
@@ -9,7 +10,7 @@ import {
 import { box, row, stack, type Block } from '../blocks.ts';
 import { entry, field, GAP, heading, INSET } from '../form.ts';
 import { TYPE } from '../style.ts';
-import { bilingualLine, text, type Bilingual } from '../text.ts';
+import { bilingualLine, text } from '../text.ts';
 import { SIDE_WIDTH } from './parties.ts';
 import { BOXES } from './words.ts';
 

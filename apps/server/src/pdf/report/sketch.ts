@@ -2,9 +2,12 @@ import {
   damageDiagram,
   impactsLieApart,
   isOnSketch,
+  joined,
   partyOf,
+  REPORT_WORDING,
   ROLES,
   sketchDrawing,
+  type Bilingual,
   type ImpactPoint,
   type ReportContent,
   type Role,
@@ -13,9 +16,9 @@ import { box, row, stack, type Block, type Column } from '../blocks.ts';
 import { picture } from '../drawing.ts';
 import { entry, GAP, heading, INSET, notice, ruled } from '../form.ts';
 import { TYPE } from '../style.ts';
-import { bilingual, bilingualLine, type Bilingual } from '../text.ts';
+import { bilingual, bilingualLine } from '../text.ts';
 import type { PrintedParty } from './parties.ts';
-import { BOXES, wording } from './words.ts';
+import { BOXES } from './words.ts';
 
 const DAMAGE_WIDTH = 134;
 
@@ -83,7 +86,10 @@ function damage({ role, section }: PrintedParty): Block {
 }
 
 function carParts(label: Bilingual, parts: ImpactPoint[]): Block {
-  const names = wording((words) => parts.map((part) => words.carPart[part]).join(', '));
+  const names = joined(
+    parts.map((part) => REPORT_WORDING.carPart[part]),
+    ', ',
+  );
   const value = parts.length > 0 ? bilingual(names, TYPE.strong) : entry('');
   return ruled(stack([bilingualLine(label, TYPE.small), value], 1));
 }

@@ -1,10 +1,4 @@
-import { REPORT_WORDING, type Role } from '@tutanak/domain';
-import type { Bilingual } from '../text.ts';
-
-/** Words that the drivers read on screen, in both languages. */
-export function wording(pick: (words: typeof REPORT_WORDING.tr) => string): Bilingual {
-  return { tr: pick(REPORT_WORDING.tr), en: pick(REPORT_WORDING.en) };
-}
+import type { Bilingual, Role } from '@tutanak/domain';
 
 export function driverName(role: Role): Bilingual {
   return { tr: `Sürücü ${role}`, en: `Driver ${role}` };

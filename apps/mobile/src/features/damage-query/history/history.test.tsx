@@ -1,18 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { phone, world } from '@tutanak/test/app';
-import { queryHistory, queryPlate, savedQuery } from '@tutanak/test/buyer';
 import { swipeAway } from '@tutanak/test/swipe';
 
 async function openHistoryOfOneQuery() {
   const buyer = await world.signIn('ayse');
-  await savedQuery(buyer);
+  await buyer.saveQuery();
   await phone.signIn('ayse', '/damage/history');
   await screen.findByText('34 ABC 12');
   return buyer;
 }
 
 test('a saved result opens offline after a restart', async () => {
-  const { id } = await queryPlate(await world.signIn('ayse'));
+  const { id } = await (await world.signIn('ayse')).queryPlate();
   await phone.signIn('ayse', `/damage/${id}`);
   await phone.tap('Save');
   await screen.findByRole('button', { name: 'Saved' });
@@ -33,7 +32,7 @@ test('a query deleted offline is deleted on the server once the signal is back',
 
   phone.device.goOnline();
 
-  await waitFor(async () => expect(await queryHistory(buyer)).toEqual([]));
+  await waitFor(async () => expect(await buyer.queryHistory()).toEqual([]));
 });
 
 test('a swipe that is not confirmed deletes nothing', async () => {

@@ -37,8 +37,8 @@ export function QueryScreen(): ReactNode {
   function fault(): string | null {
     if (step.kind === 'doubted') return t('damageQuery.doubted');
     if (step.kind !== 'refused') return null;
-    if (step.reason !== 'length') return t(`fault.${step.reason}`);
-    return `${t('fault.length')} ${t('damageQuery.typedLength', { length: compactCode(typed).length })}`;
+    if (step.reason !== 'length') return t(`mistake.${step.reason}`);
+    return `${t('mistake.length')} ${t('damageQuery.typedLength', { length: compactCode(typed).length })}`;
   }
 
   return (

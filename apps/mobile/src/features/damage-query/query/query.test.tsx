@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { phone, world } from '@tutanak/test/app';
-import { USED_CARS } from '@tutanak/test/buyer';
+import { USED_CARS } from '../../../../../../dev/insurer/damage-records.ts';
 
 async function query(number) {
   await phone.signIn('ayse', '/damage');

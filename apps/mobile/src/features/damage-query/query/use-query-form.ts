@@ -41,14 +41,12 @@ export function useQueryForm(): QueryForm {
     if (subject.inputType === 'plate' || step.kind === 'confirming') return ask(subject);
     if (parsed.doubted && step.kind !== 'doubted') return { kind: 'doubted' };
 
-    const decoded = await api.send<DecodedChassis>('POST', '/v1/chassis-decodings', {
-      chassis: subject.inputValue,
-    });
+    const decoded = await api.decodeChassis(subject.inputValue);
     return decoded.make === null ? ask(subject) : { kind: 'confirming', decoded };
   }
 
   async function ask(subject: DamageSubject): Promise<QueryStep> {
-    const query = await api.send<DamageQuery>('POST', '/v1/damage-queries', subject);
+    const query = await api.runDamageQuery(subject);
     queryClient.setQueryData(damageQueryKey(query.id), query);
     return { kind: 'answered', query };
   }

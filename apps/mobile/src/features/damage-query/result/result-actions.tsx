@@ -23,8 +23,7 @@ export function ResultActions({ query }: { query: DamageQuery }): ReactNode {
   });
 
   const share = useAction(async () => {
-    const path = `/v1/damage-queries/${query.id}/pdf`;
-    const bytes = await api.download(path, { searchParams: { language } });
+    const bytes = await api.downloadDamagePdf(query.id, language);
     const name = `${t('damageResult.file')}-${query.inputValue}.pdf`;
     await otherApps.shareFile({ name, mimeType: 'application/pdf', bytes });
   });

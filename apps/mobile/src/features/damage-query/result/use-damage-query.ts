@@ -18,7 +18,7 @@ export function useDamageQuery(queryId: string): {
   const saved = useStore(damageHistory.state).queries.find(({ id }) => id === queryId);
   const { data, error, refetch } = useQuery({
     queryKey: damageQueryKey(queryId),
-    queryFn: () => api.get<DamageQuery>(`/v1/damage-queries/${encodeURIComponent(queryId)}`),
+    queryFn: () => api.readDamageQuery(queryId),
     enabled: !saved,
     staleTime: Infinity,
   });

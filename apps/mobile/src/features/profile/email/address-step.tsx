@@ -1,4 +1,4 @@
-import { parseEmail, type Profile } from '@tutanak/domain';
+import { parseEmail } from '@tutanak/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../../session/use-session.ts';
@@ -50,7 +50,7 @@ export function AddressStep({ typed, onType, onCodeSent }: AddressStepProps): Re
         label={t(verified ? 'email.newAddress' : 'email.address')}
         value={typed}
         onChangeText={onType}
-        error={checked && !address.ok ? t(`fault.${address.reason}`) : null}
+        error={checked && !address.ok ? t(`mistake.${address.reason}`) : null}
         inputMode="email"
         autoComplete="email"
         autoCapitalize="none"
@@ -67,7 +67,7 @@ function VerifiedAddress({ address }: { address: string }): ReactNode {
   const { api } = useSession();
   const adoptProfile = useAdoptProfile();
   const remove = useAction(async () => {
-    await adoptProfile(await api.send<Profile>('DELETE', '/v1/me/email'));
+    await adoptProfile(await api.removeEmail());
     showGoodNews(t('email.removed'));
   });
   return (

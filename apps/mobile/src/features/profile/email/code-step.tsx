@@ -1,4 +1,4 @@
-import { EMAIL_CODE, parseEmailCode, type Profile } from '@tutanak/domain';
+import { EMAIL_CODE, parseEmailCode } from '@tutanak/domain';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -30,7 +30,7 @@ export function CodeStep({ address, onChangeAddress, onVerified }: CodeStepProps
   const parsed = parseEmailCode(typed);
 
   const verify = useAction(async (code: string) => {
-    await adoptProfile(await api.send<Profile>('PUT', '/v1/me/email', { code }));
+    await adoptProfile(await api.verifyEmail(code));
     showGoodNews(t('email.done'));
     router.dismissTo('/profile');
     onVerified();
@@ -46,7 +46,7 @@ export function CodeStep({ address, onChangeAddress, onVerified }: CodeStepProps
   }
 
   const refusal = verify.failure && t(`failure.${verify.failure}`);
-  const error = parsed.ok ? refusal : t(`fault.${parsed.reason}`);
+  const error = parsed.ok ? refusal : t(`mistake.${parsed.reason}`);
   return (
     <Screen
       title={t('email.title')}

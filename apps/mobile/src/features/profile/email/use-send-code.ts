@@ -6,7 +6,7 @@ export function useSendCode(onSent: (email: string) => void): Action<string> {
   const { api } = useSession();
   const language = useLanguage();
   return useAction(async (email: string) => {
-    await api.send('POST', '/v1/me/email-code', { email, language });
+    await api.sendEmailCode(email, language);
     onSent(email);
   });
 }

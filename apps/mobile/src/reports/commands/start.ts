@@ -1,0 +1,40 @@
+import type { PartySection, Scene, VehicleDetails } from '@tutanak/domain';
+import type { Draft } from '../document.ts';
+import { withPartyEdit } from '../edits.ts';
+import { newDraft } from '../new-draft.ts';
+import type { CommandContext } from './context.ts';
+
+interface NewReport {
+  id: string;
+  driver: Draft['driver'];
+  scene: Scene;
+  section: Partial<PartySection>;
+}
+
+export function startReport(
+  { device, reports }: CommandContext,
+  { id, driver, scene, section }: NewReport,
+): void {
+  if (reports.get(id)) return;
+  reports.create(id, { kind: 'none', draft: newDraft(device, driver, scene) });
+  reports.edit(id, (document) => withPartyEdit(document, section));
+}
+
+export function chooseVehicle(
+  { reports }: CommandContext,
+  id: string,
+  vehicle: VehicleDetails,
+): void {
+  reports.edit(id, (document) => withPartyEdit(document, vehicle));
+}
+
+export async function renewInvite({ api, reportSync }: CommandContext, id: string): Promise<void> {
+  await reportSync.act(id, () => api.renewInvite(id));
+}
+
+/** Gives the id of the copy in which a rejected report is corrected. */
+export async function correctReport({ api, reports }: CommandContext, id: string): Promise<string> {
+  const copy = await api.correct(id);
+  reports.adopt(copy);
+  return copy.id;
+}

@@ -1,0 +1,60 @@
+import {
+  fingerprintOf,
+  pick,
+  type MediaItem,
+  type Party,
+  type PartySection,
+  type Report,
+  type Role,
+  type Scene,
+} from '@tutanak/domain';
+
+// What the insurer gets, as docs/insurer.md describes it. A key goes out only if it is named here.
+
+// prettier-ignore
+const SECTION_KEYS = [
+  'licenceNo', 'licenceClass', 'licenceDate', 'licencePlace', 'phone', 'email', 'address',
+  'plate', 'foreignPlate', 'plateCountry', 'greenCardNo', 'make', 'model', 'chassisNo', 'vehicleUse',
+  'insurerCode', 'insurerName', 'policyNo', 'policyholder', 'agencyNo', 'policyStart', 'policyEnd',
+  'circumstances', 'statement', 'speedKmh', 'brakeMarkMetres', 'otherPlate', 'witnesses',
+  'damageZones', 'impactPoint', 'scenario', 'car',
+] as const;
+const SCENE_KEYS = ['occurredAt', 'coordinates', 'addressText', 'layout'] as const;
+const PARTY_KEYS = ['role', 'fullName', 'maskedId', 'verified', 'confirmedAt'] as const;
+// prettier-ignore
+const MEDIA_KEYS = [
+  'id', 'role', 'kind', 'status', 'sizeBytes', 'sha256', 'durationSec', 'takenAt', 'coordinates',
+  'uploadedAt',
+] as const;
+
+interface InsurerParty extends Pick<Party, (typeof PARTY_KEYS)[number]> {
+  /** Null for a driver whose account was erased before delivery. */
+  nationalId: string | null;
+  section: Pick<PartySection, (typeof SECTION_KEYS)[number]>;
+}
+
+export interface InsurerReport {
+  /** Also the idempotency key: the insurer records a report once, however often it is sent. */
+  reportId: string;
+  fingerprint: string;
+  scene: Pick<Scene, (typeof SCENE_KEYS)[number]>;
+  parties: InsurerParty[];
+  media: Pick<MediaItem, (typeof MEDIA_KEYS)[number]>[];
+}
+
+export function insurerReportOf(
+  report: Report,
+  nationalIds: Record<Role, string | null>,
+): InsurerReport {
+  return {
+    reportId: report.id,
+    fingerprint: fingerprintOf(report),
+    scene: pick(report.scene, SCENE_KEYS),
+    parties: report.parties.map((party) => ({
+      ...pick(party, PARTY_KEYS),
+      nationalId: nationalIds[party.role],
+      section: pick(party.section, SECTION_KEYS),
+    })),
+    media: report.media.map((item) => pick(item, MEDIA_KEYS)),
+  };
+}

@@ -1,0 +1,71 @@
+import type { ErrorCode } from '../errors.ts';
+import type { MediaItem } from './media.ts';
+import { missingToConfirm, missingToSubmit } from './missing.ts';
+import { isOpen, partyOf, type ReportView } from './report.ts';
+import { wasSignedFor } from './signed-version.ts';
+
+// Who may do what. A button asks `may`, and a route answers with `refusalOf`.
+
+/** A report as one of its drivers has it, perhaps before the server does. */
+export type DriversReport = Omit<ReportView, 'revision' | 'version'>;
+
+type Rule = (report: DriversReport) => ErrorCode | null;
+
+const RULES = {
+  editScene: ({ myRole }) => (myRole === 'A' ? null : 'not_allowed'),
+
+  // A draft has one party, so whoever can see it is its creator.
+  delete: ({ state }) => (state === 'draft' ? null : 'not_a_draft'),
+
+  withdraw: (report) => (isOpen(report) ? null : 'report_closed'),
+
+  /** A removes B, or B leaves. Both signers must keep their way to a signed version. */
+  separate(report) {
+    if (!isOpen(report)) return 'report_closed';
+    if (report.signing) return 'report_signed';
+    return partyOf(report, 'B')?.verified ? null : 'not_allowed';
+  },
+
+  invite(report) {
+    if (!isOpen(report)) return 'report_closed';
+    return partyOf(report, 'B') ? 'report_full' : null;
+  },
+
+  confirm(report) {
+    if (!isOpen(report)) return 'report_closed';
+    return missingToConfirm(report).length > 0 ? 'report_incomplete' : null;
+  },
+
+  submit(report) {
+    if (!isOpen(report)) return 'report_closed';
+    return missingToSubmit(report).length > 0 ? 'report_incomplete' : null;
+  },
+
+  correct: ({ state }) => (state === 'rejected' ? null : 'not_allowed'),
+} satisfies Record<string, Rule>;
+
+export type ReportAction = keyof typeof RULES;
+
+export function refusalOf(report: DriversReport, action: ReportAction): ErrorCode | null {
+  return RULES[action](report);
+}
+
+export function may(report: DriversReport, action: ReportAction): boolean {
+  return refusalOf(report, action) === null;
+}
+
+/**
+ * Why a driver may not take an item out of the report. They may remove their own, and drop one of
+ * the other's that has not arrived. What was signed for goes only if its owner cannot send it.
+ */
+export function removalRefusal(
+  report: Pick<ReportView, 'myRole' | 'outcome' | 'signing'>,
+  item: Pick<MediaItem, 'id' | 'role' | 'status'>,
+): ErrorCode | null {
+  const isOwn = item.role === report.myRole;
+  const hasArrived = item.status === 'uploaded';
+  if (!isOpen(report)) return 'report_closed';
+  if (!isOwn && hasArrived) return 'not_allowed';
+  if (isOwn && !hasArrived) return null;
+  return wasSignedFor(report, item.id) ? 'report_signed' : null;
+}
