@@ -5,7 +5,6 @@ import {
   fingerprintOf,
   makeJoinCode,
   vehicleDetailsOf,
-  type PolicyList,
 } from '@tutanak/domain';
 import { sampleSignedVersion } from '@tutanak/test/samples';
 import { randomSecret } from '../../apps/server/src/auth/secrets.ts';
@@ -24,6 +23,7 @@ import {
   submittedReport,
 } from '../support/stages.ts';
 import type { World } from '../support/world.ts';
+import { LOOKUP_ROUTES } from './lookup-routes.ts';
 
 export interface Example {
   /** Ayşe, unless the example names another. */
@@ -162,27 +162,7 @@ export const CATALOGUE: Record<string, Preparation> = {
   'GET /v1/reports/:reportId/media/:mediaId/thumbnail': aboutUploadedPhoto,
   'DELETE /v1/reports/:reportId/media/:mediaId': aboutUploadedPhoto,
 
-  'GET /v1/policies': async (_world, ayse) => {
-    await ayse.call('POST', '/v1/policies/refresh');
-    return {};
-  },
-  'POST /v1/policies/refresh': noInput,
-  'PUT /v1/policies/reminder': async (_world, ayse) => {
-    const [policy] = (await ayse.call<PolicyList>('GET', '/v1/policies')).policies;
-    return { body: { policyId: policy.id, remindRenewal: !policy.remindRenewal } };
-  },
-
-  'POST /v1/chassis-decodings': withBody({ chassis: 'NM435600006A10101' }),
-  'POST /v1/damage-queries': withBody({ inputType: 'plate', inputValue: '34ABC12' }),
-  'GET /v1/damage-queries': noInput,
-  'GET /v1/damage-query-ids': noInput,
-  'GET /v1/damage-queries/:queryId': aboutDamageQuery,
-  'GET /v1/damage-queries/:queryId/pdf': async (world, ayse) => ({
-    ...(await aboutDamageQuery(world, ayse)),
-    query: { language: 'en' },
-  }),
-  'PUT /v1/damage-queries/:queryId/saved': aboutDamageQuery,
-  'DELETE /v1/damage-queries/:queryId': aboutDamageQuery,
+  ...LOOKUP_ROUTES,
 };
 
 function withBody(body: object): Preparation {
@@ -204,10 +184,6 @@ async function aboutUploadedPhoto(_world: World, ayse: Driver) {
   const { params, report, photo } = await draftAndPhoto(ayse);
   await uploadMedia(ayse, report, photo);
   return { params };
-}
-
-async function aboutDamageQuery(_world: World, ayse: Driver) {
-  return { params: { queryId: (await ayse.queryPlate()).id } };
 }
 
 async function draftAndPhoto(driver: Driver) {

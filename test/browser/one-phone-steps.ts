@@ -1,7 +1,8 @@
 import { IDENTITIES } from '../../dev/identities.ts';
 import type { BrowserPhone } from './browser-phone.ts';
 import { t } from './look.ts';
-import { answerSafetyQuestions, pickScenario, startReport, typeLicence } from './report-steps.ts';
+import { answerSafetyQuestions, startReport, typeLicence } from './report-steps.ts';
+import { acceptScenario, pickScenario } from './scenario-steps.ts';
 
 type OnScreen = (name: string) => Promise<void> | void;
 
@@ -39,7 +40,7 @@ export async function letGuestSign(phone: BrowserPhone, onScreen: OnScreen = () 
   await onScreen('4-identity');
   await phone.tap(t('common.continue'));
   await typeDetails(phone);
-  await phone.tap(t('scenario.accept'));
+  await acceptScenario(phone);
   await onScreen('5-review');
   await phone.tap(t('signature.open'));
   await drawSignature(phone);

@@ -1,12 +1,6 @@
-import {
-  joinLink,
-  scenarioCarName,
-  scenarioTitle,
-  type ScenarioCar,
-  type ScenarioId,
-} from '@tutanak/domain';
+import { joinLink } from '@tutanak/domain';
 import type { BrowserPhone } from './browser-phone.ts';
-import { LOOK, t } from './look.ts';
+import { t } from './look.ts';
 
 export async function answerSafetyQuestions(phone: BrowserPhone) {
   await phone.tap(t('safety.injuredNo'));
@@ -36,16 +30,6 @@ export async function typeLicence(phone: BrowserPhone, number: string, date: str
   await phone.type(t('field.licenceNo'), number);
   await phone.tap('B', 'radio');
   await phone.type(t('field.licenceDate'), date);
-}
-
-export async function pickScenario(phone: BrowserPhone, id: ScenarioId, car: ScenarioCar) {
-  await phone.tap(scenarioTitle(id, LOOK.language));
-  await pickCar(phone, id, car);
-  await phone.tap(t('common.continue'));
-}
-
-export async function pickCar(phone: BrowserPhone, id: ScenarioId, car: ScenarioCar) {
-  await phone.tap(new RegExp(`· ${scenarioCarName({ id, car }, LOOK.language)}$`), 'radio');
 }
 
 /** One tap each. After the last, the camera goes on by itself. */

@@ -1,12 +1,7 @@
 import { test } from '../browser/browser-test.ts';
 import { t } from '../browser/look.ts';
-import {
-  joinByScanning,
-  pickScenario,
-  readInvite,
-  startReport,
-  typeLicence,
-} from '../browser/report-steps.ts';
+import { joinByScanning, readInvite, startReport, typeLicence } from '../browser/report-steps.ts';
+import { acceptScenario, pickScenario } from '../browser/scenario-steps.ts';
 
 test('two drivers go from sign-in to an accepted report', async ({ newPhone, world }) => {
   const [ayse, burak] = [await newPhone(), await newPhone()];
@@ -22,7 +17,7 @@ test('two drivers go from sign-in to an accepted report', async ({ newPhone, wor
     await phone.tap(t('common.continue'));
   }
   await pickScenario(ayse, 'rear_end', 'second');
-  await burak.tap(t('scenario.accept'));
+  await acceptScenario(burak);
   await burak.tap(t('review.confirm'));
   await ayse.tap(t('review.confirm'));
   await ayse.tap(t('review.submit'));

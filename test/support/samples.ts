@@ -1,11 +1,11 @@
 import {
   BLANK_SECTION,
+  blankScene,
   deriveState,
   instantAfter,
   maskId,
   MINUTE,
   NEWEST_FORMAT,
-  scenarioDraft,
   signedVersionOf,
   type Party,
   type PartySection,
@@ -17,13 +17,15 @@ import {
   type SignedVersionWrite,
 } from '@tutanak/domain';
 import { IDENTITIES } from '../../dev/identities.ts';
+import { ACCOUNT_A, ACCOUNT_B } from './sample-accounts.ts';
 
 export function sampleScene(): Scene {
   return {
-    occurredAt: instantAfter(new Date(), -10 * MINUTE),
+    ...blankScene(instantAfter(new Date(), -10 * MINUTE)),
     coordinates: { lat: 40.97712, lng: 29.05231 },
-    addressText: 'Bağdat Caddesi, Caddebostan, Kadıköy, İstanbul',
-    layout: 'straight',
+    addressText: 'Bağdat Caddesi, Caddebostan',
+    district: 'Kadıköy',
+    province: 'İstanbul',
   };
 }
 
@@ -39,7 +41,7 @@ export const SECTION_A: PartySection = {
   insurerCode: '007',
   insurerName: 'Anadolu Sigorta',
   policyNo: '700100101',
-  ...scenarioDraft({ id: 'rear_end', car: 'second', mirrored: false }, 'tr'),
+  ...ACCOUNT_A,
   statement: 'Kırmızı ışıkta bekliyordum.',
 };
 
@@ -53,7 +55,7 @@ export const SECTION_B: PartySection = {
   insurerCode: '045',
   insurerName: 'Allianz Sigorta',
   policyNo: '450200201',
-  ...scenarioDraft({ id: 'rear_end', car: 'first', mirrored: false }, 'tr'),
+  ...ACCOUNT_B,
   statement: 'Öndeki araç durduğunda fren yaptım.',
 };
 

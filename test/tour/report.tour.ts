@@ -1,12 +1,8 @@
 import { scenarioTitle } from '@tutanak/domain';
 import { test } from '../browser/browser-test.ts';
 import { LOOK, t } from '../browser/look.ts';
-import {
-  answerSafetyQuestions,
-  pickCar,
-  readInvite,
-  typeLicence,
-} from '../browser/report-steps.ts';
+import { answerSafetyQuestions, readInvite, typeLicence } from '../browser/report-steps.ts';
+import { pickCar } from '../browser/scenario-steps.ts';
 import { SECTION_B } from '../support/samples.ts';
 
 test('a report from Welcome to the verdict', async ({ newPhone, world }) => {

@@ -1,20 +1,14 @@
 import type {
   Account,
   Crash,
-  DamageQuery,
-  DamageSubject,
   DeclarationAnswer,
-  DecodedChassis,
   JoinRequest,
   Language,
   MediaDeclaration,
   NewDraft,
   PartySection,
-  Policy,
-  PolicyList,
   Profile,
   ProfileChange,
-  ReminderChoice,
   ReportSummary,
   ReportView,
   SavedDetails,
@@ -22,6 +16,7 @@ import type {
   SectionWrite,
   SignedVersionWrite,
 } from '@tutanak/domain';
+import { createLookupApi } from './lookup-api.ts';
 import { SignedInClient, type Bytes } from './signed-in-client.ts';
 
 const PDF_PATHS = { report: 'pdf', oneSided: 'pdf/one-sided', signed: 'pdf/signed' };
@@ -79,23 +74,7 @@ export function createApi(client: SignedInClient) {
     downloadFirstByte: (id: string, mediaId: string): Promise<Bytes> =>
       client.download(mediaPath(id, mediaId), { headers: { range: 'bytes=0-0' } }),
 
-    listPolicies: (): Promise<PolicyList> => client.get('/v1/policies'),
-    refreshPolicies: (): Promise<PolicyList> => client.send('POST', '/v1/policies/refresh'),
-    chooseReminder: (choice: ReminderChoice): Promise<Policy> =>
-      client.send('PUT', '/v1/policies/reminder', choice),
-
-    decodeChassis: (chassis: string): Promise<DecodedChassis> =>
-      client.send('POST', '/v1/chassis-decodings', { chassis }),
-    runDamageQuery: (subject: DamageSubject): Promise<DamageQuery> =>
-      client.send('POST', '/v1/damage-queries', subject),
-    listDamageQueries: (): Promise<DamageQuery[]> => client.get('/v1/damage-queries'),
-    listDamageQueryIds: (): Promise<string[]> => client.get('/v1/damage-query-ids'),
-    readDamageQuery: (id: string): Promise<DamageQuery> => client.get(damageQueryPath(id)),
-    saveDamageQuery: (id: string): Promise<DamageQuery> =>
-      client.send('PUT', `${damageQueryPath(id)}/saved`),
-    deleteDamageQuery: (id: string): Promise<null> => client.send('DELETE', damageQueryPath(id)),
-    downloadDamagePdf: (id: string, language: Language): Promise<Bytes> =>
-      client.download(`${damageQueryPath(id)}/pdf`, { searchParams: { language } }),
+    ...createLookupApi(client),
 
     readProfile: (): Promise<Profile> => client.get('/v1/me'),
     changeProfile: (change: ProfileChange): Promise<Profile> =>
@@ -120,11 +99,7 @@ export function mediaPath(reportId: string, mediaId: string): string {
   return `${reportPath(reportId)}/media/${mediaId}`;
 }
 
-// These two ids can come from a link.
+// The id can come from a link.
 function reportPath(id: string): string {
   return `/v1/reports/${encodeURIComponent(id)}`;
-}
-
-function damageQueryPath(id: string): string {
-  return `/v1/damage-queries/${encodeURIComponent(id)}`;
 }

@@ -1,5 +1,6 @@
 export default {
   details: {
+    vehicleKind: { tr: 'Araç türü', en: 'Kind of vehicle' },
     licence: { tr: 'Sürücü belgeniz', en: 'Your driving licence' },
     licenceNoHint: {
       tr: 'Kartın ön yüzünde, 5 numaralı alan',

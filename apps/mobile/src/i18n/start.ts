@@ -73,6 +73,9 @@ export default {
     foreign: { tr: 'Yabancı plakayla devam et', en: 'Go on with a foreign plate' },
   },
   scene: {
+    district: { tr: 'İlçe', en: 'District' },
+    province: { tr: 'İl', en: 'Province' },
+    road: { tr: 'Yol', en: 'Road' },
     time: { tr: 'Tarih ve saat', en: 'Date and time' },
     changeTime: { tr: 'Tarih ve saati değiştir', en: 'Change the date and time' },
     address: { tr: 'Kaza yeri', en: 'Place of the accident' },

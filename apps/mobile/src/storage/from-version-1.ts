@@ -16,8 +16,9 @@ interface Report extends Content {
 interface Document {
   server: Report;
   request: object | null;
+  unsent: Record<'scene' | 'party', { value: object } | null>;
   confirmed: Content | null;
-  handover: { guestSigned: { content: Content } | null } | null;
+  handover: { guest: { section: object }; guestSigned: { content: Content } | null } | null;
   unsentSigning: { version: { content: Content } } | null;
 }
 
@@ -30,9 +31,26 @@ interface Queries {
   clientState: { queries: { queryKey: [string]; state: { data: unknown } }[] };
 }
 
+interface SavedDetails {
+  details: { driver: object; vehicles: object[] };
+  unsent: boolean;
+}
+
+const NEW_IN_SCENE = { district: '', province: '', road: null, aloneBecause: null };
+const NEW_IN_VEHICLE = { vehicleKind: null, trailerPlate: '' };
+const NEW_IN_SECTION = {
+  ...NEW_IN_VEHICLE,
+  scenarioAnswer: null,
+  drafted: { circumstances: [], damageZones: [], impactPoint: null },
+  language: null,
+};
+
 export function fromVersion1(key: string, value: unknown): unknown {
   if (key.startsWith('report/')) return migrateDocument(value as Document);
   if (key === 'report-index') return (value as ListEntry[]).map(migrateListEntry);
+  if (key === 'start-form') return migrateStartForm(value as { scene: object });
+  if (key === 'saved-details') return migrateSavedDetails(value as SavedDetails);
+  if (key === 'damage-history') return migrateDamageHistory(value as { queries: object[] });
   if (key === 'queries') return migrateQueries(value as Queries);
   if (key === 'service-info') return { ...(value as object), stores: {} };
   return value;
@@ -40,10 +58,15 @@ export function fromVersion1(key: string, value: unknown): unknown {
 
 function migrateDocument({ request, ...document }: Document): object {
   const { server, confirmed, handover, unsentSigning } = document;
+  const { scene, party } = document.unsent;
   return {
     ...document,
     id: server.id,
     ending: request,
+    unsent: {
+      scene: scene && { ...scene, value: { ...scene.value, ...NEW_IN_SCENE } },
+      party: party && { ...party, value: { ...party.value, ...NEW_IN_SECTION } },
+    },
     server:
       server.version === 0
         ? { kind: 'none', draft: draftOf(server) }
@@ -51,6 +74,7 @@ function migrateDocument({ request, ...document }: Document): object {
     confirmed: confirmed && migrateContent(confirmed),
     handover: handover && {
       ...handover,
+      guest: migrateParty(handover.guest),
       guestSigned: handover.guestSigned && migrateSigned(handover.guestSigned),
     },
     unsentSigning: unsentSigning && {
@@ -62,7 +86,7 @@ function migrateDocument({ request, ...document }: Document): object {
 
 function draftOf({ scene, invite, createdAt, parties: [driver] }: Report): object {
   return {
-    scene,
+    scene: { ...scene, ...NEW_IN_SCENE },
     invite,
     createdAt,
     driver: { fullName: driver?.fullName, maskedId: driver?.maskedId },
@@ -78,7 +102,29 @@ function migrateSigned(signed: { content: Content }): object {
 }
 
 function migrateContent(content: Content): object {
-  return { ...content, format: 1 };
+  return {
+    ...content,
+    format: 1,
+    scene: { ...content.scene, ...NEW_IN_SCENE },
+    parties: content.parties.map(migrateParty),
+  };
+}
+
+function migrateParty(party: { section: object }): object {
+  return { ...party, section: { ...party.section, ...NEW_IN_SECTION } };
+}
+
+function migrateDamageHistory(history: { queries: object[] }): object {
+  return { ...history, queries: history.queries.map((query) => ({ ...query, note: '' })) };
+}
+
+function migrateStartForm(form: { scene: object }): object {
+  return { ...form, scene: { ...form.scene, ...NEW_IN_SCENE } };
+}
+
+function migrateSavedDetails({ details, unsent }: SavedDetails): object {
+  const vehicles = details.vehicles.map((vehicle) => ({ ...vehicle, ...NEW_IN_VEHICLE }));
+  return { details: { ...details, vehicles }, unsent };
 }
 
 function migrateListEntry({ unsent, version, ...entry }: ListEntry): object {

@@ -3,7 +3,8 @@ import { MEDIA_TYPES, MEGABYTE, MINUTE, SECOND } from '@tutanak/domain';
 import ky from 'ky';
 import { readReply } from '../http/read-reply.ts';
 import type { InsurerClient, Submission } from './insurer-client.ts';
-import { damageReply, policiesReply, receiptReply, refusalReply } from './replies.ts';
+import { damageReply, policiesReply } from './lookup-replies.ts';
+import { receiptReply, refusalReply } from './submission-replies.ts';
 
 export interface InsurerSettings {
   url: string;

@@ -1,6 +1,7 @@
 import {
   fingerprintOf,
   pick,
+  wholeStatement,
   type MediaItem,
   type Party,
   type PartySection,
@@ -17,9 +18,17 @@ const SECTION_KEYS = [
   'plate', 'foreignPlate', 'plateCountry', 'greenCardNo', 'make', 'model', 'chassisNo', 'vehicleUse',
   'insurerCode', 'insurerName', 'policyNo', 'policyholder', 'agencyNo', 'policyStart', 'policyEnd',
   'circumstances', 'statement', 'speedKmh', 'brakeMarkMetres', 'otherPlate', 'witnesses',
-  'damageZones', 'impactPoint', 'scenario', 'car',
+  'damageZones', 'impactPoint', 'scenario', 'car', 'vehicleKind', 'trailerPlate', 'language',
 ] as const;
-const SCENE_KEYS = ['occurredAt', 'coordinates', 'addressText', 'layout'] as const;
+const SCENE_KEYS = [
+  'occurredAt',
+  'coordinates',
+  'addressText',
+  'district',
+  'province',
+  'layout',
+  'road',
+] as const;
 const PARTY_KEYS = ['role', 'fullName', 'maskedId', 'verified', 'confirmedAt'] as const;
 // prettier-ignore
 const MEDIA_KEYS = [
@@ -53,7 +62,10 @@ export function insurerReportOf(
     parties: report.parties.map((party) => ({
       ...pick(party, PARTY_KEYS),
       nationalId: nationalIds[party.role],
-      section: pick(party.section, SECTION_KEYS),
+      section: {
+        ...pick(party.section, SECTION_KEYS),
+        statement: wholeStatement(party.section, 'tr'),
+      },
     })),
     media: report.media.map((item) => pick(item, MEDIA_KEYS)),
   };

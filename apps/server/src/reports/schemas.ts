@@ -1,18 +1,24 @@
 import {
+  ALONE_REASONS,
   BLANK_DRIVER,
   BLANK_VEHICLE,
   CIRCUMSTANCES,
   DAMAGE_ZONES,
   IMPACT_POINTS,
+  LANGUAGES,
   MAX_ADDRESS_LENGTH,
+  MAX_AREA_NAME_LENGTH,
   MAX_WITNESSES,
   parseJoinCode,
   parsePartyField,
   PARTY_FIELDS,
+  ROAD_KINDS,
   ROAD_LAYOUTS,
+  SCENARIO_ANSWERS,
   SCENARIO_CARS,
   SCENARIO_IDS,
   SKETCH_SIZE,
+  VEHICLE_KINDS,
   WITNESS_LIMITS,
   type PartyField,
 } from '@tutanak/domain';
@@ -30,6 +36,10 @@ export const scene = Joi.object({
   occurredAt: instant,
   coordinates: coordinates.allow(null),
   addressText: line(MAX_ADDRESS_LENGTH),
+  district: line(MAX_AREA_NAME_LENGTH),
+  province: line(MAX_AREA_NAME_LENGTH),
+  road: oneOf(ROAD_KINDS).allow(null),
+  aloneBecause: oneOf(ALONE_REASONS).allow(null),
   layout: oneOf(ROAD_LAYOUTS),
 });
 
@@ -39,6 +49,7 @@ export const vehicleDetails = textFields(
   PARTY_FIELDS.filter((field) => field in BLANK_VEHICLE),
 ).keys({
   foreignPlate: Joi.boolean(),
+  vehicleKind: oneOf(VEHICLE_KINDS).allow(null),
 });
 
 const witness = Joi.object({
@@ -60,13 +71,21 @@ const carPlacement = Joi.object({
   heading: Joi.number().integer().min(0).max(359),
 });
 
-export const partySection = textFields(PARTY_FIELDS).keys({
-  foreignPlate: Joi.boolean(),
-  witnesses: Joi.array().max(MAX_WITNESSES).items(witness.optional()),
-  scenario: scenarioChoice.allow(null),
+const ticksAndDamage = {
   circumstances: Joi.array().items(oneOf(CIRCUMSTANCES).optional()).unique(),
   damageZones: Joi.array().items(oneOf(DAMAGE_ZONES).optional()).unique(),
   impactPoint: oneOf(IMPACT_POINTS).allow(null),
+};
+
+export const partySection = textFields(PARTY_FIELDS).keys({
+  foreignPlate: Joi.boolean(),
+  vehicleKind: oneOf(VEHICLE_KINDS).allow(null),
+  witnesses: Joi.array().max(MAX_WITNESSES).items(witness.optional()),
+  scenario: scenarioChoice.allow(null),
+  scenarioAnswer: oneOf(SCENARIO_ANSWERS).allow(null),
+  ...ticksAndDamage,
+  drafted: Joi.object(ticksAndDamage),
+  language: oneOf(LANGUAGES).allow(null),
   car: carPlacement.allow(null),
 });
 

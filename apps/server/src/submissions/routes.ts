@@ -4,7 +4,7 @@ import Joi from 'joi';
 import { Webhook } from 'standardwebhooks';
 import { Refusal } from '../http/refusal.ts';
 import { oneOf } from '../http/validation.ts';
-import { insurerRefText, reasonText } from '../insurer/replies.ts';
+import { insurerRefText, reasonText } from '../insurer/submission-replies.ts';
 import type { Services } from '../services.ts';
 import { recordVerdict } from './answers.ts';
 

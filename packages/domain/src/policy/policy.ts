@@ -1,4 +1,5 @@
 import { HOUR, type Day, type Instant } from '../time.ts';
+import type { VehicleKind } from './vehicle-kind.ts';
 
 export const POLICIES_FRESH_FOR = 12 * HOUR;
 
@@ -11,10 +12,17 @@ export interface InsuredVehicle {
   make: string;
   model: string;
   year: number;
+  kind?: VehicleKind;
+}
+
+/** How to reach an insurer. It need give neither number. */
+export interface InsurerPhones {
+  claimsPhone?: string;
+  towPhone?: string;
 }
 
 /** A policy as its insurer knows it. */
-export interface InsurerPolicy {
+export interface InsurerPolicy extends InsurerPhones {
   id: string;
   insurerCode: string;
   insurerName: string;
@@ -25,6 +33,7 @@ export interface InsurerPolicy {
   endDate: Day;
   premiumKurus: number;
   vehicle: InsuredVehicle | null;
+  renewalUrl?: string;
   coverages: { name: string; limitKurus: number }[];
 }
 

@@ -21,3 +21,7 @@ export const CIRCUMSTANCES = [
   'driving_straight',
 ] as const;
 export type Circumstance = (typeof CIRCUMSTANCES)[number];
+
+/** What a driver can answer to a scenario's question about themselves. */
+export const SCENARIO_ANSWERS = CIRCUMSTANCES;
+export type ScenarioAnswer = (typeof SCENARIO_ANSWERS)[number];

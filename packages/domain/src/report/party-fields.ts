@@ -42,6 +42,8 @@ const PARSERS = {
   model: (typed) => parseLine(typed, 80),
   chassisNo: parseChassis,
   vehicleUse: (typed) => parseLine(typed, 40),
+  // A trailer may be foreign behind a Turkish lorry.
+  trailerPlate: parseForeignPlate,
   insurerCode: parseReference,
   insurerName: (typed) => parseLine(typed, 100),
   policyNo: parseReference,
@@ -52,7 +54,7 @@ const PARSERS = {
   statement: (typed) => parseParagraphs(typed, MAX_STATEMENT_LENGTH),
   speedKmh: (typed) => parseWholeNumber(typed, 300),
   brakeMarkMetres: (typed) => parseWholeNumber(typed, 300),
-  otherPlate: (typed) => parseLine(typed.toUpperCase(), 20),
+  otherPlate: (typed) => parseLine(typed.toUpperCase(), 80),
 } satisfies Partial<Record<keyof PartySection, (typed: string) => Parsed<string, string>>>;
 
 export type PartyField = keyof typeof PARSERS;

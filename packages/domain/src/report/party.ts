@@ -1,4 +1,6 @@
-import type { Circumstance } from './circumstances.ts';
+import type { VehicleKind } from '../policy/vehicle-kind.ts';
+import type { Language } from '../wording.ts';
+import type { Circumstance, ScenarioAnswer } from './circumstances.ts';
 import type { CarPlacement, ScenarioChoice } from './placement.ts';
 
 export const ROLES = ['A', 'B'] as const;
@@ -51,6 +53,9 @@ export const BLANK_VEHICLE = {
   model: '',
   chassisNo: '',
   vehicleUse: '',
+  /** Null until the insurer or the driver has said. It is then drawn as a car. */
+  vehicleKind: null as VehicleKind | null,
+  trailerPlate: '',
   /** Empty for an insurer that was typed by name. */
   insurerCode: '',
   insurerName: '',
@@ -66,8 +71,14 @@ export type VehicleDetails = typeof BLANK_VEHICLE;
 export interface PartySection extends DriverDetails, VehicleDetails {
   witnesses: Witness[];
   scenario: ScenarioChoice | null;
+  scenarioAnswer: ScenarioAnswer | null;
+  /** Those of the section's ticks and damage that the scenario put there. The rest are the driver's own. */
+  drafted: Pick<PartySection, 'circumstances' | 'damageZones' | 'impactPoint'>;
   circumstances: Circumstance[];
+  /** The driver's own words. `draftedStatement` gives the scenario's. */
   statement: string;
+  /** The language that the driver used the app in. */
+  language: Language | null;
   speedKmh: string;
   brakeMarkMetres: string;
   damageZones: DamageZone[];
@@ -82,6 +93,9 @@ export const BLANK_SECTION: PartySection = {
   ...BLANK_VEHICLE,
   witnesses: [],
   scenario: null,
+  scenarioAnswer: null,
+  drafted: { circumstances: [], damageZones: [], impactPoint: null },
+  language: null,
   circumstances: [],
   statement: '',
   speedKmh: '',

@@ -9,6 +9,9 @@ export const ROAD_LAYOUTS = [
 ] as const;
 export type RoadLayout = (typeof ROAD_LAYOUTS)[number];
 
+export const ROAD_KINDS = ['two_way', 'one_way', 'divided'] as const;
+export type RoadKind = (typeof ROAD_KINDS)[number];
+
 /** The sketch is a square of this many units, with its origin at the top left. */
 export const SKETCH_SIZE = 300;
 

@@ -8,9 +8,9 @@ import type { ReportState, TimelineEntry } from './state.ts';
 /** A submission undelivered for this long is reported to both drivers and to the operator. */
 export const SUBMISSION_OVERDUE_AFTER = HOUR;
 
-export const CONTENT_FORMATS = [1] as const;
+export const CONTENT_FORMATS = [1, 2] as const;
 export type ContentFormat = (typeof CONTENT_FORMATS)[number];
-export const NEWEST_FORMAT: ContentFormat = 1;
+export const NEWEST_FORMAT: ContentFormat = 2;
 
 export const FAULT_SHARES = [0, 50, 100] as const;
 type FaultShare = (typeof FAULT_SHARES)[number];

@@ -1,7 +1,8 @@
 import { instantAfter, MINUTE, type Instant } from '../time.ts';
-import type { RoadLayout } from './placement.ts';
+import type { RoadKind, RoadLayout } from './placement.ts';
 
 export const MAX_ADDRESS_LENGTH = 200;
+export const MAX_AREA_NAME_LENGTH = 60;
 
 // A phone's clock may run a little ahead of the server's.
 const CLOCK_TOLERANCE = 5 * MINUTE;
@@ -15,8 +16,37 @@ export interface Coordinates {
 export interface Scene {
   occurredAt: Instant;
   coordinates: Coordinates | null;
+  /** The street first, and then the neighbourhood or whatever else finds the place. */
   addressText: string;
+  district: string;
+  province: string;
   layout: RoadLayout;
+  /** Null unless driver A has stated it. */
+  road: RoadKind | null;
+  /** Why there can be no joint report. Null while there can. */
+  aloneBecause: AloneReason | null;
+}
+
+export const ALONE_REASONS = [
+  'no_agreement',
+  'owner_absent',
+  'one_vehicle',
+  'many_vehicles',
+  'police',
+] as const;
+export type AloneReason = (typeof ALONE_REASONS)[number];
+
+export function blankScene(occurredAt: Instant): Scene {
+  return {
+    occurredAt,
+    coordinates: null,
+    addressText: '',
+    district: '',
+    province: '',
+    layout: 'straight',
+    road: null,
+    aloneBecause: null,
+  };
 }
 
 export function hasPlace(scene: Scene): boolean {
@@ -32,6 +62,7 @@ export function formatCoordinates({ lat, lng }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
 }
 
-export function describePlace({ addressText, coordinates }: Scene): string {
-  return addressText === '' && coordinates ? formatCoordinates(coordinates) : addressText;
+export function describePlace({ addressText, district, province, coordinates }: Scene): string {
+  const address = [addressText, district, province].filter(Boolean).join(', ');
+  return address === '' && coordinates ? formatCoordinates(coordinates) : address;
 }

@@ -36,6 +36,7 @@ function detailsFromPolicy(policy: InsurerPolicy, vehicle: InsuredVehicle): Vehi
     plate: asIfTyped('plate', vehicle.plate),
     make: asIfTyped('make', vehicle.make),
     model: asIfTyped('model', vehicle.model),
+    vehicleKind: vehicle.kind ?? null,
     chassisNo: asIfTyped('chassisNo', vehicle.chassisNo ?? ''),
   };
   if (policy.branch !== 'traffic') return identified;

@@ -1,17 +1,10 @@
 import type { Bilingual } from '../wording.ts';
-import type { Circumstance } from './circumstances.ts';
+import { ACCOUNT_WORDING } from './account-wording.ts';
 import type { PartyField } from './party-fields.ts';
-import type { ImpactPoint } from './party.ts';
-
-interface ReportWording {
-  field: Record<PartyField, Bilingual>;
-  circumstance: Record<Circumstance, Bilingual>;
-  /** Every damage zone is a point of impact too. */
-  carPart: Record<ImpactPoint, Bilingual>;
-}
 
 /** Shared by the screens and the PDF, so that drivers confirm the very words that are sent. */
-export const REPORT_WORDING: ReportWording = {
+export const REPORT_WORDING = {
+  ...ACCOUNT_WORDING,
   field: {
     licenceNo: { tr: 'Sürücü belgesi no', en: 'Licence number' },
     licenceClass: { tr: 'Belge sınıfı', en: 'Licence class' },
@@ -27,6 +20,7 @@ export const REPORT_WORDING: ReportWording = {
     model: { tr: 'Model', en: 'Model' },
     chassisNo: { tr: 'Şasi numarası', en: 'Chassis number' },
     vehicleUse: { tr: 'Kullanım şekli', en: 'Vehicle use' },
+    trailerPlate: { tr: 'Römork plakası', en: 'Trailer’s plate' },
     insurerCode: { tr: 'Şirket kodu', en: 'Insurer code' },
     insurerName: { tr: 'Sigorta şirketi', en: 'Insurer' },
     policyNo: { tr: 'Poliçe no', en: 'Policy number' },
@@ -38,61 +32,5 @@ export const REPORT_WORDING: ReportWording = {
     speedKmh: { tr: 'Hız (km/sa)', en: 'Speed (km/h)' },
     brakeMarkMetres: { tr: 'Fren izi (m)', en: 'Brake marks (m)' },
     otherPlate: { tr: 'Diğer aracın plakası', en: 'The other vehicle’s plate' },
-  },
-  circumstance: {
-    parked: { tr: 'Park hâlindeydi veya duraklamıştı', en: 'Was parked or stopped' },
-    leaving_parking: {
-      tr: 'Park yerinden çıkıyordu veya kapı açıyordu',
-      en: 'Was leaving a parking place or opening a door',
-    },
-    entering_parking: { tr: 'Park ediyordu', en: 'Was entering a parking place' },
-    leaving_private_ground: {
-      tr: 'Otoparktan veya özel mülkten çıkıyordu',
-      en: 'Was leaving a car park or private ground',
-    },
-    entering_private_ground: {
-      tr: 'Otoparka veya özel mülke giriyordu',
-      en: 'Was entering a car park or private ground',
-    },
-    entering_roundabout: { tr: 'Dönel kavşağa giriyordu', en: 'Was entering a roundabout' },
-    in_roundabout: { tr: 'Dönel kavşakta seyrediyordu', en: 'Was circulating in a roundabout' },
-    hit_rear: {
-      tr: 'Aynı şeritte öndeki aracın arkasına çarptı',
-      en: 'Hit the rear of a vehicle in the same lane',
-    },
-    other_lane: {
-      tr: 'Aynı yönde, başka şeritte gidiyordu',
-      en: 'Was going the same way in another lane',
-    },
-    changing_lanes: { tr: 'Şerit değiştiriyordu', en: 'Was changing lanes' },
-    overtaking: { tr: 'Öndeki aracı geçiyordu', en: 'Was overtaking' },
-    turning_right: { tr: 'Sağa dönüyordu', en: 'Was turning right' },
-    turning_left: { tr: 'Sola dönüyordu', en: 'Was turning left' },
-    reversing: { tr: 'Geri gidiyordu', en: 'Was reversing' },
-    opposite_lane: {
-      tr: 'Karşı yönün şeridine geçmişti',
-      en: 'Had crossed into the opposite lane',
-    },
-    from_right: { tr: 'Kavşakta sağdan geliyordu', en: 'Was coming from the right at a junction' },
-    missed_priority: {
-      tr: 'Yol ver işaretini veya kırmızı ışığı geçti',
-      en: 'Passed a priority sign or red light',
-    },
-    waiting_in_traffic: { tr: 'Trafikte bekliyordu', en: 'Was waiting in traffic' },
-    driving_straight: {
-      tr: 'Kendi şeridinde düz gidiyordu',
-      en: 'Was driving straight in own lane',
-    },
-  },
-  carPart: {
-    front_left: { tr: 'Sol ön', en: 'Front left' },
-    front: { tr: 'Ön', en: 'Front' },
-    front_right: { tr: 'Sağ ön', en: 'Front right' },
-    left: { tr: 'Sol yan', en: 'Left side' },
-    roof: { tr: 'Tavan', en: 'Roof' },
-    right: { tr: 'Sağ yan', en: 'Right side' },
-    rear_left: { tr: 'Sol arka', en: 'Rear left' },
-    rear: { tr: 'Arka', en: 'Rear' },
-    rear_right: { tr: 'Sağ arka', en: 'Rear right' },
-  },
+  } satisfies Record<PartyField, Bilingual>,
 };

@@ -4,14 +4,25 @@ import { MEDIA_KINDS, type MediaKind } from '../report/media.ts';
 import { BLANK_SECTION, ROLES, type PartySection, type Role } from '../report/party.ts';
 import { partyOf } from '../report/report.ts';
 import { sketchDrawing } from '../sketch/sketch.ts';
+import { wholeStatement } from '../sketch/statement.ts';
 
-export const SCENE_ENTRIES = ['occurredAt', 'addressText', 'coordinates'] as const;
+export const SCENE_ENTRIES = [
+  'occurredAt',
+  'addressText',
+  'district',
+  'province',
+  'coordinates',
+  'road',
+] as const;
 export type SceneEntry = (typeof SCENE_ENTRIES)[number];
 
-/** The car's place is not among these, since it shows as a change of the sketch. */
-export type SectionEntry = Exclude<keyof PartySection, 'car'>;
+// The car's place shows as a change of the sketch, and the answer as one of the statement.
+const NOT_LISTED = ['car', 'scenarioAnswer', 'drafted', 'language'] as const;
+export type SectionEntry = Exclude<keyof PartySection, (typeof NOT_LISTED)[number]>;
 
-const SECTION_ENTRIES = Object.keys(BLANK_SECTION).filter((key) => key !== 'car') as SectionEntry[];
+const SECTION_ENTRIES = Object.keys(BLANK_SECTION).filter(
+  (key) => !NOT_LISTED.some((other) => other === key),
+) as SectionEntry[];
 
 export type ContentChange =
   | { part: 'scene'; entry: SceneEntry }
@@ -38,10 +49,14 @@ function partyChanges(before: ReportContent, after: ReportContent, role: Role): 
   if (was?.maskedId !== is?.maskedId) return [driver];
 
   const edits = SECTION_ENTRIES.filter(
-    (entry) => !isSame(was?.section[entry], is?.section[entry]),
+    (entry) => !isSame(was && valueOf(was.section, entry), is && valueOf(is.section, entry)),
   ).map((entry): ContentChange => ({ part: 'section', role, entry }));
   // A new name alone is no new person: a claim replaces the typed name with the official one.
   return was?.fullName === is?.fullName ? edits : [driver, ...edits];
+}
+
+function valueOf(section: PartySection, entry: SectionEntry): unknown {
+  return entry === 'statement' ? wholeStatement(section, 'tr') : section[entry];
 }
 
 function mediaChanges(before: ReportContent, after: ReportContent, role: Role): ContentChange[] {

@@ -5,3 +5,5 @@ export * from './scenario-draft.ts';
 export * from './scenario-wording.ts';
 export * from './sketch.ts';
 export * from './signature.ts';
+
+export * from './statement.ts';

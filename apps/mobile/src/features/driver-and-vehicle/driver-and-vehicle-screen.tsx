@@ -63,7 +63,10 @@ function DriverAndVehicle(): ReactNode {
             <SectionField field="model" />
           </Card>
         </List>
-        <OptionalFields title={t('details.moreVehicle')} fields={['chassisNo', 'vehicleUse']} />
+        <OptionalFields
+          title={t('details.moreVehicle')}
+          fields={['chassisNo', 'vehicleUse', 'trailerPlate']}
+        />
       </Section>
       <Section title={t('details.policy')}>
         <Card>

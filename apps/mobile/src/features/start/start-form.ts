@@ -1,4 +1,4 @@
-import { instantAfter, MINUTE, type Instant, type Scene } from '@tutanak/domain';
+import { blankScene, instantAfter, MINUTE, type Instant, type Scene } from '@tutanak/domain';
 import type { Device } from '../../device/device.ts';
 import { newId } from '../../device/new-id.ts';
 import type { Session } from '../../session/session.ts';
@@ -23,12 +23,7 @@ export function openStartForm({ storage, reports }: Session, device: Device): St
   const blank: StartForm = {
     reportId: newId(device),
     keptUntil: instantAfter(now, KEPT_FOR),
-    scene: {
-      occurredAt: now.toISOString(),
-      coordinates: null,
-      addressText: '',
-      layout: 'straight',
-    },
+    scene: blankScene(now.toISOString()),
     pickedPlate: null,
     typedPlate: '',
   };

@@ -32,6 +32,7 @@ const KEYBOARDS: Record<PartyField, Keyboard> = {
   model: NAME,
   chassisNo: CODE,
   vehicleUse: NAME,
+  trailerPlate: CODE,
   insurerCode: NUMBER,
   insurerName: NAME,
   policyNo: CODE,
@@ -42,7 +43,7 @@ const KEYBOARDS: Record<PartyField, Keyboard> = {
   statement: { multiline: true },
   speedKmh: NUMBER,
   brakeMarkMetres: NUMBER,
-  otherPlate: { ...CODE, maxLength: 20 },
+  otherPlate: CODE,
 };
 
 interface FieldInputProps {

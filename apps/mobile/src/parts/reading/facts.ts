@@ -4,6 +4,7 @@ import {
   formatPartyField,
   scenarioCarName,
   scenarioTitle,
+  wholeStatement,
   type Language,
   type PartySection,
   type ScenarioChoice,
@@ -22,6 +23,11 @@ export function sceneFact({ t }: I18n, scene: Scene, entry: SceneEntry): Fact {
       return { label: t('scene.time'), value: formatInstant(scene.occurredAt) };
     case 'addressText':
       return { label: t('scene.address'), value: scene.addressText };
+    case 'district':
+    case 'province':
+      return { label: t(`scene.${entry}`), value: scene[entry] };
+    case 'road':
+      return { label: t('scene.road'), value: scene.road ? t(`road.${scene.road}`) : '' };
     case 'coordinates':
       return {
         label: t('scene.coordinates'),
@@ -38,6 +44,16 @@ export function sectionFact(i18n: I18n, section: PartySection, entry: SectionEnt
       return {
         label: t('details.foreignPlate'),
         value: t(section.foreignPlate ? 'review.yes' : 'review.no'),
+      };
+    case 'vehicleKind':
+      return {
+        label: t('details.vehicleKind'),
+        value: section.vehicleKind ? t(`vehicleKind.${section.vehicleKind}`) : '',
+      };
+    case 'statement':
+      return {
+        label: t('field.statement'),
+        value: wholeStatement(section, i18n.language as Language),
       };
     case 'scenario':
       return { label: t('step.scenario'), value: scenario ? describeChoice(i18n, scenario) : '' };

@@ -67,7 +67,7 @@ export function PartyCard({ party, editable }: PartyCardProps): ReactNode {
           {section.circumstances.map((circumstance) => (
             <Tag key={circumstance} tone="info" label={t(`circumstance.${circumstance}`)} />
           ))}
-          {section.statement !== '' && <Text>{section.statement}</Text>}
+          {fact('statement').value !== '' && <Text>{fact('statement').value}</Text>}
           <Facts
             facts={[
               fact('speedKmh'),

@@ -15,6 +15,7 @@ export const damageQueries = sqliteTable(
     result: text({ mode: 'json' }).$type<DamageRecord>().notNull(),
     queriedAt: text().notNull(),
     saved: integer({ mode: 'boolean' }).notNull(),
+    note: text().notNull().default(''),
   },
   (table) => [
     index('damage_queries_by_user').on(table.userId, table.saved, table.queriedAt, table.id),

@@ -1,5 +1,5 @@
 import type { InsurerPolicy } from '@tutanak/domain';
-import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { users } from './users.ts';
 
 /** The insurer's last good answer for each user, which is only ever read and replaced whole. */
@@ -10,6 +10,10 @@ export const policyLists = sqliteTable('policy_lists', {
   fetchedAt: text().notNull(),
   /** Since when the insurer has been answering that there are none. */
   emptySince: text(),
+  /** The last try to ask the insurer failed. */
+  refreshFailed: integer({ mode: 'boolean' }).notNull().default(false),
+  /** Something in the insurer's answer could not be read, and was left out. */
+  incomplete: integer({ mode: 'boolean' }).notNull().default(false),
   policies: text({ mode: 'json' }).$type<InsurerPolicy[]>().notNull(),
 });
 

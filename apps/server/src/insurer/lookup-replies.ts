@@ -4,16 +4,12 @@ import {
   type CoverPeriod,
   type DamageEvent,
   type DamageRecord,
-  type Instant,
   type InsurerPolicy,
 } from '@tutanak/domain';
 import Joi from 'joi';
-import { day, instant } from '../http/validation.ts';
+import { day } from '../http/validation.ts';
 
 // What the insurer answers, as docs/insurer.md describes it. Each schema gives the domain's shape.
-
-export const insurerRefText = Joi.string().max(100);
-export const reasonText = Joi.string().max(2000);
 
 const text = Joi.string().max(200);
 const code = text.custom(compactCode);
@@ -65,13 +61,6 @@ export const damageReply = Joi.object<DamageRecord>({
   replacedParts: listOf(text),
   insuranceHistory: listOf(coverPeriod),
 });
-
-export const receiptReply = Joi.object<{ insurerRef: string; receivedAt: Instant }>({
-  insurerRef: insurerRefText,
-  receivedAt: instant,
-});
-
-export const refusalReply = Joi.object<{ reason: string }>({ reason: reasonText });
 
 function listOf<Item>(item: Joi.Schema<Item>): Joi.ArraySchema<Item[]> {
   return Joi.array<Item[]>().items(item.optional());

@@ -1,0 +1,84 @@
+import type { VehicleKind } from '../policy/vehicle-kind.ts';
+import type { Bilingual } from '../wording.ts';
+import type { Circumstance } from './circumstances.ts';
+import type { ImpactPoint } from './party.ts';
+import type { RoadKind } from './placement.ts';
+
+interface AccountWording {
+  vehicleKind: Record<VehicleKind, Bilingual>;
+  road: Record<RoadKind, Bilingual>;
+  circumstance: Record<Circumstance, Bilingual>;
+  /** Every damage zone is a point of impact too. */
+  carPart: Record<ImpactPoint, Bilingual>;
+}
+
+/** The words in which a driver's account of the accident is told. */
+export const ACCOUNT_WORDING: AccountWording = {
+  vehicleKind: {
+    car: { tr: 'Otomobil', en: 'Car' },
+    motorcycle: { tr: 'Motosiklet', en: 'Motorcycle' },
+    van: { tr: 'Kamyonet veya minibüs', en: 'Van or minibus' },
+    lorry: { tr: 'Kamyon veya otobüs', en: 'Lorry or bus' },
+  },
+  road: {
+    two_way: { tr: 'İki yönlü yol', en: 'Two-way road' },
+    one_way: { tr: 'Tek yönlü yol', en: 'One-way road' },
+    divided: { tr: 'Bölünmüş yol', en: 'Divided road' },
+  },
+  circumstance: {
+    parked: { tr: 'Park hâlindeydi veya duraklamıştı', en: 'Was parked or stopped' },
+    leaving_parking: {
+      tr: 'Park yerinden çıkıyordu veya kapı açıyordu',
+      en: 'Was leaving a parking place or opening a door',
+    },
+    entering_parking: { tr: 'Park ediyordu', en: 'Was entering a parking place' },
+    leaving_private_ground: {
+      tr: 'Otoparktan veya özel mülkten çıkıyordu',
+      en: 'Was leaving a car park or private ground',
+    },
+    entering_private_ground: {
+      tr: 'Otoparka veya özel mülke giriyordu',
+      en: 'Was entering a car park or private ground',
+    },
+    entering_roundabout: { tr: 'Dönel kavşağa giriyordu', en: 'Was entering a roundabout' },
+    in_roundabout: { tr: 'Dönel kavşakta seyrediyordu', en: 'Was circulating in a roundabout' },
+    hit_rear: {
+      tr: 'Aynı şeritte öndeki aracın arkasına çarptı',
+      en: 'Hit the rear of a vehicle in the same lane',
+    },
+    other_lane: {
+      tr: 'Aynı yönde, başka şeritte gidiyordu',
+      en: 'Was going the same way in another lane',
+    },
+    changing_lanes: { tr: 'Şerit değiştiriyordu', en: 'Was changing lanes' },
+    overtaking: { tr: 'Öndeki aracı geçiyordu', en: 'Was overtaking' },
+    turning_right: { tr: 'Sağa dönüyordu', en: 'Was turning right' },
+    turning_left: { tr: 'Sola dönüyordu', en: 'Was turning left' },
+    reversing: { tr: 'Geri gidiyordu', en: 'Was reversing' },
+    opposite_lane: {
+      tr: 'Karşı yönün şeridine geçmişti',
+      en: 'Had crossed into the opposite lane',
+    },
+    from_right: { tr: 'Kavşakta sağdan geliyordu', en: 'Was coming from the right at a junction' },
+    missed_priority: {
+      tr: 'Yol ver işaretini veya kırmızı ışığı geçti',
+      en: 'Passed a priority sign or red light',
+    },
+    waiting_in_traffic: { tr: 'Trafikte bekliyordu', en: 'Was waiting in traffic' },
+    driving_straight: {
+      tr: 'Kendi şeridinde düz gidiyordu',
+      en: 'Was driving straight in own lane',
+    },
+  },
+  carPart: {
+    front_left: { tr: 'Sol ön', en: 'Front left' },
+    front: { tr: 'Ön', en: 'Front' },
+    front_right: { tr: 'Sağ ön', en: 'Front right' },
+    left: { tr: 'Sol yan', en: 'Left side' },
+    roof: { tr: 'Tavan', en: 'Roof' },
+    right: { tr: 'Sağ yan', en: 'Right side' },
+    rear_left: { tr: 'Sol arka', en: 'Rear left' },
+    rear: { tr: 'Arka', en: 'Rear' },
+    rear_right: { tr: 'Sağ arka', en: 'Rear right' },
+  },
+};
