@@ -13,6 +13,7 @@ const LAYERS = {
   'apps/mobile/src/parts': ['report', 'account', 'policies'],
   'apps/mobile/src/reports': ['sync'],
   'apps/server/src': [
+    'account', 'backup',
     'links', 'damage', 'policies', 'signing', 'media', 'reports', 'submissions', 'notices', 'pdf',
     'report-store', 'auth', 'quotas', 'insurer', 'mail', 'push', 'http', 'monitoring', 'db',
   ],

@@ -3,6 +3,7 @@ import cors from '@fastify/cors';
 import type { FastifyInstance } from 'fastify';
 import { buildServer } from '../apps/server/src/build-server.ts';
 import { openDatabase } from '../apps/server/src/db/database.ts';
+import { Health } from '../apps/server/src/monitoring/health.ts';
 import { createLog } from '../apps/server/src/monitoring/log.ts';
 import type { Monitor } from '../apps/server/src/monitoring/monitor.ts';
 import type { Services } from '../apps/server/src/services.ts';
@@ -60,6 +61,7 @@ export function devServices({
     db: openDatabase(dataDir),
     now,
     log: createLog(logLevel, process.stdout),
+    health: new Health(),
     authProvider: new FakeAuthProvider(),
     insurer: new FakeInsurer(now),
     mailer: new MailOutbox(),

@@ -53,7 +53,10 @@ export class FakeInsurer
     return {
       kind: 'received',
       insurerRef: referenceFor(report.reportId),
-      receivedAt: this.#now().toISOString(),
+      phones: {
+        A: { claimsPhone: '+908500000101', towPhone: '+908500000102' },
+        B: { claimsPhone: '+908500000201', towPhone: '+908500000202' },
+      },
     };
   }
 }

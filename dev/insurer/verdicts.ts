@@ -5,7 +5,7 @@ import type { InsurerReport } from '../../apps/server/src/insurer/insurer-report
 import type { Settings } from '../../apps/server/src/services.ts';
 import { referenceFor } from './fake-insurer.ts';
 
-type Callback = Partial<Omit<Verdict, 'decidedAt'>> & { insurerRef: string };
+type Callback = Partial<Verdict> & { insurerRef: string; webhookId?: string };
 
 /** Rejects a report whose statement asks for it, and otherwise blames whoever hit a rear. */
 export function verdictOn({ reportId, parties }: InsurerReport): Callback {
@@ -21,15 +21,21 @@ export function verdictOn({ reportId, parties }: InsurerReport): Callback {
 /** Calls the server's real callback endpoint, signed as an insurer would sign it. */
 export function sendVerdict(
   { publicUrl, callbackSecret }: Pick<Settings, 'publicUrl' | 'callbackSecret'>,
-  callback: Callback,
+  { webhookId, ...callback }: Callback,
 ): Promise<Response> {
   const body = JSON.stringify(callback);
-  const headers = { 'content-type': 'application/json', ...signatureHeaders(callbackSecret, body) };
+  const headers = {
+    'content-type': 'application/json',
+    ...signatureHeaders(callbackSecret, body, webhookId),
+  };
   return fetch(`${publicUrl}/v1/insurer/verdicts`, { method: 'POST', body, headers });
 }
 
-export function signatureHeaders(callbackSecret: string, body: string): Record<string, string> {
-  const id = randomUUID();
+export function signatureHeaders(
+  callbackSecret: string,
+  body: string,
+  id: string = randomUUID(),
+): Record<string, string> {
   const sentAt = new Date();
   return {
     'webhook-id': id,

@@ -28,6 +28,7 @@ test('only these routes answer without a sign-in', async ({ world }) => {
 
   expect(open).toEqual([
     'GET /health',
+    'GET /ready',
     'GET /openapi.json',
     'GET /v1/service',
     'GET /.well-known/apple-app-site-association',

@@ -46,6 +46,7 @@ const noInput: Preparation = () => ({});
 /** A valid request for every route of the server. */
 export const CATALOGUE: Record<string, Preparation> = {
   'GET /health': noInput,
+  'GET /ready': noInput,
   'GET /openapi.json': noInput,
   'GET /v1/service': noInput,
   'GET /.well-known/apple-app-site-association': noInput,
@@ -100,7 +101,7 @@ export const CATALOGUE: Record<string, Preparation> = {
   'GET /v1/reports': noInput,
   'PUT /v1/reports/:reportId': () => ({
     params: { reportId: randomUUID() },
-    body: { joinCode: makeJoinCode(randomBytes), scene: sampleScene() },
+    body: { joinCode: makeJoinCode(randomBytes), scene: sampleScene(), again: false },
   }),
   'GET /v1/reports/:reportId': aboutReport(confirmedReport),
   'DELETE /v1/reports/:reportId': aboutReport(draftReport),

@@ -1,10 +1,11 @@
 import { execFile } from 'node:child_process';
-import { cp, mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { httpTo, signInCode, signInWith } from '@tutanak/test/sign-in';
 import { test as base } from 'vitest';
+import { openDatabase } from '../../apps/server/src/db/database.ts';
 import { FakeInsurer } from '../../dev/insurer/fake-insurer.ts';
 import { sendVerdict, verdictOn } from '../../dev/insurer/verdicts.ts';
 import { requiredEnvironment } from '../support/environment.ts';
@@ -48,6 +49,7 @@ async function deploy() {
     NODE_EXTRA_CA_CERTS: join(folder, 'loopback.pem'),
     PUBLIC_URL: proxy.url,
     PORT: '0',
+    METRICS_PORT: '0',
     DATA_DIR: join(folder, 'data'),
     SIGN_IN_PROVIDER: 'oidc',
     SIGN_IN_URL: peers.oidc.url,
@@ -62,6 +64,17 @@ async function deploy() {
     RAYGUN_URL: raygunFront.url,
     RAYGUN_API_KEY: peers.raygun.apiKey,
   };
+  /** Gives what the command printed. */
+  async function admin(...words: string[]) {
+    const { stdout } = await promisify(execFile)(
+      process.execPath,
+      ['apps/server/src/admin.ts', ...words],
+      { env },
+    );
+    return stdout;
+  }
+
+  openDatabase(env.DATA_DIR).$client.close();
   Object.assign(server, await startServer(env));
 
   const http = httpTo(proxy.url);
@@ -93,6 +106,7 @@ async function deploy() {
     signIn,
     signInSecrets,
     restart,
+    admin,
     /** Gives the new backup's folder. */
     async backUp() {
       const command = ['apps/server/src/backup.ts', join(folder, 'backups')];
@@ -101,8 +115,7 @@ async function deploy() {
     },
     async restore(backup: string) {
       await server.stop();
-      await rm(env.DATA_DIR, { recursive: true });
-      await cp(backup, env.DATA_DIR, { recursive: true });
+      await admin('restore', backup);
       await restart();
     },
     sendVerdict: (report: { id: string }) =>

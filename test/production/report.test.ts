@@ -1,3 +1,4 @@
+import { MEGABYTE } from '@tutanak/domain';
 import { pdfText } from '@tutanak/test/pdf';
 import { expect } from 'vitest';
 import { samplePhoto, sampleVideo, uploadMedia } from '../support/media.ts';
@@ -67,4 +68,24 @@ test('a verified address gets the PDF through the mail server', async ({ deploym
       to: ['ayse@posta.example'],
       attachments: [{ contentType: 'application/pdf' }],
     });
+});
+
+test('the server outlives an insurer that answers before it has read a large report', async ({
+  deployment,
+}) => {
+  const { insurer, server } = deployment;
+  const { driverA, driverB, report } = await completedReport(deployment);
+  for (let shot = 0; shot < 6; shot++)
+    await uploadMedia(driverA, report, await samplePhoto({ width: 2048, height: 1536 }));
+  const whole = await uploadMedia(driverA, report, await sampleVideo({ sizeBytes: 40 * MEGABYTE }));
+  await driverB.confirm(whole);
+  await driverA.confirm(whole);
+  insurer.become('failing');
+  await driverA.submit(whole);
+  await expect.poll(server.output, PATIENTLY).toContain('submission not delivered');
+
+  insurer.recover();
+  await deployment.admin('retry', report.id);
+
+  await expect.poll(() => driverA.read(report), PATIENTLY).toMatchObject({ state: 'submitted' });
 });

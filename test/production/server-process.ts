@@ -2,8 +2,11 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 
 /** Runs the production entry with only these variables. It rejects if the server will not start. */
-export async function startServer(env: Record<string, string>) {
-  const child = spawn(process.execPath, ['apps/server/src/main.ts'], { env });
+export async function startServer(
+  env: Record<string, string>,
+  [program, ...parameters] = [process.execPath, 'apps/server/src/main.ts'],
+) {
+  const child = spawn(program, parameters, { env });
   const ended = once(child, 'close').then(([exitCode]) => exitCode);
   const listening = Promise.withResolvers<string>();
   let output = '';

@@ -70,6 +70,7 @@ export class Driver {
     scene = {},
   } = {}) {
     return this.call('PUT', `/v1/reports/${id}`, {
+      again: false,
       joinCode,
       scene: { ...sampleScene(), ...scene },
     });

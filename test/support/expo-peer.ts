@@ -8,7 +8,8 @@ const untouched = () => ({
   /** One of Expo's error codes, such as `DeviceNotRegistered`, for each ticket or receipt. */
   ticketError: null,
   receiptError: null,
-  /** A status, or `silence`, for the next request. */
+  isSilent: false,
+  /** A status for the next request. */
   nextFailure: null,
 });
 
@@ -25,7 +26,7 @@ export async function openExpoPeer() {
   app.addHook('onRequest', async ({ headers }, reply) => {
     const failure = peer.nextFailure;
     peer.nextFailure = null;
-    if (failure === 'silence') return reply.hijack();
+    if (peer.isSilent) return reply.hijack();
     if (failure) return reply.status(failure).send('Not now');
     if (headers.authorization !== `Bearer ${ACCESS_TOKEN}`) {
       return reply.status(401).send({ errors: [{ code: 'UNAUTHORIZED', message: 'Wrong token' }] });

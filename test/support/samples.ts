@@ -82,6 +82,7 @@ export function sampleReport(change: Partial<ReportView> = {}): ReportView {
     myRole: 'A',
     revision: 1,
     version: 1,
+    lostVersions: [],
     scene,
     parties: [sampleParty('A'), sampleParty('B')],
     media: [],

@@ -19,7 +19,7 @@ export async function openSmtpPeer() {
       const responseCode = peer.recipientReply;
       if (responseCode === 'silence') return;
       if (responseCode === 250) answer();
-      else answer(Object.assign(new Error(`<${address}> is not accepted`), { responseCode }));
+      else answer(Object.assign(new Error(`${peer.recipientText} <${address}>`), { responseCode }));
     },
     async onData(stream, { envelope }, answer) {
       const { subject, text, attachments } = await simpleParser(stream);
@@ -34,6 +34,7 @@ export async function openSmtpPeer() {
   const peer = {
     url: `smtp://${USER}:${PASSWORD}@127.0.0.1:${socket.address().port}`,
     received: [],
+    recipientText: 'No such mailbox',
     recipientReply: 250 as number | 'silence',
     close: () => new Promise<void>((closed) => server.close(closed)),
   };

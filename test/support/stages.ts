@@ -1,6 +1,6 @@
 import type { InsurerPolicy, Policy, PolicyList } from '@tutanak/domain';
 import { IDENTITIES } from '../../dev/identities.ts';
-import type { SampleFile } from './media.ts';
+import { uploadMedia, type SampleFile } from './media.ts';
 import { sampleSignedVersion, SECTION_A, SECTION_B } from './samples.ts';
 import type { World } from './world.ts';
 
@@ -83,4 +83,13 @@ export async function driverWithPolicies(world: World) {
   };
   stage.insurerAnswers([traffic, comprehensive]);
   return { ...stage, cached: await stage.list() };
+}
+
+/** Both have confirmed a report that has this file of Ayşe's, and she has submitted it. */
+export async function submittingReport(world: World, file?: SampleFile) {
+  const stage = await completedReport(world);
+  const { driverA, driverB } = stage;
+  const whole = file ? await uploadMedia(driverA, stage.report, file) : stage.report;
+  await driverB.confirm(whole);
+  return { ...stage, report: await driverA.submit(await driverA.confirm(whole)) };
 }

@@ -2,6 +2,9 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { withCheckDigits, type Verdict } from '@tutanak/domain';
+import { finishRestore, putBackupInPlace } from '../../apps/server/src/backup/restore.ts';
+import { takeBackup } from '../../apps/server/src/backup/take-backup.ts';
+import { openDatabase } from '../../apps/server/src/db/database.ts';
 import { runDueWork } from '../../apps/server/src/due-work.ts';
 import type { Services, Settings } from '../../apps/server/src/services.ts';
 import { referenceFor } from '../../dev/insurer/fake-insurer.ts';
@@ -65,6 +68,16 @@ export async function openWorld({ previewUrl, settings, log, prepare }: WorldOpt
     passTime(milliseconds: number) {
       clockAhead += milliseconds;
     },
+    /** The names of the alerts that have been raised. */
+    alerts: () => services.monitor.reports.map(([error]) => error.name),
+    /** Gives the backup's folder. */
+    backUp: async () => (await takeBackup(dataDir, `${dataDir}-backups`, services.now)).folder,
+    async restore(backup: string) {
+      services.db.$client.close();
+      await rm(await putBackupInPlace(backup, dataDir), { recursive: true });
+      services.db = openDatabase(dataDir);
+      finishRestore(services);
+    },
     runDueWork: () => runDueWork(services, services.now()),
     sendVerdict: (
       report: { id: string },
@@ -79,7 +92,8 @@ export async function openWorld({ previewUrl, settings, log, prepare }: WorldOpt
       app.server.closeAllConnections();
       await app.close();
       services.db.$client.close();
-      await rm(dataDir, { recursive: true, force: true });
+      for (const folder of [dataDir, `${dataDir}-backups`])
+        await rm(folder, { recursive: true, force: true });
     },
   };
 }

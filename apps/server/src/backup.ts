@@ -9,5 +9,5 @@ if (!dataDir || !backupDir) {
 
 const { folder, missing } = await takeBackup(dataDir, backupDir, () => new Date());
 console.log(folder);
-for (const file of missing) console.error(`Not on the server's disk, so not backed up: ${file}`);
+for (const file of missing) console.error(`Lost or damaged on the server's disk: ${file}`);
 if (missing.length > 0) process.exitCode = 1;

@@ -14,6 +14,7 @@ import { compileValidator } from './http/validation.ts';
 import { linkRoutes } from './links/routes.ts';
 import { mediaRoutes, uploadRoutes } from './media/routes.ts';
 import { RequestLog } from './monitoring/log.ts';
+import { readinessRoute } from './operations/readiness.ts';
 import { pdfRoutes, verificationRoutes } from './pdf/routes.ts';
 import { policyRoutes } from './policies/routes.ts';
 import { reportRoutes } from './reports/routes.ts';
@@ -52,7 +53,7 @@ export function buildServer(services: Services): FastifyInstance {
   const { requestsPerMinute, trustedProxies } = services.settings;
   const app = Fastify({
     loggerInstance: services.log,
-    logController: new RequestLog(),
+    logController: new RequestLog(services.health),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: LONGEST_REQUEST,
     trustProxy: trustedProxies,
@@ -63,6 +64,7 @@ export function buildServer(services: Services): FastifyInstance {
   collectOpenApi(app);
 
   app.get('/health', { logLevel: 'warn' }, () => ({ status: 'ok' }));
+  app.register(readinessRoute, services);
 
   // Each group is counted apart, so that a flood of one kind leaves the others open.
   for (const routes of [...PUBLIC_ROUTES, ...APP_ROUTES]) {

@@ -4,14 +4,16 @@ import { eraseNextAccount } from './account/deletion.ts';
 import { eraseReportsPastRetention } from './account/retention.ts';
 import { eraseExpiredSecrets } from './auth/expiry.ts';
 import { eraseUnsavedQueries } from './damage/erasure.ts';
+import { emptyWriteAheadLog } from './db/erase-for-good.ts';
 import { reportFailure } from './monitoring/report-failure.ts';
 import { sendDueMails } from './notices/send-mails.ts';
 import { sendDuePushes } from './notices/send-pushes.ts';
+import { raiseAlerts } from './operations/alerts.ts';
 import { eraseOldQuotaUses } from './quotas/quotas.ts';
 import { eraseDueFiles } from './report-store/erasure.ts';
 import type { Services } from './services.ts';
 import { Deliveries } from './submissions/deliver.ts';
-import { alertOverdueSubmissions } from './submissions/overdue.ts';
+import { tellOfOverdueSubmissions } from './submissions/overdue.ts';
 
 // A job that keeps failing, on a full disk for one, must not flood the log and the monitor.
 const PAUSE_AFTER = { done: SECOND / 4, failed: 10 * SECOND };
@@ -20,7 +22,7 @@ const PAUSE_AFTER = { done: SECOND / 4, failed: 10 * SECOND };
 type Job = (services: Services, now: Date) => void | Promise<void>;
 
 const JOBS: Job[] = [
-  alertOverdueSubmissions,
+  tellOfOverdueSubmissions,
   eraseNextAccount,
   eraseReportsPastRetention,
   eraseDueFiles,
@@ -29,6 +31,8 @@ const JOBS: Job[] = [
   eraseUnsavedQueries,
   eraseExpiredSecrets,
   eraseOldQuotaUses,
+  emptyWriteAheadLog,
+  raiseAlerts,
 ];
 
 /** Runs every job once, in order. */

@@ -5,6 +5,7 @@ import type { Database } from './db/database.ts';
 import type { InsurerClient } from './insurer/insurer-client.ts';
 import type { AppIdentity } from './links/app-identity.ts';
 import type { Mailer } from './mail/mailer.ts';
+import { Health } from './monitoring/health.ts';
 import type { Monitor } from './monitoring/monitor.ts';
 import type { PushSender } from './push/push-sender.ts';
 
@@ -42,4 +43,5 @@ export interface Services {
   mailer: Mailer;
   push: PushSender;
   monitor: Monitor | null;
+  health: Health;
 }

@@ -4,6 +4,7 @@ export const ERROR_STATUS = {
   unauthenticated: 401,
   not_allowed: 403,
   not_found: 404,
+  report_gone: 410,
   too_large: 413,
   app_outdated: 426,
   rate_limited: 429,
@@ -52,8 +53,12 @@ export const ERROR_STATUS = {
 
 export type ErrorCode = keyof typeof ERROR_STATUS;
 
+export type GoneReason = 'deleted' | 'departed' | 'expired';
+
 export interface ErrorBody {
   code: ErrorCode;
+  /** With `report_gone`: why the report was taken from this driver on purpose. */
+  gone?: GoneReason;
   /** With `invalid_request`: which value was refused and why. Never the value itself. */
   field?: string;
   reason?: string;

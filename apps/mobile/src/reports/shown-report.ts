@@ -65,6 +65,7 @@ function reportFromDraft(id: string, { driver, scene, invite, createdAt }: Draft
     id,
     format: NEWEST_FORMAT,
     myRole: 'A',
+    lostVersions: [],
     state: 'draft',
     scene,
     parties: [{ ...driver, role: 'A', verified: true, section: BLANK_SECTION, confirmedAt: null }],

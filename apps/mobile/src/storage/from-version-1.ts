@@ -94,7 +94,11 @@ function draftOf({ scene, invite, createdAt, parties: [driver] }: Report): objec
 }
 
 function migrateReport(report: Report): object {
-  return { ...migrateContent(report), signing: report.signing && migrateSigned(report.signing) };
+  return {
+    ...migrateContent(report),
+    lostVersions: [],
+    signing: report.signing && migrateSigned(report.signing),
+  };
 }
 
 function migrateSigned(signed: { content: Content }): object {

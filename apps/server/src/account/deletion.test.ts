@@ -1,7 +1,9 @@
 import { DAY, dayInIstanbul, formatDay, MINUTE } from '@tutanak/domain';
 import { eraseAccount, giveEmail, requestDeletion } from '@tutanak/test/account';
+import { tracesOf } from '@tutanak/test/inspect';
 import { test } from '@tutanak/test/server-test';
 import { completedReport } from '@tutanak/test/stages';
+import Sqlite from 'better-sqlite3';
 import { describe, expect } from 'vitest';
 
 describe('a deletion request', () => {
@@ -59,4 +61,40 @@ describe('a deletion request', () => {
 
     expect(world.services.mailer.sent).toEqual([]);
   });
+});
+
+test('an account that is erased during a backup is gone from the disk soon after', async ({
+  world,
+}) => {
+  const ayse = await world.signIn('ayse');
+  const backupReader = new Sqlite(world.services.db.$client.name).exec(
+    'BEGIN; SELECT * FROM users',
+  );
+  await eraseAccount(world, ayse);
+  expect(await tracesOf(world, ['Ayşe Deneme'])).toEqual(['Ayşe Deneme']);
+
+  backupReader.close();
+  await world.runDueWork();
+
+  expect(await tracesOf(world, ['Ayşe Deneme'])).toEqual([]);
+});
+
+test('a deletion that was asked for since the backup survives a restore', async ({ world }) => {
+  const ayse = await world.signIn('ayse');
+  const backup = await world.backUp();
+  await requestDeletion(ayse);
+
+  await world.restore(backup);
+
+  expect((await world.signIn('ayse')).session.account.deletionRequestedAt).not.toBeNull();
+});
+
+test('an account that was kept since the backup is not erased by a restore', async ({ world }) => {
+  await requestDeletion(await world.signIn('ayse'));
+  const backup = await world.backUp();
+  await (await world.signIn('ayse')).call('DELETE', '/v1/me/deletion');
+
+  await world.restore(backup);
+
+  expect((await world.signIn('ayse')).session.account.deletionRequestedAt).toBeNull();
 });

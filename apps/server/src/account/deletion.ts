@@ -1,7 +1,9 @@
 import { DAY, DAYS_UNTIL_ERASURE, instantAfter } from '@tutanak/domain';
 import { and, eq, lte } from 'drizzle-orm';
 import { loadUser, updateUser } from '../auth/users.ts';
-import { eraseForGood, transact } from '../db/database.ts';
+import { listChoice } from '../backup/deletion-list.ts';
+import { transact } from '../db/database.ts';
+import { eraseForGood } from '../db/erase-for-good.ts';
 import { mails } from '../db/schema/notices.ts';
 import { sessions } from '../db/schema/sessions.ts';
 import { users } from '../db/schema/users.ts';
@@ -16,6 +18,7 @@ export function requestDeletion(services: Services, userId: string): void {
     updateUser(services, userId, { deletionRequestedAt: now().toISOString() });
     db.delete(sessions).where(eq(sessions.userId, userId)).run();
     queueMail(services, loadUser(services, userId), 'deletion_requested');
+    listChoice(services, userId, true);
   });
 }
 
@@ -23,6 +26,7 @@ export function keepAccount(services: Services, userId: string): void {
   const { db } = services;
   transact(db, () => {
     updateUser(services, userId, { deletionRequestedAt: null });
+    listChoice(services, userId, false);
     db.delete(mails)
       .where(and(eq(mails.userId, userId), eq(mails.event, 'deletion_requested')))
       .run();

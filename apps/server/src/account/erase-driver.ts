@@ -6,7 +6,6 @@ import {
   type ReportContent,
   type ReportView,
 } from '@tutanak/domain';
-import { keptReports } from '../db/schema/erasures.ts';
 import { recordEdit, recordOutcome, updateParty, updateReport } from '../report-store/changes.ts';
 import { eraseMediaItem, eraseReport } from '../report-store/erasure.ts';
 import { userIdOfParty } from '../report-store/load.ts';
@@ -20,14 +19,14 @@ export function eraseDriverFrom(services: Services, report: ReportView): void {
   // A submitted report stays whole until its retention period ends.
   if ('submittedAt' in report.outcome) return;
   if (report.signing) return keepOnlyWhatWasSigned(services, report, report.signing.content);
-  if (!userIdOfParty(services, id, otherRole(myRole))) return eraseReport(services, id);
+  if (!userIdOfParty(services, id, otherRole(myRole))) return eraseReport(services, id, 'deleted');
 
   if (myRole === 'B') {
     eraseSecondDriver(services, report);
     recordEdit(services, id);
   } else {
     copyOwnWork(services, report, 'B', 'departure');
-    eraseReport(services, id);
+    eraseReport(services, id, 'departed');
   }
 }
 
@@ -37,13 +36,8 @@ function keepOnlyWhatWasSigned(
   report: ReportView,
   signed: ReportContent,
 ): void {
-  const { id: reportId, myRole, createdAt } = report;
+  const { id: reportId, myRole } = report;
   revertTo(services, report, signed);
-  services.db
-    .insert(keptReports)
-    .values({ reportId, since: createdAt })
-    .onConflictDoNothing()
-    .run();
 
   recordEdit(services, reportId);
   if (isOpen(report)) recordOutcome(services, reportId, { kind: 'withdrawn', by: myRole });

@@ -11,6 +11,8 @@ import {
   submittedReport,
 } from '@tutanak/test/stages';
 import { describe, expect } from 'vitest';
+import { reportExists } from '../report-store/load.ts';
+import { allowErasure } from './retention.ts';
 
 const YEAR = 366 * DAY;
 
@@ -50,5 +52,45 @@ describe('the retention period', () => {
     await eraseAccount(world, driverA);
 
     expect(await tracesAfter(world, 10, ['Ayşe Deneme'])).toEqual([]);
+  });
+});
+
+test('a report that was never submitted does not outlive the retention period', async ({
+  world,
+}) => {
+  const { report } = await completedReport(world);
+  world.passTime(10 * YEAR);
+
+  await world.runDueWork();
+
+  expect(await tracesOf(world, [report.id, SECTION_A.statement])).toEqual([]);
+});
+
+describe.for([
+  ['the clock jumps years ahead', { years: 12, retentionYears: 10 }],
+  ['RETENTION_YEARS is mistyped', { years: 3, retentionYears: 1 }],
+])('when %s', ([, { years, retentionYears }]) => {
+  async function overdueReport(world) {
+    const { report } = await submittedReport(world);
+    world.passTime(years * YEAR);
+    world.services.settings.retentionYears = retentionYears;
+    await world.runDueWork();
+    return report;
+  }
+
+  test('the erasure stops and asks the operator', async ({ world }) => {
+    const report = await overdueReport(world);
+
+    expect(reportExists(world.services, report.id)).toBe(true);
+    expect(world.alerts()).toContain('erasure_held');
+  });
+
+  test('the operator can let it go on', async ({ world }) => {
+    const report = await overdueReport(world);
+
+    allowErasure(world.services);
+    await world.runDueWork();
+
+    expect(reportExists(world.services, report.id)).toBe(false);
   });
 });

@@ -6,6 +6,7 @@ import type { AuthProvider } from './auth-provider.ts';
 import { readIdentity } from './read-identity.ts';
 
 interface EdevletSettings {
+  scope: string;
   url: string;
   clientId: string;
   clientSecret: string;
@@ -13,7 +14,6 @@ interface EdevletSettings {
 
 export const EDEVLET_URL = 'https://giris.turkiye.gov.tr/OAuth2AuthorizationServer';
 
-const SCOPE = 'Ad-Soyad';
 const SUCCESS = 'EDV09.000';
 const TIME_LIMIT = 10 * SECOND;
 
@@ -30,7 +30,12 @@ const personReply = Joi.object<{ sonucKodu: string; kullaniciBilgileri?: Record<
 );
 
 /** e-Devlet speaks plain OAuth 2, with no discovery and no ID token. */
-export function edevletProvider({ url, clientId, clientSecret }: EdevletSettings): AuthProvider {
+export function edevletProvider({
+  url,
+  clientId,
+  clientSecret,
+  scope,
+}: EdevletSettings): AuthProvider {
   const http = ky.create({ prefix: url, redirect: 'error', retry: 0, timeout: false });
 
   async function post<Reply>(
@@ -48,7 +53,9 @@ export function edevletProvider({ url, clientId, clientSecret }: EdevletSettings
         response_type: 'code',
         client_id: clientId,
         state,
-        scope: SCOPE,
+        scope,
+        // Or the next person to sign in on this phone might get the last one's account.
+        prompt: 'login',
         redirect_uri: callbackUrl,
       });
       return `${url}/AuthorizationController?${query}`;
@@ -72,7 +79,12 @@ export function edevletProvider({ url, clientId, clientSecret }: EdevletSettings
         throw new Error(`e-Devlet gave no token: ${token.error_description}`);
 
       const person = await post('AuthenticationController', personReply, {
-        searchParams: { accessToken: token.access_token, resourceId: 1, kapsam: SCOPE, clientId },
+        searchParams: {
+          accessToken: token.access_token,
+          resourceId: 1,
+          kapsam: 'Ad-Soyad',
+          clientId,
+        },
       });
       if (person.sonucKodu !== SUCCESS) throw new Error(`e-Devlet answered ${person.sonucKodu}`);
       const { kimlikNo, ad, soyad } = person.kullaniciBilgileri ?? {};

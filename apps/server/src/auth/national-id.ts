@@ -17,6 +17,12 @@ export function hashNationalId(keys: IdentityKeys, nationalId: string): string {
   return createHmac('sha256', keys.hash).update(nationalId).digest('base64url');
 }
 
+/** Always the same for one person, so that their phone finds its work again after a restore. */
+export function userIdFor(keys: IdentityKeys, nationalId: string): string {
+  const hex = createHmac('sha256', keys.hash).update(`user-id:${nationalId}`).digest('hex');
+  return hex.replace(/^(.{8})(.{4})(.{4})(.{4})(.{12}).*$/, '$1-$2-$3-$4-$5');
+}
+
 export function encryptNationalId(keys: IdentityKeys, nationalId: string): Promise<string> {
   const [{ id, key }] = keys.encryption;
   return new CompactEncrypt(Buffer.from(nationalId))

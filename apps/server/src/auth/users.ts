@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { maskId, NO_SAVED_DETAILS, type Account } from '@tutanak/domain';
 import { eq } from 'drizzle-orm';
 import { users } from '../db/schema/users.ts';
 import { Refusal } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
 import type { Identity } from './auth-provider.ts';
-import { decryptNationalId, encryptNationalId, hashNationalId } from './national-id.ts';
+import { decryptNationalId, encryptNationalId, hashNationalId, userIdFor } from './national-id.ts';
 
 export type User = typeof users.$inferSelect;
 
@@ -18,7 +17,7 @@ export async function saveUser(
   const user = db
     .insert(users)
     .values({
-      id: randomUUID(),
+      id: userIdFor(settings.identityKeys, nationalId),
       nationalIdHash: hashNationalId(settings.identityKeys, nationalId),
       nationalIdEncrypted,
       maskedId: maskId(nationalId),

@@ -66,3 +66,41 @@ test('a file that the server has lost is named', async ({ world, photoFile }) =>
 
   expect((await backUpAfter(world, 0)).missing).toEqual([photoFile]);
 });
+
+test.for([
+  ['before any backup', 0],
+  ['since the last backup', 1],
+])('a file that was cut short %s is named', async ([, earlierBackups], { world, photoFile }) => {
+  if (earlierBackups > 0) await backUpAfter(world, 0);
+  truncateSync(join(world.services.settings.dataDir, photoFile), 10);
+
+  expect((await backUpAfter(world, 1)).missing).toEqual([photoFile]);
+});
+
+test('the last good backup is kept when the clock jumps ahead', async ({ world }) => {
+  const { folder } = await backUpAfter(world, 0);
+
+  await backUpAfter(world, 4000);
+
+  expect(existsSync(folder)).toBe(true);
+});
+
+test('a backup that lacks a file does not take the place of the last good one', async ({
+  world,
+  photoFile,
+}) => {
+  const { folder } = await backUpAfter(world, 0);
+  rmSync(join(world.services.settings.dataDir, photoFile));
+
+  for (const days of [10, 10, 10]) await backUpAfter(world, days);
+
+  expect(existsSync(folder)).toBe(true);
+});
+
+test('a backup that fails leaves nothing behind', async ({ world }) => {
+  await expect(
+    takeBackup('/no/such/folder', backupDirOf(world), world.services.now),
+  ).rejects.toThrow();
+
+  expect(readdirSync(backupDirOf(world))).toEqual([]);
+});

@@ -1,28 +1,30 @@
 import { existsSync, statSync } from 'node:fs';
-import { copyFile, link, mkdir, open, readdir, rename, rm } from 'node:fs/promises';
+import { copyFile, cp, link, mkdir, open, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { DAY, instantAfter, type Instant } from '@tutanak/domain';
+import { DAY, instantAfter, type Instant, type MediaItem } from '@tutanak/domain';
 import Sqlite from 'better-sqlite3';
 import { DATABASE_FILE } from '../db/database.ts';
+import { isFileIntact } from '../report-store/lost-files.ts';
+import type { MediaKey } from '../report-store/media-rows.ts';
+import {
+  BACKUP_MARKER,
+  backupsNewestFirst,
+  folderAt,
+  LAST_BACKUP,
+  MISSING_LIST,
+  UNFINISHED,
+} from './backup-folders.ts';
+import { DELETION_LIST, forgetChoicesBefore } from './deletion-list.ts';
 
 // An account is erased 14 days after the request, and must have left the backups by day 30.
 const KEPT_FOR = 14 * DAY;
-const ATTEMPTS = 5;
-const MORE_THAN_ANY_REPORT_CHANGES = 1_000_000;
-const UNFINISHED = '.unfinished';
-const BACKUP_NAME = /^tutanak-\d{8}T\d{9}Z(\.unfinished)?$/;
+const ATTEMPTS = 3;
 
 interface Backup {
   /** A whole data directory: a copy of it is a restored server's DATA_DIR. */
   folder: string;
-  /** Files that the database names and the server's disk does not have. */
+  /** Files that the database names and that are lost or damaged on the server's disk. */
   missing: string[];
-}
-
-interface MediaRow {
-  reportId: string;
-  id: string;
-  sizeBytes: number;
 }
 
 export async function takeBackup(
@@ -30,41 +32,67 @@ export async function takeBackup(
   backupDir: string,
   now: () => Date,
 ): Promise<Backup> {
-  // A driver may delete a photo between the database's copy and the photo's. Then begin again,
-  // which is quick, since whatever has been copied is only linked.
-  let backup = await copyData(dataDir, backupDir, now());
-  for (let attempt = 1; attempt < ATTEMPTS && backup.missing.length > 0; attempt++) {
-    backup = await copyData(dataDir, backupDir, now());
-  }
-  await rename(backup.folder + UNFINISHED, backup.folder);
+  await mkdir(backupDir, { recursive: true });
+  const lastGood = backupsNewestFirst(backupDir).find(isComplete);
+  try {
+    // A driver may delete a photo between the database's copy and the photo's. Then begin again,
+    // which is quick, since whatever has been copied is only linked.
+    let backup = await copyData(dataDir, backupDir, now().toISOString());
+    for (let attempt = 1; attempt < ATTEMPTS && backup.missing.length > 0; attempt++) {
+      backup = await copyData(dataDir, backupDir, now().toISOString());
+    }
+    await rename(backup.folder + UNFINISHED, backup.folder);
+    if (backup.missing.length === 0)
+      await writeFile(join(dataDir, LAST_BACKUP), now().toISOString());
 
-  const oldestKept = folderAt(backupDir, instantAfter(now(), -KEPT_FOR));
-  for (const folder of await newestFirst(backupDir)) {
-    if (folder < oldestKept || folder.endsWith(UNFINISHED)) await rm(folder, { recursive: true });
+    // The last good one stays however old it seems, since the clock may be wrong.
+    const oldestKept = folderAt(backupDir, instantAfter(now(), -KEPT_FOR));
+    await eraseBackups(backupDir, (folder) => folder < oldestKept && folder !== lastGood);
+    forgetChoicesBefore(dataDir, instantAfter(now(), -2 * KEPT_FOR));
+    return backup;
+  } finally {
+    await eraseBackups(backupDir, (folder) => folder.endsWith(UNFINISHED));
   }
-  return backup;
 }
 
-async function copyData(dataDir: string, backupDir: string, now: Date): Promise<Backup> {
-  const folder = folderAt(backupDir, now.toISOString());
-  const target = folder + UNFINISHED;
-  await mkdir(target, { recursive: true, mode: 0o700 });
-  copyDatabase(dataDir, target);
-  leapAheadOfPhones(target);
+function isComplete(folder: string): boolean {
+  return !folder.endsWith(UNFINISHED) && !existsSync(join(folder, MISSING_LIST));
+}
 
-  const backups = await newestFirst(backupDir);
+async function eraseBackups(backupDir: string, isDue: (folder: string) => boolean): Promise<void> {
+  for (const folder of backupsNewestFirst(backupDir).filter(isDue))
+    await rm(folder, { recursive: true });
+}
+
+async function copyData(dataDir: string, backupDir: string, at: Instant): Promise<Backup> {
+  const folder = folderAt(backupDir, at);
+  const target = folder + UNFINISHED;
+  await mkdir(target, { mode: 0o700 });
+  copyDatabase(dataDir, target);
+  await writeFile(join(target, BACKUP_MARKER), at);
+  await copyDeletionList(dataDir, target);
+
+  const backups = backupsNewestFirst(backupDir);
   const missing = [];
-  for (const { reportId, id, sizeBytes } of uploadedMedia(target)) {
-    const file = join('reports', reportId, id);
+  for (const { reportId, mediaId, sizeBytes, sha256 } of uploadedFilesIn(target)) {
+    const file = join('reports', reportId, mediaId);
+    const [source, copy] = [join(dataDir, file), join(target, file)];
+    await mkdir(dirname(copy), { recursive: true });
     // An uploaded file never changes, so all backups share one copy of it.
     const earlier = backups
       .map((each) => join(each, file))
       .find((path) => hasSize(path, sizeBytes));
-    await mkdir(dirname(join(target, file)), { recursive: true });
-    if (earlier) await link(earlier, join(target, file));
-    else if (!(await copyIfThere(join(dataDir, file), join(target, file)))) missing.push(file);
+    if (earlier) await link(earlier, copy);
+    else await copyIfIntact(source, copy, sha256);
+    if (!existsSync(copy) || !hasSize(source, sizeBytes)) missing.push(file);
   }
+  if (missing.length > 0) await writeFile(join(target, MISSING_LIST), missing.join('\n'));
   return { folder, missing };
+}
+
+export async function copyDeletionList(fromDir: string, toDir: string): Promise<void> {
+  const list = join(fromDir, DELETION_LIST);
+  if (existsSync(list)) await cp(list, join(toDir, DELETION_LIST), { recursive: true });
 }
 
 /** SQLite's backup API starts over at each write by the server. This reads one moment's state. */
@@ -74,51 +102,28 @@ function copyDatabase(dataDir: string, target: string): void {
   live.close();
 }
 
-/**
- * By the time of a restore, phones have seen later versions and revisions. They would ignore the
- * restored report as old, or confirm a revision number that has come to mean other content.
- */
-function leapAheadOfPhones(dataDir: string): void {
-  const db = new Sqlite(join(dataDir, DATABASE_FILE));
-  const update = `UPDATE reports SET version = version + :leap, revision = revision + :leap
-    WHERE state NOT IN ('accepted', 'rejected', 'withdrawn')`;
-  db.prepare(update).run({ leap: MORE_THAN_ANY_REPORT_CHANGES });
-  db.close();
-}
-
 /** Plain SQL, because drizzle would hold all of the millions of rows in memory. */
-function* uploadedMedia(dataDir: string): Generator<MediaRow> {
+export function* uploadedFilesIn(
+  dataDir: string,
+): Generator<MediaKey & Pick<MediaItem, 'sizeBytes' | 'sha256'>> {
   const db = new Sqlite(join(dataDir, DATABASE_FILE), { readonly: true });
-  const query = `SELECT report_id AS reportId, id, size_bytes AS sizeBytes
+  const query = `SELECT report_id AS reportId, id AS mediaId, size_bytes AS sizeBytes, sha256
     FROM media WHERE status = 'uploaded'`;
-  yield* db.prepare<[], MediaRow>(query).iterate();
+  yield* db.prepare<[], MediaKey & MediaItem>(query).iterate();
   db.close();
 }
 
-async function copyIfThere(source: string, target: string): Promise<boolean> {
+async function copyIfIntact(source: string, target: string, sha256: string): Promise<void> {
   try {
     await copyFile(source, target);
   } catch (error) {
     if (existsSync(source)) throw error;
-    return false;
   }
+  if (!(await isFileIntact(target, sha256))) return rm(target, { force: true });
   await using copy = await open(target, 'r+');
   await copy.sync();
-  return true;
 }
 
 function hasSize(path: string, sizeBytes: number): boolean {
   return statSync(path, { throwIfNoEntry: false })?.size === sizeBytes;
-}
-
-function folderAt(backupDir: string, at: Instant): string {
-  return join(backupDir, `tutanak-${at.replace(/[-:.]/g, '')}`);
-}
-
-async function newestFirst(backupDir: string): Promise<string[]> {
-  const names = (await readdir(backupDir)).filter((name) => BACKUP_NAME.test(name));
-  return names
-    .sort()
-    .reverse()
-    .map((name) => join(backupDir, name));
 }

@@ -40,12 +40,6 @@ export function transact<Result>(db: Database, work: () => Result): Result {
   return db.$client.transaction(work).immediate();
 }
 
-/** One transaction, after which the write-ahead log holds no copy of the erased rows either. */
-export function eraseForGood(db: Database, work: () => void): void {
-  transact(db, work);
-  db.$client.pragma('wal_checkpoint(TRUNCATE)');
-}
-
 /** For due work. It reads first, since a delete takes the write lock even when it finds nothing. */
 export function deleteIfAny(db: Database, table: SQLiteTable, which: SQL | undefined): void {
   if (db.select().from(table).where(which).get()) db.delete(table).where(which).run();

@@ -3,7 +3,7 @@ import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from
 import Joi from 'joi';
 import { reportFailure } from '../monitoring/report-failure.ts';
 import type { Services } from '../services.ts';
-import { Refusal } from './refusal.ts';
+import { Refusal, ReportGone } from './refusal.ts';
 
 export function handleErrors(app: FastifyInstance, services: Services): void {
   app.setNotFoundHandler(() => {
@@ -29,6 +29,7 @@ function sendError(reply: FastifyReply, body: ErrorBody): void {
 }
 
 function describe(error: FastifyError): ErrorBody {
+  if (error instanceof ReportGone) return { code: error.code, gone: error.reason };
   if (error instanceof Refusal) return { code: error.code };
   if (Joi.isError(error)) {
     // Joi's own messages echo the value, so only the place and the cause go out.

@@ -2,7 +2,7 @@ import type Joi from 'joi';
 
 /** An outside service's JSON, checked against what we expect of it. Unknown keys are dropped. */
 export async function readReply<Reply>(
-  response: Response,
+  response: Pick<Response, 'json'>,
   schema: Joi.Schema<Reply>,
 ): Promise<Reply> {
   // The parser's and joi's own errors quote the reply, which may be personal.

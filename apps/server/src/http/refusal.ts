@@ -1,4 +1,10 @@
-import { refusalOf, type ErrorCode, type ReportAction, type ReportView } from '@tutanak/domain';
+import {
+  refusalOf,
+  type ErrorCode,
+  type GoneReason,
+  type ReportAction,
+  type ReportView,
+} from '@tutanak/domain';
 
 /** An expected failure. Thrown anywhere under a route, it is answered with its code. */
 export class Refusal extends Error {
@@ -7,6 +13,15 @@ export class Refusal extends Error {
   constructor(code: ErrorCode, options?: ErrorOptions) {
     super(code, options);
     this.code = code;
+  }
+}
+
+export class ReportGone extends Refusal {
+  readonly reason: GoneReason;
+
+  constructor(reason: GoneReason) {
+    super('report_gone');
+    this.reason = reason;
   }
 }
 

@@ -1,10 +1,11 @@
-import { openAsBlob } from 'node:fs';
-import { MEDIA_TYPES, MEGABYTE, MINUTE, SECOND } from '@tutanak/domain';
-import ky from 'ky';
+import { MEGABYTE, MINUTE, SECOND } from '@tutanak/domain';
+import ky, { isHTTPError } from 'ky';
+import { Agent } from 'undici';
 import { readReply } from '../http/read-reply.ts';
-import type { InsurerClient, Submission } from './insurer-client.ts';
+import type { InsurerClient } from './insurer-client.ts';
+import { InsurerError } from './insurer-error.ts';
 import { damageReply, policiesReply } from './lookup-replies.ts';
-import { receiptReply, refusalReply } from './submission-replies.ts';
+import { postSubmission } from './post-submission.ts';
 
 export interface InsurerSettings {
   url: string;
@@ -15,13 +16,17 @@ export interface InsurerSettings {
 const TIME_LIMITS = { lookup: 8 * SECOND, submission: 5 * MINUTE };
 const MAX_REPLY_BYTES = 2 * MEGABYTE;
 
-/** The only answer that ends a report. A wrong key or address must never reject one. */
-const REFUSED_FOR_GOOD = 422;
-
 export function httpInsurer({ url, apiKey }: InsurerSettings, limits = TIME_LIMITS): InsurerClient {
+  const headers = { authorization: `Bearer ${apiKey}`, accept: 'application/json' };
+  const dispatcher = new Agent({ maxResponseSize: MAX_REPLY_BYTES });
   const http = ky.create({
     prefix: url,
-    headers: { authorization: `Bearer ${apiKey}`, accept: 'application/json' },
+    headers,
+    hooks: {
+      beforeError: [
+        ({ error }) => (isHTTPError(error) ? new InsurerError(error.response.status) : error),
+      ],
+    },
     // A redirect would carry the identity number to an address that nobody configured.
     redirect: 'error',
     // Callers retry on their own schedule. Each call has a signal, which also covers the body.
@@ -47,27 +52,10 @@ export function httpInsurer({ url, apiKey }: InsurerSettings, limits = TIME_LIMI
       return readReply(response, damageReply);
     },
 
-    async submitReport(submission) {
-      const { reportId } = submission.report;
-      const response = await http.post(`reports/${reportId}/submit`, {
-        headers: { 'idempotency-key': reportId },
-        body: await formOf(submission),
-        signal: AbortSignal.timeout(limits.submission),
-        throwHttpErrors: (status) => status !== REFUSED_FOR_GOOD,
-      });
-      return response.ok
-        ? { kind: 'received', ...(await readReply(response, receiptReply)) }
-        : { kind: 'refused', ...(await readReply(response, refusalReply)) };
-    },
+    submitReport: (submission) =>
+      postSubmission(
+        { url, headers, dispatcher, signal: AbortSignal.timeout(limits.submission) },
+        submission,
+      ),
   };
-}
-
-async function formOf({ report, pdf, files }: Submission): Promise<FormData> {
-  const form = new FormData();
-  form.set('report', JSON.stringify(report));
-  form.set('pdf', new Blob([new Uint8Array(pdf)], { type: 'application/pdf' }), 'report.pdf');
-  for (const { id, kind, path } of files) {
-    form.append('media', await openAsBlob(path, { type: MEDIA_TYPES[kind] }), id);
-  }
-  return form;
 }

@@ -1,9 +1,9 @@
 import type {
   DamageRecord,
   DamageSubject,
-  Instant,
   InsurerPolicy,
   MediaKind,
+  PhonesByRole,
 } from '@tutanak/domain';
 import type { InsurerReport } from './insurer-report.ts';
 
@@ -14,7 +14,7 @@ export interface Submission {
 }
 
 export type SubmissionAnswer =
-  | { kind: 'received'; insurerRef: string; receivedAt: Instant }
+  | { kind: 'received'; insurerRef: string; phones?: PhonesByRole }
   | { kind: 'refused'; reason: string };
 
 /** Each call throws when the insurer is slow, down or answers nonsense. */

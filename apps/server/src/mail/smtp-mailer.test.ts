@@ -1,5 +1,5 @@
 import { openSmtpPeer } from '@tutanak/test/smtp-peer';
-import { test as base, expect } from 'vitest';
+import { expect, test as base } from 'vitest';
 import { smtpMailer } from './smtp-mailer.ts';
 
 const test = base.extend({
@@ -63,4 +63,15 @@ test('a server that falls silent is given up on', async ({ peer }) => {
   peer.recipientReply = 'silence';
 
   await expect(mailerFor(peer, { timeout: 300 }).send(MAIL)).rejects.toThrow('EABORT');
+});
+
+test.for([
+  [530, 'Authentication required'],
+  [554, 'Transaction failed'],
+  [550, '5.7.1 Not allowed'],
+  [550, 'relay not permitted'],
+])('a relay that answers %i %s costs no mail', async ([responseCode, text], { peer }) => {
+  Object.assign(peer, { recipientReply: responseCode, recipientText: text });
+
+  await expect(mailerFor(peer).send(MAIL)).rejects.toThrow(String(responseCode));
 });

@@ -26,13 +26,26 @@ export function smtpMailer({ url, from, timeout = 30 * SECOND }: SmtpOptions): M
         await transport.sendMail({ ...mail, from, to: recipient, signal });
         return 'sent';
       } catch (thrown) {
-        const { permanent, command, code, originalCode, responseCode } = thrown as NodemailerError;
-        // A refused password or sender is for the operator to mend, and the mail can wait for that.
-        if (permanent && (command === 'RCPT TO' || command === 'DATA')) return 'refused';
+        const {
+          command,
+          code,
+          originalCode,
+          responseCode,
+          response = '',
+        } = thrown as NodemailerError;
+        // Anything else is for the operator to mend, and the mail can wait for that.
+        if (command === 'RCPT TO' && isBadMailbox(response)) return 'refused';
         // Nodemailer's own error quotes the recipient, who must stay out of the log.
         const facts = [code, originalCode, command, responseCode].filter(Boolean);
         throw new Error(`The mail server failed: ${facts.join(' ')}`);
       }
     },
   };
+}
+
+/** RFC 3463's codes for an address that does not exist. A server without them says so with a bare 55x. */
+function isBadMailbox(response: string): boolean {
+  const [, status] = /^\d{3}[ -](\d\.\d+\.\d+)/.exec(response) ?? [];
+  if (status) return ['5.1.1', '5.1.2', '5.1.3', '5.1.6', '5.1.10', '5.2.1'].includes(status);
+  return /^55[013]/.test(response) && !/relay|auth|sender/i.test(response);
 }

@@ -17,7 +17,7 @@ import { eraseMediaItem } from '../report-store/erasure.ts';
 import { viewReport } from '../report-store/load.ts';
 import { findItem, markRemoved, wasRemoved, type MediaKey } from '../report-store/media-rows.ts';
 import type { Services } from '../services.ts';
-import { requireDiskSpace, resumeOffset } from './partial-files.ts';
+import { resumeOffset } from './partial-files.ts';
 import { signedUploadUrl } from './upload-url.ts';
 
 /** The phone chooses the id, so repeating the call only gives a fresh URL and offset. */
@@ -53,7 +53,6 @@ function takeSlot(
   if (freeSlots([...report.media, ...promised], declaration.kind) === 0) {
     throw new Refusal(`${declaration.kind}_limit`);
   }
-  requireDiskSpace(services, declaration.sizeBytes);
 
   const { id: reportId, myRole } = report;
   return transact(services.db, () => {

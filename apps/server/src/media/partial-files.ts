@@ -1,15 +1,13 @@
-import {
-  closeSync,
-  mkdirSync,
-  openSync,
-  renameSync,
-  statfsSync,
-  statSync,
-  writevSync,
-} from 'node:fs';
+import { closeSync, mkdirSync, openSync, renameSync, statSync, writevSync } from 'node:fs';
 import { open } from 'node:fs/promises';
 import { Refusal } from '../http/refusal.ts';
-import { mediaPath, partialPath, reportFolder, syncNames } from '../report-store/files.ts';
+import {
+  freeDiskBytes,
+  mediaPath,
+  partialPath,
+  reportFolder,
+  syncNames,
+} from '../report-store/files.ts';
 import type { MediaKey } from '../report-store/media-rows.ts';
 import type { Services } from '../services.ts';
 import type { Chunk } from './chunk.ts';
@@ -26,9 +24,9 @@ export function resumeOffset(services: Services, key: MediaKey, sizeBytes: numbe
   return Math.min(receivedBytes(services, key), sizeBytes - 1);
 }
 
-export function requireDiskSpace({ settings }: Services, bytes: number): void {
-  const { bavail, bsize } = statfsSync(settings.dataDir);
-  if (bavail * bsize - bytes < settings.minFreeDiskBytes) throw new Refusal('disk_full');
+export function requireDiskSpace(services: Services, bytes: number): void {
+  if (freeDiskBytes(services) - bytes < services.settings.minFreeDiskBytes)
+    throw new Refusal('disk_full');
 }
 
 export function appendToPartial(services: Services, key: MediaKey, chunk: Chunk): void {

@@ -34,7 +34,8 @@ export async function receiveChunk(
   } catch (error) {
     // An item that was removed during its checks has lost its file, and that is no failure.
     requireItem(services, key);
-    if (error instanceof Refusal) {
+    // A full disk is no fault of the file, which goes on from here once there is room.
+    if (error instanceof Refusal && error.code !== 'disk_full') {
       eraseMediaFiles(services, key);
       recordUploadProgress(services, key, { status: 'failed' });
     }
@@ -69,6 +70,7 @@ async function finish(services: Services, key: MediaKey, item: MediaItem): Promi
   ]);
   requireItem(services, key);
   keepPartial(services, key);
-  const uploadedAt = services.now().toISOString();
+  // A file that the server had lost keeps the time of its first arrival.
+  const uploadedAt = item.uploadedAt ?? services.now().toISOString();
   recordUploadProgress(services, key, { status: 'uploaded', uploadedAt, durationSec });
 }

@@ -1,6 +1,7 @@
-import { redact, toError } from '@tutanak/domain';
+import { redact, SECOND, toError } from '@tutanak/domain';
 import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 import { pino, stdSerializers, stdTimeFunctions, type DestinationStream, type Logger } from 'pino';
+import { Health } from './health.ts';
 import { redactError } from './redact-error.ts';
 
 export function createLog(level: string, destination: DestinationStream): Logger {
@@ -19,8 +20,11 @@ export function createLog(level: string, destination: DestinationStream): Logger
 
 /** One line for each request. It names the route and not the URL, which may hold a secret. */
 export class RequestLog extends LogController {
-  constructor() {
+  readonly #health: Health;
+
+  constructor(health: Health) {
     super({ disableRequestLogging: true });
+    this.#health = health;
   }
 
   override requestCompleted(
@@ -37,5 +41,7 @@ export class RequestLog extends LogController {
       err: error ?? undefined,
     };
     request.log.info(line, 'request');
+    const { method, route = 'unknown', status } = line;
+    this.#health.requests.observe({ method, route, status }, reply.elapsedTime / SECOND);
   }
 }

@@ -63,7 +63,9 @@ function describeVerdict({ outcome, parties }: Report): Bilingual[] {
     const shares = parties.map(({ role, fullName }) =>
       WORDING.faultShare(fullName, faultShares[role]),
     );
-    paragraphs.push(joined(shares, '\n'), WORDING.objection);
+    paragraphs.push(joined(shares, '\n'));
+    if (!outcome.earlier?.some((earlier) => earlier.faultShares))
+      paragraphs.push(WORDING.objection);
   }
   return paragraphs;
 }

@@ -1,6 +1,6 @@
 import { dayInIstanbul } from '@tutanak/domain';
 import { eq, lte } from 'drizzle-orm';
-import { eraseForGood } from '../db/database.ts';
+import { eraseForGood } from '../db/erase-for-good.ts';
 import { mails } from '../db/schema/notices.ts';
 import type { Mail } from '../mail/mailer.ts';
 import { reportPdf } from '../pdf/pdfs.ts';
@@ -53,6 +53,6 @@ async function compose(
 
   const report = loadReport(services, reportId);
   const filename = `tutanak-${dayInIstanbul(report.scene.occurredAt)}.pdf`;
-  const attachments = [{ filename, content: await reportPdf(services, report) }];
+  const attachments = [{ filename, content: await reportPdf(services, report, 'background') }];
   return { to, ...asMail(reportLetter(event, report), language, settings), attachments };
 }

@@ -14,28 +14,37 @@ import { readStoredPdf, storePdf } from './stored-pdf.ts';
 import type * as worker from './worker.ts';
 
 // Generating a PDF takes tens of milliseconds, for which every request would have to wait.
-// One thread, so that a run of submissions leaves the other cores to drivers at the roadside.
-const threads = new Piscina({
-  filename: new URL('./worker.ts', import.meta.url).href,
-  minThreads: 0,
-  maxThreads: 1,
-  idleTimeout: 10 * MINUTE,
-});
+// Due work has a thread of its own, so that a backlog never stands before a driver who is waiting.
+const THREADS = { awaited: newThread(), background: newThread() };
+type Urgency = keyof typeof THREADS;
+
+function newThread(): Piscina {
+  return new Piscina({
+    filename: new URL('./worker.ts', import.meta.url).href,
+    minThreads: 0,
+    maxThreads: 1,
+    idleTimeout: 10 * MINUTE,
+  });
+}
 
 /** The report as it stands. Once submitted, it is drawn again only when the insurer answers. */
-export async function reportPdf(services: Services, report: Report): Promise<Buffer> {
+export async function reportPdf(
+  services: Services,
+  report: Report,
+  urgency: Urgency = 'awaited',
+): Promise<Buffer> {
   const { id, outcome } = report;
   const job = {
     report,
     folder: reportFolder(services, id),
     publicUrl: services.settings.publicUrl,
   };
-  if (!('submittedAt' in outcome)) return inThread('drawReport', job);
+  if (!('submittedAt' in outcome)) return inThread('drawReport', job, urgency);
 
-  const stored = await readStoredPdf(services, id, outcome.kind);
+  const stored = await readStoredPdf(services, report);
   if (stored) return stored;
-  const pdf = await inThread('drawReport', job);
-  await storePdf(services, id, outcome.kind, pdf).catch((error: unknown) => {
+  const pdf = await inThread('drawReport', job, urgency);
+  await storePdf(services, report, pdf).catch((error: unknown) => {
     // A full disk must not keep a report from its insurer.
     services.log.warn({ err: error, reportId: id }, 'PDF not stored');
   });
@@ -59,6 +68,7 @@ export function damagePdf(query: DamageQuery, language: Language): Promise<Buffe
 async function inThread<Name extends keyof typeof worker>(
   name: Name,
   job: Parameters<(typeof worker)[Name]>[0],
+  urgency: Urgency = 'awaited',
 ): Promise<Buffer> {
-  return Buffer.from(await threads.run(job, { name }));
+  return Buffer.from(await THREADS[urgency].run(job, { name }));
 }

@@ -29,7 +29,9 @@ test('only the latest PDF is kept', async ({ world }) => {
 
   await downloadPdf(driverA, report);
 
-  expect(await readdir(reportFolder(world.services, report.id))).toEqual(['submitted.pdf']);
+  expect(await readdir(reportFolder(world.services, report.id))).toEqual([
+    `version-${report.version}.pdf`,
+  ]);
 });
 
 test('a PDF that cannot be stored still reaches the insurer', async ({ world }) => {
@@ -51,4 +53,14 @@ test('an open report’s PDF follows each edit', async ({ world }) => {
   await driverA.saveParty(report, { statement: 'Yeni beyanım.' });
 
   expect(pdfText(await downloadPdf(driverA, report))).toContain('Yeni beyanım.');
+});
+
+test('it is drawn again when the verdict is revised', async ({ world }) => {
+  const { driverA, report } = await submittedReport(world);
+  await world.sendVerdict(report, { status: 'accepted', faultShares: { A: 100, B: 0 } });
+  await downloadPdf(driverA, report);
+
+  await world.sendVerdict(report, { status: 'accepted', faultShares: { A: 0, B: 100 } });
+
+  expect(pdfText(await downloadPdf(driverA, report))).toContain('A: %0 · B: %100');
 });

@@ -61,3 +61,18 @@ test('a link that was cut short gets a page that says what to do', async ({ worl
   expect(response.status).toBe(404);
   expect(await response.text()).toContain('scan the QR code again');
 });
+
+test.for([
+  [
+    'edited',
+    (driver, report) => driver.saveParty(report, { statement: 'Başka.' }),
+    'no longer stands',
+  ],
+  ['withdrawn', (driver, report) => driver.withdraw(report), 'was withdrawn'],
+])('the page says so of a report that was since %s', async ([, change, words], { world }) => {
+  const { driverA, report } = await confirmedReport(world);
+
+  await change(driverA, report);
+
+  expect(await world.http.get(`/verify/${fingerprintOf(report)}`).text()).toContain(words);
+});

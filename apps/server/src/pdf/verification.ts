@@ -1,7 +1,8 @@
-import { formatFingerprint, formatInstant } from '@tutanak/domain';
+import { bothConfirmed, fingerprintOf, formatFingerprint, formatInstant } from '@tutanak/domain';
 import { eq } from 'drizzle-orm';
 import { agreements } from '../db/schema/reports.ts';
 import type { Page } from '../http/page.ts';
+import { loadReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 
 export const NO_AGREEMENT_PAGE: Page = {
@@ -14,14 +15,32 @@ export const NO_AGREEMENT_PAGE: Page = {
   ],
 };
 
+const CHANGED_PAGE: Page = {
+  title: { tr: 'Bu belge artık geçerli değil', en: 'This document no longer stands' },
+  paragraphs: [
+    {
+      tr: 'Tutanak, bu belge alındıktan sonra değiştirildi. Güncel PDF’i isteyin.',
+      en: 'The report was changed after this document was made. Ask for the current PDF.',
+    },
+  ],
+};
+
+const WITHDRAWN_PAGE: Page = {
+  title: { tr: 'Bu tutanak geri çekildi', en: 'This report was withdrawn' },
+  paragraphs: [{ tr: 'Sigorta şirketine gönderilmedi.', en: 'It was not sent to the insurer.' }],
+};
+
 /** Anyone who has seen the PDF can open it, so it says nothing of the drivers or the accident. */
-export function agreementPage({ db }: Services, fingerprint: string): Page | null {
-  const agreement = db
-    .select({ agreedAt: agreements.agreedAt })
+export function agreementPage(services: Services, fingerprint: string): Page | null {
+  const agreement = services.db
+    .select()
     .from(agreements)
     .where(eq(agreements.fingerprint, fingerprint))
     .get();
   if (!agreement) return null;
+  const report = loadReport(services, agreement.reportId);
+  if (report.state === 'withdrawn') return WITHDRAWN_PAGE;
+  if (!bothConfirmed(report) || fingerprintOf(report) !== fingerprint) return CHANGED_PAGE;
 
   const time = formatInstant(agreement.agreedAt);
   return {

@@ -67,9 +67,13 @@ test('an outage is thrown', async () => {
   await expect(sender.send(PUSH)).rejects.toMatchObject({ statusCode: 503 });
 });
 
-test('a service that falls silent is given up on', async () => {
-  peer.nextFailure = 'silence';
-  const impatient = expoPushSender({ accessToken: peer.accessToken, timeout: 200 });
+test('six pushes that hang are given up on, and hold up no later one', async () => {
+  const impatient = expoPushSender({ accessToken: peer.accessToken, timeout: 1000 });
+  peer.isSilent = true;
+  const hung = await Promise.allSettled(Array.from({ length: 6 }, () => impatient.send(PUSH)));
+  expect(hung.map(({ status }) => status)).toEqual(Array(6).fill('rejected'));
 
-  await expect(impatient.send(PUSH)).rejects.toThrow('did not answer in time');
+  peer.isSilent = false;
+
+  expect(await impatient.send(PUSH)).toHaveProperty('ticket');
 });

@@ -1,12 +1,12 @@
-import { once } from 'node:events';
 import { PUSH_CHANNEL, SECOND } from '@tutanak/domain';
 import { Expo, type ExpoPushErrorReceipt } from 'expo-server-sdk';
+import { Agent } from 'undici';
 import type { PushSender } from './push-sender.ts';
 
 export interface ExpoPushOptions {
   /** Needed when the Expo project has enhanced push security turned on. */
   accessToken?: string;
-  /** For one call, with the two retries that the SDK makes by itself when it is rate-limited. */
+  /** How long the service may stay silent. */
   timeout?: number;
 }
 
@@ -14,11 +14,17 @@ export function expoPushSender({
   accessToken,
   timeout = 10 * SECOND,
 }: ExpoPushOptions): PushSender {
-  const expo = new Expo({ accessToken });
+  // The SDK has no time-out of its own, and a request that hangs would keep one of its six slots.
+  const httpAgent = new Agent({
+    connectTimeout: timeout,
+    headersTimeout: timeout,
+    bodyTimeout: timeout,
+  });
+  const expo = new Expo({ accessToken, httpAgent });
   return {
     async send({ token, title, body, path }) {
       // Without high priority a dozing Android phone would keep the other driver waiting.
-      const sending = expo.sendPushNotificationsAsync([
+      const [ticket] = await expo.sendPushNotificationsAsync([
         {
           to: token,
           title,
@@ -29,24 +35,15 @@ export function expoPushSender({
           channelId: PUSH_CHANNEL,
         },
       ]);
-      const [ticket] = await answerWithin(timeout, sending);
       return ticket?.status === 'ok' ? { ticket: ticket.id } : unregisteredOrThrow(ticket);
     },
 
     async receipt(ticket) {
-      const receipts = await answerWithin(timeout, expo.getPushNotificationReceiptsAsync([ticket]));
+      const receipts = await expo.getPushNotificationReceiptsAsync([ticket]);
       const receipt = receipts[ticket];
       return receipt?.status === 'error' ? unregisteredOrThrow(receipt) : 'no_complaint';
     },
   };
-}
-
-/** The SDK has no time-out and takes no abort signal. */
-function answerWithin<Answer>(timeout: number, call: Promise<Answer>): Promise<Answer> {
-  const tooLate = once(AbortSignal.timeout(timeout), 'abort').then(() => {
-    throw new Error('The push service did not answer in time.');
-  });
-  return Promise.race([call, tooLate]);
 }
 
 function unregisteredOrThrow(failure: ExpoPushErrorReceipt | undefined): 'unregistered' {

@@ -13,6 +13,7 @@ import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { placeholderFor, prepared } from '../db/database.ts';
 import { agreements, parties, reports } from '../db/schema/reports.ts';
 import type { Services } from '../services.ts';
+import { addToHistory } from './history.ts';
 import { isParty, loadReport } from './load.ts';
 
 const updates = prepared((db) => {
@@ -42,7 +43,8 @@ const updates = prepared((db) => {
 
 /** After a change of content: nobody has read the new revision, so nobody has confirmed it. */
 export function recordEdit(services: Services, reportId: string): Report {
-  updates(services.db).clearConfirmations.run({ reportId });
+  const cleared = updates(services.db).clearConfirmations.run({ reportId });
+  if (cleared.changes > 0) addToHistory(services, reportId, 'an edit cleared the confirmations');
   const report = loadReport(services, reportId);
   return advance(services, { ...report, format: NEWEST_FORMAT, revision: report.revision + 1 });
 }
@@ -63,6 +65,7 @@ function advance(services: Services, report: Report): Report {
   const timeline = timelineUpTo(report.timeline, state, updatedAt);
   const advanced = { ...report, state, timeline, updatedAt, version: report.version + 1 };
   updates(services.db).progress.run({ ...advanced, reportId: report.id });
+  if (state !== report.state) addToHistory(services, report.id, `state: ${state}`);
   if (bothConfirmed(report)) keepAgreement(services, report);
   return advanced;
 }

@@ -1,10 +1,12 @@
+import { ROLES, type GoneReason } from '@tutanak/domain';
 import { eq, inArray } from 'drizzle-orm';
-import { eraseForGood } from '../db/database.ts';
+import { eraseForGood } from '../db/erase-for-good.ts';
 import { fileErasures } from '../db/schema/erasures.ts';
 import { media } from '../db/schema/media.ts';
 import { reports } from '../db/schema/reports.ts';
 import type { Services } from '../services.ts';
 import { eraseMediaFiles, eraseReportFiles } from './files.ts';
+import { markGone } from './gone.ts';
 import { reportExists } from './load.ts';
 import { findItem, isItem, type MediaKey } from './media-rows.ts';
 
@@ -12,7 +14,9 @@ const FILES_AT_ONCE = 50;
 
 // Files are queued for erasure in the transaction that deletes their rows, so no crash strands one.
 
-export function eraseReport({ db }: Services, reportId: string): void {
+export function eraseReport(services: Services, reportId: string, reason: GoneReason): void {
+  const { db } = services;
+  markGone(services, reportId, ROLES, reason);
   db.delete(reports).where(eq(reports.id, reportId)).run();
   db.insert(fileErasures).values({ reportId }).run();
 }

@@ -7,6 +7,7 @@ import {
   mkdirSync,
   openSync,
   rmSync,
+  statfsSync,
 } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -70,4 +71,9 @@ export async function sha256OfFile(path: string): Promise<string> {
   for await (const piece of createReadStream(path, { highWaterMark: MEGABYTE }))
     hash.update(piece as Buffer);
   return hash.digest('hex');
+}
+
+export function freeDiskBytes({ settings }: Services): number {
+  const { bavail, bsize } = statfsSync(settings.dataDir);
+  return bavail * bsize;
 }

@@ -3,8 +3,9 @@ import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { prepared } from '../db/database.ts';
 import { media } from '../db/schema/media.ts';
 import { parties, reports } from '../db/schema/reports.ts';
-import { Refusal } from '../http/refusal.ts';
+import { Refusal, ReportGone } from '../http/refusal.ts';
 import type { Services } from '../services.ts';
+import { whyGone } from './gone.ts';
 
 const queries = prepared((db) => {
   const id = sql.placeholder('reportId');
@@ -35,13 +36,14 @@ const queries = prepared((db) => {
 
 /** Access follows from being a party. To anyone else the report does not exist. */
 export function requireParty(
-  { db }: Services,
+  services: Services,
   userId: string,
   reportId: string,
 ): { role: Role; version: number } {
-  const access = queries(db).access.get({ reportId, userId });
-  if (!access) throw new Refusal('not_found');
-  return access;
+  const access = queries(services.db).access.get({ reportId, userId });
+  if (access) return access;
+  const reason = whyGone(services, reportId, userId);
+  throw reason ? new ReportGone(reason) : new Refusal('not_found');
 }
 
 export function roleOf({ db }: Services, userId: string, reportId: string): Role | undefined {

@@ -3,6 +3,7 @@ import { transact } from '../db/database.ts';
 import { Refusal, requirePermission } from '../http/refusal.ts';
 import { queueNotice } from '../notices/queue.ts';
 import { recordOutcome, recordProgress, updateParty } from '../report-store/changes.ts';
+import { addToHistory } from '../report-store/history.ts';
 import { viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { queueSubmission } from '../submissions/queue.ts';
@@ -20,6 +21,7 @@ export function confirmReport(
     requirePermission(report, 'confirm');
 
     updateParty(services, reportId, myRole, { confirmedAt: services.now().toISOString() });
+    addToHistory(services, reportId, `driver ${myRole} confirmed revision ${revision}`);
     if (!hasConfirmed(report, otherRole(myRole))) {
       queueNotice(services, 'confirmation_needed', reportId, [otherRole(myRole)]);
     }
@@ -41,6 +43,7 @@ export function submitReport(
 
     const submittedAt = services.now().toISOString();
     queueSubmission(services, reportId, submittedAt);
+    addToHistory(services, reportId, `driver ${report.myRole} submitted`);
     const submitting = recordOutcome(services, reportId, { kind: 'submitting', submittedAt });
     return { ...submitting, myRole: report.myRole };
   });

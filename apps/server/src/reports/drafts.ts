@@ -9,13 +9,17 @@ import {
   type ReportView,
   type Role,
 } from '@tutanak/domain';
+import { eq } from 'drizzle-orm';
 import { loadUser } from '../auth/users.ts';
 import { transact } from '../db/database.ts';
 import { parties, reports } from '../db/schema/reports.ts';
-import { Refusal, requirePermission } from '../http/refusal.ts';
+import { Refusal, ReportGone, requirePermission } from '../http/refusal.ts';
 import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
 import { eraseReport } from '../report-store/erasure.ts';
+import { whyGone } from '../report-store/gone.ts';
+import { addToHistory } from '../report-store/history.ts';
 import { reportExists, viewReport } from '../report-store/load.ts';
+import { leapAheadOfPhones } from '../report-store/lost-versions.ts';
 import type { Services } from '../services.ts';
 import { freeJoinCode } from './invites.ts';
 
@@ -31,17 +35,20 @@ export function createDraft(
   services: Services,
   userId: string,
   reportId: string,
-  { joinCode, scene }: NewDraft,
+  { joinCode, scene, again }: NewDraft,
 ): ReportView {
   const { db, now } = services;
   return transact(db, () => {
     if (reportExists(services, reportId)) return viewReport(services, userId, reportId);
+    const goneBecause = whyGone(services, reportId, userId);
+    if (goneBecause && !again) throw new ReportGone(goneBecause);
     if (isInFuture(scene.occurredAt, now())) throw new Refusal('time_in_future');
     requireQuota(services, userId, NEW_REPORTS);
     if (!freeJoinCode(services, joinCode)) throw new Refusal('join_code_taken');
 
     insertDraft(services, reportId, { joinCode, scene }, null);
     addParty(services, userId, reportId, 'A');
+    if (again) leapAheadOfPhones(services, eq(reports.id, reportId));
     spendQuota(services, userId, NEW_REPORTS);
     return viewReport(services, userId, reportId);
   });
@@ -49,15 +56,16 @@ export function createDraft(
 
 export function deleteDraft(services: Services, userId: string, reportId: string): void {
   requirePermission(viewReport(services, userId, reportId), 'delete');
-  transact(services.db, () => eraseReport(services, reportId));
+  transact(services.db, () => eraseReport(services, reportId, 'deleted'));
 }
 
 export function insertDraft(
-  { db, now }: Services,
+  services: Services,
   id: string,
-  { joinCode, scene }: NewDraft,
+  { joinCode, scene }: Omit<NewDraft, 'again'>,
   origin: Origin | null,
 ): void {
+  const { db, now } = services;
   const createdAt = now().toISOString();
   db.insert(reports)
     .values({
@@ -76,6 +84,11 @@ export function insertDraft(
       updatedAt: createdAt,
     })
     .run();
+  addToHistory(
+    services,
+    id,
+    origin ? `started as the ${origin.kind} of another report` : 'started',
+  );
 }
 
 export function addParty(services: Services, userId: string, reportId: string, role: Role): void {

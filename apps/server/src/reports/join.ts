@@ -5,6 +5,8 @@ import { reports } from '../db/schema/reports.ts';
 import { Refusal } from '../http/refusal.ts';
 import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
 import { recordEdit } from '../report-store/changes.ts';
+import { onceExisted } from '../report-store/gone.ts';
+import { addToHistory } from '../report-store/history.ts';
 import { loadReport, reportExists, roleOf, viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { addParty } from './drafts.ts';
@@ -29,7 +31,9 @@ const WRONG_LINKS: Quota = {
 export function joinReport(services: Services, userId: string, request: JoinRequest): ReportView {
   // Driver A may still be offline. The phone keeps trying such a link, and that is no wrong guess.
   if (request.reportId && !reportExists(services, request.reportId)) {
-    throw new Refusal('report_not_arrived');
+    throw new Refusal(
+      onceExisted(services, request.reportId) ? 'join_code_invalid' : 'report_not_arrived',
+    );
   }
   const wrongGuesses = request.reportId ? WRONG_LINKS : WRONG_CODES;
   requireQuota(services, userId, wrongGuesses);
@@ -47,6 +51,7 @@ export function joinReport(services: Services, userId: string, request: JoinRequ
 
   return transact(services.db, () => {
     addParty(services, userId, reportId, 'B');
+    addToHistory(services, reportId, 'driver B joined');
     return { ...recordEdit(services, reportId), myRole: 'B' };
   });
 }

@@ -89,7 +89,7 @@ export const partySection = textFields(PARTY_FIELDS).keys({
   car: carPlacement.allow(null),
 });
 
-export const newDraft = Joi.object({ joinCode, scene });
+export const newDraft = Joi.object({ joinCode, scene, again: Joi.boolean() });
 
 export const joinRequest = Joi.object({ code: joinCode, reportId: uuid.allow(null) });
 

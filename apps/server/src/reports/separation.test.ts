@@ -17,7 +17,7 @@ describe('removing driver B', () => {
 
     await driverA.separate(report);
 
-    await expect(driverB.read(report)).rejects.toMatchObject({ status: 404 });
+    await expect(driverB.read(report)).rejects.toMatchObject({ status: 410 });
   });
 
   test('gives B a report with their own section and nothing of A’s', async ({ world }) => {

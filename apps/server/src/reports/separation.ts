@@ -4,6 +4,8 @@ import { parties } from '../db/schema/reports.ts';
 import { requirePermission } from '../http/refusal.ts';
 import { recordEdit } from '../report-store/changes.ts';
 import { eraseMediaItem } from '../report-store/erasure.ts';
+import { markGone } from '../report-store/gone.ts';
+import { addToHistory } from '../report-store/history.ts';
 import { isParty, viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { copyOwnWork } from './copies.ts';
@@ -34,5 +36,7 @@ export function eraseSecondDriver(services: Services, { id: reportId, media }: R
   for (const { id, role } of media) {
     if (role === 'B') eraseMediaItem(services, { reportId, mediaId: id });
   }
+  markGone(services, reportId, ['B'], 'departed');
+  addToHistory(services, reportId, 'driver B is no longer a party');
   services.db.delete(parties).where(isParty(reportId, 'B')).run();
 }

@@ -9,8 +9,9 @@ import type { ExpoPushOptions } from '../push/expo-push-sender.ts';
 import type { Settings } from '../services.ts';
 import { variables } from './variables.ts';
 
-interface ProductionSettings extends Settings {
+export interface ProductionSettings extends Settings {
   listen: { host: string; port: number };
+  metricsListen: { host: string; port: number };
   logLevel: string;
   signIn: OidcSettings & { provider: 'edevlet' | 'oidc' };
   insurer: InsurerSettings;
@@ -28,6 +29,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Parsed<ProductionS
   const settings: ProductionSettings = {
     publicUrl: env.PUBLIC_URL,
     listen: { host: env.HOST, port: env.PORT },
+    metricsListen: { host: env.METRICS_HOST, port: env.METRICS_PORT },
     trustedProxies: env.TRUSTED_PROXIES,
     dataDir: resolve(env.DATA_DIR),
     tokenKey: env.TOKEN_KEY,
@@ -37,7 +39,7 @@ export function readSettings(environment: NodeJS.ProcessEnv): Parsed<ProductionS
       url: env.SIGN_IN_URL,
       clientId: env.SIGN_IN_CLIENT_ID,
       clientSecret: env.SIGN_IN_CLIENT_SECRET,
-      scope: env.OIDC_SCOPE,
+      scope: env.SIGN_IN_PROVIDER === 'oidc' ? env.OIDC_SCOPE : env.EDEVLET_SCOPE,
       nationalIdClaim: env.OIDC_NATIONAL_ID_CLAIM,
     },
     appRedirectUris: [`${APP_SCHEME}welcome`],

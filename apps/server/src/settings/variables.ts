@@ -15,6 +15,8 @@ export const variables = Joi.object({
   PUBLIC_URL: httpsUrl.pattern(/^[^/]*\/\/[^/?#]+$/, 'an address without a path').required(),
   HOST: text.hostname().default('127.0.0.1'),
   PORT: Joi.number().port().default(3000),
+  METRICS_HOST: text.hostname().default('127.0.0.1'),
+  METRICS_PORT: Joi.number().port().default(9464),
   TRUSTED_PROXIES: listOf(proxy, 'IP addresses or ranges').default(['loopback']),
   DATA_DIR: text.required(),
 
@@ -30,6 +32,7 @@ export const variables = Joi.object({
   }),
   SIGN_IN_CLIENT_ID: text.required(),
   SIGN_IN_CLIENT_SECRET: text.required(),
+  EDEVLET_SCOPE: text.default('Ad-Soyad'),
   OIDC_SCOPE: text.pattern(/\bopenid\b/, 'scopes that include openid').default('openid profile'),
   OIDC_NATIONAL_ID_CLAIM: text.default('sub'),
 

@@ -1,77 +1,46 @@
 import { ROLES, type Verdict } from '@tutanak/domain';
-import { and, eq, isNotNull } from 'drizzle-orm';
 import { transact } from '../db/database.ts';
-import { submissions, verdicts } from '../db/schema/submissions.ts';
 import type { SubmissionAnswer } from '../insurer/insurer-client.ts';
 import { queueNotice } from '../notices/queue.ts';
 import { recordOutcome } from '../report-store/changes.ts';
+import { loadReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
-import type { QueuedSubmission } from './queue.ts';
+import { updateSubmission } from './queue.ts';
+import { applyVerdicts } from './verdicts.ts';
 
-/** The insurer's answer to a delivery. Only the first one counts. */
+/** The insurer's answer to a delivery. Only the first one counts, and for any other this gives false. */
 export function recordAnswer(
   services: Services,
-  { reportId }: QueuedSubmission,
+  reportId: string,
   answer: SubmissionAnswer,
-): void {
-  const { db, now } = services;
-  transact(db, () => {
-    const [submission] = db
-      .update(submissions)
-      .set({
-        nextAttemptAt: null,
-        alertAt: null,
-        insurerRef: answer.kind === 'received' ? answer.insurerRef : null,
-      })
-      .where(and(eq(submissions.reportId, reportId), isNotNull(submissions.nextAttemptAt)))
-      .returning()
-      .all();
-    if (!submission) return;
+): boolean {
+  return transact(services.db, () => {
+    const { outcome } = loadReport(services, reportId);
+    if (outcome.kind !== 'submitting') return false;
+    const { submittedAt } = outcome;
+    const insurerRef = answer.kind === 'received' ? answer.insurerRef : null;
+    updateSubmission(services, reportId, {
+      nextAttemptAt: null,
+      alertAt: null,
+      lastFailure: null,
+      insurerRef,
+    });
 
     if (answer.kind === 'refused') {
-      const decidedAt = now().toISOString();
-      decide(services, submission, {
+      const decidedAt = services.now().toISOString();
+      const verdict: Verdict = {
         status: 'rejected',
         reason: answer.reason,
         faultShares: null,
         decidedAt,
-      });
-      return;
+      };
+      recordOutcome(services, reportId, { kind: 'decided', submittedAt, insurerRef, verdict });
+      queueNotice(services, 'verdict', reportId, ROLES);
+    } else {
+      recordOutcome(services, reportId, { ...answer, kind: 'submitted', submittedAt });
+      queueNotice(services, 'submitted', reportId, ROLES);
+      applyVerdicts(services, reportId, answer.insurerRef);
     }
-
-    const { insurerRef } = answer;
-    recordOutcome(services, reportId, {
-      kind: 'submitted',
-      submittedAt: submission.submittedAt,
-      insurerRef,
-    });
-    queueNotice(services, 'submitted', reportId, ROLES);
-    const early = db.select().from(verdicts).where(eq(verdicts.insurerRef, insurerRef)).get();
-    if (early) decide(services, submission, early.verdict);
+    return true;
   });
-}
-
-/** The insurer's callback. The first verdict stands, and waits if its acknowledgement is late. */
-export function recordVerdict(services: Services, insurerRef: string, verdict: Verdict): void {
-  const { db } = services;
-  transact(db, () => {
-    const { changes } = db
-      .insert(verdicts)
-      .values({ insurerRef, verdict })
-      .onConflictDoNothing()
-      .run();
-    if (changes === 0) return;
-    const submission = db
-      .select()
-      .from(submissions)
-      .where(eq(submissions.insurerRef, insurerRef))
-      .get();
-    if (submission) decide(services, submission, verdict);
-  });
-}
-
-function decide(services: Services, submission: QueuedSubmission, verdict: Verdict): void {
-  const { reportId, submittedAt, insurerRef } = submission;
-  recordOutcome(services, reportId, { kind: 'decided', submittedAt, insurerRef, verdict });
-  queueNotice(services, 'verdict', reportId, ROLES);
 }

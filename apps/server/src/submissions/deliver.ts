@@ -1,20 +1,30 @@
-import { backoff, instantAfter, MINUTE, SECOND, type Role } from '@tutanak/domain';
-import { eq, lte, sql } from 'drizzle-orm';
-import { nationalIdOf } from '../auth/users.ts';
-import { prepared } from '../db/database.ts';
+import {
+  backoff,
+  HOUR,
+  instantAfter,
+  MINUTE,
+  redact,
+  SECOND,
+  toError,
+  type Instant,
+} from '@tutanak/domain';
+import { lte, sql } from 'drizzle-orm';
+import { prepared, transact } from '../db/database.ts';
 import { submissions } from '../db/schema/submissions.ts';
-import type { Submission } from '../insurer/insurer-client.ts';
-import { insurerReportOf } from '../insurer/insurer-report.ts';
+import { InsurerError } from '../insurer/insurer-error.ts';
 import { reportFailure } from '../monitoring/report-failure.ts';
-import { reportPdf } from '../pdf/pdfs.ts';
-import { mediaPath } from '../report-store/files.ts';
-import { loadReport, userIdOfParty } from '../report-store/load.ts';
+import { addToHistory } from '../report-store/history.ts';
 import type { Services } from '../services.ts';
 import { recordAnswer } from './answers.ts';
-import type { QueuedSubmission } from './queue.ts';
+import { assembleSubmission } from './assemble.ts';
+import { updateSubmission, type QueuedSubmission } from './queue.ts';
 
 const RETRY_DELAYS = { first: 5 * SECOND, longest: 10 * MINUTE };
-const MOST_AT_ONCE = 8;
+const LONGEST_ASKED_DELAY = 6 * HOUR;
+
+// A delivery that has become slow only waits on its socket, so it gives up its place to another.
+const MOST_AT_ONCE = { fresh: 8, withSlow: 200 };
+const SLOW_AFTER = 5 * SECOND;
 
 const longestWaiting = prepared((db) =>
   db
@@ -22,14 +32,14 @@ const longestWaiting = prepared((db) =>
     .from(submissions)
     .where(lte(submissions.nextAttemptAt, sql.placeholder('now')))
     .orderBy(submissions.nextAttemptAt)
-    .limit(MOST_AT_ONCE)
+    .limit(sql.placeholder('limit'))
     .prepare(),
 );
 
 /** Sends submitted reports to the insurer, several at a time. */
 export class Deliveries {
   /** By report. A large one may take longer than its retry delay, and must not be sent twice. */
-  readonly #underWay = new Map<string, Promise<void>>();
+  readonly #underWay = new Map<string, { slowAt: Instant; done: Promise<void> }>();
   readonly #services: Services;
 
   constructor(services: Services) {
@@ -39,58 +49,69 @@ export class Deliveries {
   /** Starts as many as there is room for, and waits for none. */
   startDue(now: Date): void {
     const services = this.#services;
+    const room = this.#room(now);
     const due = longestWaiting(services.db)
-      .all({ now: now.toISOString() })
+      .all({ now: now.toISOString(), limit: room + this.#underWay.size })
       .filter(({ reportId }) => !this.#underWay.has(reportId));
-    for (const queued of due.slice(0, MOST_AT_ONCE - this.#underWay.size)) {
+    for (const queued of due.slice(0, room)) {
       // Booked first, so that dying in this attempt only delays the report.
       bookNextAttempt(services, queued);
-      const delivery = deliver(services, queued)
+      const done = deliver(services, queued)
         .catch((error: unknown) => reportFailure(services, error, null))
         .finally(() => this.#underWay.delete(queued.reportId));
-      this.#underWay.set(queued.reportId, delivery);
+      this.#underWay.set(queued.reportId, { slowAt: instantAfter(now, SLOW_AFTER), done });
     }
   }
 
   async finished(): Promise<void> {
-    await Promise.all(this.#underWay.values());
+    await Promise.all(Array.from(this.#underWay.values(), ({ done }) => done));
+  }
+
+  #room(now: Date): number {
+    const fresh = Array.from(this.#underWay.values()).filter(
+      ({ slowAt }) => slowAt > now.toISOString(),
+    );
+    return Math.max(
+      Math.min(MOST_AT_ONCE.fresh - fresh.length, MOST_AT_ONCE.withSlow - this.#underWay.size),
+      0,
+    );
   }
 }
 
 async function deliver(services: Services, queued: QueuedSubmission): Promise<void> {
-  const { insurer, log } = services;
   const { reportId } = queued;
   try {
-    recordAnswer(services, queued, await insurer.submitReport(await assemble(services, reportId)));
+    const submission = await assembleSubmission(services, reportId);
+    recordAnswer(services, reportId, await services.insurer.submitReport(submission));
   } catch (error) {
-    log.warn({ err: error, reportId, attempts: queued.attempts + 1 }, 'submission not delivered');
+    recordFailure(services, queued, toError(error));
+  }
+}
+
+function recordFailure(services: Services, queued: QueuedSubmission, error: Error): void {
+  const { db, log, now } = services;
+  const { reportId } = queued;
+  const cause = redact(error.message);
+  const answer = error instanceof InsurerError ? error : null;
+  log.warn({ err: error, reportId, attempts: queued.attempts + 1 }, 'submission not delivered');
+  transact(db, () => {
+    if (!queued.lastFailure?.startsWith(cause))
+      addToHistory(services, reportId, `not delivered: ${cause}`);
+    updateSubmission(services, reportId, { lastFailure: `${cause} ${answer?.body ?? ''}`.trim() });
     // Counted from now, or a report that timed out would come straight back to the queue's head.
-    bookNextAttempt(services, queued);
-  }
+    bookNextAttempt(
+      services,
+      queued,
+      Math.min(answer?.askedDelay(now()) ?? 0, LONGEST_ASKED_DELAY),
+    );
+  });
 }
 
-function bookNextAttempt({ db, now }: Services, queued: QueuedSubmission): void {
+function bookNextAttempt(services: Services, queued: QueuedSubmission, leastDelay = 0): void {
   const attempts = queued.attempts + 1;
-  db.update(submissions)
-    .set({ attempts, nextAttemptAt: instantAfter(now(), backoff(attempts, RETRY_DELAYS)) })
-    .where(eq(submissions.reportId, queued.reportId))
-    .run();
-}
-
-async function assemble(services: Services, reportId: string): Promise<Submission> {
-  async function nationalId(role: Role): Promise<string | null> {
-    const userId = userIdOfParty(services, reportId, role);
-    return userId ? nationalIdOf(services, userId) : null;
-  }
-
-  const report = loadReport(services, reportId);
-  return {
-    report: insurerReportOf(report, { A: await nationalId('A'), B: await nationalId('B') }),
-    pdf: await reportPdf(services, report),
-    files: report.media.map(({ id, kind }) => ({
-      id,
-      kind,
-      path: mediaPath(services, reportId, id),
-    })),
-  };
+  const delay = Math.max(backoff(attempts, RETRY_DELAYS), leastDelay);
+  updateSubmission(services, queued.reportId, {
+    attempts,
+    nextAttemptAt: instantAfter(services.now(), delay),
+  });
 }

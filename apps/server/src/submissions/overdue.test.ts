@@ -22,11 +22,14 @@ test('a short outage raises no alert', async ({ world, insurerPeer }) => {
   expect(await alertsAfter(world, 55 * MINUTE)).toEqual([]);
 });
 
-test('a submission undelivered after an hour raises one alert', async ({ world, insurerPeer }) => {
+test('a submission undelivered after an hour raises an alert every hour', async ({
+  world,
+  insurerPeer,
+}) => {
   const { report } = await stuckReport(world, insurerPeer);
 
   expect(await alertsAfter(world, HOUR)).toEqual([expect.stringContaining(report.id)]);
-  expect(await alertsAfter(world, HOUR)).toHaveLength(1);
+  expect(await alertsAfter(world, HOUR)).toHaveLength(2);
 });
 
 test('an overdue submission is still delivered', async ({ world, insurerPeer }) => {

@@ -2,20 +2,19 @@ import { ROLES } from '@tutanak/domain';
 import { eq, lte } from 'drizzle-orm';
 import { transact } from '../db/database.ts';
 import { submissions } from '../db/schema/submissions.ts';
-import { reportFailure } from '../monitoring/report-failure.ts';
 import { queueNotice } from '../notices/queue.ts';
 import type { Services } from '../services.ts';
 
-const ALERTS_AT_ONCE = 20;
+const REPORTS_AT_ONCE = 20;
 
-/** Tells the operator and both drivers, once. Delivery goes on being tried. */
-export function alertOverdueSubmissions(services: Services, now: Date): void {
+/** Tells both drivers, once. Delivery goes on being tried. */
+export function tellOfOverdueSubmissions(services: Services, now: Date): void {
   const { db } = services;
   const overdue = db
     .select({ reportId: submissions.reportId })
     .from(submissions)
     .where(lte(submissions.alertAt, now.toISOString()))
-    .limit(ALERTS_AT_ONCE)
+    .limit(REPORTS_AT_ONCE)
     .all();
 
   for (const { reportId } of overdue) {
@@ -23,6 +22,5 @@ export function alertOverdueSubmissions(services: Services, now: Date): void {
       db.update(submissions).set({ alertAt: null }).where(eq(submissions.reportId, reportId)).run();
       queueNotice(services, 'submission_overdue', reportId, ROLES);
     });
-    reportFailure(services, new Error(`The submission of report ${reportId} is overdue.`), null);
   }
 }

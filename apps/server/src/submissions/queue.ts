@@ -1,4 +1,5 @@
 import { instantAfter, SUBMISSION_OVERDUE_AFTER, type Instant } from '@tutanak/domain';
+import { and, eq, gt, isNotNull } from 'drizzle-orm';
 import { submissions } from '../db/schema/submissions.ts';
 import type { Services } from '../services.ts';
 
@@ -9,4 +10,34 @@ export function queueSubmission({ db }: Services, reportId: string, submittedAt:
   db.insert(submissions)
     .values({ reportId, submittedAt, nextAttemptAt: submittedAt, alertAt })
     .run();
+}
+
+export const isUndelivered = isNotNull(submissions.nextAttemptAt);
+
+/** Oldest first. */
+export function undeliveredSubmissions({ db }: Services, limit: number): QueuedSubmission[] {
+  // The comparison makes SQLite search the index of undelivered ones.
+  const { submittedAt } = submissions;
+  return db
+    .select()
+    .from(submissions)
+    .where(and(isUndelivered, gt(submittedAt, '')))
+    .orderBy(submittedAt)
+    .limit(limit)
+    .all();
+}
+
+export function updateSubmission(
+  { db }: Services,
+  reportId: string,
+  change: Partial<QueuedSubmission>,
+): boolean {
+  // An operator may have rejected it meanwhile, and then it must not come back into the queue.
+  return (
+    db
+      .update(submissions)
+      .set(change)
+      .where(and(eq(submissions.reportId, reportId), isUndelivered))
+      .run().changes > 0
+  );
 }

@@ -1,20 +1,21 @@
-import { FAULT_SHARES, VERDICT_STATUSES, type Verdict } from '@tutanak/domain';
+import { FAULT_SHARES, VERDICT_STATUSES, type Instant, type Verdict } from '@tutanak/domain';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import Joi from 'joi';
 import { Webhook } from 'standardwebhooks';
 import { Refusal } from '../http/refusal.ts';
-import { oneOf } from '../http/validation.ts';
+import { instant, oneOf } from '../http/validation.ts';
 import { insurerRefText, reasonText } from '../insurer/submission-replies.ts';
 import type { Services } from '../services.ts';
-import { recordVerdict } from './answers.ts';
+import { recordVerdict } from './verdicts.ts';
 
-type Callback = Omit<Verdict, 'decidedAt'> & { insurerRef: string };
+type Callback = Omit<Verdict, 'decidedAt'> & { insurerRef: string; decidedAt?: Instant };
 
 const faultShare = Joi.number().valid(...FAULT_SHARES);
 
 const callback = Joi.object({
   insurerRef: insurerRefText,
   status: oneOf(VERDICT_STATUSES),
+  decidedAt: instant.empty(null).optional(),
   reason: reasonText.empty('').allow(null).optional().default(null),
   faultShares: Joi.object({ A: faultShare, B: faultShare }).allow(null).optional().default(null),
 }).unknown();
@@ -41,9 +42,20 @@ export async function callbackRoutes(app: FastifyInstance, services: Services): 
   app.post<{ Body: Callback }>(
     '/v1/insurer/verdicts',
     { preValidation: verifySignature, schema: { body: callback } },
-    ({ body: { insurerRef, status, reason, faultShares } }, reply) => {
-      const decidedAt = services.now().toISOString();
-      recordVerdict(services, insurerRef, { status, reason, faultShares, decidedAt });
+    ({ body, headers }, reply) => {
+      const {
+        insurerRef,
+        status,
+        reason,
+        faultShares,
+        decidedAt = services.now().toISOString(),
+      } = body;
+      recordVerdict(services, insurerRef, String(headers['webhook-id']), {
+        status,
+        reason,
+        faultShares,
+        decidedAt,
+      });
       return reply.status(204).send();
     },
   );

@@ -1,3 +1,4 @@
+import type { InsurerPhones } from '../policy/policy.ts';
 import { HOUR, type Instant } from '../time.ts';
 import type { MediaItem } from './media.ts';
 import type { PartySection, Role } from './party.ts';
@@ -24,14 +25,25 @@ export interface Verdict {
   decidedAt: Instant;
 }
 
+/** Each driver's traffic insurer. */
+export type PhonesByRole = Partial<Record<Role, InsurerPhones>>;
+
 /** What has become of a report. Only an open one can be changed. */
 export type Outcome =
   | { kind: 'open' }
   | { kind: 'withdrawn'; by: Role }
   | { kind: 'submitting'; submittedAt: Instant }
-  | { kind: 'submitted'; submittedAt: Instant; insurerRef: string }
-  // An insurer that refuses a submission outright gives it no reference.
-  | { kind: 'decided'; submittedAt: Instant; insurerRef: string | null; verdict: Verdict };
+  | { kind: 'submitted'; submittedAt: Instant; insurerRef: string; phones?: PhonesByRole }
+  | {
+      kind: 'decided';
+      submittedAt: Instant;
+      /** An insurer that refuses a submission outright gives it no reference. */
+      insurerRef: string | null;
+      phones?: PhonesByRole;
+      verdict: Verdict;
+      /** The decisions that this one replaced, oldest first. */
+      earlier?: Verdict[];
+    };
 
 export interface Party {
   role: Role;
@@ -63,6 +75,8 @@ export interface Report {
   revision: number;
   /** Rises with each change of any kind. It is the report's ETag. */
   version: number;
+  /** Restores have undone these versions. A phone that holds one sends its own work again. */
+  lostVersions: { after: number; before: number }[];
   scene: Scene;
   parties: Party[];
   media: MediaItem[];
@@ -91,6 +105,8 @@ export interface SectionWrite<Section> {
 export interface NewDraft {
   joinCode: string;
   scene: Scene;
+  /** The server had this report once, and has lost or erased it. */
+  again: boolean;
 }
 
 export interface ReportSummary extends Pick<

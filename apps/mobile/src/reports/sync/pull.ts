@@ -11,7 +11,7 @@ export async function pullReport(context: SyncContext, id: string): Promise<void
     const answer = await (held ? api.readReportIfChanged(id, held.version) : api.readReport(id));
     if (answer) reports.adopt(answer);
   } catch (error) {
-    if (failureCodeOf(error) !== 'not_found') throw error;
+    if (!['not_found', 'report_gone'].includes(failureCodeOf(error))) throw error;
     await handleMissingReport(context, id);
   }
 }

@@ -66,7 +66,9 @@ async function pushDraft(context: SyncContext, document: ReportDocument): Promis
   if (server.kind !== 'none') return;
   try {
     const { scene } = shownReport(document);
-    reports.adopt(await api.createDraft(id, { joinCode: server.draft.invite.code, scene }));
+    reports.adopt(
+      await api.createDraft(id, { joinCode: server.draft.invite.code, scene, again: false }),
+    );
   } catch (error) {
     if (failureCodeOf(error) !== 'join_code_taken') throw error;
     const invite = newInvite(device);

@@ -1,5 +1,6 @@
+import type { GoneReason } from '@tutanak/domain';
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { reports } from './reports.ts';
+import { users } from './users.ts';
 
 /** Files whose rows are gone. Noted in the same transaction, so that a crash leaves none behind. */
 export const fileErasures = sqliteTable('file_erasures', {
@@ -9,15 +10,16 @@ export const fileErasures = sqliteTable('file_erasures', {
   mediaId: text(),
 });
 
-/** Reports that were never submitted, and outlive an account because both drivers signed them. */
-export const keptReports = sqliteTable(
-  'kept_reports',
+/** Tells a driver's phones that a report was taken from them on purpose, and not merely lost. */
+export const goneReports = sqliteTable(
+  'gone_reports',
   {
-    reportId: text()
-      .primaryKey()
-      .references(() => reports.id, { onDelete: 'cascade' }),
-    /** When the retention period began. */
-    since: text().notNull(),
+    reportIdHash: text().notNull(),
+    userId: text().references(() => users.id, { onDelete: 'set null' }),
+    reason: text().$type<GoneReason>().notNull(),
   },
-  (table) => [index('kept_reports_by_time').on(table.since)],
+  (table) => [
+    index('gone_reports_by_report').on(table.reportIdHash),
+    index('gone_reports_by_user').on(table.userId),
+  ],
 );

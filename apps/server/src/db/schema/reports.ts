@@ -3,6 +3,7 @@ import type {
   Origin,
   Outcome,
   PartySection,
+  Report,
   ReportState,
   Role,
   Scene,
@@ -12,22 +13,27 @@ import type {
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { users } from './users.ts';
 
-export const reports = sqliteTable('reports', {
-  id: text().primaryKey(),
-  format: integer().$type<ContentFormat>().notNull().default(1),
-  state: text().$type<ReportState>().notNull(),
-  revision: integer().notNull(),
-  version: integer().notNull(),
-  joinCode: text().unique('reports_by_join_code'),
-  joinCodeExpiresAt: text().notNull(),
-  scene: text({ mode: 'json' }).$type<Scene>().notNull(),
-  signing: text({ mode: 'json' }).$type<Signing>(),
-  origin: text({ mode: 'json' }).$type<Origin>(),
-  outcome: text({ mode: 'json' }).$type<Outcome>().notNull(),
-  timeline: text({ mode: 'json' }).$type<TimelineEntry[]>().notNull(),
-  createdAt: text().notNull(),
-  updatedAt: text().notNull(),
-});
+export const reports = sqliteTable(
+  'reports',
+  {
+    id: text().primaryKey(),
+    format: integer().$type<ContentFormat>().notNull().default(1),
+    state: text().$type<ReportState>().notNull(),
+    revision: integer().notNull(),
+    version: integer().notNull(),
+    lostVersions: text({ mode: 'json' }).$type<Report['lostVersions']>().notNull().default([]),
+    joinCode: text().unique('reports_by_join_code'),
+    joinCodeExpiresAt: text().notNull(),
+    scene: text({ mode: 'json' }).$type<Scene>().notNull(),
+    signing: text({ mode: 'json' }).$type<Signing>(),
+    origin: text({ mode: 'json' }).$type<Origin>(),
+    outcome: text({ mode: 'json' }).$type<Outcome>().notNull(),
+    timeline: text({ mode: 'json' }).$type<TimelineEntry[]>().notNull(),
+    createdAt: text().notNull(),
+    updatedAt: text().notNull(),
+  },
+  (table) => [index('reports_by_age').on(table.createdAt)],
+);
 
 export const parties = sqliteTable(
   'parties',

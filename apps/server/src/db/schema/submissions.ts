@@ -1,5 +1,6 @@
 import type { Verdict } from '@tutanak/domain';
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { reports } from './reports.ts';
 
 export const submissions = sqliteTable(
@@ -12,19 +13,29 @@ export const submissions = sqliteTable(
     attempts: integer().notNull().default(0),
     /** Null once the insurer has answered. */
     nextAttemptAt: text(),
-    /** When an undelivered submission is reported. Null once it has been, or has been answered. */
+    /** Why the last attempt failed. It may quote the insurer's answer, so it is never logged. */
+    lastFailure: text(),
+    /** When the drivers are told that it is undelivered. Null once they have been, or it was answered. */
     alertAt: text(),
     insurerRef: text().unique('submissions_by_insurer_ref'),
   },
   (table) => [
     index('submissions_by_next_attempt').on(table.nextAttemptAt),
     index('submissions_by_alert').on(table.alertAt),
-    index('submissions_by_time').on(table.submittedAt),
+    index('undelivered_by_time')
+      .on(table.submittedAt)
+      .where(sql`next_attempt_at IS NOT NULL`),
   ],
 );
 
 /** Kept by the insurer's reference, since a verdict may arrive before its acknowledgement. */
-export const verdicts = sqliteTable('verdicts', {
-  insurerRef: text().primaryKey(),
-  verdict: text({ mode: 'json' }).$type<Verdict>().notNull(),
-});
+export const verdicts = sqliteTable(
+  'verdicts',
+  {
+    insurerRef: text().notNull(),
+    /** A callback that is sent again has the same one. */
+    webhookId: text().notNull().default(''),
+    verdict: text({ mode: 'json' }).$type<Verdict>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.insurerRef, table.webhookId] })],
+);

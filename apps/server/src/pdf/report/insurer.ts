@@ -24,7 +24,7 @@ export function insurerAnswer(report: Report): Block | null {
     heading({ tr: 'Sigorta şirketine bildirim', en: 'Submission to the insurer' }),
     field({ tr: 'Gönderim', en: 'Submitted at' }, entry(formatInstant(outcome.submittedAt))),
     field({ tr: 'Referans no', en: 'Reference' }, entry(insurerRefOf(report) ?? '', TYPE.strong)),
-    ...(outcome.kind === 'decided' ? verdictLines(outcome.verdict) : []),
+    ...(outcome.kind === 'decided' ? verdictLines(outcome.verdict, outcome.earlier?.at(-1)) : []),
   ]);
 }
 
@@ -34,11 +34,17 @@ export function placeVerdictReason(pdf: Pdf, { outcome }: Report): void {
   placeWithText(pdf, title, outcome.verdict.reason, { gap: GAP, inset: INSET });
 }
 
-function verdictLines({ status, decidedAt, faultShares }: Verdict): Block[] {
-  const shares = faultShares ? `A: %${faultShares.A} · B: %${faultShares.B}` : '';
-  return [
-    field({ tr: 'İlk karar', en: 'First decision' }, bilingualLine(DECISIONS[status], TYPE.strong)),
-    field({ tr: 'Karar zamanı', en: 'Decided at' }, entry(formatInstant(decidedAt))),
-    field({ tr: 'Kusur oranları', en: 'Fault shares' }, entry(shares, TYPE.strong)),
+function verdictLines(verdict: Verdict, before: Verdict | undefined): Block[] {
+  const lines = [
+    field({ tr: 'Karar', en: 'Decision' }, bilingualLine(DECISIONS[verdict.status], TYPE.strong)),
+    field({ tr: 'Karar zamanı', en: 'Decided at' }, entry(formatInstant(verdict.decidedAt))),
+    field({ tr: 'Kusur oranları', en: 'Fault shares' }, entry(sharesOf(verdict), TYPE.strong)),
   ];
+  if (before?.faultShares)
+    lines.push(field({ tr: 'Önceki karar', en: 'Earlier decision' }, entry(sharesOf(before))));
+  return lines;
+}
+
+function sharesOf({ faultShares }: Verdict): string {
+  return faultShares ? `A: %${faultShares.A} · B: %${faultShares.B}` : '';
 }

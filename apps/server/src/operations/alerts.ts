@@ -1,0 +1,62 @@
+import { HOUR, instantAfter, SUBMISSION_OVERDUE_AFTER } from '@tutanak/domain';
+import { cutOff, isErasureHeld } from '../account/retention.ts';
+import { lastBackupTime } from '../backup/backup-folders.ts';
+import { InsurerError } from '../insurer/insurer-error.ts';
+import { freeDiskBytes } from '../report-store/files.ts';
+import type { Services } from '../services.ts';
+import { undeliveredSubmissions } from '../submissions/queue.ts';
+
+const REPEAT_AFTER = HOUR;
+const BACKUP_OVERDUE_AFTER = 36 * HOUR;
+
+/** Each says what is wrong, or gives null. docs/operations.md says what to do about it. */
+const ALERTS: Record<string, (services: Services, now: Date) => string | null> = {
+  sign_in_failing: ({ health }) =>
+    health.failing('sign_in').some(({ failuresInARow }) => failuresInARow >= 3)
+      ? 'Nobody can sign in.'
+      : null,
+
+  insurer_refuses_key({ health }) {
+    const isRefused = health
+      .failing('insurer')
+      .some(({ lastError }) => lastError instanceof InsurerError && lastError.isAboutKey);
+    return isRefused ? 'The insurer refuses our key.' : null;
+  },
+
+  submission_stuck(services, now) {
+    const [oldest] = undeliveredSubmissions(services, 1);
+    const isStuck = oldest && oldest.submittedAt <= instantAfter(now, -SUBMISSION_OVERDUE_AFTER);
+    return isStuck ? `The submission of report ${oldest.reportId} is overdue.` : null;
+  },
+
+  disk_low: (services) =>
+    freeDiskBytes(services) < services.settings.minFreeDiskBytes
+      ? 'Uploads wait for disk space.'
+      : null,
+
+  backup_overdue: (services, now) =>
+    now.getTime() - lastBackupTime(services).getTime() > BACKUP_OVERDUE_AFTER
+      ? 'No complete backup has been taken lately.'
+      : null,
+
+  erasure_held: (services, now) =>
+    isErasureHeld(services, now)
+      ? `Erasing every report from before ${cutOff(services, now)} waits for an operator.`
+      : null,
+};
+
+/** Raises each alert whose cause is there, and again every hour until the cause has gone. */
+export function raiseAlerts(services: Services, now: Date): void {
+  const { health, log, monitor } = services;
+  for (const [alert, check] of Object.entries(ALERTS)) {
+    if ((health.alertsRaisedAt.get(alert) ?? '') > instantAfter(now, -REPEAT_AFTER)) continue;
+    const cause = check(services, now);
+    if (cause === null) continue;
+    health.alertsRaisedAt.set(alert, now.toISOString());
+    log.error({ alert, cause }, 'alert');
+    monitor?.report(Object.assign(new Error(cause), { name: alert }), {
+      source: 'server',
+      userId: null,
+    });
+  }
+}
