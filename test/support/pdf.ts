@@ -1,10 +1,23 @@
 import { execFileSync } from 'node:child_process';
+import type { PartySection, ReportView } from '@tutanak/domain';
+import { drawReport } from '../../apps/server/src/pdf/report-pdf.ts';
 import type { Driver } from './driver.ts';
+import { sampleParty, sampleReport } from './samples.ts';
 
 // PDFs are read back with poppler, as another program at an insurer would read them.
 
 export function downloadPdf(driver: Driver, report: { id: string }, route = 'pdf') {
   return driver.download(`/v1/reports/${report.id}/${route}`);
+}
+
+/** The sample report's PDF, made without a server. Only an uploaded photo needs the folder. */
+export function samplePdf(change: Partial<ReportView> = {}, folder = '') {
+  return drawReport({ report: sampleReport(change), folder, publicUrl: 'https://tutanak.example' });
+}
+
+/** The sample report's PDF, with that change to driver A's section. */
+export function samplePdfWith(section: Partial<PartySection>) {
+  return samplePdf({ parties: [sampleParty('A', { section }), sampleParty('B')] });
 }
 
 /** Each page's text in the order it was drawn, with one space for every run of white space. */

@@ -3,6 +3,7 @@ import {
   CIRCUMSTANCES,
   DAMAGE_ZONES,
   MAX_ADDRESS_LENGTH,
+  MAX_AREA_NAME_LENGTH,
   MAX_STATEMENT_LENGTH,
   MAX_WITNESSES,
   WITNESS_LIMITS,
@@ -17,6 +18,16 @@ export const LONG_NAME = 'Şükriye Gülümser Çağlayangil Küçükkaraağaçl
 
 const PROSE =
   'Işıklı kavşağa yaklaşırken sağ şeritte ağır ağır ilerliyordum, öndeki araç İzmir yönüne döndü. ';
+
+/** Statements in other scripts, each with Latin text, digits and brackets among its words. */
+export const FOREIGN_PROSE = {
+  arabic:
+    'كنت متوقفًا عند الإشارة الحمراء في شارع Bağdat Caddesi، فصدمتني سيارة (Renault Clio) من الخلف الساعة 14:35 بسرعة ٤٥ كم/ساعة. لا توجد إصابات! ',
+  persian:
+    'من با سرعت ۳۰ کیلومتر در خط راست حرکت می‌کردم. خودروی جلویی (Fiat Egea) پشت چراغ ناگهان ایستاد و نتوانستم به‌موقع ترمز بگیرم. ',
+  georgian:
+    'წითელ შუქნიშანზე ვიდექი, როცა უკნიდან მანქანა (Renault Clio) დამეჯახა 14:35 საათზე. არავინ დაშავებულა. ',
+};
 
 /** Exactly `length` characters of `filler`, the last of which are `ending`. */
 function fill(filler: string, length: number, ending = '.') {
@@ -39,6 +50,8 @@ function fullSection(filler: string, lastWord: string): Partial<PartySection> {
     model: fill(filler, 80),
     chassisNo: 'WVWZZZ1KZAW000001',
     vehicleUse: fill(filler, 40),
+    vehicleKind: 'van',
+    trailerPlate: '34DNM909',
     insurerName: fill(filler, 100),
     policyNo: '1234567890'.repeat(3),
     policyholder: fill(filler, 150),
@@ -59,7 +72,12 @@ function fullSection(filler: string, lastWord: string): Partial<PartySection> {
 export async function worstCaseReport(world: World, filler = PROSE) {
   const driverA = await world.signIn(world.addIdentity(LONG_NAME));
   const driverB = await world.signIn(world.addIdentity(LONG_NAME.toLocaleUpperCase('tr')));
-  const scene = { addressText: fill(filler, MAX_ADDRESS_LENGTH) };
+  const scene = {
+    addressText: fill(filler, MAX_ADDRESS_LENGTH),
+    district: fill(filler, MAX_AREA_NAME_LENGTH),
+    province: fill(filler, MAX_AREA_NAME_LENGTH),
+    road: 'divided' as const,
+  };
   const draft = await driverA.startReport({ scene });
   await driverB.scan(draft);
   await driverB.saveParty(draft, {

@@ -1,9 +1,15 @@
-export type Pdf = PDFKit.PDFDocument;
+export interface Pdf extends PDFKit.PDFDocument {
+  /** Leaves the English out of every bilingual block. */
+  turkishOnly: boolean;
+}
 
 /** A piece of a page. It is measured before it is drawn, so that nothing overlaps or is cut in two. */
 export type Block = (pdf: Pdf, width: number) => Measured;
 
-interface Measured {
+/** A block, or something that measures as several pieces, between which a page may end. */
+export type Flow = (pdf: Pdf, width: number) => Measured | Measured[];
+
+export interface Measured {
   height: number;
   draw: (x: number, y: number) => void;
 }
@@ -12,10 +18,10 @@ export function sum(numbers: number[]): number {
   return numbers.reduce((total, number) => total + number, 0);
 }
 
-/** Blocks one beneath the other. */
-export function stack(blocks: Block[], gap = 0): Block {
+/** Blocks one beneath the other, on one page. */
+export function stack(blocks: Flow[], gap = 0): Block {
   return (pdf, width) => {
-    const parts = blocks.map((block) => block(pdf, width));
+    const parts = blocks.flatMap((block) => block(pdf, width));
     return {
       height: sum(parts.map((part) => part.height)) + gap * Math.max(parts.length - 1, 0),
       draw(x, y) {
@@ -30,6 +36,17 @@ export function stack(blocks: Block[], gap = 0): Block {
 }
 
 export const EMPTY = stack([]);
+
+/** Stands that far in from both sides. Unlike a box, it may run on over pages. */
+export function indented(flow: Flow, inset: number): Flow {
+  return (pdf, width) =>
+    [flow(pdf, width - 2 * inset)].flat().map(({ height, draw }) => ({
+      height,
+      draw(x, y) {
+        draw(x + inset, y);
+      },
+    }));
+}
 
 /** A column without a width takes an equal share of what the others leave. */
 export type Column = Block | { width: number; block: Block };

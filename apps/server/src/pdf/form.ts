@@ -1,5 +1,5 @@
 import type { Bilingual } from '@tutanak/domain';
-import { box, row, type Block } from './blocks.ts';
+import { box, row, stack, type Block } from './blocks.ts';
 import { printable } from './fonts.ts';
 import { COLOURS, TYPE, type TextStyle } from './style.ts';
 import { bilingual, bilingualLine, text } from './text.ts';
@@ -9,7 +9,7 @@ export const INSET = 4;
 /** The space between two boxes. */
 export const GAP = 6;
 
-const LABEL_WIDTH = 62;
+const LABEL_WIDTH = 76;
 const LONG_VALUE_LENGTH = 120;
 
 export function heading(title: Bilingual): Block {
@@ -24,6 +24,11 @@ export function ruled(block: Block): Block {
 export function field(label: Bilingual, block: Block): Block {
   const name = { width: LABEL_WIDTH, block: bilingual(label, TYPE.small) };
   return ruled(row([name, block], { centred: true }));
+}
+
+/** A field whose label stands above it, for where several share a line. */
+export function captioned(label: Bilingual, block: Block): Block {
+  return stack([bilingualLine(label, TYPE.label), block]);
 }
 
 /** Stands where a picture would. */

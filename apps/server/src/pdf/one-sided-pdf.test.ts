@@ -14,7 +14,7 @@ test('every page is marked as one-sided, even after submission', async ({ world 
 
   const pages = pdfPages(await oneSided(driverA, report));
 
-  expect(pages).toEqual(Array(2).fill(expect.stringContaining('TEK TARAFLI')));
+  expect(pages).toEqual(Array(2).fill(expect.stringContaining('Diğer sürücünün onayını içermez')));
 });
 
 test('it holds the reader’s account and nothing of the other driver’s', async ({ world }) => {

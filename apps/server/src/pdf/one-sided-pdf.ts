@@ -19,10 +19,10 @@ export function drawOneSided(source: Source & { report: ReportView }): Promise<B
   };
 
   return renderEdition(source, {
-    title: { tr: 'Tek Taraflı Kaza Beyanı', en: 'One driver’s account of a traffic accident' },
+    title: { tr: 'Yalnızca Benim Beyanım', en: 'My own account of a traffic accident' },
     stamp: {
-      tr: 'TEK TARAFLI: diğer sürücünün onayını içermez',
-      en: 'One-sided: carries no confirmation by the other driver',
+      tr: 'Diğer sürücünün onayını içermez',
+      en: 'Carries no confirmation by the other driver',
     },
     content: { ...report, parties, media },
     fingerprint: null,

@@ -5,10 +5,9 @@ import {
   type Bilingual,
   type ReportState,
 } from '@tutanak/domain';
-import { row } from './blocks.ts';
 import { place } from './document.ts';
 import { GAP } from './form.ts';
-import { confirmations, verification } from './report/assent.ts';
+import { confirmations } from './report/assent.ts';
 import type { Source } from './report/attachments.ts';
 import { renderEdition } from './report/edition.ts';
 import { insurerAnswer, placeVerdictReason } from './report/insurer.ts';
@@ -39,10 +38,7 @@ export function drawReport({
   const fingerprint = bothConfirmed(report) ? fingerprintOf(report) : null;
   const insurerRef = insurerRefOf(report);
   const label = { tr: 'Sigorta referans no', en: 'Insurer’s reference' };
-  const closing = [
-    insurerAnswer(report),
-    fingerprint ? verification(fingerprint, `${publicUrl}/verify/${fingerprint}`) : null,
-  ].filter((block) => block !== null);
+  const answer = insurerAnswer(report);
 
   return renderEdition(source, {
     title: REPORT_TITLE,
@@ -50,10 +46,11 @@ export function drawReport({
     reference: insurerRef ? { label, value: insurerRef } : undefined,
     content: report,
     fingerprint,
+    verifyUrl: fingerprint ? `${publicUrl}/verify/${fingerprint}` : undefined,
     notes: [lateVideoNote(report)],
     placeClosing(pdf) {
       place(pdf, confirmations(report.parties), GAP);
-      if (closing.length > 0) place(pdf, row(closing, { gap: GAP }), GAP);
+      if (answer) place(pdf, answer, GAP);
       placeVerdictReason(pdf, report);
     },
   });

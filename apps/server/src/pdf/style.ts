@@ -1,4 +1,4 @@
-import type { FontName } from './fonts.ts';
+import type { Weight } from './fonts.ts';
 
 export const COLOURS = {
   ink: '#1D1820',
@@ -12,7 +12,7 @@ export const COLOURS = {
 };
 
 export interface TextStyle {
-  font: FontName;
+  font: Weight;
   size: number;
   colour: string;
   align?: 'left' | 'center' | 'right';
@@ -23,6 +23,6 @@ export const TYPE = {
   heading: { font: 'bold', size: 9, colour: COLOURS.brand },
   strong: { font: 'bold', size: 9, colour: COLOURS.ink },
   body: { font: 'regular', size: 9, colour: COLOURS.ink },
-  small: { font: 'regular', size: 6.5, colour: COLOURS.ink },
+  small: { font: 'regular', size: 7.5, colour: COLOURS.ink },
   label: { font: 'regular', size: 7, colour: COLOURS.muted },
 } satisfies Record<string, TextStyle>;

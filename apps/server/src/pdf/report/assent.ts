@@ -1,7 +1,5 @@
 import {
-  formatFingerprint,
   formatInstant,
-  qrDrawing,
   signatureDrawing,
   type Bilingual,
   type Party,
@@ -12,10 +10,9 @@ import { box, row, stack, type Block } from '../blocks.ts';
 import { picture } from '../drawing.ts';
 import { entry, field, GAP, heading, INSET, ruled } from '../form.ts';
 import { TYPE } from '../style.ts';
-import { bilingual, text } from '../text.ts';
-import type { PrintedParty } from './parties.ts';
+import { bilingual } from '../text.ts';
 import { driverBand } from './role-band.ts';
-import { BOXES } from './words.ts';
+import type { PrintedParty } from './sides.ts';
 
 const MEANING = {
   tr: 'Sürücüler yalnızca beyanlarının doğru kaydedildiğini teyit eder. Bu, kusurun kabulü anlamına gelmez.',
@@ -24,10 +21,6 @@ const MEANING = {
 const VERIFIED = { tr: 'e-Devlet girişiyle doğrulandı', en: 'Verified by e-Government sign-in' };
 const NOT_VERIFIED = { tr: 'Doğrulanmadı', en: 'Not verified' };
 const NOT_CONFIRMED = { tr: 'Onaylamadı', en: 'Has not confirmed' };
-const HOW_TO_VERIFY = {
-  tr: 'QR kod, bu parmak izini iki sürücünün de onayladığını ve onay zamanını gösteren sayfayı açar.',
-  en: 'The QR code opens a page that says that both drivers confirmed this fingerprint, and when.',
-};
 
 export function confirmations(parties: Party[]): Block {
   const columns = parties.map((party) => {
@@ -37,7 +30,7 @@ export function confirmations(parties: Party[]): Block {
       : bilingual(NOT_CONFIRMED, TYPE.strong);
     return attester(party, party.verified, field({ tr: 'Onay zamanı', en: 'Confirmed at' }, time));
   });
-  return assent(BOXES.confirmations, columns);
+  return assent({ tr: 'Onaylar', en: 'Confirmations' }, columns);
 }
 
 export function signatures(version: SignedVersion, signedInName: string | undefined): Block {
@@ -51,37 +44,7 @@ export function signatures(version: SignedVersion, signedInName: string | undefi
   const columns = version.content.parties.map((party) =>
     attester(party, party.role === 'A' && party.fullName === signedInName, signed(party.role)),
   );
-  return assent(BOXES.signatures, columns);
-}
-
-export function verification(fingerprint: string, link: string): Block {
-  const words = stack(
-    [
-      text(formatFingerprint(fingerprint), { ...TYPE.strong, size: 8 }),
-      bilingual(HOW_TO_VERIFY, TYPE.small),
-    ],
-    INSET,
-  );
-  const qr = { width: 86, block: picture(qrDrawing(link)) };
-  return stack([
-    heading({ tr: 'Onaylanan içeriğin parmak izi', en: 'Fingerprint' }),
-    row([box(words, { padding: [0, INSET] }), qr], { centred: true }),
-    box(linked(text(link, TYPE.small), link), { padding: [0, INSET] }),
-  ]);
-}
-
-/** For a reader at a desk, who cannot scan their own screen. */
-function linked(block: Block, url: string): Block {
-  return (pdf, width) => {
-    const { height, draw } = block(pdf, width);
-    return {
-      height,
-      draw(x, y) {
-        draw(x, y);
-        pdf.link(x, y, width, height, url);
-      },
-    };
-  };
+  return assent({ tr: 'İmzalar', en: 'Signatures' }, columns);
 }
 
 function assent(title: Bilingual, columns: Block[]): Block {

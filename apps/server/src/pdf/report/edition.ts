@@ -1,63 +1,80 @@
-import { formatFingerprint, type Bilingual, type ReportContent } from '@tutanak/domain';
+import type { Bilingual, ReportContent } from '@tutanak/domain';
 import { box, stack, type Pdf } from '../blocks.ts';
-import { fitsOnPage, place, placeAlongside, renderPdf, type Letterhead } from '../document.ts';
+import { place, renderPdf, type Letterhead } from '../document.ts';
 import { GAP, INSET } from '../form.ts';
 import { COLOURS, TYPE } from '../style.ts';
-import { bilingual } from '../text.ts';
+import { bilingual, slashed } from '../text.ts';
 import { loadAttachments, type Source } from './attachments.ts';
-import { placeMedia } from './media.ts';
+import { placeCircumstances } from './circumstances.ts';
+import { drivers } from './drivers.ts';
+import { placeFileHashes, placeFingerprint } from './hashes.ts';
+import { placePhotos } from './media.ts';
 import { codePointNote, correctionNote, withdrawalNote } from './notes.ts';
-import { betweenSides, sideBySide } from './parties.ts';
-import { timeAndPlace, witnessLines, witnessRemark } from './scene.ts';
+import { placePaperwork } from './parties.ts';
+import { timeAndPlace } from './scene.ts';
+import type { PrintedParty } from './sides.ts';
 import { sketchAndDamage } from './sketch.ts';
 import { placeStatements } from './statements.ts';
+import { placeWitnesses } from './witnesses.ts';
 
-const DISCLAIMER =
-  'Tutanak uygulamasıyla hazırlanmıştır; resmî form değildir. Saatler UTC+3. / Made with the Tutanak app; not the official form. Times are UTC+3.';
-
-const NO_WITNESS = { tr: 'Tanık bildirilmedi', en: 'No witness was named' };
-const WITNESSES_FOLLOW = { tr: '8. bölümden sonra listelenmiştir', en: 'Listed after box 8' };
+const DISCLAIMER = {
+  tr: 'Tutanak uygulamasıyla hazırlanmıştır; resmî form değildir. Saatler UTC+3.',
+  en: 'Made with the Tutanak app; not the official form. Times are UTC+3.',
+};
+const REPORT_NUMBER = { tr: 'Tutanak no', en: 'Report number' };
 
 /** What sets one of a report's PDFs apart from the others. They share the form itself. */
-interface Edition extends Omit<Letterhead, 'footer'> {
+interface Edition extends Pick<Letterhead, 'title' | 'stamp' | 'reference'> {
   /** Nothing of a driver or of their media is printed unless it is in here. */
   content: ReportContent;
   fingerprint: string | null;
+  /** The public page that vouches for the fingerprint. */
+  verifyUrl?: string;
   notes: (Bilingual | null)[];
-  /** Places what follows the statements. */
+  /** Places what follows the paperwork. */
   placeClosing?: (pdf: Pdf) => void;
 }
 
 export async function renderEdition(
   source: Source,
-  { content, fingerprint, notes, placeClosing, ...header }: Edition,
+  { content, fingerprint, verifyUrl, notes, placeClosing, ...header }: Edition,
 ): Promise<Buffer> {
   const attachments = await loadAttachments(source, content);
-  const footer = [DISCLAIMER, `Tutanak no / Report number: ${content.id}`];
-  if (fingerprint) footer.push(`Parmak izi / Fingerprint: ${formatFingerprint(fingerprint)}`);
+  const turkishOnly = !content.parties.some(needsEnglish);
+  const footer = [
+    slashed(DISCLAIMER, turkishOnly),
+    `${slashed(REPORT_NUMBER, turkishOnly)}: ${content.id}`,
+  ];
   const history = [withdrawalNote(source.report), correctionNote(source.report)];
 
-  return renderPdf({ ...header, footer }, (pdf) => {
+  return renderPdf({ ...header, footer, turkishOnly }, (pdf) => {
     placeNotes(pdf, [...notes, ...history, codePointNote(content)]);
-    place(pdf, timeAndPlace(content.scene), GAP);
-    placeWitnessesAndParties(pdf, content);
-    place(pdf, sketchAndDamage(content), GAP);
-    placeStatements(pdf, content);
+    placeAccident(pdf, content);
+    leaveFirstPage(pdf);
+    placePaperwork(pdf, content);
+    placeWitnesses(pdf, content);
     placeClosing?.(pdf);
-    placeMedia(pdf, attachments);
+    placePhotos(pdf, attachments);
+    placeFileHashes(pdf, attachments);
+    if (fingerprint) placeFingerprint(pdf, fingerprint, verifyUrl);
   });
 }
 
-/** Witnesses come first, as on paper, unless they would push the drivers off the first page. */
-function placeWitnessesAndParties(pdf: Pdf, content: ReportContent): void {
-  const witnesses = witnessLines(content);
-  const parties = sideBySide(content);
-  const comeFirst = witnesses.length > 0 && fitsOnPage(pdf, stack([...witnesses, ...parties]), GAP);
-  const remark = witnessRemark(witnesses.length > 0 ? WITNESSES_FOLLOW : NO_WITNESS);
+function needsEnglish({ section, idKind }: PrintedParty & { idKind?: string }): boolean {
+  return section.language === 'en' || section.foreignPlate || idKind === 'passport';
+}
 
-  place(pdf, comeFirst ? stack(witnesses) : remark);
-  placeAlongside(pdf, betweenSides(content), parties, GAP);
-  if (!comeFirst) for (const line of witnesses) place(pdf, line);
+/** What a claims handler decides from. */
+function placeAccident(pdf: Pdf, content: ReportContent): void {
+  place(pdf, timeAndPlace(content.scene), GAP);
+  place(pdf, drivers(content), GAP);
+  place(pdf, sketchAndDamage(content), GAP);
+  placeCircumstances(pdf, content);
+  placeStatements(pdf, content);
+}
+
+function leaveFirstPage(pdf: Pdf): void {
+  if (pdf.bufferedPageRange().count === 1) pdf.addPage();
 }
 
 function placeNotes(pdf: Pdf, notes: (Bilingual | null)[]): void {

@@ -1,3 +1,6 @@
+import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { formatInstant, MEDIA_LIMITS, MINUTE } from '@tutanak/domain';
 import {
   declareMedia,
@@ -6,14 +9,48 @@ import {
   sampleVideo,
   uploadMedia,
 } from '@tutanak/test/media';
-import { downloadPdf, pdfImages, pdfText } from '@tutanak/test/pdf';
+import { downloadPdf, pdfImages, pdfText, samplePdf } from '@tutanak/test/pdf';
 import { test } from '@tutanak/test/server-test';
 import { completedReport } from '@tutanak/test/stages';
 import { noisyPhoto } from '@tutanak/test/worst-case';
 import sharp from 'sharp';
-import { expect } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 
-test('a photo is printed with its time, place and hash', async ({ world }) => {
+/** The PDF of a report whose one file is this picture, uploaded as that kind. */
+async function pdfWithFile({ id, bytes, declaration }, kind) {
+  const folder = await mkdtemp(join(tmpdir(), 'tutanak-pdf-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  await writeFile(join(folder, id), bytes);
+  const uploadedAt = new Date().toISOString();
+  const item = { ...declaration, id, kind, role: 'A', status: 'uploaded', uploadedAt };
+  return samplePdf({ media: [item] }, folder);
+}
+
+test.for([
+  ['photo', 1],
+  ['licence', 0],
+  ['certificate', 0],
+] as const)('a file of the kind %s puts %i pictures into the PDF', async ([kind, count]) => {
+  expect(pdfImages(await pdfWithFile(await samplePhoto(), kind))).toHaveLength(count);
+});
+
+test('a document’s photo is listed by its hash, as going to the insurer separately', async () => {
+  const licence = await samplePhoto();
+
+  expect(pdfText(await pdfWithFile(licence, 'licence'))).toContain(
+    `Belge fotoğrafı · Sürücü A ${licence.declaration.sha256} Bu belgede yer almaz; sigorta şirketine ayrıca iletilir.`,
+  );
+});
+
+test('a photo’s hash is listed after the photos', async () => {
+  const photo = await samplePhoto();
+
+  expect(pdfText(await pdfWithFile(photo, 'photo'))).toMatch(
+    new RegExp(`Fotoğraflar .* özetleri Fotoğraf 1 · Sürücü A ${photo.declaration.sha256}`),
+  );
+});
+
+test('a photo is printed with its time and place', async ({ world }) => {
   const { driverA, driverB, report } = await completedReport(world);
   const takenAt = report.scene.occurredAt;
   const photo = await samplePhoto({ takenAt, coordinates: { lat: 41.5, lng: 28.25 } });
@@ -22,16 +59,16 @@ test('a photo is printed with its time, place and hash', async ({ world }) => {
   const pdf = await downloadPdf(driverA, report);
 
   expect(pdfImages(pdf)).toHaveLength(1);
-  expect(pdfText(pdf)).toContain(
-    `Driver B ${formatInstant(takenAt)} · GPS 41.50000, 28.25000 SHA-256 ${photo.declaration.sha256}`,
-  );
+  expect(pdfText(pdf)).toContain(`Sürücü B ${formatInstant(takenAt)} · GPS 41.50000, 28.25000`);
 });
 
 test('a photo from the gallery is given no time or place', async ({ world }) => {
   const { driverA, report } = await completedReport(world);
   await uploadMedia(driverA, report, await samplePhoto());
 
-  expect(pdfText(await downloadPdf(driverA, report))).toContain('Time not known · Place not known');
+  expect(pdfText(await downloadPdf(driverA, report))).toContain(
+    'Çekim zamanı bilinmiyor · Konum bilinmiyor',
+  );
 });
 
 test('a photo that is stored on its side is printed upright', async ({ world }) => {
@@ -64,7 +101,7 @@ test('a video that came late names the driver who had already confirmed', async 
 
   const text = pdfText(await downloadPdf(driverA, report));
 
-  expect(text).toContain('The video arrived after confirmation by driver B.');
+  expect(text).toContain('Video, sürücü B tutanağı onayladıktan sonra ulaşmıştır.');
 });
 
 test('a video that came in time is listed by its hash, with no such note', async ({ world }) => {
@@ -75,5 +112,5 @@ test('a video that came in time is listed by its hash, with no such note', async
   const text = pdfText(await downloadPdf(driverA, report));
 
   expect(text).toContain(video.declaration.sha256);
-  expect(text).not.toContain('after confirmation');
+  expect(text).not.toContain('onayladıktan sonra');
 });

@@ -1,97 +1,134 @@
 import {
   formatPartyField,
-  otherRole,
-  partyOf,
   REPORT_WORDING,
+  type Bilingual,
   type PartyField,
   type ReportContent,
   type Role,
 } from '@tutanak/domain';
-import { box, EMPTY, row, stack, type Block } from '../blocks.ts';
-import { entry, field, GAP, heading, INSET } from '../form.ts';
-import { TYPE } from '../style.ts';
+import { box, EMPTY, row, stack, type Block, type Pdf } from '../blocks.ts';
+import { placeColumns } from '../document.ts';
+import { entry, GAP, heading, INSET } from '../form.ts';
+import { COLOURS, TYPE } from '../style.ts';
 import { bilingual, bilingualLine } from '../text.ts';
-import { circumstanceColumn } from './circumstances.ts';
-import { vehicleBand } from './role-band.ts';
-import { BOXES } from './words.ts';
+import { driverBand } from './role-band.ts';
+import type { PrintedParty } from './sides.ts';
 
-export const SIDE_WIDTH = 176;
+const LABEL_WIDTH = 135;
 
-export type PrintedParty = ReportContent['parties'][number];
+const WORDS = {
+  driver: { tr: 'Sürücü bilgileri', en: 'Driver' },
+  vehicle: { tr: 'Araç bilgileri', en: 'Vehicle' },
+  policy: { tr: 'Trafik sigortası', en: 'Policy' },
+  identity: { tr: 'Kimlik no', en: 'Identity number' },
+  vehicleKind: { tr: 'Araç cinsi', en: 'Kind of vehicle' },
+  certificate: { tr: 'Ruhsat', en: 'Registration certificate' },
+  standsIn: {
+    tr: 'Eksik poliçe bilgileri yerine ruhsatın fotoğrafı verilmiştir.',
+    en: 'A photo of the registration certificate stands in for the missing policy details.',
+  },
+};
 
-/** A and B side by side, each line level with its twin. They leave room for `betweenSides`. */
-export function sideBySide(content: ReportContent): Block[] {
-  const left = sideLines(content, 'A');
-  const right = sideLines(content, 'B');
-  return Array.from({ length: Math.max(left.length, right.length) }, (_, index) =>
-    threeColumns(left[index] ?? EMPTY, EMPTY, right[index] ?? EMPTY),
-  );
+/** A line of the table. It is left out when its answer is null for every driver. */
+interface Question {
+  label: Bilingual;
+  answer: (party: PrintedParty, content: ReportContent) => Block | null;
 }
 
-/** What `sideBySide` leaves empty: the circumstances, and the side of a driver who is absent. */
-export function betweenSides(content: ReportContent): Block {
-  const middle = circumstanceColumn(content);
-  return threeColumns(absentSide(content, 'A'), middle, absentSide(content, 'B'));
-}
+const DRIVER: Question[] = [
+  { label: WORDS.identity, answer: ({ maskedId }) => entry(maskedId) },
+  always('licenceNo'),
+  always('licenceClass'),
+  always('licenceDate'),
+  ifGiven('licencePlace'),
+  ifGiven('address'),
+  always('phone'),
+  ifGiven('email'),
+];
 
-function threeColumns(left: Block, middle: Block, right: Block): Block {
-  const columns = [{ width: SIDE_WIDTH, block: left }, middle, { width: SIDE_WIDTH, block: right }];
-  return row(columns, { gap: GAP });
-}
+const VEHICLE: Question[] = [
+  { label: REPORT_WORDING.field.plate, answer: plate },
+  ifGiven('plateCountry'),
+  ifGiven('trailerPlate'),
+  { label: WORDS.vehicleKind, answer: vehicleKind },
+  always('make'),
+  always('model'),
+  ifGiven('chassisNo'),
+  ifGiven('vehicleUse'),
+];
 
-function sideLines(content: ReportContent, role: Role): Block[] {
-  const party = partyOf(content, role);
-  return party ? partyLines(party) : [];
-}
+const POLICY: Question[] = [
+  { label: REPORT_WORDING.field.insurerName, answer: insurer },
+  always('policyNo'),
+  { label: WORDS.certificate, answer: certificateStandsIn },
+  ifGiven('greenCardNo'),
+  ifGiven('policyholder'),
+  ifGiven('agencyNo'),
+  ifGiven('policyStart'),
+  ifGiven('policyEnd'),
+];
 
-function partyLines({ role, fullName, maskedId, section }: PrintedParty): Block[] {
-  const line = (name: PartyField, value = formatPartyField(name, section[name])): Block =>
-    field(REPORT_WORDING.field[name], entry(value));
-  const nameLine = field({ tr: 'Adı soyadı', en: 'Name' }, entry(fullName, TYPE.strong));
-  const { insurerName, insurerCode } = section;
-
-  // A heading is one block with its first line, so that no page ends between them.
-  return [
-    vehicleBand(role, section),
-    stack([heading(BOXES.driver), nameLine]),
-    field({ tr: 'Kimlik no', en: 'Identity number' }, entry(maskedId)),
-    line('licenceNo'),
-    line('licenceClass'),
-    line('licenceDate'),
-    line('licencePlace'),
-    line('address'),
-    line('phone'),
-    line('email'),
-    stack([heading(BOXES.vehicle), line('chassisNo')]),
-    line('make'),
-    line('model'),
-    section.foreignPlate ? line('plate', section.plate) : line('plate'),
-    line('vehicleUse'),
-    stack([heading(BOXES.policy), line('policyholder')]),
-    line('insurerName', insurerCode ? `${insurerName} (${insurerCode})` : insurerName),
-    line('agencyNo'),
-    line('policyNo'),
-    line('policyStart'),
-    line('policyEnd'),
-    stack([heading(BOXES.greenCard), line('greenCardNo')]),
-    line('plateCountry'),
+/** One table of licences, vehicles and policies, with a column for each driver. */
+export function placePaperwork(pdf: Pdf, content: ReportContent): void {
+  const bands = content.parties.map(({ role, fullName }) => driverBand(role, fullName));
+  const lines = [
+    ...group(content, WORDS.driver, DRIVER),
+    ...group(content, WORDS.vehicle, VEHICLE),
+    ...group(content, WORDS.policy, POLICY),
   ];
+  placeColumns(pdf, columns(EMPTY, bands), [lines], GAP);
 }
 
-/** In place of a driver who is not in the document: what the other one noted of their plate. */
-function absentSide(content: ReportContent, role: Role): Block {
-  if (partyOf(content, role)) return EMPTY;
-  const absence = {
-    tr: `Bu belgede sürücü ${role} tarafından verilmiş bir bilgi veya beyan yoktur.`,
-    en: `This document holds no details or statement given by driver ${role}.`,
+/** The heading is one block with its first line, so that no page ends between them. */
+function group(content: ReportContent, title: Bilingual, questions: Question[]): Block[] {
+  const [first = EMPTY, ...rest] = questions.flatMap((question) => line(content, question) ?? []);
+  return [stack([heading(title), first]), ...rest];
+}
+
+function line(content: ReportContent, { label, answer }: Question): Block | null {
+  const answers = content.parties.map((party) => answer(party, content));
+  if (answers.every((block) => block === null)) return null;
+  const cell = (block: Block | null): Block => box(block ?? entry(''), { padding: [1.8, INSET] });
+  const cells = columns(cell(bilingualLine(label, TYPE.small)), answers.map(cell));
+  return box(cells, { padding: [0, 0], underline: COLOURS.rule });
+}
+
+function columns(label: Block, answers: Block[]): Block {
+  return row([{ width: LABEL_WIDTH, block: label }, ...answers], { gap: GAP, centred: true });
+}
+
+function always(name: PartyField): Question {
+  return {
+    label: REPORT_WORDING.field[name],
+    answer: ({ section }) => entry(formatPartyField(name, section[name])),
   };
-  const notedPlate = stack([
-    bilingualLine(REPORT_WORDING.field.otherPlate, TYPE.small),
-    entry(partyOf(content, otherRole(role))?.section.otherPlate ?? '', {
-      ...TYPE.strong,
-      size: 13,
-    }),
-  ]);
-  const body = stack([notedPlate, bilingual(absence)], GAP);
-  return stack([vehicleBand(role), box(body, { padding: [GAP, INSET] })]);
+}
+
+function ifGiven(name: PartyField): Question {
+  return {
+    label: REPORT_WORDING.field[name],
+    answer: ({ section }) => (section[name] ? entry(formatPartyField(name, section[name])) : null),
+  };
+}
+
+function plate({ section }: PrintedParty): Block {
+  return entry(section.foreignPlate ? section.plate : formatPartyField('plate', section.plate));
+}
+
+function vehicleKind({ section }: PrintedParty): Block | null {
+  if (!section.vehicleKind) return null;
+  return bilingualLine(REPORT_WORDING.vehicleKind[section.vehicleKind], TYPE.body);
+}
+
+function insurer({ section: { insurerName, insurerCode } }: PrintedParty): Block {
+  return entry(insurerCode ? `${insurerName} (${insurerCode})` : insurerName);
+}
+
+function certificateStandsIn(
+  { role, section }: PrintedParty,
+  { media }: { media: { role: Role; kind: string }[] },
+): Block | null {
+  const lacksPolicy = !section.insurerName || !(section.policyNo || section.greenCardNo);
+  const hasCertificate = media.some((item) => item.role === role && item.kind === 'certificate');
+  return lacksPolicy && hasCertificate ? bilingual(WORDS.standsIn, TYPE.strong) : null;
 }

@@ -1,49 +1,34 @@
-import {
-  formatCoordinates,
-  formatInstant,
-  type Bilingual,
-  type ReportContent,
-  type Role,
-  type Scene,
-  type Witness,
-} from '@tutanak/domain';
-import { box, row, stack, type Block } from '../blocks.ts';
-import { entry, field, GAP, heading, INSET } from '../form.ts';
+import { formatCoordinates, formatInstant, REPORT_WORDING, type Scene } from '@tutanak/domain';
+import { EMPTY, row, stack, type Block } from '../blocks.ts';
+import { captioned, entry, GAP, heading, INSET, ruled } from '../form.ts';
 import { TYPE } from '../style.ts';
-import { bilingualLine, text } from '../text.ts';
-import { SIDE_WIDTH } from './parties.ts';
-import { BOXES } from './words.ts';
+import { bilingualLine } from '../text.ts';
 
-export function timeAndPlace({ occurredAt, addressText, coordinates }: Scene): Block {
-  const time = answered(BOXES.time, text(formatInstant(occurredAt), TYPE.strong));
-  const place = stack([
-    entry(addressText, TYPE.strong),
-    text(coordinates ? `GPS ${formatCoordinates(coordinates)}` : ''),
+const WORDS = {
+  title: { tr: 'Kazanın zamanı ve yeri', en: 'Time and place' },
+  time: { tr: 'Tarih ve saat', en: 'Date and time' },
+  province: { tr: 'İl', en: 'Province' },
+  district: { tr: 'İlçe', en: 'District' },
+  address: { tr: 'Cadde, sokak, mahalle', en: 'Street and neighbourhood' },
+  coordinates: { tr: 'Konum (GPS)', en: 'Position' },
+  road: { tr: 'Yol', en: 'Road' },
+};
+
+// Puts the right half in line with the text of driver B's column below it.
+const CELL_GAP = GAP + 2 * INSET;
+
+export function timeAndPlace(scene: Scene): Block {
+  const { coordinates, road } = scene;
+  const cells = (blocks: Block[]): Block => row(blocks, { gap: CELL_GAP });
+  const timeAndArea = cells([
+    captioned(WORDS.time, entry(formatInstant(scene.occurredAt), TYPE.strong)),
+    captioned(WORDS.province, entry(scene.province, TYPE.strong)),
+    captioned(WORDS.district, entry(scene.district, TYPE.strong)),
+    captioned(WORDS.coordinates, entry(coordinates ? formatCoordinates(coordinates) : '')),
   ]);
-  return row([{ width: SIDE_WIDTH, block: time }, answered(BOXES.place, place)], { gap: GAP });
-}
-
-/** In lines, since a page may end between two witnesses. */
-export function witnessLines({ parties }: ReportContent): Block[] {
-  const [first, ...others] = parties.flatMap(({ role, section }) =>
-    section.witnesses.map((witness) => witnessLine(role, witness)),
-  );
-  return first ? [stack([heading(BOXES.witnesses), first]), ...others] : [];
-}
-
-export function witnessRemark(remark: Bilingual): Block {
-  return answered(BOXES.witnesses, bilingualLine(remark, TYPE.body));
-}
-
-function witnessLine(role: Role, { name, phone, address }: Witness): Block {
-  const columns = [
-    { width: 140, block: entry(name, TYPE.strong) },
-    { width: 85, block: entry(phone) },
-    entry(address),
-  ];
-  return field({ tr: `${role} bildirdi`, en: `Named by ${role}` }, row(columns, { gap: GAP }));
-}
-
-function answered(title: Bilingual, answer: Block): Block {
-  return stack([heading(title), box(answer, { padding: [3, INSET] })]);
+  const street = cells([
+    captioned(WORDS.address, entry(scene.addressText, TYPE.strong)),
+    road ? captioned(WORDS.road, bilingualLine(REPORT_WORDING.road[road], TYPE.strong)) : EMPTY,
+  ]);
+  return stack([heading(WORDS.title), ruled(timeAndArea), ruled(street)]);
 }

@@ -8,25 +8,29 @@ import {
   ROLES,
   sketchDrawing,
   type Bilingual,
+  type Drawing,
   type ImpactPoint,
   type ReportContent,
   type Role,
 } from '@tutanak/domain';
-import { box, row, stack, type Block, type Column } from '../blocks.ts';
+import { box, EMPTY, row, stack, type Block, type Column } from '../blocks.ts';
 import { picture } from '../drawing.ts';
-import { entry, GAP, heading, INSET, notice, ruled } from '../form.ts';
+import { captioned, entry, GAP, heading, INSET, notice, ruled } from '../form.ts';
 import { TYPE } from '../style.ts';
-import { bilingual, bilingualLine } from '../text.ts';
-import type { PrintedParty } from './parties.ts';
-import { BOXES } from './words.ts';
+import { bilingual } from '../text.ts';
+import type { PrintedParty } from './sides.ts';
 
 const DAMAGE_WIDTH = 134;
+const DIAGRAM_HEIGHT = 170;
+
+const SKETCH = { tr: 'Kaza krokisi', en: 'Sketch' };
 
 const LEGEND = {
   tr: 'Ok: gidiş yönü · Yıldız: çarpışma noktası · P: park · R: geri gidiş · Ölçekli değildir.',
   en: 'Arrow: direction of travel · Star: point of impact · P: parked · R: reversing · Not to scale.',
 };
 
+const MAKE_AND_MODEL = { tr: 'Marka ve model', en: 'Make and model' };
 const NOT_KNOWN = { tr: 'Bilgi yok', en: 'Not known' };
 const NOT_DRAWN = { tr: 'Kroki çizilmedi', en: 'No sketch was drawn' };
 
@@ -39,7 +43,8 @@ const IMPACTS_APART = {
 export function sketchAndDamage(content: ReportContent): Block {
   const side = (role: Role): Column => {
     const party = partyOf(content, role);
-    const block = stack([heading(BOXES.impact), party ? damage(party) : notice(NOT_KNOWN)]);
+    const title = { tr: `Araç ${role}`, en: `Vehicle ${role}` };
+    const block = stack([heading(title), party ? damage(party) : notice(NOT_KNOWN)]);
     return { width: DAMAGE_WIDTH, block };
   };
   return row([side('A'), sketch(content), side('B')], { gap: GAP });
@@ -47,15 +52,15 @@ export function sketchAndDamage(content: ReportContent): Block {
 
 function sketch(content: ReportContent): Block {
   const undrawn = ROLES.filter((role) => !isDrawn(content, role));
-  if (undrawn.length === ROLES.length) return stack([heading(BOXES.sketch), notice(NOT_DRAWN)]);
+  if (undrawn.length === ROLES.length) return stack([heading(SKETCH), notice(NOT_DRAWN)]);
 
   const remarks = impactsLieApart(content) ? [IMPACTS_APART] : undrawn.map(notShown);
   const captions = [
-    bilingual(LEGEND, TYPE.small),
+    bilingual(LEGEND, TYPE.label),
     ...remarks.map((remark) => bilingual(remark, { ...TYPE.small, font: 'bold' })),
   ];
   return stack([
-    heading(BOXES.sketch),
+    heading(SKETCH),
     picture(sketchDrawing(content)),
     box(stack(captions, 2), { padding: [3, INSET] }),
   ]);
@@ -76,7 +81,8 @@ function notShown(role: Role): Bilingual {
 function damage({ role, section }: PrintedParty): Block {
   const { impactPoint, damageZones } = section;
   return stack([
-    picture(damageDiagram(role, section)),
+    diagram(damageDiagram(role, section)),
+    vehicleName(section),
     carParts(
       { tr: 'İlk darbe (ok)', en: 'First impact (arrow)' },
       impactPoint ? [impactPoint] : [],
@@ -85,11 +91,22 @@ function damage({ role, section }: PrintedParty): Block {
   ]);
 }
 
+/** No taller than a car's, however long the vehicle is. */
+function diagram(drawing: Drawing): Block {
+  const width = Math.min(DAMAGE_WIDTH, (DIAGRAM_HEIGHT * drawing.width) / drawing.height);
+  return row([EMPTY, { width, block: picture(drawing) }, EMPTY]);
+}
+
+function vehicleName({ vehicleKind, make, model }: PrintedParty['section']): Block {
+  const label = vehicleKind ? REPORT_WORDING.vehicleKind[vehicleKind] : MAKE_AND_MODEL;
+  return ruled(captioned(label, entry(`${make} ${model}`.trim(), TYPE.strong)));
+}
+
 function carParts(label: Bilingual, parts: ImpactPoint[]): Block {
   const names = joined(
     parts.map((part) => REPORT_WORDING.carPart[part]),
     ', ',
   );
   const value = parts.length > 0 ? bilingual(names, TYPE.strong) : entry('');
-  return ruled(stack([bilingualLine(label, TYPE.small), value], 1));
+  return ruled(captioned(label, value));
 }

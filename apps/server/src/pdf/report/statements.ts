@@ -1,33 +1,32 @@
-import { joined, REPORT_WORDING, type ReportContent } from '@tutanak/domain';
-import { box, EMPTY, stack, type Block, type Pdf } from '../blocks.ts';
-import { placeWithText } from '../document.ts';
-import { GAP, heading, INSET } from '../form.ts';
+import { draftedStatement, type Bilingual, type ReportContent } from '@tutanak/domain';
+import { box, indented, stack, type Block, type Pdf } from '../blocks.ts';
+import { INSET } from '../form.ts';
 import { TYPE } from '../style.ts';
-import { bilingual } from '../text.ts';
-import type { PrintedParty } from './parties.ts';
-import { driverBand } from './role-band.ts';
-import { BOXES } from './words.ts';
+import { bilingual, bilingualLine, longText } from '../text.ts';
+import { placeSides, type PrintedParty } from './sides.ts';
 
-export function placeStatements(pdf: Pdf, { parties }: ReportContent): void {
-  for (const [index, party] of parties.entries()) {
-    const lead = stack([
-      index === 0 ? heading(BOXES.statements) : EMPTY,
-      driverBand(party.role, party.fullName),
-      box(tickedBoxes(party), { padding: [3, INSET] }),
-    ]);
-    placeWithText(pdf, lead, party.section.statement || '–', { gap: GAP, inset: INSET });
-  }
+const TITLE = { tr: 'Sürücü beyanları', en: 'Statements' };
+const DRAFTED = {
+  tr: 'Seçimlerine göre uygulamanın yazdığı metin',
+  en: 'Written by the app from their choices',
+};
+const OWN_WORDS = { tr: 'Sürücünün kendi ifadesi', en: 'In their own words' };
+const AS_GIVEN = { tr: 'Beyan metni', en: 'Text of the statement' };
+
+export function placeStatements(pdf: Pdf, { format, parties }: ReportContent): void {
+  // The first format holds the app's sentences and the driver's own in one text.
+  const label = format === 1 ? AS_GIVEN : OWN_WORDS;
+  placeSides(pdf, TITLE, parties, (party) => {
+    const account = [...drafted(party), caption(label), longText(party.section.statement || '–')];
+    return account.map((flow) => indented(flow, INSET));
+  });
 }
 
-/** Repeated from the first page, so that a driver's whole account can be read beside the sketch. */
-function tickedBoxes({ section: { circumstances } }: PrintedParty): Block {
-  if (circumstances.length === 0) return EMPTY;
-  const { tr, en } = joined(
-    circumstances.map((id) => REPORT_WORDING.circumstance[id]),
-    ' · ',
-  );
-  return bilingual(
-    { tr: `İşaretlediği: ${tr}`, en: `Ticked: ${en}` },
-    { ...TYPE.strong, size: 7.5 },
-  );
+function drafted({ section }: PrintedParty): Block[] {
+  const sentences = { tr: draftedStatement(section, 'tr'), en: draftedStatement(section, 'en') };
+  return sentences.tr ? [stack([caption(DRAFTED), bilingual(sentences)])] : [];
+}
+
+function caption(words: Bilingual): Block {
+  return box(bilingualLine(words, TYPE.label), { padding: [2.5, 0] });
 }
