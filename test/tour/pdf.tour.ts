@@ -10,7 +10,7 @@ import { downloadPdf } from '../support/pdf.ts';
 import { SECTION_A } from '../support/samples.ts';
 import { completedReport, draftReport } from '../support/stages.ts';
 import { openWorld, type World } from '../support/world.ts';
-import { worstCaseReport } from '../support/worst-case.ts';
+import { FOREIGN_PROSE, worstCaseReport } from '../support/worst-case.ts';
 
 // These need the server alone, and no browser.
 const test = base.extend<{ world: World }>({
@@ -71,6 +71,15 @@ test('the PDF of a report with every box full', async ({ world }) => {
   await keep('worst-case', await downloadPdf(driverA, report));
 });
 
+for (const [script, prose] of Object.entries(FOREIGN_PROSE)) {
+  test(`the PDF of a statement in ${script}`, async ({ world }) => {
+    const { driverA, driverB, report } = await completedReport(world);
+    await driverB.saveParty(report, { language: 'en', statement: prose.repeat(3) });
+
+    await keep(script, await downloadPdf(driverA, report));
+  });
+}
+
 test('the PDF of a draft', async ({ world }) => {
   const { driverA, report } = await draftReport(world);
 
@@ -82,7 +91,6 @@ test('a one-sided PDF', async ({ world }) => {
   const statement = 'Kırmızı ışıkta beklerken arkadan çarpan beyaz araç durmadan uzaklaştı.';
   await driverA.saveParty(report, {
     ...SECTION_A,
-
     statement,
     otherPlate: '06 ORN 2??',
   });
