@@ -3,12 +3,15 @@ import {
   dayInIstanbul,
   type DamageRecord,
   type DamageSubject,
+  type Day,
   type InsurerPolicy,
+  type Registration,
 } from '@tutanak/domain';
 import type {
   InsurerClient,
   Submission,
   SubmissionAnswer,
+  VehicleAnswer,
 } from '../../apps/server/src/insurer/insurer-client.ts';
 import type { InsurerReport } from '../../apps/server/src/insurer/insurer-report.ts';
 import { sampleDamageRecord } from './damage-records.ts';
@@ -40,6 +43,17 @@ export class FakeInsurer
 
   async fetchDamage(subject: DamageSubject): Promise<DamageRecord> {
     return sampleDamageRecord(subject, dayInIstanbul(this.#now()));
+  }
+
+  async fetchVehicle({ plate, ownerNumber }: Registration, day: Day): Promise<VehicleAnswer> {
+    const policies = samplePolicies(ownerNumber, dayInIstanbul(this.#now())).filter(
+      ({ vehicle }) => vehicle?.plate === plate,
+    );
+    const traffic = policies.find(
+      ({ branch, startDate, endDate }) =>
+        branch === 'traffic' && startDate <= day && day <= endDate,
+    );
+    return { vehicle: policies[0]?.vehicle ?? null, trafficPolicy: traffic ?? null };
   }
 
   async submitReport({ report, pdf }: Submission): Promise<SubmissionAnswer> {

@@ -41,6 +41,7 @@ test('only these routes answer without a sign-in', async ({ world }) => {
     'POST /v1/auth/sessions',
     'POST /v1/auth/refresh',
     'POST /v1/auth/sign-out',
+    'GET /v1/deletions/:receipt',
     'POST /v1/insurer/verdicts',
     'PUT /v1/uploads/:reportId/:mediaId',
   ]);

@@ -1,12 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import {
-  DAY,
-  driverDetailsOf,
-  fingerprintOf,
-  makeJoinCode,
-  vehicleDetailsOf,
-} from '@tutanak/domain';
+import { DAY, fingerprintOf, makeJoinCode, vehicleDetailsOf } from '@tutanak/domain';
 import { sampleSignedVersion } from '@tutanak/test/samples';
+import { joinedReport } from '@tutanak/test/stages';
 import { randomSecret } from '../../apps/server/src/auth/secrets.ts';
 import { referenceFor } from '../../dev/insurer/fake-insurer.ts';
 import { signatureHeaders } from '../../dev/insurer/verdicts.ts';
@@ -73,8 +68,10 @@ export const CATALOGUE: Record<string, Preparation> = {
   'GET /v1/me': noInput,
   'PATCH /v1/me': withBody({ pushTopics: ['insurer'] }),
   'GET /v1/me/details': noInput,
-  'PUT /v1/me/details': withBody({
-    driver: driverDetailsOf(SECTION_A),
+  'POST /v1/me/identity-check': withBody({ nationalId: '11111111110' }),
+  'PATCH /v1/me/details': withBody({
+    driver: {},
+    removedPlates: ['34ABC12'],
     vehicles: [vehicleDetailsOf(SECTION_A)],
   }),
   'PUT /v1/me/push-token': withBody({ token: 'ExponentPushToken[example]' }),
@@ -85,7 +82,13 @@ export const CATALOGUE: Record<string, Preparation> = {
     return {};
   },
   'GET /v1/me/export': noInput,
-  'POST /v1/me/deletion': noInput,
+  'POST /v1/me/deletion': withBody({ receipt: randomUUID() }),
+  'GET /v1/deletions/:receipt': () => ({ params: { receipt: randomUUID() } }),
+  'POST /v1/vehicle-lookups': withBody({
+    plate: '06ORN202',
+    ownerNumber: '22222222220',
+    day: '2027-01-07',
+  }),
   'DELETE /v1/me/deletion': async (world, ayse) => {
     await requestDeletion(ayse);
     return { caller: await world.signIn('ayse') };
@@ -126,9 +129,13 @@ export const CATALOGUE: Record<string, Preparation> = {
   'POST /v1/reports/:reportId/withdrawal': aboutReport(completedReport),
   'POST /v1/reports/:reportId/correction': aboutReport(rejectedReport),
   'PUT /v1/reports/:reportId/signed-version': aboutReport(draftReport, sampleSignedVersion),
-  'POST /v1/claims': async (world) => {
+  'POST /v1/reports/:reportId/dispute': async (world) => {
     const { driverB, report } = await signedReport(world);
-    return { caller: driverB, body: { reportId: report.id } };
+    return { caller: driverB, params: { reportId: report.id } };
+  },
+  'POST /v1/joins/cancellation': async (world) => {
+    const { driverB, report } = await joinedReport(world);
+    return { caller: driverB, body: { code: report.invite.code, reportId: report.id } };
   },
   'GET /v1/reports/:reportId/pdf': aboutReport(confirmedReport),
   'GET /v1/reports/:reportId/pdf/one-sided': aboutReport(completedReport),

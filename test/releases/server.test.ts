@@ -1,10 +1,16 @@
 import { hash } from 'node:crypto';
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { fingerprintOf } from '@tutanak/domain';
+import { eraseAccount } from '@tutanak/test/account';
+import { tracesOf } from '@tutanak/test/inspect';
 import { downloadMedia } from '@tutanak/test/media';
 import { downloadPdf, pdfText } from '@tutanak/test/pdf';
 import { sampleReport } from '@tutanak/test/samples';
+import Sqlite from 'better-sqlite3';
 import { expect } from 'vitest';
-import { REPORTS, shapeOf, test } from './release-test.ts';
+import { DATABASE_FILE } from '../../apps/server/src/db/database.ts';
+import { REPORTS, shapeOf, test, writeServerData } from './release-test.ts';
 
 async function open(world, name) {
   const ayse = await world.signIn('ayse');
@@ -82,4 +88,64 @@ test('a rejected report can be corrected', async ({ world }) => {
   const { ayse, report } = await open(world, 'rejected');
 
   expect((await ayse.correct(report)).state).toBe('awaiting_confirm');
+});
+
+test('a signed version is not sent by the upgrade', async ({ world }) => {
+  await world.runDueWork();
+
+  expect(world.services.insurer.submissions.has(REPORTS.signed)).toBe(false);
+});
+
+test('a signed version is sent when A asks, unchanged and without the guest’s number', async ({
+  world,
+}) => {
+  const { ayse, report } = await open(world, 'signed');
+
+  await ayse.submit(await ayse.saveParty(report, { statement: 'Sonradan değiştirdim.' }));
+  await world.runDueWork();
+
+  expect(world.services.insurer.submissions.get(report.id)).toMatchObject({
+    fingerprint: report.signing.fingerprint,
+    parties: [
+      { section: { statement: 'Kırmızı ışıkta bekliyordum.' } },
+      { verified: false, nationalId: null },
+    ],
+  });
+});
+
+test('a guest who never claimed finds the report in their account', async ({ world }) => {
+  expect(await (await world.signIn('burak')).list()).toContainEqual(
+    expect.objectContaining({ id: REPORTS.signed }),
+  );
+});
+
+test('a version that was edited after signing is still readable as it was signed', async ({
+  world,
+}) => {
+  const { ayse, report } = await open(world, 'signedAndClaimed');
+
+  expect(pdfText(await downloadPdf(ayse, report, 'pdf/signed'))).toContain(
+    'Kırmızı ışıkta bekliyordum.',
+  );
+});
+
+test('erasing an account erases what it added after signing', async ({ world }) => {
+  await eraseAccount(world, await world.signIn('ayse'));
+
+  expect(await tracesOf(world, ['İmzadan sonra değiştirdim.'])).toEqual([]);
+});
+
+test('a backup of that release restores', async ({ world }) => {
+  const backup = join(await world.backUp(), '../tutanak-20270101T000000000Z');
+  mkdirSync(backup);
+  writeServerData(backup);
+  const leap = `UPDATE reports SET version = version + 1000000 WHERE state NOT IN ('accepted', 'rejected', 'withdrawn')`;
+  new Sqlite(join(backup, DATABASE_FILE)).exec(leap).close();
+  const { version } = (await open(world, 'awaitingConfirm')).report;
+
+  await world.restore(backup);
+
+  expect((await open(world, 'awaitingConfirm')).report.lostVersions).toMatchObject([
+    { after: version },
+  ]);
 });

@@ -26,7 +26,7 @@ export async function givePushToken(driver: Driver, token = `ExponentPushToken[$
 }
 
 export function requestDeletion(driver: Driver) {
-  return driver.call('POST', '/v1/me/deletion');
+  return driver.call('POST', '/v1/me/deletion', { receipt: randomUUID() });
 }
 
 export async function eraseAccount(world: World, driver: Driver) {

@@ -143,8 +143,8 @@ export class Driver {
     return this.call('PUT', `/v1/reports/${id}/signed-version`, version);
   }
 
-  claim({ id }: Identified) {
-    return this.call('POST', '/v1/claims', { reportId: id });
+  dispute({ id }: Identified) {
+    return this.call('POST', `/v1/reports/${id}/dispute`);
   }
 
   queryPlate(inputValue = '34ABC12') {

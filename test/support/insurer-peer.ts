@@ -46,6 +46,10 @@ export async function openInsurerPeer(fake: FakeInsurer) {
     return damageOnWire(await fake.fetchDamage({ inputType, inputValue }));
   });
 
+  app.get('/hub/vehicle', ({ query: { plate, day }, headers }) =>
+    fake.fetchVehicle({ plate, ownerNumber: headers['x-owner-number'] }, day),
+  );
+
   app.post('/hub/reports/:reportId/submit', async (request, reply) => {
     const form = await request.formData();
     for (const file of form.getAll('media')) files.set(file.name, Buffer.from(await file.bytes()));

@@ -6,6 +6,7 @@ import {
   maskId,
   MINUTE,
   NEWEST_FORMAT,
+  pick,
   signedVersionOf,
   type Party,
   type PartySection,
@@ -13,8 +14,8 @@ import {
   type ReportView,
   type Role,
   type Scene,
-  type Signature,
   type SignedVersionWrite,
+  type Strokes,
 } from '@tutanak/domain';
 import { IDENTITIES } from '../../dev/identities.ts';
 import { ACCOUNT_A, ACCOUNT_B } from './sample-accounts.ts';
@@ -35,6 +36,7 @@ export const SECTION_A: PartySection = {
   licenceNo: '104512',
   licenceClass: 'B',
   licenceDate: '2015-05-12',
+  phone: '+905000000001',
   plate: '34DNM101',
   make: 'Fiat',
   model: 'Egea',
@@ -49,6 +51,7 @@ export const SECTION_B: PartySection = {
   ...SECTION_A,
   licenceNo: '208833',
   licenceDate: '2019-09-03',
+  phone: '+905000000002',
   plate: '06ORN202',
   make: 'Renault',
   model: 'Clio',
@@ -89,6 +92,7 @@ export function sampleReport(change: Partial<ReportView> = {}): ReportView {
     invite: null,
     signing: null,
     origin: null,
+    formerDriver: null,
     outcome: { kind: 'open' },
     timeline: [],
     createdAt: scene.occurredAt,
@@ -99,7 +103,7 @@ export function sampleReport(change: Partial<ReportView> = {}): ReportView {
 }
 
 /** A row of loops with a line under it. */
-export function sampleSignature(loops: number): Signature {
+export function sampleSignature(loops: number): Strokes {
   const scribble = Array.from({ length: 120 }, (_, step): [number, number] => {
     const angle = (step / 120) * loops * 2 * Math.PI;
     const x = 110 + step * 3 + 35 * Math.cos(angle);
@@ -126,6 +130,11 @@ export function sampleSignedVersion(
     },
   ];
   const signatures = { A: sampleSignature(4), B: sampleSignature(6) };
-  const version = signedVersionOf({ ...report, parties }, signatures, new Date());
-  return { ...version, nationalId: burak.nationalId };
+  const signing = { signatures, signedAt: new Date().toISOString(), guestIdKind: 'national_id' };
+  const files = report.media.map((item) => pick(item, ['id', 'sizeBytes', 'durationSec']));
+  return {
+    ...signedVersionOf({ ...report, parties }, signing),
+    guestNumber: burak.nationalId,
+    files,
+  };
 }

@@ -42,14 +42,14 @@ export async function rejectedReport(world: World) {
   return { ...stage, report: await stage.driverA.read(stage.report) };
 }
 
-/** Both have signed on Ayşe's phone. Burak has not claimed it yet. */
+/** Both have signed on Ayşe's phone. It waits for delivery. */
 export async function signedReport(world: World) {
   const stage = await draftReport(world);
   const signedVersion = sampleSignedVersion(await stage.driverA.saveParty(stage.report, SECTION_A));
   return { ...stage, signedVersion, report: await stage.driverA.sign(stage.report, signedVersion) };
 }
 
-/** The signed version names a photo that Ayşe's phone has not declared yet. */
+/** The signed version names a photo that Ayşe's phone has not uploaded yet. */
 export async function signedAheadOf(world: World, photo: SampleFile) {
   const stage = await draftReport(world);
   const media = [{ ...photo.declaration, id: photo.id, role: 'A' as const }];

@@ -1,7 +1,7 @@
 import helmet from '@fastify/helmet';
 import { MINUTE } from '@tutanak/domain';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { accountRoutes, serviceInfoRoutes } from './account/routes.ts';
+import { accountRoutes, deletionReceiptRoutes, serviceInfoRoutes } from './account/routes.ts';
 import { requireSignIn } from './auth/caller.ts';
 import { authRoutes, signInReturnRoutes } from './auth/routes.ts';
 import { crashRoutes } from './crashes/routes.ts';
@@ -21,6 +21,7 @@ import { reportRoutes } from './reports/routes.ts';
 import type { Services } from './services.ts';
 import { signingRoutes } from './signing/routes.ts';
 import { callbackRoutes } from './submissions/routes.ts';
+import { vehicleRoutes } from './vehicles/routes.ts';
 
 const MAX_BODY_BYTES = 64 * 1024;
 // Long enough for a chunk of video to arrive over one bar of signal.
@@ -37,7 +38,7 @@ const PUBLIC_ROUTES = [
 ];
 
 /** For the app, with no access token. */
-const APP_ROUTES = [authRoutes, uploadRoutes];
+const APP_ROUTES = [authRoutes, uploadRoutes, deletionReceiptRoutes];
 const SIGNED_IN_ROUTES = [
   accountRoutes,
   reportRoutes,
@@ -46,6 +47,7 @@ const SIGNED_IN_ROUTES = [
   pdfRoutes,
   policyRoutes,
   damageRoutes,
+  vehicleRoutes,
   crashRoutes,
 ];
 

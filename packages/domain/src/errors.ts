@@ -30,10 +30,11 @@ export const ERROR_STATUS = {
   report_full: 409,
   report_signed: 409,
   signed_version_mismatch: 422,
-  not_the_signer: 404,
+  lookup_quota_exceeded: 429,
 
   photo_limit: 409,
   video_limit: 409,
+  document_limit: 409,
   media_too_large: 413,
   video_too_long: 422,
   media_wrong_type: 422,
@@ -47,6 +48,7 @@ export const ERROR_STATUS = {
   email_code_wrong: 422,
   email_code_expired: 422,
   email_quota_exceeded: 429,
+  email_refused: 422,
   mail_unavailable: 502,
   deletion_pending: 403,
 } as const;

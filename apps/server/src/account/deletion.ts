@@ -12,10 +12,17 @@ import type { Services } from '../services.ts';
 import { eraseDriverFrom } from './erase-driver.ts';
 import { reportsOf } from './reports-of.ts';
 
-export function requestDeletion(services: Services, userId: string): void {
+export function hasDeletionReceipt({ db }: Services, receipt: string): boolean {
+  return db.select().from(users).where(eq(users.deletionReceipt, receipt)).get() !== undefined;
+}
+
+/** Asking again does not put the erasure off. */
+export function requestDeletion(services: Services, userId: string, deletionReceipt: string): void {
   const { db, now } = services;
   transact(db, () => {
-    updateUser(services, userId, { deletionRequestedAt: now().toISOString() });
+    const deletionRequestedAt =
+      loadUser(services, userId).deletionRequestedAt ?? now().toISOString();
+    updateUser(services, userId, { deletionRequestedAt, deletionReceipt });
     db.delete(sessions).where(eq(sessions.userId, userId)).run();
     queueMail(services, loadUser(services, userId), 'deletion_requested');
     listChoice(services, userId, true);
@@ -25,7 +32,7 @@ export function requestDeletion(services: Services, userId: string): void {
 export function keepAccount(services: Services, userId: string): void {
   const { db } = services;
   transact(db, () => {
-    updateUser(services, userId, { deletionRequestedAt: null });
+    updateUser(services, userId, { deletionRequestedAt: null, deletionReceipt: null });
     listChoice(services, userId, false);
     db.delete(mails)
       .where(and(eq(mails.userId, userId), eq(mails.event, 'deletion_requested')))

@@ -8,7 +8,7 @@ import { emailCodes } from '../db/schema/users.ts';
 import { Refusal } from '../http/refusal.ts';
 import { codeLetter } from '../notices/account-mail.ts';
 import { asMail } from '../notices/letter.ts';
-import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
+import { refundQuota, requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
 import type { Services } from '../services.ts';
 
 export interface CodeRequest {
@@ -39,9 +39,10 @@ export async function sendEmailCode(
   const answer = await mailer
     .send({ to: email, ...asMail(codeLetter(code), language, settings), attachments: [] })
     .catch((cause: unknown) => {
+      refundQuota(services, userId, CODES);
       throw new Refusal('mail_unavailable', { cause });
     });
-  if (answer === 'refused') throw new Refusal('mail_unavailable');
+  if (answer === 'refused') throw new Refusal('email_refused');
 
   const sent = {
     email,

@@ -18,6 +18,8 @@ export function eraseDriverFrom(services: Services, report: ReportView): void {
   const { id, myRole } = report;
   // A submitted report stays whole until its retention period ends.
   if ('submittedAt' in report.outcome) return;
+  // A guest never wrote to it through this account.
+  if (!partyOf(report, myRole)?.verified) return;
   if (report.signing) return keepOnlyWhatWasSigned(services, report, report.signing.content);
   if (!userIdOfParty(services, id, otherRole(myRole))) return eraseReport(services, id, 'deleted');
 
@@ -25,7 +27,7 @@ export function eraseDriverFrom(services: Services, report: ReportView): void {
     eraseSecondDriver(services, report);
     recordEdit(services, id);
   } else {
-    copyOwnWork(services, report, 'B', 'departure');
+    copyOwnWork(services, report, 'B', { kind: 'departure', reportId: id, because: 'withdrawn' });
     eraseReport(services, id, 'departed');
   }
 }

@@ -1,13 +1,4 @@
-import type {
-  Account,
-  DamageQuery,
-  Instant,
-  Policy,
-  Profile,
-  ReportView,
-  SavedDetails,
-  SignedVersion,
-} from '@tutanak/domain';
+import type { DataExport } from '@tutanak/domain';
 import { eq } from 'drizzle-orm';
 import { accountOf, loadUser } from '../auth/users.ts';
 import { damageQueriesOf } from '../damage/queries.ts';
@@ -17,17 +8,6 @@ import { loadSignedVersion } from '../report-store/signed-version.ts';
 import type { Services } from '../services.ts';
 import { loadProfile } from './profile.ts';
 import { reportsOf } from './reports-of.ts';
-
-interface DataExport {
-  exportedAt: Instant;
-  account: Account & Profile & { createdAt: Instant };
-  savedDetails: SavedDetails;
-  signIns: { expiresAt: Instant; getsPushes: boolean }[];
-  reports: ReportView[];
-  signedVersions: SignedVersion[];
-  policies: Policy[];
-  damageQueries: DamageQuery[];
-}
 
 /** The file gets passed around, so it holds no token, join code or full identity number. */
 export function exportData(services: Services, userId: string): DataExport {

@@ -1,22 +1,28 @@
 import {
+  BLANK_DRIVER,
+  DAY,
   LANGUAGES,
   MAX_SAVED_VEHICLES,
   parseEmail,
   parseEmailCode,
+  parseNationalId,
   PUSH_TOPICS,
+  withChange,
+  type DetailsChange,
   type ProfileChange,
-  type SavedDetails,
   type ServiceInfo,
 } from '@tutanak/domain';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
+import { hashNationalId } from '../auth/national-id.ts';
 import { accountOf, loadUser, updateUser } from '../auth/users.ts';
-import { oneOf, parsedBy } from '../http/validation.ts';
+import { oneOf, parsedBy, uuid } from '../http/validation.ts';
 import { storesOf } from '../links/app-identity.ts';
 import { savePushToken } from '../push/tokens.ts';
+import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
 import { driverDetails, vehicleDetails } from '../reports/schemas.ts';
 import type { Services } from '../services.ts';
-import { keepAccount, requestDeletion } from './deletion.ts';
+import { hasDeletionReceipt, keepAccount, requestDeletion } from './deletion.ts';
 import { removeEmail, sendEmailCode, verifyEmail, type CodeRequest } from './email.ts';
 import { exportData } from './export.ts';
 import { loadProfile } from './profile.ts';
@@ -24,8 +30,18 @@ import { loadProfile } from './profile.ts';
 // An export reads every report of its user, and other requests wait meanwhile.
 const EXPORTS_PER_MINUTE = { max: 20 };
 
-const savedDetails = Joi.object({
-  driver: driverDetails,
+// Or a stolen sign-in could find its own identity number by guessing.
+const IDENTITY_CHECKS: Quota = {
+  name: 'identity_check',
+  limits: [{ uses: 30, within: DAY }],
+  refusal: 'rate_limited',
+};
+
+const receipt = Joi.object({ receipt: uuid });
+
+const detailsChange = Joi.object({
+  driver: driverDetails.fork(Object.keys(BLANK_DRIVER), (field) => field.optional()),
+  removedPlates: Joi.array().max(100).items(Joi.string().max(40).optional()),
   vehicles: Joi.array().max(MAX_SAVED_VEHICLES).items(vehicleDetails.optional()),
 });
 const profileChange = Joi.object({
@@ -49,6 +65,18 @@ export async function serviceInfoRoutes(
   }));
 }
 
+/** A deletion ends the sign-in that asked for it, so this needs none. */
+export async function deletionReceiptRoutes(
+  app: FastifyInstance,
+  services: Services,
+): Promise<void> {
+  app.get<{ Params: { receipt: string } }>(
+    '/v1/deletions/:receipt',
+    { schema: { params: receipt } },
+    ({ params }) => ({ received: hasDeletionReceipt(services, params.receipt) }),
+  );
+}
+
 export async function accountRoutes(app: FastifyInstance, services: Services): Promise<void> {
   app.get('/v1/me', ({ caller }) => loadProfile(services, caller.userId));
 
@@ -63,12 +91,24 @@ export async function accountRoutes(app: FastifyInstance, services: Services): P
 
   app.get('/v1/me/details', ({ caller }) => loadUser(services, caller.userId).savedDetails);
 
-  app.put<{ Body: SavedDetails }>(
+  app.patch<{ Body: DetailsChange }>(
     '/v1/me/details',
-    { schema: { body: savedDetails } },
+    { schema: { body: detailsChange } },
     ({ caller, body }) => {
-      updateUser(services, caller.userId, { savedDetails: body });
-      return body;
+      const savedDetails = withChange(loadUser(services, caller.userId).savedDetails, body);
+      updateUser(services, caller.userId, { savedDetails });
+      return savedDetails;
+    },
+  );
+
+  app.post<{ Body: { nationalId: string } }>(
+    '/v1/me/identity-check',
+    { schema: { body: Joi.object({ nationalId: parsedBy(parseNationalId) }) } },
+    ({ caller: { userId }, body }) => {
+      requireQuota(services, userId, IDENTITY_CHECKS);
+      spendQuota(services, userId, IDENTITY_CHECKS);
+      const hash = hashNationalId(services.settings.identityKeys, body.nationalId);
+      return { isMine: hash === loadUser(services, userId).nationalIdHash };
     },
   );
 
@@ -108,10 +148,14 @@ export async function accountRoutes(app: FastifyInstance, services: Services): P
     exportData(services, caller.userId),
   );
 
-  app.post('/v1/me/deletion', ({ caller }, reply) => {
-    requestDeletion(services, caller.userId);
-    return reply.status(204).send();
-  });
+  app.post<{ Body: { receipt: string } }>(
+    '/v1/me/deletion',
+    { schema: { body: receipt }, config: { duringDeletion: true } },
+    ({ caller, body }, reply) => {
+      requestDeletion(services, caller.userId, body.receipt);
+      return reply.status(204).send();
+    },
+  );
 
   app.delete('/v1/me/deletion', { config: { duringDeletion: true } }, ({ caller }) => {
     keepAccount(services, caller.userId);

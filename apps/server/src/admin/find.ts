@@ -3,6 +3,7 @@ import { eq, sql } from 'drizzle-orm';
 import { hashNationalId } from '../auth/national-id.ts';
 import type { User } from '../auth/users.ts';
 import { parties } from '../db/schema/reports.ts';
+import { signedVersions } from '../db/schema/signed-versions.ts';
 import { submissions } from '../db/schema/submissions.ts';
 import { users } from '../db/schema/users.ts';
 import { historyOf } from '../report-store/history.ts';
@@ -35,7 +36,13 @@ function idsMatching(services: Services, typed: string): string[] {
 
   const user = findUser(services, typed);
   const byPerson = user ? db.select().from(parties).where(eq(parties.userId, user.id)).all() : [];
-  return [...byReference, ...byPlate, ...byPerson].map(({ reportId }) => reportId);
+  const guestIdHash = hashNationalId(services.settings.identityKeys, compactCode(typed));
+  const byGuest = db
+    .select()
+    .from(signedVersions)
+    .where(eq(signedVersions.guestIdHash, guestIdHash))
+    .all();
+  return [...byReference, ...byPlate, ...byPerson, ...byGuest].map(({ reportId }) => reportId);
 }
 
 export function findUser({ db, settings }: Services, typed: string): User | undefined {

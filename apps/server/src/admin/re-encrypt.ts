@@ -1,6 +1,7 @@
-import { eq } from 'drizzle-orm';
+import { and, eq, isNotNull } from 'drizzle-orm';
 import { decodeProtectedHeader } from 'jose';
 import { decryptNationalId, encryptNationalId } from '../auth/national-id.ts';
+import { signedVersions } from '../db/schema/signed-versions.ts';
 import { users } from '../db/schema/users.ts';
 import type { Services } from '../services.ts';
 
@@ -23,5 +24,26 @@ export async function reEncrypt({ db, settings: { identityKeys } }: Services): P
       .where(eq(users.id, id))
       .run();
   }
-  return ofUsers.length;
+  const ofGuests = db
+    .select()
+    .from(signedVersions)
+    .where(isNotNull(signedVersions.guestNumberEncrypted))
+    .all()
+    .map(({ reportId, guestNumberEncrypted }) => ({
+      reportId,
+      encrypted: guestNumberEncrypted ?? '',
+    }))
+    .filter(isOld);
+  for (const { reportId, encrypted } of ofGuests) {
+    // Unless it has been delivered, and so erased, meanwhile.
+    const isUnchanged = and(
+      eq(signedVersions.reportId, reportId),
+      eq(signedVersions.guestNumberEncrypted, encrypted),
+    );
+    db.update(signedVersions)
+      .set({ guestNumberEncrypted: await renewed(encrypted) })
+      .where(isUnchanged)
+      .run();
+  }
+  return ofUsers.length + ofGuests.length;
 }

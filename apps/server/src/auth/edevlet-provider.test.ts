@@ -19,10 +19,13 @@ async function againstEdevlet({
   app.post('/oauth/AuthenticationController', () => person);
   const url = `${await app.listen({ host: '127.0.0.1', port: 0 })}/oauth`;
   onTestFinished(() => app.close());
-  return { provider: edevletProvider({ url, ...CLIENT }), received };
+  return {
+    provider: edevletProvider({ url, scope: 'Kimlik-Dogrula;Ad-Soyad', ...CLIENT }),
+    received,
+  };
 }
 
-test('the user is sent to ask for their name only', async () => {
+test('the user is sent to a fresh login, with the scope that is set', async () => {
   const { provider } = await againstEdevlet();
 
   const url = new URL(await provider.authorizationUrl(VISIT));
@@ -32,7 +35,8 @@ test('the user is sent to ask for their name only', async () => {
     response_type: 'code',
     client_id: 'tutanak',
     state: 'the-state',
-    scope: 'Ad-Soyad',
+    scope: 'Kimlik-Dogrula;Ad-Soyad',
+    prompt: 'login',
     redirect_uri: VISIT.callbackUrl,
   });
 });

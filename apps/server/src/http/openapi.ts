@@ -4,6 +4,8 @@ import type { FastifyInstance, FastifySchema } from 'fastify';
 import Joi from 'joi';
 import { oneOf } from './validation.ts';
 
+import answers from './answers.json' with { type: 'json' };
+
 interface JsonSchema {
   properties?: Record<string, JsonSchema>;
   items?: JsonSchema;
@@ -14,11 +16,15 @@ const errorBody = Joi.object({
   code: oneOf(Object.keys(ERROR_STATUS)),
   field: Joi.string().optional(),
   reason: Joi.string().optional(),
-}).description('A failure');
+});
 
-const RESPONSES = {
-  '2xx': { type: 'null', description: 'Success. The types of the answers are in packages/domain.' },
-  default: toJsonSchema(errorBody),
+// The generator keeps shared types where JSON Schema does, and OpenAPI keeps them elsewhere.
+const ANSWERS: { properties: Record<string, object>; definitions: Record<string, object> } =
+  JSON.parse(JSON.stringify(answers).replaceAll('#/definitions/', '#/components/schemas/'));
+
+const FAILURE = {
+  description: 'A failure',
+  content: { 'application/json': { schema: toJsonSchema(errorBody) } },
 };
 
 /** Call it before any route is registered. */
@@ -26,10 +32,30 @@ export function collectOpenApi(app: FastifyInstance): void {
   app.register(swagger, {
     openapi: {
       openapi: '3.1.0',
-      info: { title: 'Tutanak API', version: '1' },
-      components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
+      info: {
+        title: 'Tutanak API',
+        version: '2',
+        description:
+          'The app’s routes need its version in an App-Version header, and answer 426 to one that is too old.',
+      },
+      components: {
+        schemas: ANSWERS.definitions,
+        securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } },
+      },
     },
     transform: ({ url, schema }) => ({ url, schema: describeRoute(schema) }),
+    transformObject(document) {
+      const { openapiObject } = document as {
+        openapiObject: { paths: Record<string, Record<string, object>> };
+      };
+      for (const [path, operations] of Object.entries(openapiObject.paths)) {
+        for (const [method, operation] of Object.entries(operations)) {
+          const route = `${method.toUpperCase()} ${path.replace(/{(\w+)}/g, ':$1')}`;
+          Object.assign(operation, { responses: { ...successOf(route), default: FAILURE } });
+        }
+      }
+      return openapiObject;
+    },
   });
 }
 
@@ -48,7 +74,18 @@ function describeRoute(schema: FastifySchema = {}): FastifySchema {
     name,
     Joi.isSchema(part) ? toJsonSchema(part) : part,
   ]);
-  return { ...Object.fromEntries(parts), response: RESPONSES };
+  return Object.fromEntries(parts);
+}
+
+function successOf(route: string): object {
+  const ok = (content: object): object => ({ 200: { description: 'Success', content } });
+  const schema = ANSWERS.properties[route];
+  if (schema) return ok({ 'application/json': { schema } });
+  if (!route.startsWith('GET')) return { 204: { description: 'Done' } };
+  if (route.includes('/pdf')) return ok({ 'application/pdf': {} });
+  if (route.includes('/media/')) return ok({ 'image/jpeg': {}, 'video/mp4': {} });
+  if (route.includes('/auth/')) return { 302: { description: 'Back to the app' } };
+  return ok(/json|well-known/.test(route) ? { 'application/json': {} } : { 'text/html': {} });
 }
 
 function toJsonSchema(schema: Joi.Schema): JsonSchema {

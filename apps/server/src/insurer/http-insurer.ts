@@ -6,6 +6,7 @@ import type { InsurerClient } from './insurer-client.ts';
 import { InsurerError } from './insurer-error.ts';
 import { damageReply, policiesReply } from './lookup-replies.ts';
 import { postSubmission } from './post-submission.ts';
+import { vehicleReply } from './vehicle-reply.ts';
 
 export interface InsurerSettings {
   url: string;
@@ -15,6 +16,8 @@ export interface InsurerSettings {
 // A lookup gives up before the phone that waits for it does. A submission may carry 200 MB.
 const TIME_LIMITS = { lookup: 8 * SECOND, submission: 5 * MINUTE };
 const MAX_REPLY_BYTES = 2 * MEGABYTE;
+
+const NO_SUCH_CALL = [404, 405, 501];
 
 export function httpInsurer({ url, apiKey }: InsurerSettings, limits = TIME_LIMITS): InsurerClient {
   const headers = { authorization: `Bearer ${apiKey}`, accept: 'application/json' };
@@ -50,6 +53,16 @@ export function httpInsurer({ url, apiKey }: InsurerSettings, limits = TIME_LIMI
         signal: AbortSignal.timeout(limits.lookup),
       });
       return readReply(response, damageReply);
+    },
+
+    async fetchVehicle({ plate, ownerNumber }, day) {
+      const response = await http.get('vehicle', {
+        searchParams: { plate, day },
+        headers: { 'x-owner-number': ownerNumber },
+        signal: AbortSignal.timeout(limits.lookup),
+        throwHttpErrors: (status) => !NO_SUCH_CALL.includes(status),
+      });
+      return response.ok ? readReply(response, vehicleReply) : 'not_offered';
     },
 
     submitReport: (submission) =>

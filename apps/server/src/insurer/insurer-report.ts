@@ -1,6 +1,7 @@
 import {
-  fingerprintOf,
+  agreedFingerprint,
   pick,
+  sentSigning,
   wholeStatement,
   type MediaItem,
   type Party,
@@ -8,6 +9,7 @@ import {
   type Report,
   type Role,
   type Scene,
+  type SigningNote,
 } from '@tutanak/domain';
 
 // What the insurer gets, as docs/insurer.md describes it. A key goes out only if it is named here.
@@ -37,15 +39,18 @@ const MEDIA_KEYS = [
 ] as const;
 
 interface InsurerParty extends Pick<Party, (typeof PARTY_KEYS)[number]> {
-  /** Null for a driver whose account was erased before delivery. */
+  /** Null for a visitor, and for a driver whose account was erased before delivery. */
   nationalId: string | null;
+  passportNo: string | null;
   section: Pick<PartySection, (typeof SECTION_KEYS)[number]>;
 }
 
 export interface InsurerReport {
   /** Also the idempotency key: the insurer records a report once, however often it is sent. */
   reportId: string;
-  fingerprint: string;
+  fingerprint: string | null;
+  /** Null unless both drivers signed on one phone. */
+  signing: { notes: SigningNote[] } | null;
   scene: Pick<Scene, (typeof SCENE_KEYS)[number]>;
   parties: InsurerParty[];
   media: Pick<MediaItem, (typeof MEDIA_KEYS)[number]>[];
@@ -53,15 +58,20 @@ export interface InsurerReport {
 
 export function insurerReportOf(
   report: Report,
-  nationalIds: Record<Role, string | null>,
+  numbers: Record<Role, string | null>,
 ): InsurerReport {
+  const signing = sentSigning(report);
+  const isVisitor = ({ role }: Party): boolean =>
+    role === 'B' && signing?.guestIdKind === 'passport';
   return {
     reportId: report.id,
-    fingerprint: fingerprintOf(report),
+    fingerprint: agreedFingerprint(report),
+    signing: signing && { notes: signing.notes },
     scene: pick(report.scene, SCENE_KEYS),
     parties: report.parties.map((party) => ({
       ...pick(party, PARTY_KEYS),
-      nationalId: nationalIds[party.role],
+      nationalId: isVisitor(party) ? null : numbers[party.role],
+      passportNo: isVisitor(party) ? numbers[party.role] : null,
       section: {
         ...pick(party.section, SECTION_KEYS),
         statement: wholeStatement(party.section, 'tr'),

@@ -20,8 +20,8 @@ export const CLAIM_PAGE: Page = {
   title: { tr: 'İmzaladığınız tutanağı açın', en: 'Open the report that you signed' },
   paragraphs: [
     {
-      tr: 'Tutanak uygulamasını yükleyip bu bağlantıyı yeniden açın. İmzalarken yazdığınız T.C. kimlik numarasıyla e-Devlet’ten giriş yapın.',
-      en: 'Install Tutanak and open this link again. Sign in to e-Government with the identity number that you gave when you signed.',
+      tr: 'Tutanak uygulamasını yükleyip e-Devlet ile giriş yapın. İmzalarken yazdığınız ad ve T.C. kimlik numarası sizinse tutanak, Tutanaklarım’da görünür.',
+      en: 'Install Tutanak and sign in with e-Government. If the name and identity number that you gave are yours, the report is under My reports.',
     },
     {
       tr: 'Bu bağlantıyla tutanağı sizden başka kimse açamaz.',

@@ -19,7 +19,7 @@ const MAGIC_BYTES = {
 
 /** Refuses a false type at its first chunk, before the driver has paid for the other 99. */
 export function checkFirstBytes(kind: MediaKind, pieces: Buffer[]): void {
-  const { at, bytes } = MAGIC_BYTES[kind];
+  const { at, bytes } = MAGIC_BYTES[kind === 'video' ? 'video' : 'photo'];
   const beginning = Buffer.concat(pieces, at + bytes.length);
   if (!beginning.subarray(at).equals(bytes)) throw new Refusal('media_wrong_type');
 }
@@ -30,7 +30,7 @@ export async function checkFile(
   declared: MediaDeclaration,
 ): Promise<Pick<MediaDeclaration, 'durationSec'>> {
   if ((await sha256OfFile(path)) !== declared.sha256) throw new Refusal('media_hash_mismatch');
-  if (declared.kind === 'photo') {
+  if (declared.kind !== 'video') {
     await checkPhoto(await readFile(path));
     return { durationSec: null };
   }

@@ -1,5 +1,5 @@
 import { readFile } from 'node:fs/promises';
-import type { MediaItem } from '@tutanak/domain';
+import { isDocument, type MediaItem } from '@tutanak/domain';
 import sharp from 'sharp';
 import { Refusal } from '../http/refusal.ts';
 import { mediaPath } from '../report-store/files.ts';
@@ -10,9 +10,10 @@ import type { Services } from '../services.ts';
 const THUMBNAIL_SIDE = 320;
 
 export function viewUploadedItem(services: Services, userId: string, key: MediaKey): MediaItem {
-  requireParty(services, userId, key.reportId);
+  const { role } = requireParty(services, userId, key.reportId);
   const item = requireItem(services, key);
-  if (item.status !== 'uploaded') throw new Refusal('not_found');
+  const isOthersDocument = isDocument(item.kind) && item.role !== role;
+  if (item.status !== 'uploaded' || isOthersDocument) throw new Refusal('not_found');
   return item;
 }
 
@@ -22,7 +23,7 @@ export async function makeThumbnail(
   userId: string,
   key: MediaKey,
 ): Promise<Buffer> {
-  if (viewUploadedItem(services, userId, key).kind !== 'photo') throw new Refusal('not_found');
+  if (viewUploadedItem(services, userId, key).kind === 'video') throw new Refusal('not_found');
   const photo = await readFile(mediaPath(services, key.reportId, key.mediaId));
   return sharp(photo, { failOn: 'error', autoOrient: true })
     .resize(THUMBNAIL_SIDE, THUMBNAIL_SIDE)

@@ -2,21 +2,29 @@ import {
   brokenLimit,
   freeSlots,
   isOpen,
+  noSlotRefusal,
   removalRefusal,
   wasSignedFor,
   type DeclarationAnswer,
   type MediaDeclaration,
-  type ReportContent,
+  type MediaItem,
   type ReportView,
 } from '@tutanak/domain';
 import { transact } from '../db/database.ts';
 import { media } from '../db/schema/media.ts';
-import { Refusal } from '../http/refusal.ts';
+import { Refusal, requirePermission } from '../http/refusal.ts';
 import { recordEdit, recordProgress } from '../report-store/changes.ts';
 import { eraseMediaItem } from '../report-store/erasure.ts';
 import { viewReport } from '../report-store/load.ts';
-import { findItem, markRemoved, wasRemoved, type MediaKey } from '../report-store/media-rows.ts';
+import {
+  findItem,
+  markRemoved,
+  recordUploadProgress,
+  wasRemoved,
+  type MediaKey,
+} from '../report-store/media-rows.ts';
 import type { Services } from '../services.ts';
+import { sendIfNoFileIsAwaited } from '../submissions/queue.ts';
 import { resumeOffset } from './partial-files.ts';
 import { signedUploadUrl } from './upload-url.ts';
 
@@ -29,11 +37,16 @@ export function declareItem(
 ): DeclarationAnswer {
   const report = takeSlot(services, viewReport(services, userId, key.reportId), key, declaration);
   const item = report.media.find(({ id }) => id === key.mediaId);
-  if (item && item.role !== report.myRole) throw new Refusal('not_allowed');
+  if (item && !isUploadedBy(report, item)) throw new Refusal('not_allowed');
   if (!item || item.status === 'uploaded') return { report, upload: null };
 
   const offset = resumeOffset(services, key, item.sizeBytes);
   return { report, upload: { url: signedUploadUrl(services, key), offset } };
+}
+
+/** A guest's papers were photographed on driver A's phone. */
+function isUploadedBy(report: ReportView, item: MediaItem): boolean {
+  return item.role === report.myRole || (report.myRole === 'A' && wasSignedFor(report, item.id));
 }
 
 function takeSlot(
@@ -43,18 +56,14 @@ function takeSlot(
   declaration: MediaDeclaration,
 ): ReportView {
   if (findItem(services, key) || wasRemoved(services, key)) return report;
-  refuseSignedIdToB(report, key);
-  // Or a quick withdrawal would keep the photos that B signed for out of the signed PDF.
-  const isOwed = report.state === 'withdrawn' && wasSignedFor(report, key.mediaId);
-  if (!isOpen(report) && !isOwed) throw new Refusal('report_closed');
+  const { id: reportId, myRole } = report;
+  requirePermission(report, 'editOwnPart');
+  if (!isOpen(report)) throw new Refusal('report_closed');
   const broken = brokenLimit(declaration);
   if (broken) throw new Refusal(broken);
-  const promised = wasSignedFor(report, key.mediaId) ? [] : signedButUndeclared(services, report);
-  if (freeSlots([...report.media, ...promised], declaration.kind) === 0) {
-    throw new Refusal(`${declaration.kind}_limit`);
-  }
+  if (freeSlots(report.media, declaration.kind, myRole) === 0)
+    throw new Refusal(noSlotRefusal(declaration.kind));
 
-  const { id: reportId, myRole } = report;
   return transact(services.db, () => {
     services.db
       .insert(media)
@@ -67,30 +76,28 @@ function takeSlot(
 export function removeItem(services: Services, userId: string, key: MediaKey): ReportView {
   const report = viewReport(services, userId, key.reportId);
   const item = findItem(services, key);
+  if (
+    item &&
+    report.state === 'submitting' &&
+    item.status !== 'uploaded' &&
+    isUploadedBy(report, item)
+  ) {
+    // Its phone cannot read it. It stays listed, as lost, and the report need wait no longer.
+    recordUploadProgress(services, key, { status: 'failed' });
+    sendIfNoFileIsAwaited(services, report.id);
+    return viewReport(services, userId, report.id);
+  }
   const refusal = item && removalRefusal(report, item);
   if (refusal) throw new Refusal(refusal);
-  refuseSignedIdToB(report, key);
+  requirePermission(report, 'editOwnPart');
 
   const changed = transact(services.db, () => {
     markRemoved(services, key);
     if (!item) return report;
     eraseMediaItem(services, key);
     // Nobody has seen an item that never arrived, so dropping it leaves confirmations standing.
-    const record = item.status === 'uploaded' ? recordEdit : recordProgress;
+    const record = item.uploadedAt === null ? recordProgress : recordEdit;
     return record(services, report.id);
   });
   return { ...changed, myRole: report.myRole };
-}
-
-/** The signed version arrives ahead of its media, whose ids are A's to declare or give up. */
-function refuseSignedIdToB(report: ReportView, { mediaId }: MediaKey): void {
-  if (report.myRole === 'B' && wasSignedFor(report, mediaId)) throw new Refusal('report_signed');
-}
-
-function signedButUndeclared(services: Services, report: ReportView): ReportContent['media'] {
-  if (!report.signing) return [];
-  return report.signing.content.media.filter(({ id }) => {
-    const key = { reportId: report.id, mediaId: id };
-    return !findItem(services, key) && !wasRemoved(services, key);
-  });
 }

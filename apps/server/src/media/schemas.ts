@@ -13,9 +13,11 @@ export const mediaFacts = Joi.object({
   coordinates: coordinates.allow(null),
 });
 
-export const mediaDeclaration = mediaFacts.keys({
+export const fileMeasures = {
   sizeBytes: Joi.number().integer().min(1),
   durationSec: Joi.number().min(0).allow(null),
-});
+};
+
+export const mediaDeclaration = mediaFacts.keys(fileMeasures);
 
 export const uploadQuery = Joi.object({ expires: Joi.string(), signature: Joi.string() });

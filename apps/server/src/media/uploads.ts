@@ -3,6 +3,7 @@ import { Refusal } from '../http/refusal.ts';
 import { eraseMediaFiles, partialPath } from '../report-store/files.ts';
 import { recordUploadProgress, requireItem, type MediaKey } from '../report-store/media-rows.ts';
 import type { Services } from '../services.ts';
+import { sendIfNoFileIsAwaited } from '../submissions/queue.ts';
 import { checkFile, checkFirstBytes } from './checks.ts';
 import type { Chunk } from './chunk.ts';
 import {
@@ -38,6 +39,7 @@ export async function receiveChunk(
     if (error instanceof Refusal && error.code !== 'disk_full') {
       eraseMediaFiles(services, key);
       recordUploadProgress(services, key, { status: 'failed' });
+      sendIfNoFileIsAwaited(services, key.reportId);
     }
     throw error;
   }
@@ -73,4 +75,5 @@ async function finish(services: Services, key: MediaKey, item: MediaItem): Promi
   // A file that the server had lost keeps the time of its first arrival.
   const uploadedAt = item.uploadedAt ?? services.now().toISOString();
   recordUploadProgress(services, key, { status: 'uploaded', uploadedAt, durationSec });
+  sendIfNoFileIsAwaited(services, key.reportId);
 }

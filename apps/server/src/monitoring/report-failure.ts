@@ -11,3 +11,12 @@ export function reportFailure(
   log.error({ err: error, userId }, 'unexpected failure');
   monitor?.report(error, { source: 'server', userId });
 }
+
+/** For something that an operator must act on. docs/operations.md lists each by its name. */
+export function raiseAlert({ log, monitor }: Services, alert: string, cause: string): void {
+  log.error({ alert, cause }, 'alert');
+  monitor?.report(Object.assign(new Error(cause), { name: alert }), {
+    source: 'server',
+    userId: null,
+  });
+}

@@ -10,6 +10,20 @@ export const PUSH_WORDING: Record<PushEvent, { title: Bilingual; body: Bilingual
       en: 'The other driver has confirmed the report. Read it and confirm.',
     },
   },
+  other_driver_gone: {
+    title: { tr: 'Diğer sürücü tutanaktan ayrıldı', en: 'The other driver has left the report' },
+    body: {
+      tr: 'Beyanınız ve fotoğraflarınız duruyor. Devam etmek için açın.',
+      en: 'Your account and photos are kept. Open the report to go on.',
+    },
+  },
+  signed_on_other_phone: {
+    title: { tr: 'Adınıza bir tutanak imzalandı', en: 'A report was signed in your name' },
+    body: {
+      tr: 'Diğer sürücünün telefonunda imzalandı. Açıp kontrol edin.',
+      en: 'It was signed on the other driver’s phone. Open it to check.',
+    },
+  },
   submission_overdue: {
     title: { tr: 'Tutanak henüz iletilemedi', en: 'Your report has not been delivered yet' },
     body: {

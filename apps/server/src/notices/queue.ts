@@ -7,7 +7,11 @@ import { sessions } from '../db/schema/sessions.ts';
 import { userIdOfParty } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 
-const TOPIC_OF: Record<PushEvent, PushTopic> = {
+const TOPIC_OF: Record<ReportEvent, PushTopic | null> = {
+  // Nobody may miss a report that was signed in their name, so this has no switch.
+  signed_on_other_phone: null,
+  other_driver_gone: 'confirmation',
+  submitted: 'insurer',
   confirmation_needed: 'confirmation',
   submission_overdue: 'insurer',
   verdict: 'insurer',
@@ -20,13 +24,16 @@ export function queueNotice(
   reportId: string,
   roles: readonly Role[],
 ): void {
+  const topic = TOPIC_OF[event];
   const drivers = roles
     .flatMap((role) => userIdOfParty(services, reportId, role) ?? [])
     .map((userId) => loadUser(services, userId))
-    .filter(({ deletionRequestedAt }) => deletionRequestedAt === null);
+    .filter(({ deletionRequestedAt }) => deletionRequestedAt === null)
+    .filter(({ pushTopics }) => topic === null || pushTopics.includes(topic));
   for (const user of drivers) {
     if (event !== 'submitted') queuePushes(services, user, event, reportId);
-    if (event !== 'confirmation_needed') queueMail(services, user, event, reportId);
+    if (event !== 'confirmation_needed' && event !== 'other_driver_gone')
+      queueMail(services, user, event, reportId);
   }
 }
 
@@ -44,7 +51,6 @@ export function queueMail(
 }
 
 function queuePushes({ db }: Services, user: User, event: PushEvent, reportId: string): void {
-  if (!user.pushTopics.includes(TOPIC_OF[event])) return;
   const phones = db
     .select({ sessionId: sessions.id })
     .from(sessions)

@@ -4,6 +4,10 @@ import type { Letter } from './letter.ts';
 
 const WORDING = {
   subject: {
+    signed_on_other_phone: {
+      tr: 'Adınıza bir kaza tutanağı imzalandı',
+      en: 'An accident report was signed in your name',
+    },
     submitted: { tr: 'Kaza tutanağınız iletildi', en: 'Your accident report has been submitted' },
     submission_overdue: {
       tr: 'Kaza tutanağınız henüz iletilemedi',
@@ -25,6 +29,10 @@ const WORDING = {
   verdict: {
     tr: 'Sigorta şirketi tutanağınızı değerlendirdi.',
     en: 'The insurer has considered your report.',
+  },
+  signed_on_other_phone: {
+    tr: 'Tutanak, diğer sürücünün telefonunda imzalandı. İmzalayan siz değilseniz uygulamada açıp “Bu ben değilim”e dokunun.',
+    en: 'It was signed on the other driver’s phone. If that was not you, open it in the app and tap “This was not me”.',
   },
   accepted: { tr: 'Sonuç: kabul edildi.', en: 'Result: accepted.' },
   rejected: {

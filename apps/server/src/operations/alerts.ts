@@ -2,6 +2,7 @@ import { HOUR, instantAfter, SUBMISSION_OVERDUE_AFTER } from '@tutanak/domain';
 import { cutOff, isErasureHeld } from '../account/retention.ts';
 import { lastBackupTime } from '../backup/backup-folders.ts';
 import { InsurerError } from '../insurer/insurer-error.ts';
+import { raiseAlert } from '../monitoring/report-failure.ts';
 import { freeDiskBytes } from '../report-store/files.ts';
 import type { Services } from '../services.ts';
 import { undeliveredSubmissions } from '../submissions/queue.ts';
@@ -47,16 +48,12 @@ const ALERTS: Record<string, (services: Services, now: Date) => string | null> =
 
 /** Raises each alert whose cause is there, and again every hour until the cause has gone. */
 export function raiseAlerts(services: Services, now: Date): void {
-  const { health, log, monitor } = services;
+  const { health } = services;
   for (const [alert, check] of Object.entries(ALERTS)) {
     if ((health.alertsRaisedAt.get(alert) ?? '') > instantAfter(now, -REPEAT_AFTER)) continue;
     const cause = check(services, now);
     if (cause === null) continue;
     health.alertsRaisedAt.set(alert, now.toISOString());
-    log.error({ alert, cause }, 'alert');
-    monitor?.report(Object.assign(new Error(cause), { name: alert }), {
-      source: 'server',
-      userId: null,
-    });
+    raiseAlert(services, alert, cause);
   }
 }

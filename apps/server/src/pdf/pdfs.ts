@@ -1,5 +1,6 @@
 import {
   MINUTE,
+  sentSigning,
   type DamageQuery,
   type Language,
   type Report,
@@ -10,6 +11,7 @@ import { Refusal } from '../http/refusal.ts';
 import { reportFolder } from '../report-store/files.ts';
 import { loadSignedVersion } from '../report-store/signed-version.ts';
 import type { Services } from '../services.ts';
+import type { Source } from './report/attachments.ts';
 import { readStoredPdf, storePdf } from './stored-pdf.ts';
 import type * as worker from './worker.ts';
 
@@ -34,16 +36,14 @@ export async function reportPdf(
   urgency: Urgency = 'awaited',
 ): Promise<Buffer> {
   const { id, outcome } = report;
-  const job = {
-    report,
-    folder: reportFolder(services, id),
-    publicUrl: services.settings.publicUrl,
-  };
+  const job = jobFor(services, report);
   if (!('submittedAt' in outcome)) return inThread('drawReport', job, urgency);
 
   const stored = await readStoredPdf(services, report);
   if (stored) return stored;
-  const pdf = await inThread('drawReport', job, urgency);
+  const pdf = await (sentSigning(report)
+    ? signedPdf(services, report, urgency)
+    : inThread('drawReport', job, urgency));
   await storePdf(services, report, pdf).catch((error: unknown) => {
     // A full disk must not keep a report from its insurer.
     services.log.warn({ err: error, reportId: id }, 'PDF not stored');
@@ -55,14 +55,26 @@ export function oneSidedPdf(services: Services, report: ReportView): Promise<Buf
   return inThread('drawOneSided', { report, folder: reportFolder(services, report.id) });
 }
 
-export function signedPdf(services: Services, report: Report): Promise<Buffer> {
+export function signedPdf(
+  services: Services,
+  report: Report,
+  urgency: Urgency = 'awaited',
+): Promise<Buffer> {
   const version = loadSignedVersion(services, report);
   if (!version) throw new Refusal('not_found');
-  return inThread('drawSigned', { report, folder: reportFolder(services, report.id), version });
+  return inThread('drawSigned', { ...jobFor(services, report), version }, urgency);
 }
 
 export function damagePdf(query: DamageQuery, language: Language): Promise<Buffer> {
   return inThread('drawDamageQuery', { query, language });
+}
+
+function jobFor(services: Services, report: Report): Source & { publicUrl: string } {
+  return {
+    report,
+    folder: reportFolder(services, report.id),
+    publicUrl: services.settings.publicUrl,
+  };
 }
 
 async function inThread<Name extends keyof typeof worker>(

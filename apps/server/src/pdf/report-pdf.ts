@@ -1,16 +1,10 @@
-import {
-  bothConfirmed,
-  fingerprintOf,
-  insurerRefOf,
-  type Bilingual,
-  type ReportState,
-} from '@tutanak/domain';
+import { agreedFingerprint, type Bilingual, type ReportState } from '@tutanak/domain';
 import { place } from './document.ts';
 import { GAP } from './form.ts';
 import { confirmations } from './report/assent.ts';
 import type { Source } from './report/attachments.ts';
 import { renderEdition } from './report/edition.ts';
-import { insurerAnswer, placeVerdictReason } from './report/insurer.ts';
+import { insurerAnswer, placeVerdictReason, referenceOf } from './report/insurer.ts';
 import { lateVideoNote } from './report/notes.ts';
 import { REPORT_TITLE } from './report/words.ts';
 
@@ -35,15 +29,13 @@ export function drawReport({
   ...source
 }: Source & { publicUrl: string }): Promise<Buffer> {
   const { report } = source;
-  const fingerprint = bothConfirmed(report) ? fingerprintOf(report) : null;
-  const insurerRef = insurerRefOf(report);
-  const label = { tr: 'Sigorta referans no', en: 'Insurer’s reference' };
+  const fingerprint = agreedFingerprint(report);
   const answer = insurerAnswer(report);
 
   return renderEdition(source, {
     title: REPORT_TITLE,
     stamp: STAMPS[report.state],
-    reference: insurerRef ? { label, value: insurerRef } : undefined,
+    reference: referenceOf(report),
     content: report,
     fingerprint,
     verifyUrl: fingerprint ? `${publicUrl}/verify/${fingerprint}` : undefined,

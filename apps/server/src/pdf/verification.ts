@@ -1,4 +1,4 @@
-import { bothConfirmed, fingerprintOf, formatFingerprint, formatInstant } from '@tutanak/domain';
+import { agreedFingerprint, formatFingerprint, formatInstant, sentSigning } from '@tutanak/domain';
 import { eq } from 'drizzle-orm';
 import { agreements } from '../db/schema/reports.ts';
 import type { Page } from '../http/page.ts';
@@ -40,9 +40,21 @@ export function agreementPage(services: Services, fingerprint: string): Page | n
   if (!agreement) return null;
   const report = loadReport(services, agreement.reportId);
   if (report.state === 'withdrawn') return WITHDRAWN_PAGE;
-  if (!bothConfirmed(report) || fingerprintOf(report) !== fingerprint) return CHANGED_PAGE;
+  if (agreedFingerprint(report) !== fingerprint) return CHANGED_PAGE;
 
   const time = formatInstant(agreement.agreedAt);
+  if (sentSigning(report)) {
+    return {
+      title: { tr: `Tek telefonda imzalandı: ${time}`, en: 'Signed on one phone' },
+      code: formatFingerprint(fingerprint),
+      paragraphs: [
+        {
+          tr: 'Sürücü B’nin kimliği doğrulanmamıştır.',
+          en: 'Driver B’s identity was not verified.',
+        },
+      ],
+    };
+  }
   return {
     title: { tr: `İki sürücü de onayladı: ${time}`, en: 'Confirmed by both drivers' },
     code: formatFingerprint(fingerprint),

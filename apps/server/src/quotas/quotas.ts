@@ -1,5 +1,5 @@
 import { DAY, instantAfter, type ErrorCode } from '@tutanak/domain';
-import { and, count, eq, gt, lt } from 'drizzle-orm';
+import { and, count, desc, eq, gt, lt } from 'drizzle-orm';
 import { deleteIfAny } from '../db/database.ts';
 import { quotaUses } from '../db/schema/quotas.ts';
 import { Refusal } from '../http/refusal.ts';
@@ -32,6 +32,12 @@ export function requireQuota({ db, now }: Services, userId: string, quota: Quota
 
 export function spendQuota({ db, now }: Services, userId: string, quota: Quota): void {
   db.insert(quotaUses).values({ userId, quota: quota.name, usedAt: now().toISOString() }).run();
+}
+
+/** For a use that failed through no fault of the user's. */
+export function refundQuota({ db }: Services, userId: string, quota: Quota): void {
+  const isUsers = and(eq(quotaUses.userId, userId), eq(quotaUses.quota, quota.name));
+  db.delete(quotaUses).where(isUsers).orderBy(desc(quotaUses.usedAt)).limit(1).run();
 }
 
 export function eraseOldQuotaUses({ db }: Services, now: Date): void {

@@ -1,7 +1,6 @@
 import {
-  bothConfirmed,
+  agreedFingerprint,
   deriveState,
-  fingerprintOf,
   laterOf,
   NEWEST_FORMAT,
   timelineUpTo,
@@ -66,7 +65,8 @@ function advance(services: Services, report: Report): Report {
   const advanced = { ...report, state, timeline, updatedAt, version: report.version + 1 };
   updates(services.db).progress.run({ ...advanced, reportId: report.id });
   if (state !== report.state) addToHistory(services, report.id, `state: ${state}`);
-  if (bothConfirmed(report)) keepAgreement(services, report);
+  const fingerprint = agreedFingerprint(report);
+  if (fingerprint) keepAgreement(services, report, fingerprint);
   return advanced;
 }
 
@@ -87,11 +87,11 @@ export function updateParty(
   db.update(parties).set(change).where(isParty(reportId, role)).run();
 }
 
-function keepAgreement({ db }: Services, report: Report): void {
+function keepAgreement({ db }: Services, report: Report, fingerprint: string): void {
   const confirmationTimes = report.parties.map(({ confirmedAt }) => confirmedAt ?? '');
   const agreedAt = confirmationTimes.reduce(laterOf);
   db.insert(agreements)
-    .values({ fingerprint: fingerprintOf(report), reportId: report.id, agreedAt })
+    .values({ fingerprint, reportId: report.id, agreedAt })
     .onConflictDoNothing()
     .run();
 }

@@ -9,6 +9,20 @@ export function loadSignedVersion({ db }: Services, { id, signing }: Report): Si
   const row = db.select().from(signedVersions).where(eq(signedVersions.reportId, id)).get();
   if (!row) throw new Error(`Report ${id} has lost its signatures.`);
 
-  const { content, fingerprint, signedAt } = signing;
-  return { content, fingerprint, signedAt, signatures: row.signatures };
+  const { notes, ...version } = signing;
+  return { ...version, signatures: row.signatures };
+}
+
+export function encryptedGuestNumber({ db }: Services, reportId: string): string | null {
+  return (
+    db.select().from(signedVersions).where(eq(signedVersions.reportId, reportId)).get()
+      ?.guestNumberEncrypted ?? null
+  );
+}
+
+export function forgetGuestNumber({ db }: Services, reportId: string): void {
+  db.update(signedVersions)
+    .set({ guestNumberEncrypted: null })
+    .where(eq(signedVersions.reportId, reportId))
+    .run();
 }

@@ -1,4 +1,4 @@
-import { hasConfirmed, isOpen, otherRole, type ReportView } from '@tutanak/domain';
+import { awaitsSending, hasConfirmed, isOpen, otherRole, type ReportView } from '@tutanak/domain';
 import { transact } from '../db/database.ts';
 import { Refusal, requirePermission } from '../http/refusal.ts';
 import { queueNotice } from '../notices/queue.ts';
@@ -7,6 +7,7 @@ import { addToHistory } from '../report-store/history.ts';
 import { viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { queueSubmission } from '../submissions/queue.ts';
+import { sendAsSigned } from './send-as-signed.ts';
 
 export function confirmReport(
   services: Services,
@@ -18,6 +19,7 @@ export function confirmReport(
     const report = viewRevision(services, userId, reportId, revision);
     const { myRole } = report;
     if (hasConfirmed(report, myRole)) return report;
+    requirePermission(report, 'editOwnPart');
     requirePermission(report, 'confirm');
 
     updateParty(services, reportId, myRole, { confirmedAt: services.now().toISOString() });
@@ -40,6 +42,10 @@ export function submitReport(
     const report = viewRevision(services, userId, reportId, revision);
     if (!isOpen(report)) return report;
     requirePermission(report, 'submit');
+
+    if (report.signing && awaitsSending(report)) {
+      return { ...sendAsSigned(services, report, report.signing), myRole: report.myRole };
+    }
 
     const submittedAt = services.now().toISOString();
     queueSubmission(services, reportId, submittedAt);

@@ -28,7 +28,7 @@ test('a removed driver can reach the other’s photo through neither report', as
   await driverA.separate(report);
 
   const [own] = await driverB.list();
-  await expect(downloadMedia(driverB, report, photoOfA)).rejects.toMatchObject({ status: 404 });
+  await expect(downloadMedia(driverB, report, photoOfA)).rejects.toMatchObject({ status: 410 });
   await expect(downloadMedia(driverB, own, photoOfA)).rejects.toMatchObject({ status: 404 });
 });
 

@@ -17,9 +17,9 @@ export function copyOwnWork(
   services: Services,
   source: Report,
   role: Role,
-  kind: Origin['kind'],
+  origin: Origin,
 ): Report {
-  const id = copyScene(services, source, kind);
+  const id = copyScene(services, source, origin);
   copyParty(services, source, role, { reportId: id, role: 'A' });
 
   // What was withdrawn must not come back as something to finish.
@@ -30,16 +30,16 @@ export function copyOwnWork(
 
 /** A new report with both drivers' work, which neither has confirmed. */
 export function copyForCorrection(services: Services, source: Report): Report {
-  const id = copyScene(services, source, 'correction');
+  const id = copyScene(services, source, { kind: 'correction', reportId: source.id });
   for (const { role } of source.parties) copyParty(services, source, role, { reportId: id, role });
   return recordProgress(services, id);
 }
 
 /** Gives the new report's id. */
-function copyScene(services: Services, source: Report, kind: Origin['kind']): string {
+function copyScene(services: Services, source: Report, origin: Origin): string {
   const id = randomUUID();
   const draft = { joinCode: unusedJoinCode(services), scene: source.scene };
-  insertDraft(services, id, draft, { kind, reportId: source.id });
+  insertDraft(services, id, draft, origin);
   return id;
 }
 
@@ -52,8 +52,10 @@ function copyParty(
   const { db } = services;
   const party = db.select().from(parties).where(isParty(source.id, role)).get();
   if (!party) throw new Error(`The report has no driver ${role} to copy.`);
+  // A guest is in the copy only once they sign it, or join it.
+  const userId = party.verified ? party.userId : null;
   db.insert(parties)
-    .values({ ...party, ...target, confirmedAt: null })
+    .values({ ...party, ...target, userId, confirmedAt: null })
     .run();
 
   // A file that never arrived, or that the disk has lost, is still on its owner's phone.

@@ -47,9 +47,9 @@ describe('correcting', () => {
   });
 
   test('counts towards the day’s fifty new reports', async ({ world }) => {
-    const { driverB, report } = await rejectedReport(world);
-    for (let count = 0; count < 50; count++) await driverB.withdraw(await driverB.correct(report));
+    const { driverA, report } = await rejectedReport(world);
+    for (let count = 1; count < 50; count++) await driverA.withdraw(await driverA.correct(report));
 
-    await expect(driverB.correct(report)).rejects.toMatchObject({ code: 'report_quota_exceeded' });
+    await expect(driverA.correct(report)).rejects.toMatchObject({ code: 'report_quota_exceeded' });
   });
 });

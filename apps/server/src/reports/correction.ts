@@ -1,4 +1,4 @@
-import { otherRole, type Report, type ReportView } from '@tutanak/domain';
+import { otherRole, partyOf, type Report, type ReportView } from '@tutanak/domain';
 import { and, eq, isNotNull, ne } from 'drizzle-orm';
 import { transact } from '../db/database.ts';
 import { parties, reports } from '../db/schema/reports.ts';
@@ -41,8 +41,13 @@ function startCorrection(services: Services, userId: string, rejected: ReportVie
   requireQuota(services, userId, NEW_REPORTS);
   spendQuota(services, userId, NEW_REPORTS);
 
-  const otherIsErased = !userIdOfParty(services, rejected.id, otherRole(rejected.myRole));
+  const other = otherRole(rejected.myRole);
+  const otherIsErased =
+    partyOf(rejected, other)?.verified && !userIdOfParty(services, rejected.id, other);
   return otherIsErased
-    ? copyOwnWork(services, rejected, rejected.myRole, 'correction')
+    ? copyOwnWork(services, rejected, rejected.myRole, {
+        kind: 'correction',
+        reportId: rejected.id,
+      })
     : copyForCorrection(services, rejected);
 }

@@ -42,7 +42,7 @@ export function createDraft(
     if (reportExists(services, reportId)) return viewReport(services, userId, reportId);
     const goneBecause = whyGone(services, reportId, userId);
     if (goneBecause && !again) throw new ReportGone(goneBecause);
-    if (isInFuture(scene.occurredAt, now())) throw new Refusal('time_in_future');
+    if (!again && isInFuture(scene.occurredAt, now())) throw new Refusal('time_in_future');
     requireQuota(services, userId, NEW_REPORTS);
     if (!freeJoinCode(services, joinCode)) throw new Refusal('join_code_taken');
 

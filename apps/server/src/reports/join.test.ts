@@ -106,3 +106,20 @@ test('the link that B joined by still leads B to the report once it has expired'
 
   expect(await driverB.scan(report)).toEqual(report);
 });
+
+test('when each scans the other, both end up in one report', async ({ world }) => {
+  const { driverA, driverB, report } = await joinedReport(world);
+
+  expect(await driverA.scan(await driverB.startReport())).toMatchObject({
+    id: report.id,
+    myRole: 'A',
+  });
+});
+
+test('the link of a deleted draft is no longer valid', async ({ world }) => {
+  const { driverA, driverB, report } = await draftReport(world);
+
+  await driverA.delete(report);
+
+  await expect(driverB.scan(report)).rejects.toMatchObject({ code: 'join_code_invalid' });
+});

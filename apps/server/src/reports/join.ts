@@ -1,15 +1,36 @@
-import { DAY, HOUR, isLive, type JoinRequest, type ReportView } from '@tutanak/domain';
-import { eq } from 'drizzle-orm';
+import {
+  BLANK_SECTION,
+  DAY,
+  HOUR,
+  isLive,
+  isOpen,
+  isSame,
+  isSameAccident,
+  isSameName,
+  partyOf,
+  type JoinRequest,
+  type Report,
+  type ReportView,
+} from '@tutanak/domain';
+import { and, eq, inArray } from 'drizzle-orm';
+import { loadUser } from '../auth/users.ts';
 import { transact } from '../db/database.ts';
-import { reports } from '../db/schema/reports.ts';
+import { parties, reports } from '../db/schema/reports.ts';
 import { Refusal } from '../http/refusal.ts';
 import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
-import { recordEdit } from '../report-store/changes.ts';
+import { recordEdit, updateParty, updateReport } from '../report-store/changes.ts';
 import { onceExisted } from '../report-store/gone.ts';
 import { addToHistory } from '../report-store/history.ts';
-import { loadReport, reportExists, roleOf, viewReport } from '../report-store/load.ts';
+import {
+  loadReport,
+  reportExists,
+  roleOf,
+  userIdOfParty,
+  viewReport,
+} from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { addParty } from './drafts.ts';
+import { eraseSecondDriver } from './separation.ts';
 
 const WRONG_CODES: Quota = {
   name: 'wrong_join_code',
@@ -43,6 +64,10 @@ export function joinReport(services: Services, userId: string, request: JoinRequ
   if (role === 'A') throw new Refusal('own_report');
   if (role) return viewReport(services, userId, reportId);
 
+  // Each has scanned the other. The first join has already brought them together, in the caller's report.
+  const together = reportId && findReportTogether(services, userId, reportId);
+  if (together) return viewReport(services, userId, together);
+
   // Unknown, expired and full get one answer, so that a guess learns nothing.
   if (!reportId || !admits(services, reportId, request.code)) {
     spendQuota(services, userId, wrongGuesses);
@@ -50,10 +75,65 @@ export function joinReport(services: Services, userId: string, request: JoinRequ
   }
 
   return transact(services.db, () => {
-    addParty(services, userId, reportId, 'B');
+    takeSecondPlace(services, userId, loadReport(services, reportId));
     addToHistory(services, reportId, 'driver B joined');
     return { ...recordEdit(services, reportId), myRole: 'B' };
   });
+}
+
+/** Undoes a join that its driver has called off, as long as they have written nothing. */
+export function cancelJoin(services: Services, userId: string, request: JoinRequest): void {
+  const reportId = request.reportId ?? holderOfCode(services, request.code);
+  if (!reportId || roleOf(services, userId, reportId) !== 'B') return;
+  const report = loadReport(services, reportId);
+  const hasWritten =
+    !isSame(partyOf(report, 'B')?.section, BLANK_SECTION) ||
+    report.media.some(({ role }) => role === 'B');
+  if (!isOpen(report) || hasWritten) return;
+  transact(services.db, () => {
+    eraseSecondDriver(services, report);
+    recordEdit(services, reportId);
+  });
+}
+
+/** A correction may hold what a guest entered. That stays only if the guest is who joins. */
+function takeSecondPlace(services: Services, userId: string, report: Report): void {
+  const { fullName, maskedId } = loadUser(services, userId);
+  const guest = partyOf(report, 'B');
+  if (guest?.maskedId === maskedId && isSameName(guest.fullName, fullName)) {
+    return updateParty(services, report.id, 'B', { userId, fullName, verified: true });
+  }
+  if (guest) eraseSecondDriver(services, report);
+  addParty(services, userId, report.id, 'B');
+  // What A kept of an earlier driver is not this one's to see.
+  updateReport(services, report.id, {
+    formerDriver: null,
+    scene: { ...report.scene, aloneBecause: null },
+  });
+}
+
+/** The caller's own open report of the same accident, which the scanned report's driver A has joined. */
+function findReportTogether(
+  services: Services,
+  userId: string,
+  scannedId: string,
+): string | undefined {
+  const otherUserId = userIdOfParty(services, scannedId, 'A');
+  const { occurredAt } = loadReport(services, scannedId).scene;
+  return services.db
+    .select({ id: reports.id, scene: reports.scene })
+    .from(parties)
+    .innerJoin(reports, eq(reports.id, parties.reportId))
+    .where(
+      and(
+        eq(parties.userId, userId),
+        eq(parties.role, 'A'),
+        inArray(reports.state, ['awaiting_party_b', 'awaiting_confirm']),
+      ),
+    )
+    .all()
+    .filter(({ scene }) => isSameAccident(scene.occurredAt, occurredAt))
+    .find(({ id }) => otherUserId !== null && userIdOfParty(services, id, 'B') === otherUserId)?.id;
 }
 
 function holderOfCode({ db }: Services, code: string): string | undefined {
@@ -61,6 +141,7 @@ function holderOfCode({ db }: Services, code: string): string | undefined {
 }
 
 function admits(services: Services, reportId: string, code: string): boolean {
-  const { invite, parties } = loadReport(services, reportId);
-  return invite?.code === code && isLive(invite, services.now()) && parties.length === 1;
+  const report = loadReport(services, reportId);
+  const { invite } = report;
+  return invite?.code === code && isLive(invite, services.now()) && !partyOf(report, 'B')?.verified;
 }

@@ -25,7 +25,7 @@ const MOVES = {
   withdraw: (driver, report) => driver.withdraw(report),
   delete: (driver, report) => driver.delete(report),
   sign: (driver, report) => driver.sign(report, sampleSignedVersion(report)),
-  claim: (driver, report) => driver.claim(report),
+  dispute: (driver, report) => driver.dispute(report),
 };
 
 const turns = fc.array(
@@ -58,7 +58,10 @@ test('from any state, each driver alone can bring all their reports to an end', 
     const unfinished = async () =>
       (await driver.list()).filter(({ state }) => !['submitting', 'withdrawn'].includes(state));
 
-    for (const report of await unfinished()) await driver.withdraw(report);
+    for (const summary of await unfinished()) {
+      const report = await driver.read(summary);
+      await driver.withdraw(report.myRole === 'A' ? report : await driver.separate(report));
+    }
 
     expect(await unfinished()).toEqual([]);
   });

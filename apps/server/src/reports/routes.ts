@@ -1,13 +1,15 @@
 import type { JoinRequest, NewDraft, PartySection, Scene, SectionWrite } from '@tutanak/domain';
 import type { FastifyInstance } from 'fastify';
+import { loadUser } from '../auth/users.ts';
 import { reportParams, type ReportParams } from '../http/validation.ts';
 import { loadReport, requireParty } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { confirmReport, submitReport } from './agree.ts';
 import { correctReport } from './correction.ts';
 import { createDraft, deleteDraft } from './drafts.ts';
+import { showReportsToGuest } from './guest.ts';
 import { renewInvite } from './invites.ts';
-import { joinReport } from './join.ts';
+import { cancelJoin, joinReport } from './join.ts';
 import { listReports } from './list.ts';
 import {
   joinRequest,
@@ -22,7 +24,11 @@ import { separateDrivers } from './separation.ts';
 import { withdrawReport } from './withdrawal.ts';
 
 export async function reportRoutes(app: FastifyInstance, services: Services): Promise<void> {
-  app.get('/v1/reports', ({ caller }) => listReports(services, caller.userId));
+  app.get('/v1/reports', ({ caller: { userId } }) => {
+    // Someone who signed as a guest may have had no account at the time.
+    showReportsToGuest(services, loadUser(services, userId).nationalIdHash);
+    return listReports(services, userId);
+  });
 
   app.get<{ Params: ReportParams }>(
     '/v1/reports/:reportId',
@@ -67,6 +73,15 @@ export async function reportRoutes(app: FastifyInstance, services: Services): Pr
     '/v1/joins',
     { schema: { body: joinRequest } },
     ({ caller, body }) => joinReport(services, caller.userId, body),
+  );
+
+  app.post<{ Body: JoinRequest }>(
+    '/v1/joins/cancellation',
+    { schema: { body: joinRequest } },
+    ({ caller, body }, reply) => {
+      cancelJoin(services, caller.userId, body);
+      return reply.status(204).send();
+    },
   );
 
   app.post<{ Params: ReportParams; Body: { revision: number } }>(

@@ -1,7 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import {
+  dayInIstanbul,
+  implausibility,
   isInFuture,
   isOpen,
+  PARTY_FIELDS,
   partyOf,
   type PartySection,
   type ReportView,
@@ -73,6 +76,8 @@ export function saveParty(
   return transact(services.db, () => {
     const report = viewReport(services, userId, reportId);
     if (!admitEdit(services, report, report.myRole, write)) return report;
+    requirePermission(report, 'editOwnPart');
+    refuseImplausibleChanges(services, report, write.value);
 
     storeSection(services.db).run({ reportId, role: report.myRole, section: write.value });
     return { ...recordEdit(services, reportId), myRole: report.myRole };
@@ -94,4 +99,16 @@ function admitEdit(
   if (!isNewest || isDeepStrictEqual(value, stored)) return false;
   if (!isOpen(report)) throw new Refusal('report_closed');
   return true;
+}
+
+function refuseImplausibleChanges(
+  { now }: Services,
+  report: ReportView,
+  section: PartySection,
+): void {
+  const stored = partyOf(report, report.myRole)?.section;
+  const changed = PARTY_FIELDS.filter((field) => section[field] !== stored?.[field]);
+  if (changed.some((field) => implausibility(field, section[field], dayInIstanbul(now())))) {
+    throw new Refusal('invalid_request');
+  }
 }

@@ -58,3 +58,13 @@ test('B who leaves is answered with their own report', async ({ world }) => {
   expect(own.id).not.toBe(report.id);
   expect(own).toMatchObject({ myRole: 'A', parties: [{ section: SECTION_B }] });
 });
+
+test('when B leaves, A keeps B’s name and plate, and can go on', async ({ world }) => {
+  const { driverA, driverB, report } = await completedReport(world);
+
+  await driverB.separate(report);
+
+  expect(await driverA.saveParty(report, { statement: 'Çekip gitti.' })).toMatchObject({
+    formerDriver: { fullName: 'Burak Örnek', plate: '06ORN202' },
+  });
+});

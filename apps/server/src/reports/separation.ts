@@ -1,12 +1,21 @@
-import { partyOf, type Report, type ReportView } from '@tutanak/domain';
+import {
+  partyOf,
+  pick,
+  type DepartureReason,
+  type FormerDriver,
+  type Party,
+  type Report,
+  type ReportView,
+} from '@tutanak/domain';
 import { transact } from '../db/database.ts';
 import { parties } from '../db/schema/reports.ts';
 import { requirePermission } from '../http/refusal.ts';
-import { recordEdit } from '../report-store/changes.ts';
+import { queueNotice } from '../notices/queue.ts';
+import { recordEdit, updateReport } from '../report-store/changes.ts';
 import { eraseMediaItem } from '../report-store/erasure.ts';
 import { markGone } from '../report-store/gone.ts';
 import { addToHistory } from '../report-store/history.ts';
-import { isParty, viewReport } from '../report-store/load.ts';
+import { isParty, loadReport, viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { copyOwnWork } from './copies.ts';
 import { replaceJoinCode } from './invites.ts';
@@ -18,7 +27,12 @@ export function separateDrivers(services: Services, userId: string, reportId: st
   requirePermission(report, 'separate');
 
   const leftWith = transact(services.db, () => {
-    const reportOfB = moveOutSecondDriver(services, report);
+    const reportOfB = moveOutSecondDriver(
+      services,
+      report,
+      report.myRole === 'A' ? 'removed' : 'left',
+    );
+    if (report.myRole === 'B') queueNotice(services, 'other_driver_gone', reportId, ['A']);
     replaceJoinCode(services, reportId);
     return { A: recordEdit(services, reportId), B: reportOfB };
   });
@@ -26,10 +40,29 @@ export function separateDrivers(services: Services, userId: string, reportId: st
 }
 
 /** Gives B's new report. Call it inside a transaction. */
-export function moveOutSecondDriver(services: Services, report: Report): Report {
-  const reportOfB = copyOwnWork(services, report, 'B', 'departure');
+export function moveOutSecondDriver(
+  services: Services,
+  report: Report,
+  because: DepartureReason,
+): Report {
+  const { id } = copyOwnWork(services, report, 'B', {
+    kind: 'departure',
+    reportId: report.id,
+    because,
+  });
+  // Someone who was removed is the wrong person, so then neither keeps anything of the other.
+  if (because === 'left' || because === 'withdrawn') {
+    updateReport(services, id, { formerDriver: whatIsKeptOf(partyOf(report, 'A')) });
+    updateReport(services, report.id, { formerDriver: whatIsKeptOf(partyOf(report, 'B')) });
+  }
   eraseSecondDriver(services, report);
-  return reportOfB;
+  return loadReport(services, id);
+}
+
+function whatIsKeptOf(party: Party | undefined): FormerDriver | null {
+  return party
+    ? { fullName: party.fullName, ...pick(party.section, ['plate', 'insurerName', 'policyNo']) }
+    : null;
 }
 
 export function eraseSecondDriver(services: Services, { id: reportId, media }: Report): void {

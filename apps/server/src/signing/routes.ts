@@ -1,8 +1,8 @@
 import type { SignedVersionWrite } from '@tutanak/domain';
 import type { FastifyInstance } from 'fastify';
 import { reportParams, type ReportParams } from '../http/validation.ts';
+import { disputeSigning } from '../reports/guest.ts';
 import type { Services } from '../services.ts';
-import { claimReport } from './claim.ts';
 import { signedVersionWrite } from './schemas.ts';
 import { saveSignedVersion } from './sign.ts';
 
@@ -19,9 +19,9 @@ export async function signingRoutes(app: FastifyInstance, services: Services): P
     ({ caller, params, body }) => saveSignedVersion(services, caller.userId, params.reportId, body),
   );
 
-  app.post<{ Body: ReportParams }>(
-    '/v1/claims',
-    { schema: { body: reportParams } },
-    ({ caller, body }) => claimReport(services, caller.userId, body.reportId),
+  app.post<{ Params: ReportParams }>(
+    '/v1/reports/:reportId/dispute',
+    { schema: { params: reportParams } },
+    ({ caller, params }) => disputeSigning(services, caller.userId, params.reportId),
   );
 }

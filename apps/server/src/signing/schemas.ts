@@ -1,16 +1,19 @@
 import {
   CONTENT_FORMATS,
+  DOCUMENT_KINDS,
+  GUEST_ID_KINDS,
   MAX_SIGNATURE_POINTS,
   MEDIA_LIMITS,
   parseFullName,
-  parseNationalId,
+  parsePassportNo,
+  ROLES,
   SIGNATURE_BOX,
   type Role,
-  type Signature,
+  type Strokes,
 } from '@tutanak/domain';
 import Joi from 'joi';
 import { instant, oneOf, parsedBy, sha256, uuid } from '../http/validation.ts';
-import { mediaFacts } from '../media/schemas.ts';
+import { fileMeasures, mediaFacts } from '../media/schemas.ts';
 import { partySection, scene } from '../reports/schemas.ts';
 
 const point = Joi.array().ordered(
@@ -18,24 +21,29 @@ const point = Joi.array().ordered(
   Joi.number().integer().min(0).max(SIGNATURE_BOX.height).required(),
 );
 const stroke = Joi.array().min(1).items(point);
-const signature = Joi.array()
+const strokes = Joi.array()
   .min(1)
   .items(stroke)
-  .custom((strokes: Signature, helpers) =>
-    strokes.flat().length > MAX_SIGNATURE_POINTS ? helpers.error('array.max') : strokes,
+  .custom((drawn: Strokes, helpers) =>
+    drawn.flat().length > MAX_SIGNATURE_POINTS ? helpers.error('array.max') : drawn,
   );
 
-const mediaItem = mediaFacts.keys({ id: uuid, role: oneOf(['A']) });
+const signature = Joi.alternatives().conditional(Joi.array(), {
+  then: strokes,
+  otherwise: Joi.object({ typedName: parsedBy(parseFullName) }),
+});
+
+const MOST_FILES =
+  MEDIA_LIMITS.photo.count + MEDIA_LIMITS.video.count + ROLES.length * DOCUMENT_KINDS.length;
+
+const mediaItem = mediaFacts.keys({ id: uuid, role: oneOf(ROLES) });
 
 const content = Joi.object({
   id: uuid,
   format: Joi.valid(...CONTENT_FORMATS),
   scene,
   parties: Joi.array().ordered(party('A', Joi.string()), party('B', parsedBy(parseFullName))),
-  media: Joi.array()
-    .max(MEDIA_LIMITS.photo.count + MEDIA_LIMITS.video.count)
-    .items(mediaItem.optional())
-    .unique('id'),
+  media: Joi.array().max(MOST_FILES).items(mediaItem.optional()).unique('id'),
 });
 
 export const signedVersionWrite = Joi.object({
@@ -44,7 +52,12 @@ export const signedVersionWrite = Joi.object({
   fingerprint: sha256,
   signatures: Joi.object({ A: signature, B: signature }),
   signedAt: instant,
-  nationalId: parsedBy(parseNationalId).allow(null),
+  guestIdKind: oneOf(GUEST_ID_KINDS),
+  // An identity number has a passport number's form too.
+  guestNumber: parsedBy(parsePassportNo).allow(null),
+  files: Joi.array()
+    .max(MOST_FILES)
+    .items(Joi.object({ id: uuid, ...fileMeasures }).optional()),
 });
 
 function party(role: Role, fullName: Joi.StringSchema): Joi.ObjectSchema {

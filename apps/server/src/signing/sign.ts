@@ -1,75 +1,141 @@
 import {
+  brokenLimit,
   fingerprintOf,
+  freeSlots,
+  isInFuture,
+  isSame,
+  isSentBySigning,
+  laterOf,
   maskId,
   missingToSign,
+  noSlotRefusal,
   partyOf,
+  pick,
   signingOf,
+  type Report,
   type ReportContent,
   type ReportView,
+  type SignedVersion,
   type SignedVersionWrite,
+  type SigningNote,
 } from '@tutanak/domain';
-import Joi from 'joi';
-import { hashNationalId } from '../auth/national-id.ts';
+import { encryptNationalId, hashNationalId } from '../auth/national-id.ts';
+import { nationalIdOf } from '../auth/users.ts';
 import { transact } from '../db/database.ts';
-import { parties } from '../db/schema/reports.ts';
+import { media } from '../db/schema/media.ts';
 import { signedVersions } from '../db/schema/signed-versions.ts';
 import { Refusal } from '../http/refusal.ts';
 import { recordEdit, updateReport } from '../report-store/changes.ts';
-import { viewReport } from '../report-store/load.ts';
-import { partySection } from '../reports/schemas.ts';
-import { moveOutSecondDriver } from '../reports/separation.ts';
+import { addToHistory } from '../report-store/history.ts';
+import { loadReport, userIdOfParty, viewReport } from '../report-store/load.ts';
+import { seatGuest, showReportsToGuest } from '../reports/guest.ts';
+import { sendAsSigned } from '../reports/send-as-signed.ts';
 import type { Services } from '../services.ts';
 
+type SignedParty = ReportContent['parties'][number];
+
 /**
- * Takes in what two drivers signed on A's phone, perhaps long ago and with no signal. They have
- * parted by now, so it is kept even if someone has since joined the report or withdrawn it.
+ * Takes in what two drivers signed on A's phone, perhaps long ago and with no signal, and sends it.
+ * They have parted by now, so it goes even if someone has since joined the report or withdrawn it.
  */
-export function saveSignedVersion(
+export async function saveSignedVersion(
   services: Services,
   userId: string,
   reportId: string,
   write: SignedVersionWrite,
-): ReportView {
-  const { db, settings } = services;
-  const report = viewReport(services, userId, reportId);
-  if (report.myRole !== 'A') throw new Refusal('not_allowed');
-  if (report.signing?.fingerprint === write.fingerprint) return report;
-  if (report.signing) throw new Refusal('report_signed');
-  if ('submittedAt' in report.outcome) throw new Refusal('report_closed');
-  const guest = checkedGuest(report, write);
+): Promise<ReportView> {
+  const {
+    db,
+    settings: { identityKeys },
+  } = services;
+  const number = await guestNumberOf(services, userId, reportId, write);
+  const sends = isSentBySigning(write);
+  const guestNumberEncrypted =
+    number && sends ? await encryptNationalId(identityKeys, number) : null;
+  const guestIdHash =
+    number && write.guestIdKind !== 'passport' ? hashNationalId(identityKeys, number) : null;
 
-  const { nationalId, signatures } = write;
-  const claimantHash = nationalId && hashNationalId(settings.identityKeys, nationalId);
-  const signed = transact(db, () => {
-    if (partyOf(report, 'B')) moveOutSecondDriver(services, report);
-    db.insert(parties)
-      .values({ ...guest, reportId, verified: false })
+  return transact(db, () => {
+    const report = viewReport(services, userId, reportId);
+    if (report.myRole !== 'A') throw new Refusal('not_allowed');
+    if (report.signing?.fingerprint === write.fingerprint) return report;
+    if (report.signing) throw new Refusal('report_signed');
+    if ('submittedAt' in report.outcome) throw new Refusal('report_closed');
+
+    seatGuest(services, report, checkedGuest(report, write), write.content, guestIdHash);
+    expectFiles(services, loadReport(services, reportId), write);
+    db.insert(signedVersions)
+      .values({ reportId, guestIdHash, guestNumberEncrypted, signatures: write.signatures })
       .run();
-    db.insert(signedVersions).values({ reportId, claimantHash, signatures }).run();
-    const signing = signingOf(write, nationalId !== null);
-    updateReport(services, reportId, { signing, joinCode: null });
-    return recordEdit(services, reportId);
+    const signing = signingOf(write, notesOn(services, write, number));
+    updateReport(services, reportId, { signing, joinCode: null, formerDriver: null });
+    addToHistory(services, reportId, 'both drivers signed on one phone');
+
+    const signed = recordEdit(services, reportId);
+    if (sends) sendAsSigned(services, signed, signing);
+    if (guestIdHash) showReportsToGuest(services, guestIdHash);
+    return viewReport(services, userId, reportId);
   });
-  return { ...signed, myRole: 'A' };
 }
 
-/** Driver B, tidied, once the version has been found to be whole and about this report. */
-function checkedGuest(
-  report: ReportView,
-  { content, fingerprint, nationalId }: SignedVersionWrite,
-): ReportContent['parties'][number] {
-  const owner = partyOf(report, 'A');
-  const signer = partyOf(content, 'A');
+/** Null if the phone has lost it, or if it is not the number that the guest's was masked from. */
+async function guestNumberOf(
+  services: Services,
+  userId: string,
+  reportId: string,
+  write: SignedVersionWrite,
+): Promise<string | null> {
+  const joinedUserId = write.guestIdKind === 'account' && userIdOfParty(services, reportId, 'B');
+  const number = joinedUserId ? await nationalIdOf(services, joinedUserId) : write.guestNumber;
+  if (!number || maskId(number) !== partyOf(write.content, 'B')?.maskedId) return null;
+  return number === (await nationalIdOf(services, userId)) ? null : number;
+}
+
+function notesOn(
+  { now }: Services,
+  { content, signedAt }: SignedVersion,
+  guestNumber: string | null,
+): SigningNote[] {
+  const notes: SigningNote[] = [];
+  if (isInFuture(laterOf(signedAt, content.scene.occurredAt), now())) notes.push('clock_wrong');
+  if (guestNumber === null) notes.push('guest_number_missing');
+  return notes;
+}
+
+/** Driver B, once the version has been found to be whole and about this report. */
+function checkedGuest(report: ReportView, { content, fingerprint }: SignedVersion): SignedParty {
   const guest = partyOf(content, 'B');
-  if (
-    !guest ||
-    content.id !== report.id ||
-    fingerprint !== fingerprintOf(content) ||
-    signer?.maskedId !== owner?.maskedId ||
-    (nationalId !== null && guest.maskedId !== maskId(nationalId))
-  ) {
+  const isOwners = partyOf(content, 'A')?.maskedId === partyOf(report, 'A')?.maskedId;
+  if (!guest || !isOwners || content.id !== report.id || fingerprint !== fingerprintOf(content)) {
     throw new Refusal('signed_version_mismatch');
   }
   if (missingToSign(content).length > 0) throw new Refusal('report_incomplete');
-  return { ...guest, section: Joi.attempt(guest.section, partySection) };
+  return guest;
+}
+
+/** Gives each signed file that is still on the phone its slot. */
+function expectFiles(
+  services: Services,
+  report: Report,
+  { content, files }: SignedVersionWrite,
+): void {
+  const { id: reportId } = report;
+  for (const [index, item] of content.media.entries()) {
+    if (freeSlots(content.media.slice(0, index), item.kind, item.role) === 0)
+      throw new Refusal(noSlotRefusal(item.kind));
+    const held = report.media.find(({ id }) => id === item.id);
+    if (
+      held &&
+      !isSame(pick(held, ['role', 'kind', 'sha256']), pick(item, ['role', 'kind', 'sha256']))
+    )
+      throw new Refusal('signed_version_mismatch');
+
+    const file = files.find(({ id }) => id === item.id);
+    if (!held && file && !brokenLimit({ ...item, ...file })) {
+      services.db
+        .insert(media)
+        .values({ ...item, ...file, reportId, status: 'pending' })
+        .run();
+    }
+  }
 }

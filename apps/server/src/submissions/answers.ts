@@ -4,6 +4,7 @@ import type { SubmissionAnswer } from '../insurer/insurer-client.ts';
 import { queueNotice } from '../notices/queue.ts';
 import { recordOutcome } from '../report-store/changes.ts';
 import { loadReport } from '../report-store/load.ts';
+import { forgetGuestNumber } from '../report-store/signed-version.ts';
 import type { Services } from '../services.ts';
 import { updateSubmission } from './queue.ts';
 import { applyVerdicts } from './verdicts.ts';
@@ -25,6 +26,8 @@ export function recordAnswer(
       lastFailure: null,
       insurerRef,
     });
+
+    forgetGuestNumber(services, reportId);
 
     if (answer.kind === 'refused') {
       const decidedAt = services.now().toISOString();

@@ -1,4 +1,5 @@
-import type { Role } from '@tutanak/domain';
+import { instantAfter, partyOf, sentSigning, type Report, type Role } from '@tutanak/domain';
+import { decryptNationalId } from '../auth/national-id.ts';
 import { nationalIdOf } from '../auth/users.ts';
 import type { Submission } from '../insurer/insurer-client.ts';
 import { insurerReportOf } from '../insurer/insurer-report.ts';
@@ -6,7 +7,9 @@ import { reportPdf } from '../pdf/pdfs.ts';
 import { mediaPath } from '../report-store/files.ts';
 import { loadReport, userIdOfParty } from '../report-store/load.ts';
 import { checkStoredFile } from '../report-store/lost-files.ts';
+import { encryptedGuestNumber } from '../report-store/signed-version.ts';
 import type { Services } from '../services.ts';
+import { LONGEST_WAIT_FOR_FILES } from './queue.ts';
 
 /** It throws if a file is lost, until the driver's phone has sent that again. */
 export async function assembleSubmission(
@@ -17,29 +20,40 @@ export async function assembleSubmission(
     if (status === 'uploaded') await checkStoredFile(services, { reportId, mediaId: id }, sha256);
   }
   const report = loadReport(services, reportId);
-  const lost = report.media.find(({ status }) => status !== 'uploaded');
-  if (lost) throw new Error(`File ${lost.id} is lost or damaged.`);
+  const lost = report.media.find(
+    ({ status, uploadedAt }) => status !== 'uploaded' && uploadedAt !== null,
+  );
+  if (lost && !hasWaitedEnough(services, report))
+    throw new Error(`File ${lost.id} is lost or damaged.`);
 
-  const nationalIds = {
-    A: await nationalIdOfParty(services, reportId, 'A'),
-    B: await nationalIdOfParty(services, reportId, 'B'),
+  const numbers = {
+    A: await numberOf(services, report, 'A'),
+    B: await numberOf(services, report, 'B'),
   };
   return {
-    report: insurerReportOf(report, nationalIds),
+    report: insurerReportOf(report, numbers),
     pdf: await reportPdf(services, report, 'background'),
-    files: report.media.map(({ id, kind }) => ({
-      id,
-      kind,
-      path: mediaPath(services, reportId, id),
-    })),
+    files: report.media
+      .filter(({ status }) => status === 'uploaded')
+      .map(({ id, kind }) => ({ id, kind, path: mediaPath(services, reportId, id) })),
   };
 }
 
-async function nationalIdOfParty(
-  services: Services,
-  reportId: string,
-  role: Role,
-): Promise<string | null> {
-  const userId = userIdOfParty(services, reportId, role);
-  return userId ? nationalIdOf(services, userId) : null;
+/** What is signed is always sent, in the end without what is lost. */
+function hasWaitedEnough({ now }: Services, report: Report): boolean {
+  const { outcome } = report;
+  return (
+    sentSigning(report) !== null &&
+    'submittedAt' in outcome &&
+    outcome.submittedAt <= instantAfter(now(), -LONGEST_WAIT_FOR_FILES)
+  );
+}
+
+async function numberOf(services: Services, report: Report, role: Role): Promise<string | null> {
+  if (!partyOf(report, role)?.verified) {
+    const encrypted = encryptedGuestNumber(services, report.id);
+    return encrypted && decryptNationalId(services.settings.identityKeys, encrypted);
+  }
+  const userId = userIdOfParty(services, report.id, role);
+  return userId && nationalIdOf(services, userId);
 }

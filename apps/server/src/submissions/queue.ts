@@ -1,14 +1,20 @@
-import { instantAfter, SUBMISSION_OVERDUE_AFTER, type Instant } from '@tutanak/domain';
+import {
+  DAY,
+  instantAfter,
+  SUBMISSION_OVERDUE_AFTER,
+  type Instant,
+  type Report,
+} from '@tutanak/domain';
 import { and, eq, gt, isNotNull } from 'drizzle-orm';
 import { submissions } from '../db/schema/submissions.ts';
+import { loadReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 
 export type QueuedSubmission = typeof submissions.$inferSelect;
 
 export function queueSubmission({ db }: Services, reportId: string, submittedAt: Instant): void {
-  const alertAt = instantAfter(submittedAt, SUBMISSION_OVERDUE_AFTER);
   db.insert(submissions)
-    .values({ reportId, submittedAt, nextAttemptAt: submittedAt, alertAt })
+    .values({ reportId, ...scheduleFrom(submittedAt) })
     .run();
 }
 
@@ -40,4 +46,48 @@ export function updateSubmission(
       .where(and(eq(submissions.reportId, reportId), isUndelivered))
       .run().changes > 0
   );
+}
+
+// Files upload only while the app is open, which may not be until that evening.
+export const LONGEST_WAIT_FOR_FILES = DAY;
+
+/** A signed report reaches the server ahead of its files. It goes when they are in, or else without them. */
+export function queueWhenFilesArrive(services: Services, report: Report): void {
+  queueSubmission(
+    services,
+    report.id,
+    instantAfter(services.now(), awaitsFiles(report) ? LONGEST_WAIT_FOR_FILES : 0),
+  );
+}
+
+/** Call it when a file of a report has arrived, or has failed for good. */
+export function sendIfNoFileIsAwaited(services: Services, reportId: string): void {
+  const report = loadReport(services, reportId);
+  if (report.state !== 'submitting' || awaitsFiles(report)) return;
+  const queued = services.db
+    .select()
+    .from(submissions)
+    .where(eq(submissions.reportId, reportId))
+    .get();
+  const now = services.now().toISOString();
+  // One that has been tried before keeps its age, and with it its alerts.
+  updateSubmission(
+    services,
+    reportId,
+    queued?.attempts === 0 ? scheduleFrom(now) : { nextAttemptAt: now },
+  );
+}
+
+function awaitsFiles({ media }: Report): boolean {
+  return media.some(({ status }) => status === 'pending' || status === 'uploading');
+}
+
+function scheduleFrom(
+  submittedAt: Instant,
+): Pick<QueuedSubmission, 'submittedAt' | 'nextAttemptAt' | 'alertAt'> {
+  return {
+    submittedAt,
+    nextAttemptAt: submittedAt,
+    alertAt: instantAfter(submittedAt, SUBMISSION_OVERDUE_AFTER),
+  };
 }

@@ -1,4 +1,5 @@
 export * from './account.ts';
+export * from './data-export.ts';
 export * from './deletion.ts';
 export * from './email-code.ts';
 export * from './profile.ts';

@@ -5,4 +5,5 @@ export * from './national-id.ts';
 export * from './parsed.ts';
 export * from './person.ts';
 export * from './plate.ts';
+export * from './registration.ts';
 export * from './text.ts';

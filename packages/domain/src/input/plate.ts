@@ -1,5 +1,5 @@
 import type { Parsed } from './parsed.ts';
-import { compactCode } from './text.ts';
+import { compactCode, plainCharacters } from './text.ts';
 
 const PROVINCES = 81;
 
@@ -19,10 +19,15 @@ export function parsePlate(typed: string): Parsed<string, PlateFault> {
   return { ok: true, value };
 }
 
-/** Other countries' formats and alphabets vary too much to check beyond letters and digits. */
+/** It keeps its spaces and dashes: `M-AB 1234` and `MA-B 1234` are different cars. */
 export function parseForeignPlate(typed: string): Parsed<string, 'foreign_plate'> {
-  const value = compactCode(typed);
-  return /^[\p{L}\p{N}]{2,12}$/u.test(value)
+  const words = plainCharacters(typed)
+    .trim()
+    .split(/\s*\p{Pd}\s*/u);
+  const value = words
+    .map((word) => word.split(/\s+/).map(compactCode).filter(Boolean).join(' '))
+    .join('-');
+  return /^[\p{L}\p{N}]{2,12}$/u.test(compactCode(value))
     ? { ok: true, value }
     : { ok: false, reason: 'foreign_plate' };
 }

@@ -20,16 +20,33 @@ export function parseLine(typed: string, limit: number): Parsed<string, 'too_lon
 }
 
 export function parseWholeNumber(typed: string, most: number): Parsed<string, 'number'> {
-  const digits = typed.trim();
+  const digits = plainCharacters(typed).trim();
   if (!/^\d+$/.test(digits) || Number(digits) > most) return { ok: false, reason: 'number' };
   return { ok: true, value: String(Number(digits)) };
 }
 
-/** A code without its spaces, dashes and dots, in capitals, with every Turkish i as I. */
-export function compactCode(typed: string): string {
+/** Without the invisible marks that come with pasted text, and with Arabic and Persian digits as 0–9. */
+export function plainCharacters(typed: string): string {
   return typed
     .normalize('NFKC')
-    .replace(/[\s\p{Pd}\p{Cf}.]/gu, '')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[٠-٩]/g, (digit) => String('٠١٢٣٤٥٦٧٨٩'.indexOf(digit)))
+    .replace(/[۰-۹]/g, (digit) => String('۰۱۲۳۴۵۶۷۸۹'.indexOf(digit)));
+}
+
+/** In lower case and without accents, so that `ŞULE`, `Şule` and `sule` are one word. */
+export function looseLetters(text: string): string {
+  return text.normalize('NFD').replace(/\p{M}/gu, '').replaceAll('ı', 'i').toLowerCase();
+}
+
+export function hasOnlyLatinLetters(text: string): boolean {
+  return !/\p{L}/u.test(text.replace(/\p{Script=Latin}/gu, ''));
+}
+
+/** A code without its spaces, dashes, dots and slashes, in capitals, with every Turkish i as I. */
+export function compactCode(typed: string): string {
+  return plainCharacters(typed)
+    .replace(/[\s\p{Pd}./]/gu, '')
     .replace(/i\u0307?|[ıİ]/g, 'I')
     .toUpperCase();
 }

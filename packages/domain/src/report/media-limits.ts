@@ -1,11 +1,15 @@
-import type { MediaDeclaration, MediaKind } from './media.ts';
+import type { ErrorCode } from '../errors.ts';
+import { isDocument, type MediaDeclaration, type MediaItem, type MediaKind } from './media.ts';
+import type { Role } from './party.ts';
 
 export const MEGABYTE = 1024 * 1024;
 
-/** A count is for the whole report, across both drivers. A size is for one file. */
+/** A count is for the whole report, but a document's for each driver. A size is for one file. */
 export const MEDIA_LIMITS = {
   photo: { count: 10, sizeBytes: 10 * MEGABYTE },
   video: { count: 1, sizeBytes: 100 * MEGABYTE },
+  licence: { count: 1, sizeBytes: 10 * MEGABYTE },
+  certificate: { count: 1, sizeBytes: 10 * MEGABYTE },
 } as const;
 
 export const MAX_VIDEO_SECONDS = 60;
@@ -21,9 +25,19 @@ export const MAX_PHOTO_SIDE = 4096;
 
 export const UPLOAD_CHUNK_BYTES = MEGABYTE;
 
-export function freeSlots(media: { kind: MediaKind }[], kind: MediaKind): number {
-  const taken = media.filter((item) => item.kind === kind).length;
+export function freeSlots(
+  media: Pick<MediaItem, 'role' | 'kind'>[],
+  kind: MediaKind,
+  role: Role,
+): number {
+  const taken = media.filter(
+    (item) => item.kind === kind && (!isDocument(kind) || item.role === role),
+  ).length;
   return Math.max(MEDIA_LIMITS[kind].count - taken, 0);
+}
+
+export function noSlotRefusal(kind: MediaKind): ErrorCode {
+  return isDocument(kind) ? 'document_limit' : `${kind}_limit`;
 }
 
 export function brokenLimit({

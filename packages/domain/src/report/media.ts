@@ -3,10 +3,27 @@ import type { Role } from './party.ts';
 import type { ReportView } from './report.ts';
 import type { Coordinates } from './scene.ts';
 
-export const MEDIA_KINDS = ['photo', 'video'] as const;
+/** Photos of a driver's papers. They show an identity number, so only their owner and the insurer see them. */
+export const DOCUMENT_KINDS = ['licence', 'certificate'] as const;
+export type DocumentKind = (typeof DOCUMENT_KINDS)[number];
+
+export const MEDIA_KINDS = ['photo', 'video', ...DOCUMENT_KINDS] as const;
 export type MediaKind = (typeof MEDIA_KINDS)[number];
 
-export const MEDIA_TYPES: Record<MediaKind, string> = { photo: 'image/jpeg', video: 'video/mp4' };
+export const MEDIA_TYPES: Record<MediaKind, string> = {
+  photo: 'image/jpeg',
+  video: 'video/mp4',
+  licence: 'image/jpeg',
+  certificate: 'image/jpeg',
+};
+
+export function isDocument(kind: MediaKind): kind is DocumentKind {
+  return kind === 'licence' || kind === 'certificate';
+}
+
+export function hasCertificate(media: Pick<MediaItem, 'role' | 'kind'>[], role: Role): boolean {
+  return media.some((item) => item.role === role && item.kind === 'certificate');
+}
 
 export type MediaStatus = 'pending' | 'uploading' | 'uploaded' | 'failed';
 

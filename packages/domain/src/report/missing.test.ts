@@ -19,6 +19,22 @@ test.for([
   ['there are only coordinates', { scene: { ...sampleScene(), addressText: '' } }, []],
   ['nobody has joined', { parties: [sampleParty('A')] }, ['B second_driver']],
   ['a policy number is missing', withB({ policyNo: '' }), ['B details']],
+  [
+    'its certificate stands in for it',
+    {
+      ...withB({ policyNo: '', insurerName: '' }),
+      media: [{ role: 'B', kind: 'certificate', status: 'uploaded' }],
+    },
+    [],
+  ],
+  [
+    'only the other car’s certificate is there',
+    { ...withB({ policyNo: '' }), media: [{ role: 'A', kind: 'certificate', status: 'uploaded' }] },
+    ['B details'],
+  ],
+  ['there is no phone number', withB({ phone: '' }), ['B details']],
+  ['a report of the first release has no phone number', { ...withB({ phone: '' }), format: 1 }, []],
+  ['a licence’s photo is on its way', awaiting('licence'), ['B photo']],
   ['a foreign plate has no Green Card', withB({ foreignPlate: true }), ['B details']],
   ['nothing is ticked', withB({ circumstances: [] }), ['B circumstances']],
   ['there is no statement', withB({ statement: '' }), []],

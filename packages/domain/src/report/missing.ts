@@ -1,4 +1,4 @@
-import type { MediaKind } from './media.ts';
+import { hasCertificate, type MediaItem } from './media.ts';
 import { missingDetails } from './party-fields.ts';
 import type { Role } from './party.ts';
 import { partyOf, type Party, type Report } from './report.ts';
@@ -21,7 +21,8 @@ export interface Missing {
   part: MissingPart;
 }
 
-type Checked = Pick<Report, 'scene' | 'parties' | 'media'>;
+type CheckedItem = Pick<MediaItem, 'role' | 'kind' | 'status'>;
+type Checked = Pick<Report, 'format' | 'scene' | 'parties'> & { media: CheckedItem[] };
 
 export function missingToConfirm(report: Checked): Missing[] {
   const missing: Missing[] = [];
@@ -40,7 +41,10 @@ export function missingToSubmit(report: Checked): Missing[] {
 
 function missingFromParty({ role, section }: Party, report: Checked): Missing[] {
   const parts: MissingPart[] = [];
-  if (missingDetails(section).length > 0) parts.push('details');
+  // What was agreed in the first release needed no phone number.
+  const lacksPhone = section.phone === '' && report.format > 1;
+  if (lacksPhone || missingDetails(section, hasCertificate(report.media, role)).length > 0)
+    parts.push('details');
   if (section.circumstances.length === 0) parts.push('circumstances');
   if (section.damageZones.length === 0 || section.impactPoint === null) parts.push('damage');
   // The road is not settled until driver A has said what happened, and B may be quicker.
@@ -51,9 +55,10 @@ function missingFromParty({ role, section }: Party, report: Checked): Missing[] 
   return parts.map((part) => ({ role, part }));
 }
 
-function missingUploads({ parties, media }: Checked, kind: MediaKind): Missing[] {
-  const awaited = media.filter((item) => item.kind === kind && item.status !== 'uploaded');
+function missingUploads({ parties, media }: Checked, part: 'photo' | 'video'): Missing[] {
+  const partOf = ({ kind }: CheckedItem): MissingPart => (kind === 'video' ? 'video' : 'photo');
+  const awaited = media.filter((item) => partOf(item) === part && item.status !== 'uploaded');
   return parties
     .filter(({ role }) => awaited.some((item) => item.role === role))
-    .map(({ role }) => ({ role, part: kind }));
+    .map(({ role }) => ({ role, part }));
 }

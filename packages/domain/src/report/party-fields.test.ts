@@ -1,6 +1,12 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { formatPartyField, missingDetails, parsePartyField, PARTY_FIELDS } from './party-fields.ts';
+import {
+  formatPartyField,
+  missingDetails,
+  parsePartyField,
+  parseTypedField,
+  PARTY_FIELDS,
+} from './party-fields.ts';
 import { BLANK_SECTION } from './party.ts';
 
 const parse = (field, typed) => parsePartyField(field, typed, { foreignPlate: false });
@@ -30,4 +36,36 @@ test('a foreign plate needs a country and a Green Card in place of a policy numb
 
   expect(missing).toEqual(expect.arrayContaining(['plateCountry', 'greenCardNo']));
   expect(missing).not.toContain('policyNo');
+});
+
+test.for([
+  ['licenceDate', '05.03.2012.', '2012-03-05'],
+  ['licenceDate', '5.3.12', '2012-03-05'],
+  ['licenceDate', '5.3.98', '1998-03-05'],
+  ['licenceDate', '5 Mart 2012', '2012-03-05'],
+  ['licenceDate', '5 ŞUBAT 2012', '2012-02-05'],
+  ['licenceDate', '١٢٠٥٢٠١٥', '2015-05-12'],
+  ['licenceDate', '31.04.2015', 'refused: no_such_date'],
+  ['licenceDate', '09.01.2027', 'refused: future'],
+  ['licenceNo', '١٠٤٥١٢', '104512'],
+  ['licenceNo', '.', 'refused: too_short'],
+  ['policyNo', '\u202d700100101\u202c', '700100101'],
+  ['policyNo', '0001-0210/3', '0001-0210/3'],
+  ['policyNo', '1', 'refused: too_short'],
+  ['phone', '٠٥٠٠٠٠٠٠٠٠٢', '+905000000002'],
+  ['plate', '۳۴ ABC ١٢', '34ABC12'],
+  ['plate', '34/ABC/12', '34ABC12'],
+  ['speedKmh', '٤٠', '40'],
+  ['foreignPlate', 'm-ab 1234', 'M-AB 1234'],
+  ['foreignPlate', 'MA – B  1234', 'MA-B 1234'],
+  ['foreignPlate', 'ب 12345', 'refused: latin'],
+])('%s typed as %j', ([name, typed, result]) => {
+  const foreignPlate = name === 'foreignPlate';
+
+  const parsed = parseTypedField(foreignPlate ? 'plate' : name, typed, {
+    foreignPlate,
+    today: '2027-01-08',
+  });
+
+  expect(parsed.ok ? parsed.value : `refused: ${parsed.reason}`).toBe(result);
 });

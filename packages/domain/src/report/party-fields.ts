@@ -3,8 +3,15 @@ import { formatPhone, parseEmail, parsePhone } from '../input/contact.ts';
 import { parseDay } from '../input/day.ts';
 import type { Parsed } from '../input/parsed.ts';
 import { formatPlate, parseForeignPlate, parsePlate } from '../input/plate.ts';
-import { compactCode, parseLine, parseParagraphs, parseWholeNumber } from '../input/text.ts';
-import { formatDay } from '../time.ts';
+import {
+  compactCode,
+  hasOnlyLatinLetters,
+  parseLine,
+  parseParagraphs,
+  parseWholeNumber,
+  plainCharacters,
+} from '../input/text.ts';
+import { formatDay, type Day } from '../time.ts';
 import type { PartySection, VehicleDetails } from './party.ts';
 import { MAX_ADDRESS_LENGTH } from './scene.ts';
 
@@ -23,7 +30,18 @@ function parseLicenceClass(typed: string): Parsed<string, 'licence_class'> {
 }
 
 function parseReference(typed: string): Parsed<string, 'too_long'> {
-  return parseLine(typed.replace(/[\s\p{Cc}]/gu, '').toUpperCase(), 30);
+  return parseLine(
+    plainCharacters(typed)
+      .replace(/[\s\p{Cc}]/gu, '')
+      .toUpperCase(),
+    30,
+  );
+}
+
+/** A trailer may be foreign behind a Turkish lorry. */
+function parseAnyPlate(typed: string): Parsed<string, 'foreign_plate'> {
+  const turkish = parsePlate(typed);
+  return turkish.ok ? turkish : parseForeignPlate(typed);
 }
 
 /** The rule of each typed field of a section, for the form and the server alike. */
@@ -42,8 +60,7 @@ const PARSERS = {
   model: (typed) => parseLine(typed, 80),
   chassisNo: parseChassis,
   vehicleUse: (typed) => parseLine(typed, 40),
-  // A trailer may be foreign behind a Turkish lorry.
-  trailerPlate: parseForeignPlate,
+  trailerPlate: parseAnyPlate,
   insurerCode: parseReference,
   insurerName: (typed) => parseLine(typed, 100),
   policyNo: parseReference,
@@ -61,25 +78,51 @@ export type PartyField = keyof typeof PARSERS;
 export const PARTY_FIELDS = Object.keys(PARSERS) as PartyField[];
 
 type ParsedField = ReturnType<(typeof PARSERS)[PartyField] | typeof parseForeignPlate>;
-type FieldFault = Extract<ParsedField, { ok: false }>['reason'];
+type Mistake = Extract<ParsedField, { ok: false }>['reason'];
 
-type Registration = Pick<VehicleDetails, 'foreignPlate'>;
+type PlateOrigin = Pick<VehicleDetails, 'foreignPlate'>;
 
 /** Any field may be left empty here. `missingDetails` says which ones a report cannot do without. */
 export function parsePartyField(
   field: PartyField,
   typed: string,
-  { foreignPlate }: Registration,
-): Parsed<string, FieldFault> {
+  { foreignPlate }: PlateOrigin,
+): Parsed<string, Mistake> {
   if (typed.trim() === '') return { ok: true, value: '' };
   if (field === 'plate' && foreignPlate) return parseForeignPlate(typed);
   return PARSERS[field](typed);
+}
+
+/** What is wrong with a value that parses. The first release took such values, so a stored one is not refused. */
+export function implausibility(
+  field: PartyField,
+  value: string,
+  today: Day,
+): 'too_short' | 'latin' | 'future' | null {
+  if (value === '') return null;
+  if (field === 'licenceDate' && value > today) return 'future';
+  if ((field === 'plate' || field === 'trailerPlate') && !hasOnlyLatinLetters(value))
+    return 'latin';
+  const isNumber = ['licenceNo', 'policyNo', 'greenCardNo'].includes(field);
+  return isNumber && value.replace(/[^\p{L}\d]/gu, '').length < 3 ? 'too_short' : null;
+}
+
+/** Both checks, for text that is being typed. */
+export function parseTypedField(
+  field: PartyField,
+  typed: string,
+  { foreignPlate, today }: PlateOrigin & { today: Day },
+): Parsed<string, Mistake | 'too_short' | 'latin' | 'future'> {
+  const parsed = parsePartyField(field, typed, { foreignPlate });
+  const reason = parsed.ok && implausibility(field, parsed.value, today);
+  return reason ? { ok: false, reason } : parsed;
 }
 
 const FORMATTERS: Partial<Record<PartyField, (value: string) => string>> = {
   licenceDate: formatDay,
   phone: formatPhone,
   plate: formatPlate,
+  trailerPlate: formatPlate,
   policyStart: formatDay,
   policyEnd: formatDay,
 };
@@ -91,11 +134,16 @@ export function formatPartyField(field: PartyField, value: string): string {
 
 export const LICENCE_FIELDS = ['licenceNo', 'licenceClass', 'licenceDate'] as const;
 
-export function requiredDetails({ foreignPlate }: Registration): PartyField[] {
-  const cover: PartyField[] = foreignPlate ? ['plateCountry', 'greenCardNo'] : ['policyNo'];
-  return [...LICENCE_FIELDS, 'plate', 'make', 'model', 'insurerName', ...cover];
+/** A photo of the registration certificate stands in for the insurer and the policy number. */
+export function requiredDetails(
+  { foreignPlate }: PlateOrigin,
+  hasCertificate: boolean,
+): PartyField[] {
+  const always: PartyField[] = [...LICENCE_FIELDS, 'plate', 'make', 'model'];
+  if (foreignPlate) return [...always, 'plateCountry', 'insurerName', 'greenCardNo'];
+  return hasCertificate ? always : [...always, 'insurerName', 'policyNo'];
 }
 
-export function missingDetails(section: PartySection): PartyField[] {
-  return requiredDetails(section).filter((field) => section[field] === '');
+export function missingDetails(section: PartySection, hasCertificate: boolean): PartyField[] {
+  return requiredDetails(section, hasCertificate).filter((field) => section[field] === '');
 }

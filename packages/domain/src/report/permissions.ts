@@ -14,10 +14,16 @@ type Rule = (report: DriversReport) => ErrorCode | null;
 const RULES = {
   editScene: ({ myRole }) => (myRole === 'A' ? null : 'not_allowed'),
 
+  /** A guest who finds a report in their account can only read it. */
+  editOwnPart: (report) => (isVerified(report) ? null : 'not_allowed'),
+
   // A draft has one party, so whoever can see it is its creator.
   delete: ({ state }) => (state === 'draft' ? null : 'not_a_draft'),
 
-  withdraw: (report) => (isOpen(report) ? null : 'report_closed'),
+  withdraw(report) {
+    if (report.myRole !== 'A') return 'not_allowed';
+    return isOpen(report) ? null : 'report_closed';
+  },
 
   /** A removes B, or B leaves. Both signers must keep their way to a signed version. */
   separate(report) {
@@ -28,7 +34,7 @@ const RULES = {
 
   invite(report) {
     if (!isOpen(report)) return 'report_closed';
-    return partyOf(report, 'B') ? 'report_full' : null;
+    return report.signing || partyOf(report, 'B')?.verified ? 'report_full' : null;
   },
 
   confirm(report) {
@@ -38,11 +44,24 @@ const RULES = {
 
   submit(report) {
     if (!isOpen(report)) return 'report_closed';
+    if (awaitsSending(report)) return report.myRole === 'A' ? null : 'not_allowed';
     return missingToSubmit(report).length > 0 ? 'report_incomplete' : null;
   },
 
-  correct: ({ state }) => (state === 'rejected' ? null : 'not_allowed'),
+  correct: (report) => (report.state === 'rejected' && isVerified(report) ? null : 'not_allowed'),
+
+  /** "This was not me". */
+  dispute: (report) => (report.signing && !isVerified(report) ? null : 'not_allowed'),
 } satisfies Record<string, Rule>;
+
+function isVerified(report: DriversReport): boolean {
+  return partyOf(report, report.myRole)?.verified === true;
+}
+
+/** Signed with the first release, and neither sent nor taken over by its guest. */
+export function awaitsSending(report: DriversReport): boolean {
+  return isOpen(report) && report.signing !== null && !partyOf(report, 'B')?.verified;
+}
 
 export type ReportAction = keyof typeof RULES;
 
@@ -56,7 +75,7 @@ export function may(report: DriversReport, action: ReportAction): boolean {
 
 /**
  * Why a driver may not take an item out of the report. They may remove their own, and drop one of
- * the other's that has not arrived. What was signed for goes only if its owner cannot send it.
+ * the other's that has not arrived. What was signed for stays.
  */
 export function removalRefusal(
   report: Pick<ReportView, 'myRole' | 'outcome' | 'signing'>,
@@ -66,6 +85,5 @@ export function removalRefusal(
   const hasArrived = item.status === 'uploaded';
   if (!isOpen(report)) return 'report_closed';
   if (!isOwn && hasArrived) return 'not_allowed';
-  if (isOwn && !hasArrived) return null;
   return wasSignedFor(report, item.id) ? 'report_signed' : null;
 }

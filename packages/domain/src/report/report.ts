@@ -49,7 +49,7 @@ export interface Party {
   role: Role;
   fullName: string;
   maskedId: string;
-  /** False for a driver who was entered on the other's phone and has not signed in yet. */
+  /** False for a driver who was entered on the other's phone. */
   verified: boolean;
   section: PartySection;
   confirmedAt: Instant | null;
@@ -61,10 +61,15 @@ export interface Invite {
 }
 
 /** The rejected report that this one corrects, or the one that its driver left or was removed from. */
-export interface Origin {
-  kind: 'correction' | 'departure';
-  reportId: string;
-}
+export type Origin =
+  | { kind: 'correction'; reportId: string }
+  | { kind: 'departure'; reportId: string; because?: DepartureReason };
+
+export type DepartureReason = 'left' | 'removed' | 'withdrawn' | 'signed';
+
+/** What a driver keeps of one who is no longer in the report. */
+export type FormerDriver = Pick<Party, 'fullName'> &
+  Pick<PartySection, 'plate' | 'insurerName' | 'policyNo'>;
 
 export interface Report {
   id: string;
@@ -83,6 +88,7 @@ export interface Report {
   invite: Invite | null;
   signing: Signing | null;
   origin: Origin | null;
+  formerDriver: FormerDriver | null;
   outcome: Outcome;
   timeline: TimelineEntry[];
   createdAt: Instant;
@@ -105,7 +111,7 @@ export interface SectionWrite<Section> {
 export interface NewDraft {
   joinCode: string;
   scene: Scene;
-  /** The server had this report once, and has lost or erased it. */
+  /** For a report that the server has lost, or that is signed. A deletion or a wrong clock does not bar it. */
   again: boolean;
 }
 
@@ -115,6 +121,7 @@ export interface ReportSummary extends Pick<
 > {
   occurredAt: Instant;
   place: string;
+  isOwnRecord: boolean;
   vehicles: { role: Role; plate: string; foreignPlate: boolean }[];
 }
 
@@ -130,7 +137,16 @@ export function summarise(report: Summarised): Omit<ReportSummary, 'version'> {
     foreignPlate,
   }));
   const place = describePlace(scene);
-  return { id, state, origin, createdAt, occurredAt: scene.occurredAt, place, vehicles };
+  return {
+    id,
+    state,
+    origin,
+    createdAt,
+    occurredAt: scene.occurredAt,
+    place,
+    isOwnRecord: scene.aloneBecause !== null && parties.length === 1,
+    vehicles,
+  };
 }
 
 export function partyOf<Entry extends { role: Role }>(

@@ -1,4 +1,4 @@
-import { instantAfter, MINUTE, type Instant } from '../time.ts';
+import { HOUR, instantAfter, MINUTE, type Instant } from '../time.ts';
 import type { RoadKind, RoadLayout } from './placement.ts';
 
 export const MAX_ADDRESS_LENGTH = 200;
@@ -65,4 +65,33 @@ export function formatCoordinates({ lat, lng }: Coordinates): string {
 export function describePlace({ addressText, district, province, coordinates }: Scene): string {
   const address = [addressText, district, province].filter(Boolean).join(', ');
   return address === '' && coordinates ? formatCoordinates(coordinates) : address;
+}
+
+// By then the phone may well be somewhere else.
+const STILL_AT_THE_SCENE_FOR = 2 * HOUR;
+
+export function isLongPast(at: Instant, now: Date): boolean {
+  return at < instantAfter(now, -STILL_AT_THE_SCENE_FOR);
+}
+
+/** The phone's position is dropped once the driver names another time or another place. */
+export function sceneAfter(scene: Scene, change: Partial<Scene>, now: Date): Scene {
+  const changed = { ...scene, ...change };
+  if (scene.coordinates === null || 'coordinates' in change) return changed;
+
+  // Adding a house number keeps the place. Typing over the start of the street's name does not.
+  const isOtherStreet =
+    scene.addressText.length > 3 && !changed.addressText.includes(scene.addressText.slice(0, 4));
+  if (isOtherStreet) return { ...scene, coordinates: null, district: '', province: '', ...change };
+
+  const isOtherArea = (['district', 'province'] as const).some(
+    (area) => scene[area].length > 2 && !changed[area].startsWith(scene[area]),
+  );
+  const isOtherTime =
+    changed.occurredAt !== scene.occurredAt && isLongPast(changed.occurredAt, now);
+  return isOtherArea || isOtherTime ? { ...changed, coordinates: null } : changed;
+}
+
+export function isSameAccident(one: Instant, other: Instant): boolean {
+  return Math.abs(Date.parse(one) - Date.parse(other)) < 12 * HOUR;
 }

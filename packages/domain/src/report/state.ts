@@ -1,4 +1,5 @@
 import type { Instant } from '../time.ts';
+import { hasCertificate } from './media.ts';
 import { missingDetails } from './party-fields.ts';
 import type { Report } from './report.ts';
 
@@ -23,12 +24,15 @@ export interface TimelineEntry {
 export function deriveState({
   outcome,
   parties,
-}: Pick<Report, 'outcome' | 'parties'>): ReportState {
+  media,
+}: Pick<Report, 'outcome' | 'parties' | 'media'>): ReportState {
   if (outcome.kind === 'decided') return outcome.verdict.status;
   if (outcome.kind !== 'open') return outcome.kind;
 
   if (parties.length < 2) {
-    const hasDetails = parties.every(({ section }) => missingDetails(section).length === 0);
+    const hasDetails = parties.every(
+      ({ role, section }) => missingDetails(section, hasCertificate(media, role)).length === 0,
+    );
     return hasDetails ? 'awaiting_party_b' : 'draft';
   }
   const bothTold = parties.every(

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { BLANK_VEHICLE } from './party.ts';
-import { vehicleChoices } from './vehicles.ts';
+import { followNumber, vehicleChoices } from './vehicles.ts';
 
 const vehicle = { plate: '16KLM45', chassisNo: null, make: 'Fiat', model: 'Egea', year: 2020 };
 const policy = (change) => ({
@@ -39,4 +39,37 @@ test('an insurer’s malformed chassis number is left out', () => {
   const old = policy({ vehicle: { ...vehicle, chassisNo: '131A-0042' } });
 
   expect(vehicleChoices([old], [], '2026-06-01')).toMatchObject([{ chassisNo: '' }]);
+});
+
+const KNOWN = {
+  ...BLANK_VEHICLE,
+  plate: '34DNM101',
+  chassisNo: 'NM435600006A10101',
+  policyNo: '700100101',
+  policyholder: 'Ayşe Deneme',
+  policyEnd: '2027-01-28',
+};
+
+test.for([
+  ['another plate drops the chassis number', KNOWN, ['plate', '06ORN202'], { chassisNo: '' }],
+  [
+    'another policy drops its holder and dates',
+    KNOWN,
+    ['policyNo', '450'],
+    { policyholder: '', policyEnd: '', chassisNo: KNOWN.chassisNo },
+  ],
+  [
+    'the known plate brings its chassis number back',
+    BLANK_VEHICLE,
+    ['plate', '34DNM101'],
+    { chassisNo: KNOWN.chassisNo },
+  ],
+  [
+    'a chassis number that was typed stays',
+    { ...KNOWN, chassisNo: 'TYPED' },
+    ['plate', '06ORN202'],
+    { chassisNo: 'TYPED' },
+  ],
+])('%s', ([, section, [field, value], expected]) => {
+  expect({ ...section, ...followNumber(section, field, value, [KNOWN]) }).toMatchObject(expected);
 });

@@ -1,3 +1,4 @@
+import { pick } from '../json.ts';
 import type { InsuredVehicle, InsurerPolicy } from '../policy/policy.ts';
 import type { Day } from '../time.ts';
 import { parsePartyField, type PartyField } from './party-fields.ts';
@@ -29,8 +30,42 @@ export function vehicleChoices(
   });
 }
 
-/** A report names the traffic policy. Any other branch only tells which vehicle it is. */
-function detailsFromPolicy(policy: InsurerPolicy, vehicle: InsuredVehicle): VehicleDetails {
+// Folded away on the form, so nobody would notice that they had stayed behind.
+const OF_THE_CAR = ['chassisNo', 'vehicleUse', 'vehicleKind', 'trailerPlate'] as const;
+const OF_THE_POLICY = ['policyholder', 'agencyNo', 'policyStart', 'policyEnd'] as const;
+
+/**
+ * What else changes when a plate or policy number is typed. What came with a known car or policy
+ * goes with its number, and comes back with it. What the driver typed stays.
+ */
+export function followNumber(
+  section: VehicleDetails,
+  field: 'plate' | 'policyNo',
+  value: string,
+  known: VehicleDetails[],
+): Partial<VehicleDetails> {
+  const withNumber = (number: string): VehicleDetails =>
+    known.find((vehicle) => number !== '' && vehicle[field] === number) ?? BLANK_VEHICLE;
+  const [before, after] = [withNumber(section[field]), withNumber(value)];
+  const followers = field === 'plate' ? OF_THE_CAR : OF_THE_POLICY;
+  return pick(
+    after,
+    followers.filter((key) => section[key] === before[key]),
+  );
+}
+
+export type TrafficPolicy = Pick<
+  InsurerPolicy,
+  'insurerCode' | 'insurerName' | 'policyNo' | 'startDate' | 'endDate'
+>;
+
+export type VehicleLookup =
+  { kind: 'found' | 'no_cover'; vehicle: VehicleDetails } | { kind: 'no_match' | 'not_offered' };
+
+export function detailsOf(
+  vehicle: Omit<InsuredVehicle, 'year'>,
+  policy: TrafficPolicy | null,
+): VehicleDetails {
   const identified = {
     ...BLANK_VEHICLE,
     plate: asIfTyped('plate', vehicle.plate),
@@ -39,15 +74,23 @@ function detailsFromPolicy(policy: InsurerPolicy, vehicle: InsuredVehicle): Vehi
     vehicleKind: vehicle.kind ?? null,
     chassisNo: asIfTyped('chassisNo', vehicle.chassisNo ?? ''),
   };
-  if (policy.branch !== 'traffic') return identified;
+  if (!policy) return identified;
   return {
     ...identified,
     insurerCode: asIfTyped('insurerCode', policy.insurerCode),
     insurerName: asIfTyped('insurerName', policy.insurerName),
     policyNo: asIfTyped('policyNo', policy.policyNo),
-    policyholder: asIfTyped('policyholder', policy.holderName),
     policyStart: policy.startDate,
     policyEnd: policy.endDate,
+  };
+}
+
+/** A report names the traffic policy. Any other branch only tells which vehicle it is. */
+function detailsFromPolicy(policy: InsurerPolicy, vehicle: InsuredVehicle): VehicleDetails {
+  if (policy.branch !== 'traffic') return detailsOf(vehicle, null);
+  return {
+    ...detailsOf(vehicle, policy),
+    policyholder: asIfTyped('policyholder', policy.holderName),
   };
 }
 

@@ -51,7 +51,7 @@ function partyChanges(before: ReportContent, after: ReportContent, role: Role): 
   const edits = SECTION_ENTRIES.filter(
     (entry) => !isSame(was && valueOf(was.section, entry), is && valueOf(is.section, entry)),
   ).map((entry): ContentChange => ({ part: 'section', role, entry }));
-  // A new name alone is no new person: a claim replaces the typed name with the official one.
+  // A new name alone is no new person: signing in replaces the typed name with the official one.
   return was?.fullName === is?.fullName ? edits : [driver, ...edits];
 }
 

@@ -6,7 +6,8 @@ UPDATE parties SET section = json_set(section,
   '$.vehicleKind', NULL, '$.trailerPlate', '', '$.scenarioAnswer', NULL, '$.language', NULL,
   '$.drafted', json('{"circumstances":[],"damageZones":[],"impactPoint":null}'));
 --> statement-breakpoint
-UPDATE reports SET signing = json_set(signing,
+UPDATE reports SET signing = json_set(json_remove(signing, '$.claimable'),
+  '$.guestIdKind', iif(signing ->> 'claimable', 'national_id', 'passport'), '$.notes', json('[]'),
   '$.content.format', 1,
   '$.content.scene.district', '', '$.content.scene.province', '',
   '$.content.scene.road', NULL, '$.content.scene.aloneBecause', NULL,

@@ -42,4 +42,9 @@ ALTER TABLE `policy_lists` ADD `refresh_failed` integer DEFAULT false NOT NULL;-
 ALTER TABLE `policy_lists` ADD `incomplete` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `reports` ADD `format` integer DEFAULT 1 NOT NULL;--> statement-breakpoint
 ALTER TABLE `reports` ADD `lost_versions` text DEFAULT '[]' NOT NULL;--> statement-breakpoint
-CREATE INDEX `reports_by_age` ON `reports` (`created_at`);
+ALTER TABLE `reports` ADD `former_driver` text;--> statement-breakpoint
+CREATE INDEX `reports_by_age` ON `reports` (`created_at`);--> statement-breakpoint
+ALTER TABLE `signed_versions` ADD `guest_number_encrypted` text;--> statement-breakpoint
+CREATE INDEX `signed_versions_by_guest` ON `signed_versions` (`claimant_hash`);--> statement-breakpoint
+ALTER TABLE `users` ADD `deletion_receipt` text;--> statement-breakpoint
+CREATE INDEX `users_by_deletion_receipt` ON `users` (`deletion_receipt`);

@@ -1,5 +1,6 @@
 import type {
   ContentFormat,
+  FormerDriver,
   Origin,
   Outcome,
   PartySection,
@@ -27,6 +28,7 @@ export const reports = sqliteTable(
     scene: text({ mode: 'json' }).$type<Scene>().notNull(),
     signing: text({ mode: 'json' }).$type<Signing>(),
     origin: text({ mode: 'json' }).$type<Origin>(),
+    formerDriver: text({ mode: 'json' }).$type<FormerDriver>(),
     outcome: text({ mode: 'json' }).$type<Outcome>().notNull(),
     timeline: text({ mode: 'json' }).$type<TimelineEntry[]>().notNull(),
     createdAt: text().notNull(),

@@ -18,8 +18,13 @@ export const users = sqliteTable(
       .default([...PUSH_TOPICS]),
     createdAt: text().notNull(),
     deletionRequestedAt: text(),
+    /** The phone chose it, to find out with after a lost reply whether the request arrived. */
+    deletionReceipt: text(),
   },
-  (table) => [index('users_by_deletion_request').on(table.deletionRequestedAt)],
+  (table) => [
+    index('users_by_deletion_request').on(table.deletionRequestedAt),
+    index('users_by_deletion_receipt').on(table.deletionReceipt),
+  ],
 );
 
 /** The latest code that each user has asked for, with the address that it went to. */

@@ -1,9 +1,11 @@
 import {
   formatInstant,
+  isSameName,
   signatureDrawing,
   type Bilingual,
   type Party,
   type Role,
+  type Signature,
   type SignedVersion,
 } from '@tutanak/domain';
 import { box, row, stack, type Block } from '../blocks.ts';
@@ -33,18 +35,31 @@ export function confirmations(parties: Party[]): Block {
   return assent({ tr: 'Onaylar', en: 'Confirmations' }, columns);
 }
 
-export function signatures(version: SignedVersion, signedInName: string | undefined): Block {
+export function signatures(version: SignedVersion, signedInName: string): Block {
   const time = entry(formatInstant(version.signedAt), TYPE.strong);
   const signed = (role: Role): Block =>
     stack([
-      ruled(box(picture(signatureDrawing(version.signatures[role])), { padding: [0, 40] })),
+      ruled(box(mark(version.signatures[role]), { padding: [0, 40] })),
       field({ tr: 'İmza zamanı', en: 'Signed at' }, time),
     ]);
   // Both signed on A's phone, where only A was signed in. The name is as that phone gave it.
   const columns = version.content.parties.map((party) =>
-    attester(party, party.role === 'A' && party.fullName === signedInName, signed(party.role)),
+    attester(
+      party,
+      party.role === 'A' && isSameName(party.fullName, signedInName),
+      signed(party.role),
+    ),
   );
   return assent({ tr: 'İmzalar', en: 'Signatures' }, columns);
+}
+
+function mark(signature: Signature): Block {
+  if (Array.isArray(signature)) return picture(signatureDrawing(signature));
+  const how = bilingual(
+    { tr: 'Adını yazarak imzaladı', en: 'Signed by typing their name' },
+    TYPE.small,
+  );
+  return box(stack([entry(signature.typedName, TYPE.title), how], 2), { padding: [24, 0] });
 }
 
 function assent(title: Bilingual, columns: Block[]): Block {
@@ -52,11 +67,11 @@ function assent(title: Bilingual, columns: Block[]): Block {
   return stack([heading(title), row(columns, { gap: GAP }), meaning]);
 }
 
-function attester({ role, fullName }: PrintedParty, verified: boolean, mark: Block): Block {
+function attester({ role, fullName }: PrintedParty, verified: boolean, proof: Block): Block {
   const identity = bilingual(verified ? VERIFIED : NOT_VERIFIED, TYPE.small);
   return stack([
     driverBand(role, fullName),
-    mark,
+    proof,
     field({ tr: 'Kimlik', en: 'Identity' }, identity),
   ]);
 }

@@ -40,7 +40,8 @@ export async function renderEdition(
   { content, fingerprint, verifyUrl, notes, placeClosing, ...header }: Edition,
 ): Promise<Buffer> {
   const attachments = await loadAttachments(source, content);
-  const turkishOnly = !content.parties.some(needsEnglish);
+  const hasVisitor = source.report.signing?.guestIdKind === 'passport';
+  const turkishOnly = !hasVisitor && !content.parties.some(needsEnglish);
   const footer = [
     slashed(DISCLAIMER, turkishOnly),
     `${slashed(REPORT_NUMBER, turkishOnly)}: ${content.id}`,
@@ -60,8 +61,8 @@ export async function renderEdition(
   });
 }
 
-function needsEnglish({ section, idKind }: PrintedParty & { idKind?: string }): boolean {
-  return section.language === 'en' || section.foreignPlate || idKind === 'passport';
+function needsEnglish({ section }: PrintedParty): boolean {
+  return section.language === 'en' || section.foreignPlate;
 }
 
 /** What a claims handler decides from. */

@@ -6,7 +6,7 @@ import {
   type Verdict,
 } from '@tutanak/domain';
 import { stack, type Block, type Pdf } from '../blocks.ts';
-import { placeWithText } from '../document.ts';
+import { placeWithText, type Letterhead } from '../document.ts';
 import { entry, field, GAP, heading, INSET } from '../form.ts';
 import { TYPE } from '../style.ts';
 import { bilingualLine } from '../text.ts';
@@ -47,4 +47,11 @@ function verdictLines(verdict: Verdict, before: Verdict | undefined): Block[] {
 
 function sharesOf({ faultShares }: Verdict): string {
   return faultShares ? `A: %${faultShares.A} · B: %${faultShares.B}` : '';
+}
+
+export function referenceOf(report: Report): Letterhead['reference'] {
+  const value = insurerRefOf(report);
+  return value
+    ? { label: { tr: 'Sigorta referans no', en: 'Insurer’s reference' }, value }
+    : undefined;
 }

@@ -1,10 +1,10 @@
 import {
   formatPartyField,
+  hasCertificate,
   REPORT_WORDING,
   type Bilingual,
   type PartyField,
   type ReportContent,
-  type Role,
 } from '@tutanak/domain';
 import { box, EMPTY, row, stack, type Block, type Pdf } from '../blocks.ts';
 import { placeColumns } from '../document.ts';
@@ -126,9 +126,8 @@ function insurer({ section: { insurerName, insurerCode } }: PrintedParty): Block
 
 function certificateStandsIn(
   { role, section }: PrintedParty,
-  { media }: { media: { role: Role; kind: string }[] },
+  { media }: ReportContent,
 ): Block | null {
   const lacksPolicy = !section.insurerName || !(section.policyNo || section.greenCardNo);
-  const hasCertificate = media.some((item) => item.role === role && item.kind === 'certificate');
-  return lacksPolicy && hasCertificate ? bilingual(WORDS.standsIn, TYPE.strong) : null;
+  return lacksPolicy && hasCertificate(media, role) ? bilingual(WORDS.standsIn, TYPE.strong) : null;
 }
