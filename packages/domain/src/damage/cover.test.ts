@@ -62,3 +62,9 @@ test('an event before the first policy shows that the car was on the road uncove
     { from: '2022-05-05', to: '2024-01-09' },
   ]);
 });
+
+test('a traffic policy that starts today, with nothing else, is a gap of that one day', () => {
+  const history = [policy('traffic', '2024-06-01', '2025-06-01')];
+
+  expect(gapsOn1June2024(history)).toEqual([{ from: '2024-06-01', to: '2024-06-01' }]);
+});

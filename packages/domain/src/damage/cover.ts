@@ -38,7 +38,7 @@ export function coverGaps(query: AnsweredQuery): DayRange[] {
     if (from > uncoveredFrom) gaps.push({ from: uncoveredFrom, to: addDays(from, -1) });
     if (to >= uncoveredFrom) uncoveredFrom = addDays(to, 1);
   }
-  if (uncoveredFrom < recorded.to) gaps.push({ from: uncoveredFrom, to: recorded.to });
+  if (uncoveredFrom <= recorded.to) gaps.push({ from: uncoveredFrom, to: recorded.to });
   return gaps;
 }
 

@@ -1,22 +1,27 @@
 import type { DamageEvent } from './damage-record.ts';
-import { plainLetters } from './plain-letters.ts';
+import { plainWords } from './plain-words.ts';
 
 const EVENT_KINDS = ['collision', 'rollover', 'glass', 'fire', 'theft', 'flood', 'hail'] as const;
 type EventKind = (typeof EVENT_KINDS)[number];
 
-const NAMES: Record<EventKind, string[]> = {
-  collision: ['collision', 'crash', 'carpma', 'carpisma', 'carpmacarpisma'],
-  rollover: ['rollover', 'devrilme'],
-  glass: ['glass', 'glassbreakage', 'cam', 'camkirilmasi'],
-  fire: ['fire', 'yangin', 'yanma'],
-  theft: ['theft', 'hirsizlik', 'calinma'],
-  flood: ['flood', 'sel', 'subaskini', 'selsubaskini'],
-  hail: ['hail', 'dolu'],
+/** A pattern that is open at its end also takes Turkish suffixes, as in "çarpması". */
+const NAMES: Record<EventKind, RegExp> = {
+  collision: /\b(collision|crash|carpma|carpisma|carpilma)/,
+  rollover: /\b(roll ?over|devrilme|takla)/,
+  glass: /\b(glass|cami?\b|camkirilma)/,
+  fire: /\b(fire\b|yangin|yanma)/,
+  theft: /\b(theft|hirsizli|calinma)/,
+  flood: /\b(flood|sel\b|seylap|su ?baskini)/,
+  hail: /\b(hail|dolu\b)/,
 };
 
-/** Null for a type that we have no word for. */
+const NEGATION = /\b(no|non|not|without|other than|disi|disinda|haric|harici|olmadan)\b/;
+
+/** Null for a type that names no kind, several kinds, or what the event was not. */
 export function eventKind(type: string): EventKind | null {
-  return EVENT_KINDS.find((kind) => NAMES[kind].includes(plainLetters(type))) ?? null;
+  const words = plainWords(type);
+  const [kind = null, another] = EVENT_KINDS.filter((each) => NAMES[each].test(words));
+  return another || NEGATION.test(words) ? null : kind;
 }
 
 export function eventsByDate(events: DamageEvent[]): DamageEvent[] {

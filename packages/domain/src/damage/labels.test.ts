@@ -28,6 +28,11 @@ test.each([null, 0])('an amount of %s reads as not reported', (amountKurus) => {
 test.each([
   ['ÇARPIŞMA', 'en', 'Collision'],
   ['glass_breakage', 'tr', 'Cam kırılması'],
+  ['ERP-Carpma', 'en', 'Collision'],
+  ['KTT-Carpisma', 'en', 'Collision'],
+  ['Park Halinde Çarpılma', 'en', 'Collision'],
+  ['Arac Cam Kirilmasi', 'en', 'Glass breakage'],
+  ['SelSuBaskını', 'en', 'Flood'],
 ])('the event type %s reads in %s as %s', (type, language, label) => {
   expect(eventLabel(type, language)).toBe(label);
 });
@@ -35,3 +40,10 @@ test.each([
 test('an event type that we have no word for keeps the insurer’s', () => {
   expect(eventLabel('falling_object', 'en')).toBe('Falling object');
 });
+
+test.each(['Deprem', 'Çarpma sonucu yanma', 'Çarpışma dışı hasar', 'Çamurluk hasarı'])(
+  '"%s" is no one kind of event, and is shown as it came',
+  (type) => {
+    expect(eventLabel(type, 'en')).toBe(type);
+  },
+);

@@ -24,6 +24,12 @@ test.each([
   ['rearLeftDoor', 'rear_left_door'],
   ['LH quarter panel', 'rear_left_wing'],
   ['Bumper cover - rear', 'rear_bumper'],
+  ['BAGAJ KAPAĞI (TEK)', 'boot_lid'],
+  ['ön tampon orjinal', 'front_bumper'],
+  ['TAVAN PANELİ', 'roof'],
+  ['SOL ÖN KAPI DIŞ SACI', 'front_left_door'],
+  ['1 adet arka tampon (yan sanayi, sensörlü)', 'rear_bumper'],
+  ['ORJ. MOTOR KAPUTU', 'bonnet'],
 ])('"%s" is the %s', (name, panel) => {
   expect(sortParts([name])).toEqual({ panels: [panel], others: [] });
 });
@@ -36,6 +42,12 @@ test.each([
   'Sunroof',
   'Bonnet hinge',
   'Radyatör',
+  'SOL ÖN ÇAMURLUK DAVLUMBAZI',
+  'ön tampon braketi',
+  'Ön tampon (braket)',
+  'ÖN TAMPON KAPAĞI',
+  'Sol ön kapı dış kolu',
+  'Bagaj kapağı dış kapağı',
 ])('"%s" is not a panel, and is still listed', (name) => {
   expect(sortParts([name])).toEqual({ panels: [], others: [name] });
 });
@@ -49,4 +61,15 @@ test.each(['Ön kapı', 'left wing', 'Tampon'])(
 
 test('a panel that is named twice is marked once', () => {
   expect(sortParts(['ön tampon', 'Front Bumper']).panels).toEqual(['front_bumper']);
+});
+
+test('a part that is spelt in two ways is listed once', () => {
+  expect(sortParts(['Sol far', 'SOL FAR', 'Sağ sis', 'SAG  SİS']).others).toEqual([
+    'Sol far',
+    'Sağ sis',
+  ]);
+});
+
+test('parts that differ by a number are two parts', () => {
+  expect(sortParts(['Park sensörü 1', 'Park sensörü 2']).others).toHaveLength(2);
 });

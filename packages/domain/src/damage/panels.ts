@@ -1,4 +1,4 @@
-import { plainLetters } from './plain-letters.ts';
+import { plainWords } from './plain-words.ts';
 
 /** The panels of the diagram that used-car listings show, from nose to tail. */
 export const PANELS = [
@@ -40,7 +40,15 @@ const WORDS = {
   boot: ['bagaj', 'arkakapak', 'boot', 'trunk', 'tailgate', 'liftgate', 'decklid', 'hatch'],
   wing: ['camurluk', 'camurlugu', 'wing', 'fender', 'quarter'],
   door: ['kapi', 'kapisi', 'door'],
-  nothing: ['kapak', 'kapagi', 'lid', 'sac', 'saci', 'panel', 'komple', 'assembly', 'side', 'hand'],
+  lid: ['kapak', 'kapagi', 'lid'],
+  sheet: ['sac', 'saci', 'panel', 'paneli', 'dis', 'outer', 'skin', 'side', 'hand'],
+  quantity: ['komple', 'tek', 'adet', 'parca', 'assembly', 'complete'],
+  original: ['orijinal', 'orjinal', 'orj', 'oem', 'logolu', 'yeni', 'original', 'genuine', 'new'],
+  substitute: ['esdeger', 'muadil', 'yansanayi', 'logosuz', 'cikma', 'aftermarket', 'used'],
+  finish: ['boyali', 'boyasiz', 'astarli', 'plastik', 'aluminyum', 'painted', 'primed'],
+  variant: ['sensorlu', 'sensorsuz', 'delikli', 'deliksiz', 'sinyalli', 'sinyalsiz'],
+  replaced: ['degisim', 'degisimi', 'degisen', 'degisti', 'replaced', 'replacement'],
+  recordSource: ['erp', 'ktt'],
 };
 
 const LONGEST_FIRST = Object.values(WORDS)
@@ -50,15 +58,24 @@ const KNOWN_WORD = new RegExp(LONGEST_FIRST.join('|'), 'g');
 
 export function sortParts(names: string[]): ReplacedParts {
   const found = names.map(panelNamed);
-  const others = names.filter((_name, index) => !found[index]).map((name) => name.trim());
   return {
     panels: PANELS.filter((panel) => found.includes(panel)),
-    others: [...new Set(others)].filter((name) => name !== ''),
+    others: withoutRepeats(names.filter((_name, index) => !found[index])),
   };
 }
 
+/** Keeps the first spelling of each part. */
+function withoutRepeats(names: string[]): string[] {
+  const spellings = new Map<string, string>();
+  for (const name of names) {
+    const part = plainWords(name);
+    if (part !== '' && !spellings.has(part)) spellings.set(part, name.trim());
+  }
+  return [...spellings.values()];
+}
+
 function panelNamed(name: string): Panel | null {
-  const letters = plainLetters(name);
+  const letters = plainWords(name).replace(/\P{L}/gu, '');
   const words: string[] = letters.match(KNOWN_WORD) ?? [];
   // Any other word makes it a part on a panel, such as a door's mirror or a bumper's grille.
   if (words.join('') !== letters) return null;
@@ -70,8 +87,13 @@ function panelNamed(name: string): Panel | null {
   }
   const end = which('front', 'rear');
   const side = which('left', 'right');
+  const kind = which('bumper', 'bonnet', 'roof', 'boot', 'wing', 'door');
 
-  switch (which('bumper', 'bonnet', 'roof', 'boot', 'wing', 'door')) {
+  // The boot has one "kapak", its lid. Any other is a cap on a panel.
+  const lids = words.filter((word) => WORDS.lid.includes(word));
+  if (lids.length > (kind === 'boot' ? 1 : 0)) return null;
+
+  switch (kind) {
     case 'bumper':
       // With a side it is a corner piece, and not the bumper itself.
       return end && !side ? `${end}_bumper` : null;
