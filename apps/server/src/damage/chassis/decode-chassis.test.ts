@@ -27,6 +27,27 @@ test.each([
   expect(decodeChassis(chassis, JANUARY_2027)).toEqual({ make, model, year: null });
 });
 
+test.each([
+  ['VR3UPHNKSP5100025', '208'],
+  ['VR3UHZKXZPT100026', '208'],
+  ['VR3USHNSSPJ100027', '2008'],
+  ['VR3UKZKWZRJ100028', '2008'],
+  ['VR7BAHNSANE100029', 'C4'],
+  ['VR7BFZKXCPE100030', 'C4 X'],
+  ['VR7BDHNSAPE100031', 'C4 / C4 X'],
+])('its body letter tells that %s is a %s', (chassis, model) => {
+  expect(decodeChassis(chassis).model).toBe(model);
+});
+
+test.each([
+  ['AAVZZZ6RZEU100032', 'Volkswagen'],
+  ['8AJBA3CE5M1100033', 'Toyota'],
+  ['X7LLZBR0A51100034', 'Renault'],
+  ['MAKGM2650B4100035', 'Honda'],
+])('%s is from a plant abroad, and gives %s but no model', (chassis, make) => {
+  expect(decodeChassis(chassis)).toEqual({ make, model: null, year: null });
+});
+
 test('an unknown maker gives nothing', () => {
   expect(decodeChassis('8ZZAB12C3DE100014')).toEqual({ make: null, model: null, year: null });
 });

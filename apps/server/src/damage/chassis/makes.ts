@@ -9,7 +9,7 @@ interface Make {
   models?: models.ModelCodes;
 }
 
-export const MAKES: Make[] = [
+const MAIN_PLANTS: Make[] = [
   { name: 'Alfa Romeo', prefixes: 'ZAR ZAS', models: models.ALFA_ROMEO },
   { name: 'Aston Martin', prefixes: 'SCF' },
   { name: 'Audi', prefixes: 'TRU WA1 WAU WUA', models: models.AUDI },
@@ -63,13 +63,11 @@ export const MAKES: Make[] = [
   { name: 'MINI', prefixes: 'WMW WMZ' },
   { name: 'Mitsubishi', prefixes: 'JA3 JA4 JMB JMY MMB MMC MMT TYB XMC' },
   { name: 'Nissan', prefixes: 'JN1 SJN VSK', models: models.NISSAN },
-  { name: 'Nissan', prefixes: '1N4 1N6 3N1 5N1 JN8 MDH MNT VWA' },
   { name: 'Opel', prefixes: 'VSX VXE VXK W0L W0V', models: models.OPEL },
   { name: 'Peugeot', prefixes: 'VF3 VR3', models: models.PEUGEOT },
   { name: 'Porsche', prefixes: 'WP0 WP1' },
   { name: 'Proton', prefixes: 'PL1' },
   { name: 'Renault', prefixes: 'NM1 VF1', models: models.RENAULT },
-  { name: 'Renault', prefixes: 'VF2 VF6' },
   { name: 'Rolls-Royce', prefixes: 'SCA' },
   { name: 'Rover', prefixes: 'SAR' },
   { name: 'Saab', prefixes: 'YS3' },
@@ -95,3 +93,41 @@ export const MAKES: Make[] = [
   },
   { name: 'Volvo', prefixes: 'LVY LYV YV1 YV2 YV4' },
 ];
+
+/** Plants abroad and lorry works. They may lay a number out in their own way, so they give no model. */
+const OTHER_PLANTS: Make[] = [
+  { name: 'Audi', prefixes: '93U 93V 99A' },
+  { name: 'BMW', prefixes: '98M X4X' },
+  { name: 'Cadillac', prefixes: '2G6 3GY' },
+  { name: 'Chery', prefixes: '98R 9UJ' },
+  { name: 'Chevrolet', prefixes: '2GC 2GN 8AG 8GG 9BG KL7 KL8 MMM' },
+  { name: 'Chrysler', prefixes: '2A4 2A8 3A4 3A8' },
+  { name: 'Citroen', prefixes: '8BC 935' },
+  { name: 'DAF', prefixes: '98P' },
+  { name: 'Dodge', prefixes: '2B7 2D3 2D4 3D3' },
+  { name: 'Fiat', prefixes: '8AP 93W MCA' },
+  { name: 'Ford', prefixes: '1FB 1FC 1FD 1ZV 2FT 3FE 6FP 8AF 9BF LVS PE1' },
+  { name: 'Honda', prefixes: '2HJ 3CZ 5KB 7FA 8C3 93H 9C2 LHG LVH MAK MHR MLH' },
+  { name: 'Hyundai', prefixes: '2HM 9BH AC5 ADD LBE X7M' },
+  { name: 'Isuzu', prefixes: 'LZE' },
+  { name: 'Iveco', prefixes: '8AT 93Z' },
+  { name: 'Jeep', prefixes: '988' },
+  { name: 'Kia', prefixes: '5XY 9UW LJD' },
+  { name: 'Lexus', prefixes: '58A' },
+  { name: 'MAN', prefixes: '6AB LZM VAN' },
+  { name: 'Mazda', prefixes: '1YV 3MD LVR MM0 PE3' },
+  { name: 'Mercedes-Benz', prefixes: '8AC 9BM LE4 MBR' },
+  { name: 'Mitsubishi', prefixes: '6MM ML3 TYA' },
+  { name: 'Nissan', prefixes: '1N4 1N6 3N1 5N1 6F4 94D JN8 MDH MNT VWA' },
+  { name: 'Peugeot', prefixes: '8AD 8GD 936 SDB VS3' },
+  { name: 'Renault', prefixes: '8A1 93Y 9FB MEE VF2 VF6 VS5 X7L' },
+  { name: 'Renault Samsung', prefixes: 'KNM' },
+  { name: 'Scania', prefixes: '9BS' },
+  { name: 'Suzuki', prefixes: '2S3 8AK MLC VSE' },
+  { name: 'Toyota', prefixes: '3TM 6T1 8AJ 93R 9BR LFM LTV LVG MBJ MHF TW1' },
+  { name: 'Volkswagen', prefixes: '2V4 2V8 8AW 9BW AAV' },
+  { name: 'Volkswagen / Audi / Skoda', prefixes: 'LFV LSV MEX XW8' },
+  { name: 'Volvo', prefixes: '9BV XLB' },
+];
+
+export const MAKES = [...MAIN_PLANTS, ...OTHER_PLANTS];
