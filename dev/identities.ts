@@ -22,6 +22,6 @@ export const IDENTITIES = {
   deniz: {
     fullName: 'Deniz Sınama',
     nationalId: withCheckDigits('444444444'),
-    note: 'two cars, one policy expired',
+    note: 'two cars and a motorcycle, one car uninsured',
   },
 } satisfies Record<string, TestIdentity>;

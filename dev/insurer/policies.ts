@@ -1,4 +1,4 @@
-import { addDays, type Day, type InsurerPolicy } from '@tutanak/domain';
+import { addDays, type Day, type InsuredVehicle, type InsurerPolicy } from '@tutanak/domain';
 import { IDENTITIES, type TestIdentity } from '../identities.ts';
 
 const { ayse, burak, deniz } = IDENTITIES;
@@ -25,11 +25,37 @@ const PASSAT = {
   year: 2019,
 };
 const COROLLA = { plate: '35SN405', chassisNo: null, make: 'Toyota', model: 'Corolla', year: 2008 };
+const SCOOTER: InsuredVehicle = {
+  plate: '35SNM406',
+  chassisNo: null,
+  make: 'Honda',
+  model: 'PCX 125',
+  year: 2023,
+  kind: 'motorcycle',
+};
 
-const ANADOLU = { insurerCode: '007', insurerName: 'Anadolu Sigorta' };
-const ALLIANZ = { insurerCode: '045', insurerName: 'Allianz Sigorta' };
+// The numbers and links are made up. AXA plays an insurer that sends none.
+const ANADOLU = {
+  insurerCode: '007',
+  insurerName: 'Anadolu Sigorta',
+  claimsPhone: '+908500000071',
+  towPhone: '+908500000072',
+  renewalUrl: 'https://anadolu.example/yenile',
+};
+const ALLIANZ = {
+  insurerCode: '045',
+  insurerName: 'Allianz Sigorta',
+  claimsPhone: '+908500000451',
+  towPhone: '+908500000452',
+  renewalUrl: 'https://allianz.example/yenile',
+};
 const AXA = { insurerCode: '040', insurerName: 'AXA Sigorta' };
-const SOMPO = { insurerCode: '061', insurerName: 'Sompo Sigorta' };
+const SOMPO = {
+  insurerCode: '061',
+  insurerName: 'Sompo Sigorta',
+  claimsPhone: '+908500000611',
+  renewalUrl: 'https://sompo.example/yenile',
+};
 
 type Product = Pick<InsurerPolicy, 'branch' | 'premiumKurus' | 'coverages'>;
 
@@ -98,6 +124,7 @@ const SAMPLES = new Map<TestIdentity, Sample[]>([
       { ...TRAFFIC, ...SOMPO, policyNo: '610400402', vehicle: PASSAT, daysLeft: 12 + TERM_DAYS },
       { ...COMPREHENSIVE, ...AXA, policyNo: '400400403', vehicle: PASSAT, daysLeft: 130 },
       { ...TRAFFIC, ...SOMPO, policyNo: '610400404', vehicle: COROLLA, daysLeft: -15 },
+      { ...TRAFFIC, ...ANADOLU, policyNo: '700400405', vehicle: SCOOTER, daysLeft: 100 },
     ],
   ],
 ]);

@@ -12,6 +12,7 @@ export default {
       in_force: { tr: 'Yürürlükte', en: 'In force' },
       due_soon: { tr: 'Vadesi yaklaşıyor', en: 'Due soon' },
       renewed: { tr: 'Yenilendi', en: 'Renewed' },
+      lapsed: { tr: 'Sigortasız', en: 'Uninsured' },
       expired: { tr: 'Süresi doldu', en: 'Expired' },
     },
     toRenewal_one: { tr: 'Yenilemeye {{count}} gün kaldı', en: '{{count}} day to renewal' },
@@ -20,6 +21,29 @@ export default {
     startsOn: { tr: '{{day}} tarihinde başlıyor', en: 'Starts on {{day}}' },
     endsOn: { tr: '{{day}} tarihinde sona eriyor', en: 'Ends on {{day}}' },
     endedOn: { tr: '{{day}} tarihinde sona erdi', en: 'Ended on {{day}}' },
+    endedAgo_one: { tr: 'Dün sona erdi', en: 'Ended yesterday' },
+    endedAgo_other: { tr: '{{count}} gün önce sona erdi', en: 'Ended {{count}} days ago' },
+    uninsured: { tr: '{{plate}} sigortasız görünüyor', en: '{{plate}} appears uninsured' },
+    trafficEndedAgo_one: {
+      tr: 'Trafik sigortası dün bitti.',
+      en: 'Traffic insurance ended yesterday.',
+    },
+    trafficEndedAgo_other: {
+      tr: 'Trafik sigortası {{count}} gün önce bitti.',
+      en: 'Traffic insurance ended {{count}} days ago.',
+    },
+    moreLapsed_one: {
+      tr: '{{count}} aracınız daha sigortasız görünüyor.',
+      en: '{{count}} more vehicle appears uninsured.',
+    },
+    moreLapsed_other: {
+      tr: '{{count}} aracınız daha sigortasız görünüyor.',
+      en: '{{count}} more vehicles appear uninsured.',
+    },
+    lapsedAdvice: {
+      tr: 'Trafik sigortası zorunludur. Araç hâlâ sizdeyse yeni poliçesi başlamadan trafiğe çıkmayın.',
+      en: 'Traffic insurance is compulsory. If you still have this vehicle, do not drive it until a new policy starts.',
+    },
     lastUpdated: { tr: 'Son güncelleme: {{time}}', en: 'Last updated {{time}}' },
     notUpdated: { tr: 'Poliçeleriniz güncellenemedi', en: 'Your policies could not be updated' },
     none: {
@@ -27,12 +51,33 @@ export default {
       en: 'No policies found for your identity number',
     },
     noneHint: {
-      tr: 'Yeni bir poliçenin görünmesi zaman alabilir. Poliçe bilgilerini yazarak yine de tutanak doldurabilirsiniz.',
-      en: 'A new policy can take a while to appear. You can still make a report by typing its details.',
+      tr: 'Kullandığınız araç başkası adına sigortalı olabilir. Aracı şimdi eklerseniz kaza anında bilgileri hazır olur.',
+      en: 'The car that you drive may be insured in another name. Add it now, and its details are ready after an accident.',
     },
+    mayAppear: {
+      tr: 'Yeni bir poliçenin görünmesi zaman alabilir.',
+      en: 'A new policy can take a while to appear.',
+    },
+    addVehicle: { tr: 'Kullandığım aracı ekle', en: 'Add the car that you drive' },
+    addAnotherVehicle: { tr: 'Başka araç ekle', en: 'Add another car' },
+    savedVehicles: { tr: 'Kullandığınız araçlar', en: 'The cars that you drive' },
+    incomplete: { tr: 'Bazı bilgiler eksik', en: 'Some details are missing' },
+    incompleteHint: {
+      tr: 'Sigorta şirketinden gelen bir poliçeyi ya da tutarı gösteremiyoruz. Poliçe belgenize bakın veya şirketinize sorun.',
+      en: 'We cannot show a policy or an amount that came from the insurer. See your policy document, or ask them.',
+    },
+    noAmount: { tr: 'Poliçe belgesine bakın', en: 'See the policy document' },
+    claimsLine: { tr: 'Hasar ihbar hattı', en: 'Claims line' },
+    callClaims: { tr: 'Hasar ihbar hattını ara', en: 'Call the claims line' },
+    callTow: { tr: 'Çekici çağır', en: 'Call for a tow' },
+    share: { tr: 'Poliçe bilgilerini paylaş', en: 'Share the policy’s details' },
+    renew: { tr: 'Şirketin sitesinde yenile', en: 'Renew with the insurer' },
+    addressCopied: { tr: '{{address}} kopyalandı', en: 'Copied {{address}}' },
     refresh: { tr: 'Güncelle', en: 'Refresh' },
-    gone: { tr: 'Bu poliçe artık listenizde değil', en: 'This policy is no longer in your list' },
-    see: { tr: 'Poliçeyi gör', en: 'See the policy' },
+    gone: {
+      tr: 'Bu poliçe artık listenizde yer almıyor',
+      en: 'This policy is no longer in your list',
+    },
     seeRenewal: { tr: 'Yeni poliçeyi gör', en: 'See the new policy' },
     moreDue_one: {
       tr: '{{count}} poliçenizin daha vadesi yaklaşıyor.',
@@ -43,7 +88,7 @@ export default {
       en: '{{count}} more policies are due soon.',
     },
     number: { tr: 'Poliçe numarası', en: 'Policy number' },
-    shortNumber: { tr: 'Poliçe no. {{policyNo}}', en: 'Policy no. {{policyNo}}' },
+    shortNumber: { tr: 'Poliçe no: {{policyNo}}', en: 'Policy no. {{policyNo}}' },
     copyHint: { tr: 'Numarayı kopyalar', en: 'Copies the number' },
     copied: { tr: 'Poliçe numarası kopyalandı', en: 'Policy number copied' },
     details: { tr: 'Poliçe bilgileri', en: 'Policy details' },
@@ -67,7 +112,7 @@ export default {
       en: 'We will remind you on the morning of {{day}}.',
     },
     wasSetFor: {
-      tr: '{{day}} sabahı için kurulmuştu.',
+      tr: 'Hatırlatma {{day}} sabahına kurulmuştu.',
       en: 'It was set for the morning of {{day}}.',
     },
     denied: {

@@ -91,7 +91,57 @@ test('an amount written as text is not guessed at', async ({ insurerPeer }) => {
 });
 
 test('a premium in another currency is not read as lira', async ({ insurerPeer }) => {
-  await expect(readPolicy(insurerPeer, { currency: 'EUR' })).rejects.toThrow('0.currency');
+  const coverages = [{ name: 'Tedavi', limit: 30_000 }];
+
+  expect(await readPolicy(insurerPeer, { currency: 'EUR', coverages })).toMatchObject({
+    premiumKurus: null,
+    coverages: [{ name: 'Tedavi', limitKurus: null }],
+  });
+});
+
+test.for([
+  ['are in euros', { currency: 'EUR' }, ['P-1', 'P-2', 'P-3']],
+  ['have a coverage with no limit', { coverages: [{ name: 'İMM' }] }, ['P-1', 'P-2', 'P-3']],
+  ['have no end date', { endDate: null }, ['P-1']],
+])(
+  'when some policies %s, the rest shows, and is marked incomplete',
+  async ([, change, shown], { world, insurerPeer }) => {
+    const odd = ['P-2', 'P-3'].map((id) => ({ ...POLICY, ...change, id }));
+    insurerPeer.answerWith((reply) => reply.send([POLICY, ...odd]));
+
+    const list = await (await world.signIn('ayse')).call('GET', '/v1/policies');
+
+    expect(list.policies.map(({ id }) => id)).toEqual(shown);
+    expect(list).toMatchObject({ incomplete: true, refreshFailed: false });
+  },
+);
+
+test.for([
+  ['claimsPhone', '0850 000 00 07', '+908500000007'],
+  ['towPhone', '444 0 000', '4440000'],
+  ['renewalUrl', 'https://sigorta.example/yenile?p=1', 'https://sigorta.example/yenile?p=1'],
+])('a %s of "%s" is read', async ([key, given, read], { insurerPeer }) => {
+  expect(await readPolicy(insurerPeer, { [key]: given })).toHaveProperty(key, read);
+});
+
+test.for([
+  ['claimsPhone', '*21*123#'],
+  ['towPhone', null],
+  ['renewalUrl', 'http://sigorta.example'],
+  ['renewalUrl', 'tel:112'],
+])('a %s of "%s" is dropped, and its policy kept', async ([key, given], { insurerPeer }) => {
+  const plain = await readPolicy(insurerPeer, {});
+
+  expect(await readPolicy(insurerPeer, { [key]: given })).toStrictEqual(plain);
+});
+
+test.for([
+  ['motorcycle', 'motorcycle'],
+  ['tractor', undefined],
+])('a vehicle of the kind %s has the kind %s', async ([given, kind], { insurerPeer }) => {
+  const vehicle = { plate: '34ABC12', make: 'Honda', model: 'PCX', year: 2021, kind: given };
+
+  expect((await readPolicy(insurerPeer, { vehicle })).vehicle.kind).toBe(kind);
 });
 
 test('an event without an amount has none, rather than zero', async ({ insurerPeer }) => {

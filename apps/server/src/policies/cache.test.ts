@@ -52,6 +52,37 @@ test.for(INSURER_FAULTS)(
   },
 );
 
+test('a failed refresh stays marked', async ({ world }) => {
+  const ayse = await driverWithPolicies(world);
+  ayse.insurerFails();
+
+  await ayse.refresh();
+
+  expect(await ayse.list()).toEqual({ ...ayse.cached, refreshFailed: true });
+});
+
+test('a refresh that succeeds takes the mark away', async ({ world }) => {
+  const ayse = await driverWithPolicies(world);
+  ayse.insurerFails();
+  await ayse.refresh();
+  ayse.insurerAnswers([ayse.traffic]);
+
+  await ayse.refresh();
+
+  expect((await ayse.list()).refreshFailed).toBe(false);
+});
+
+test('a list is incomplete only until a whole answer comes', async ({ world }) => {
+  const ayse = await driverWithPolicies(world);
+  ayse.insurerAnswers([ayse.traffic, null]);
+  await ayse.refresh();
+  expect((await ayse.list()).incomplete).toBe(true);
+
+  ayse.insurerAnswers([ayse.traffic, ayse.comprehensive]);
+
+  expect(await ayse.refresh()).not.toHaveProperty('incomplete');
+});
+
 test('with nothing cached, an empty reply does not read as no policies', async ({
   world,
   insurerPeer,

@@ -11,6 +11,7 @@ import { nationalIdOf } from '../auth/users.ts';
 import { prepared, transact } from '../db/database.ts';
 import { policyLists } from '../db/schema/policies.ts';
 import { Refusal } from '../http/refusal.ts';
+import type { PolicyAnswer } from '../insurer/lookup-replies.ts';
 import type { Services } from '../services.ts';
 import { followEndDates, withReminders } from './reminders.ts';
 
@@ -34,7 +35,7 @@ export async function currentPolicies(services: Services, userId: string): Promi
     : refreshPolicies(services, userId);
 }
 
-/** Asks the insurer now. If that fails, the cached list is the answer. */
+/** Asks the insurer now. If that fails, the cached list is the answer, and stays marked. */
 export async function refreshPolicies(services: Services, userId: string): Promise<PolicyList> {
   const nationalId = await nationalIdOf(services, userId);
   const answer = await services.insurer.fetchPolicies(nationalId).catch((error: unknown) => {
@@ -42,10 +43,15 @@ export async function refreshPolicies(services: Services, userId: string): Promi
     return null;
   });
   if (answer) transact(services.db, () => keepAnswer(services, userId, answer));
+  else markRefreshFailed(services, userId);
 
   const cached = readCache(services, userId);
   if (!cached) throw new Refusal('insurer_unavailable');
-  return answer ? cached : { ...cached, refreshFailed: true };
+  return cached;
+}
+
+function markRefreshFailed({ db }: Services, userId: string): void {
+  db.update(policyLists).set({ refreshFailed: true }).where(eq(policyLists.userId, userId)).run();
 }
 
 function readCache(services: Services, userId: string): PolicyList | null {
@@ -54,12 +60,16 @@ function readCache(services: Services, userId: string): PolicyList | null {
   return {
     policies: withReminders(services, userId, list.policies),
     fetchedAt: list.fetchedAt,
-    refreshFailed: list.emptySince !== null,
+    refreshFailed: list.refreshFailed || list.emptySince !== null,
+    ...(list.incomplete && { incomplete: true }),
   };
 }
 
-function keepAnswer(services: Services, userId: string, policies: InsurerPolicy[]): void {
-  const { db } = services;
+function keepAnswer(services: Services, userId: string, answer: PolicyAnswer): void {
+  const { db, log } = services;
+  const policies = answer.filter((policy) => policy !== null);
+  const unread = answer.length - policies.length;
+  if (unread > 0) log.warn({ userId, unread }, 'malformed policies left out');
   const now = services.now().toISOString();
   const before = listOfUser(db).get({ userId });
 
@@ -72,12 +82,17 @@ function keepAnswer(services: Services, userId: string, policies: InsurerPolicy[
     }
   }
 
-  const list = { policies, fetchedAt: now, emptySince: null };
+  const incomplete = unread > 0 || policies.some(lacksAnAmount);
+  const list = { policies, incomplete, fetchedAt: now, emptySince: null, refreshFailed: false };
   db.insert(policyLists)
     .values({ userId, ...list })
     .onConflictDoUpdate({ target: policyLists.userId, set: list })
     .run();
   followEndDates(services, userId, policies);
+}
+
+function lacksAnAmount({ premiumKurus, coverages }: InsurerPolicy): boolean {
+  return premiumKurus === null || coverages.some(({ limitKurus }) => limitKurus === null);
 }
 
 function isRecent({ now }: Services, at: Instant): boolean {

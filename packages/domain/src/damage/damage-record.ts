@@ -21,7 +21,17 @@ export interface CoverPeriod {
   to: Day;
 }
 
+/** As much as the insurer says of which vehicle a record is about. */
+export interface RecordedVehicle {
+  make?: string;
+  model?: string;
+  year?: number;
+  chassisNo?: string;
+}
+
 export interface DamageRecord {
+  /** Only in the insurer's answer. A query keeps the vehicle's name, and not its chassis number. */
+  vehicle?: RecordedVehicle;
   events: DamageEvent[];
   replacedParts: string[];
   insuranceHistory: CoverPeriod[];

@@ -1,3 +1,4 @@
+export * from './insurer-phone.ts';
 export * from './insurers.ts';
 export * from './policy.ts';
 export * from './reminder.ts';

@@ -31,10 +31,11 @@ export interface InsurerPolicy extends InsurerPhones {
   branch: Branch;
   startDate: Day;
   endDate: Day;
-  premiumKurus: number;
+  /** Null, like a coverage's limit, when the insurer gave no amount in lira. */
+  premiumKurus: number | null;
   vehicle: InsuredVehicle | null;
   renewalUrl?: string;
-  coverages: { name: string; limitKurus: number }[];
+  coverages: { name: string; limitKurus: number | null }[];
 }
 
 export interface Policy extends InsurerPolicy {
@@ -48,6 +49,8 @@ export interface PolicyList {
   fetchedAt: Instant;
   /** The insurer gave no usable answer, so these are the policies as of `fetchedAt`. */
   refreshFailed: boolean;
+  /** A policy or an amount in the insurer's answer could not be read, and is left out. */
+  incomplete?: true;
 }
 
 export interface ReminderChoice {

@@ -1,6 +1,12 @@
 import { afterEach, describe, expect, test, vi } from 'vitest';
 import { dayInIstanbul } from '../time.ts';
-import { daysLeft, policiesByBranch, policiesDueSoon, policyStatus, renewalOf } from './renewal.ts';
+import {
+  daysLeft,
+  policiesByBranch,
+  policiesWithStatus,
+  policyStatus,
+  renewalOf,
+} from './renewal.ts';
 
 const vehicle = { plate: '16KLM45', chassisNo: 'NM435600006A45045' };
 const traffic = { branch: 'traffic', startDate: '2026-03-31', endDate: '2027-03-31', vehicle };
@@ -28,19 +34,62 @@ test.each([
   ['with 31 days left', 'in_force', '2027-02-28'],
   ['with 30 days left', 'due_soon', '2027-03-01'],
   ['on its last day', 'due_soon', '2027-03-31'],
-  ['the day after', 'expired', '2027-04-01'],
+  ['the day after', 'lapsed', '2027-04-01'],
 ])('%s a policy is %s', (_when, status, today) => {
   expect(policyStatus(traffic, [traffic], today)).toBe(status);
 });
 
+const kasko = { ...traffic, ...nextYear, branch: 'comprehensive' };
+const renewed = { ...traffic, ...nextYear };
+const otherCar = { plate: '06ORN202', chassisNo: 'VF1RJA00X66020202' };
+
+test.each([
+  ['nothing follows it', '2027-04-15', 'lapsed', []],
+  ['only kasko goes on', '2027-04-15', 'lapsed', [kasko]],
+  ['only another car is insured', '2027-04-15', 'lapsed', [{ ...renewed, vehicle: otherCar }]],
+  ['the next has not begun', '2027-04-15', 'lapsed', [{ ...renewed, startDate: '2027-04-16' }]],
+  ['the next began late', '2027-04-15', 'expired', [{ ...renewed, startDate: '2027-04-15' }]],
+  ['it was renewed', '2027-04-15', 'expired', [renewed]],
+  [
+    'its plate is on another car',
+    '2027-04-15',
+    'expired',
+    [{ ...renewed, vehicle: { ...otherCar, plate: vehicle.plate } }],
+  ],
+  ['nothing has followed for 90 days', '2027-06-29', 'lapsed', []],
+  ['nothing has followed for 91 days', '2027-06-30', 'expired', []],
+  ['kasko shows that the car is not sold', '2027-12-01', 'lapsed', [kasko]],
+])('when a traffic policy has ended and %s, on %s it is %s', (_when, today, status, others) => {
+  expect(policyStatus(traffic, [traffic, ...others], today)).toBe(status);
+});
+
+test('kasko is not compulsory, so it expires without lapsing', () => {
+  expect(policyStatus(kasko, [kasko], '2028-04-01')).toBe('expired');
+});
+
+test('of a car’s ended policies, only the last has lapsed', () => {
+  expect(policiesWithStatus('lapsed', [traffic, renewed], '2028-04-15')).toEqual([renewed]);
+});
+
+test('a lapsed policy is listed first', () => {
+  const inForce = { ...renewed, vehicle: otherCar };
+
+  expect(policiesByBranch([inForce, traffic], '2027-04-15').flat()).toEqual([traffic, inForce]);
+});
+
 test('a policy that another takes over from is not due', () => {
-  expect(policiesDueSoon([traffic, { ...traffic, ...nextYear }], '2027-03-11')).toEqual([]);
+  expect(
+    policiesWithStatus('due_soon', [traffic, { ...traffic, ...nextYear }], '2027-03-11'),
+  ).toEqual([]);
 });
 
 test('of the policies that are due, the first to end comes first', () => {
   const sooner = { ...home, endDate: '2027-03-15' };
 
-  expect(policiesDueSoon([traffic, sooner], '2027-03-11')).toEqual([sooner, traffic]);
+  expect(policiesWithStatus('due_soon', [traffic, sooner], '2027-03-11')).toEqual([
+    sooner,
+    traffic,
+  ]);
 });
 
 test.each([
@@ -86,5 +135,5 @@ test('a second home’s policy does not renew the first', () => {
 test('two home policies that end together stay due while only one is renewed', () => {
   const policies = [home, { ...home }, { ...home, ...nextYear }];
 
-  expect(policiesDueSoon(policies, '2027-03-11')).toHaveLength(2);
+  expect(policiesWithStatus('due_soon', policies, '2027-03-11')).toHaveLength(2);
 });

@@ -3,8 +3,14 @@ import { BRANCHES, type InsuredVehicle, type InsurerPolicy, type Policy } from '
 
 export const RENEWAL_NOTICE_DAYS = 30;
 
-/** A `renewed` policy is still in force, and another takes over when it ends. */
-export type PolicyStatus = 'upcoming' | 'in_force' | 'due_soon' | 'renewed' | 'expired';
+/** After this long with no policy of any branch, a vehicle is taken to have been sold. */
+const PRESUMED_SOLD_AFTER_DAYS = 90;
+
+/**
+ * A `renewed` policy is still in force, and another takes over when it ends. A `lapsed` one has
+ * expired and left its vehicle without the compulsory traffic insurance.
+ */
+export type PolicyStatus = 'upcoming' | 'in_force' | 'due_soon' | 'renewed' | 'lapsed' | 'expired';
 
 /** `today` is the day in Istanbul. Zero is the policy's last day. */
 export function daysLeft({ endDate }: InsurerPolicy, today: Day): number {
@@ -17,26 +23,49 @@ export function policyStatus(
   today: Day,
 ): PolicyStatus {
   const left = daysLeft(policy, today);
-  if (left < 0) return 'expired';
+  if (left < 0) return leavesVehicleUninsured(policy, policies, today) ? 'lapsed' : 'expired';
   if (today < policy.startDate) return 'upcoming';
   if (renewalOf(policy, policies)) return 'renewed';
   return left <= RENEWAL_NOTICE_DAYS ? 'due_soon' : 'in_force';
 }
 
+function leavesVehicleUninsured(
+  expired: InsurerPolicy,
+  policies: InsurerPolicy[],
+  today: Day,
+): boolean {
+  const { branch, endDate, vehicle } = expired;
+  if (branch !== 'traffic' || !vehicle) return false;
+
+  // A plate that has moved to another car counts too, since its first car is then gone.
+  const begun = policies
+    .filter((other) => other.startDate <= today)
+    .filter(
+      (other) => isSameVehicle(vehicle, other.vehicle) || vehicle.plate === other.vehicle?.plate,
+    );
+  if (begun.some((other) => other.branch === 'traffic' && other.endDate > endDate)) return false;
+  return begun.some((other) => daysBetween(other.endDate, today) <= PRESUMED_SOLD_AFTER_DAYS);
+}
+
 /** The one that ends first comes first. */
-export function policiesDueSoon(policies: InsurerPolicy[], today: Day): InsurerPolicy[] {
+export function policiesWithStatus(
+  status: PolicyStatus,
+  policies: InsurerPolicy[],
+  today: Day,
+): InsurerPolicy[] {
   return policies
-    .filter((policy) => policyStatus(policy, policies, today) === 'due_soon')
+    .filter((policy) => policyStatus(policy, policies, today) === status)
     .sort(byEndDate);
 }
 
-/** A list for each branch: the next to end first, and then the expired, the latest first. */
+/** A list for each branch: the lapsed, the next to end, and then the expired, the latest first. */
 export function policiesByBranch(policies: Policy[], today: Day): Policy[][] {
   return BRANCHES.map((branch) => {
     const ofBranch = policies.filter((policy) => policy.branch === branch).sort(byEndDate);
-    const current = ofBranch.filter((policy) => daysLeft(policy, today) >= 0);
-    const expired = ofBranch.filter((policy) => daysLeft(policy, today) < 0);
-    return [...current, ...expired.reverse()];
+    const expired = ofBranch.filter(
+      (policy) => policyStatus(policy, policies, today) === 'expired',
+    );
+    return [...ofBranch.filter((policy) => !expired.includes(policy)), ...expired.reverse()];
   });
 }
 

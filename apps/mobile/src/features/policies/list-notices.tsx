@@ -24,37 +24,40 @@ export function AwaitingPolicies(): ReactNode {
   return <FailureNotice failure={failureCodeOf(error)} onRetry={refresh} />;
 }
 
-/** When the insurer last answered. It is a warning if the insurer or the network has failed since. */
+/** When the insurer last answered. Once a refresh has failed, `NotUpdatedNotice` says it instead. */
 export function LastUpdated(): ReactNode {
   const { t } = useTranslation();
   const { data: list, isError } = usePolicies();
   const refresh = useAction(useRefreshPolicies());
-  if (!list) return null;
+  if (!list || isError || list.refreshFailed) return null;
+  return (
+    <Inline>
+      <Column fill>
+        <Text variant="caption" colour="muted">
+          {t('policies.lastUpdated', { time: formatInstant(list.fetchedAt) })}
+        </Text>
+      </Column>
+      <IconButton
+        icon={RefreshCw}
+        label={t('policies.refresh')}
+        busy={refresh.busy}
+        onPress={refresh.run}
+      />
+    </Inline>
+  );
+}
 
-  const lastUpdated = t('policies.lastUpdated', { time: formatInstant(list.fetchedAt) });
-  if (!isError && !list.refreshFailed) {
-    return (
-      <Inline>
-        <Column fill>
-          <Text variant="caption" colour="muted">
-            {lastUpdated}
-          </Text>
-        </Column>
-        <IconButton
-          icon={RefreshCw}
-          label={t('policies.refresh')}
-          busy={refresh.busy}
-          onPress={refresh.run}
-        />
-      </Inline>
-    );
-  }
+export function NotUpdatedNotice(): ReactNode {
+  const { t } = useTranslation();
+  const { data: list, isError } = usePolicies();
+  const refresh = useAction(useRefreshPolicies());
+  if (!list || !(isError || list.refreshFailed)) return null;
   return (
     <Notice
       tone="warning"
       icon={CloudOff}
       title={t('policies.notUpdated')}
-      text={lastUpdated}
+      text={t('policies.lastUpdated', { time: formatInstant(list.fetchedAt) })}
       action={{ label: t(refresh.busy ? 'common.loading' : 'common.retry'), onPress: refresh.run }}
     />
   );

@@ -2,7 +2,6 @@ import { policiesByBranch, type Branch } from '@tutanak/domain';
 import CarFront from 'lucide-react-native/icons/car-front';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import House from 'lucide-react-native/icons/house';
-import Shield from 'lucide-react-native/icons/shield';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Umbrella from 'lucide-react-native/icons/umbrella';
 import type { ReactNode } from 'react';
@@ -12,16 +11,17 @@ import { ExpiredNotice } from '../../parts/account/expired-notice.tsx';
 import { usePolicies, useRefreshPolicies } from '../../parts/policies/use-policies.ts';
 import {
   Column,
-  EmptyState,
   Icon,
   Inline,
   ListScreen,
+  Notice,
   SPACE,
   Text,
   useToday,
   type Glyph,
 } from '../../ui/index.ts';
-import { AwaitingPolicies, LastUpdated } from './list-notices.tsx';
+import { AwaitingPolicies, LastUpdated, NotUpdatedNotice } from './list-notices.tsx';
+import { NoPolicies } from './no-policies.tsx';
 import { PolicyCard } from './policy-card.tsx';
 
 const BRANCH_GLYPHS: Record<Branch, Glyph> = {
@@ -56,16 +56,18 @@ export function PoliciesScreen(): ReactNode {
       header={
         <Column gap="md">
           <ExpiredNotice />
+          <NotUpdatedNotice />
           <LastUpdated />
+          {list?.incomplete && (
+            <Notice
+              tone="info"
+              title={t('policies.incomplete')}
+              text={t('policies.incompleteHint')}
+            />
+          )}
         </Column>
       }
-      empty={
-        list ? (
-          <EmptyState icon={Shield} title={t('policies.none')} text={t('policies.noneHint')} />
-        ) : (
-          <AwaitingPolicies />
-        )
-      }
+      empty={list ? <NoPolicies incomplete={list.incomplete} /> : <AwaitingPolicies />}
     />
   );
 }

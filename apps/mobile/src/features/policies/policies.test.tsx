@@ -1,5 +1,13 @@
 import { act, screen } from '@testing-library/react-native';
-import { addDays, DAY, dayInIstanbul, formatInstant, HOUR } from '@tutanak/domain';
+import {
+  addDays,
+  BLANK_VEHICLE,
+  DAY,
+  dayInIstanbul,
+  formatInstant,
+  HOUR,
+  withVehicle,
+} from '@tutanak/domain';
 import { phone, world } from '@tutanak/test/app';
 import { driverWithPolicies } from '@tutanak/test/stages';
 import { RefreshControl } from 'react-native';
@@ -21,6 +29,43 @@ test('a tap copies the policy number', async () => {
   await phone.tap('Policy number');
 
   expect(phone.device.handedOut).toEqual(['700100101']);
+});
+
+test('a policy hands its claims line, renewal link and details to other apps', async () => {
+  await phone.signIn('ayse', '/policies/P-700100101');
+
+  await phone.tap('Call the claims line');
+  await phone.tap('Renew with the insurer');
+  await phone.tap('Share the policy’s details');
+
+  expect(phone.device.handedOut).toEqual([
+    'tel:+908500000071',
+    'https://anadolu.example/yenile',
+    expect.stringMatching(/^Anadolu Sigorta.*700100101.*34 DNM 101.*0850 000 00 71$/s),
+  ]);
+});
+
+test('a list that lacks something says so', async () => {
+  const ayse = await driverWithPolicies(world);
+  ayse.insurerAnswers([ayse.traffic, null]);
+  await ayse.refresh();
+
+  await phone.signIn('ayse', '/policies');
+
+  expect(await screen.findByText('Some details are missing')).toBeOnTheScreen();
+  expect(screen.getByText('Policy no. 700100101')).toBeOnTheScreen();
+});
+
+test('a car that is added shows in the empty list', async () => {
+  await phone.signIn('cem', '/policies');
+  await screen.findByRole('button', { name: 'Add the car that you drive' });
+  const { savedDetails } = phone.session;
+
+  await act(() =>
+    savedDetails.save(withVehicle(savedDetails.get(), { ...BLANK_VEHICLE, plate: '16KLM45' })),
+  );
+
+  expect(screen.getByText('16 KLM 45')).toBeOnTheScreen();
 });
 
 test('a user with no policies is told so', async () => {
@@ -55,7 +100,7 @@ test('returning to the app after 12 hours brings the list up to date', async () 
   world.passTime(12 * HOUR);
   phone.device.goOnline();
 
-  expect(await screen.findByText('Expired')).toBeOnTheScreen();
+  expect(await screen.findByText('Uninsured')).toBeOnTheScreen();
 });
 
 test('when the insurer fails, the cached list shows with its time', async () => {
@@ -83,6 +128,21 @@ test('with no signal, the list outlasts a failed refresh and a restart', async (
 
   await screen.findByText(/could not be updated/);
   expect(screen.getByText('Policy no. 700100101')).toBeOnTheScreen();
+});
+
+test('a refresh that found no signal is made when the signal is back', async () => {
+  const ayse = await driverWithPolicies(world);
+  await phone.signIn('ayse', '/policies');
+  await screen.findByText('Due soon');
+  phone.device.goOffline();
+  await phone.tap(/Refresh|Try again/);
+  await screen.findByText(/could not be updated/);
+  ayse.insurerAnswers([{ ...ayse.traffic, endDate: dayInIstanbul(new Date()) }]);
+
+  phone.device.goOnline();
+
+  await screen.findByText('Ends today');
+  expect(screen.queryByText(/could not be updated/)).not.toBeOnTheScreen();
 });
 
 test('a first fetch that fails can be tried again', async () => {

@@ -6,6 +6,10 @@ import { Card, Facts, Section, type Fact } from '../../ui/index.ts';
 export function PolicyFacts({ policy }: { policy: Policy }): ReactNode {
   const { t } = useTranslation();
   const { vehicle, coverages } = policy;
+
+  function amount(kurus: number | null): string {
+    return kurus === null ? t('policies.noAmount') : formatMoney(kurus);
+  }
   return (
     <>
       <FactsSection
@@ -14,7 +18,7 @@ export function PolicyFacts({ policy }: { policy: Policy }): ReactNode {
           { label: t('policies.holder'), value: policy.holderName },
           { label: t('policies.start'), value: formatDay(policy.startDate) },
           { label: t('policies.end'), value: formatDay(policy.endDate) },
-          { label: t('policies.premium'), value: formatMoney(policy.premiumKurus) },
+          { label: t('policies.premium'), value: amount(policy.premiumKurus) },
         ]}
       />
       {vehicle && (
@@ -33,7 +37,7 @@ export function PolicyFacts({ policy }: { policy: Policy }): ReactNode {
           facts={coverages.map(({ name, limitKurus }) => ({
             label: name,
             // A service such as towing has no sum, and "0,00 ₺" would read as no cover.
-            value: limitKurus > 0 ? formatMoney(limitKurus) : t('policies.included'),
+            value: limitKurus === 0 ? t('policies.included') : amount(limitKurus),
           }))}
         />
       )}

@@ -1,4 +1,4 @@
-import { renewalOf } from '@tutanak/domain';
+import { policyStatus, renewalOf } from '@tutanak/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Copy from 'lucide-react-native/icons/copy';
@@ -17,14 +17,17 @@ import {
   Icon,
   Inline,
   List,
+  Notice,
   Plate,
   Row,
   Screen,
   showGoodNews,
   Text,
   Touchable,
+  useToday,
 } from '../../ui/index.ts';
-import { AwaitingPolicies, LastUpdated } from './list-notices.tsx';
+import { AwaitingPolicies, LastUpdated, NotUpdatedNotice } from './list-notices.tsx';
+import { PolicyActions, RenewButton } from './policy-actions.tsx';
 import { PolicyFacts } from './policy-facts.tsx';
 import { PolicyTerm, type PolicyInList } from './policy-term.tsx';
 import { ReminderSwitch } from './reminder-switch.tsx';
@@ -46,7 +49,10 @@ export function PolicyScreen(): ReactNode {
 
 function PolicyDetail({ policy, policies }: PolicyInList): ReactNode {
   const { t } = useTranslation();
+  const { renewalUrl } = policy;
   const renewal = renewalOf(policy, policies);
+  const status = policyStatus(policy, policies, useToday());
+  const needsRenewing = status === 'lapsed' || status === 'due_soon';
   return (
     <Screen
       title={t(`policies.branch.${policy.branch}`)}
@@ -62,8 +68,11 @@ function PolicyDetail({ policy, policies }: PolicyInList): ReactNode {
           </Card>
         </Band>
       }
+      footer={renewalUrl && needsRenewing && <RenewButton url={renewalUrl} />}
     >
-      <LastUpdated />
+      {status === 'lapsed' && <Notice tone="danger" text={t('policies.lapsedAdvice')} />}
+      <NotUpdatedNotice />
+      <PolicyActions policy={policy} />
       {renewal ? (
         <List>
           <Row
@@ -77,6 +86,10 @@ function PolicyDetail({ policy, policies }: PolicyInList): ReactNode {
         <ReminderSwitch policy={policy} />
       )}
       <PolicyFacts policy={policy} />
+      {renewalUrl && !needsRenewing && !renewal && (
+        <RenewButton kind="secondary" url={renewalUrl} />
+      )}
+      <LastUpdated />
     </Screen>
   );
 }

@@ -25,6 +25,7 @@ const STATUS_TONES: Record<PolicyStatus, Tone> = {
   in_force: 'success',
   due_soon: 'warning',
   renewed: 'success',
+  lapsed: 'danger',
   expired: 'neutral',
 };
 

@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Policy } from '@tutanak/domain';
-import { failureCodeOf, type FailureCode } from '../../api/failure.ts';
+import type { FailureCode } from '../../api/failure.ts';
+import { useCurrentFailure } from '../../parts/policies/use-current-failure.ts';
 import { useAdoptPolicy } from '../../parts/policies/use-policies.ts';
 import { useSession } from '../../session/use-session.ts';
 
@@ -13,7 +14,7 @@ interface ReminderSwitch {
 /** The switch moves at once, and moves back if the server could not be told. */
 export function useReminderSwitch(policy: Policy): ReminderSwitch {
   const { api } = useSession();
-  const { mutate, isPending, variables, error } = useMutation({
+  const { mutate, isPending, variables, error, reset } = useMutation({
     // One at a time, so that quick taps arrive in order.
     scope: { id: 'reminder-choice' },
     mutationFn: api.chooseReminder,
@@ -22,6 +23,6 @@ export function useReminderSwitch(policy: Policy): ReminderSwitch {
   return {
     isOn: isPending ? variables.remindRenewal : policy.remindRenewal,
     turn: (remindRenewal) => mutate({ policyId: policy.id, remindRenewal }),
-    failure: error && failureCodeOf(error),
+    failure: useCurrentFailure({ error, reset }),
   };
 }

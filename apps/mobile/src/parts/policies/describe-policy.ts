@@ -22,6 +22,7 @@ export function timeLeft(
   if (status === 'upcoming') return t('policies.startsOn', { day: formatDay(policy.startDate) });
   if (status === 'expired') return t('policies.endedOn', { day: formatDay(policy.endDate) });
   const count = daysLeft(policy, today);
+  if (status === 'lapsed') return t('policies.endedAgo', { count: -count });
   if (count === 0) return t('policies.endsToday');
   if (status === 'renewed') return t('policies.endsOn', { day: formatDay(policy.endDate) });
   return t('policies.toRenewal', { count });

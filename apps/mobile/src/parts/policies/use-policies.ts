@@ -1,25 +1,43 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { CancelledError, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { Policy, PolicyList } from '@tutanak/domain';
 import { POLICIES_QUERY } from '../../api/queries.ts';
 import { useSession } from '../../session/use-session.ts';
 
 const { queryKey } = POLICIES_QUERY;
 
-/** The phone's copy at once, and then the server's, which decides when to ask the insurer. */
-export function usePolicies(): UseQueryResult<PolicyList> {
-  const { api } = useSession();
-  return useQuery({ ...POLICIES_QUERY, queryFn: api.listPolicies });
+interface PhoneCopy extends PolicyList {
+  /** The user asked for a refresh, and the server has not made it. */
+  refreshOwed?: true;
 }
 
-/** Has the server ask the insurer now, however recent its copy is. */
+/** The phone's copy at once, and then the server's, which decides when to ask the insurer. */
+export function usePolicies(): UseQueryResult<PolicyList> {
+  const { api, queryClient } = useSession();
+
+  function fetchList(): Promise<PolicyList> {
+    const copy = queryClient.getQueryData<PhoneCopy>(queryKey);
+    return copy?.refreshOwed ? api.refreshPolicies() : api.listPolicies();
+  }
+  return useQuery({ ...POLICIES_QUERY, queryFn: fetchList });
+}
+
+/** Has the server ask the insurer now. A failure reaches the screen through `usePolicies`. */
 export function useRefreshPolicies(): () => Promise<void> {
   const { api, queryClient } = useSession();
+
+  function markAsOwed(): void {
+    queryClient.setQueryData<PhoneCopy>(
+      queryKey,
+      (list) => list && { ...list, refreshFailed: true, refreshOwed: true },
+    );
+  }
   return async () => {
     await queryClient.cancelQueries({ queryKey });
-    // A failure reaches the screen through `usePolicies`.
-    await queryClient
-      .query({ ...POLICIES_QUERY, queryFn: api.refreshPolicies })
-      .catch(() => undefined);
+    try {
+      await queryClient.query({ ...POLICIES_QUERY, queryFn: api.refreshPolicies });
+    } catch (error) {
+      if (!(error instanceof CancelledError)) markAsOwed();
+    }
   };
 }
 
