@@ -17,13 +17,20 @@ export const LOOKUP_ROUTES = {
   'POST /v1/chassis-decodings': () => ({ body: { chassis: 'NM435600006A10101' } }),
   'POST /v1/damage-queries': () => ({ body: { inputType: 'plate', inputValue: '34ABC12' } }),
   'GET /v1/damage-queries': () => ({}),
-  'GET /v1/damage-query-ids': () => ({}),
+  'GET /v1/damage-query-notes': () => ({}),
   'GET /v1/damage-queries/:queryId': aboutDamageQuery,
   'GET /v1/damage-queries/:queryId/pdf': async (world, ayse) => ({
     ...(await aboutDamageQuery(world, ayse)),
     query: { language: 'en' },
   }),
   'PUT /v1/damage-queries/:queryId/saved': aboutDamageQuery,
+  'POST /v1/damage-query-copies': async (_world, ayse) => ({
+    body: { sealedCopy: (await ayse.queryPlate()).sealedCopy },
+  }),
+  'PUT /v1/damage-queries/:queryId/note': async (world, ayse) => ({
+    ...(await aboutDamageQuery(world, ayse)),
+    body: { note: 'Galeride gördüm' },
+  }),
   'DELETE /v1/damage-queries/:queryId': aboutDamageQuery,
 };
 

@@ -27,6 +27,11 @@ test('used cars, from the query to the history', async ({ newPhone }) => {
 
   await query(ayse, USED_CARS.repaired.plate);
   await photographAndSave(ayse, 'damage-03-repaired');
+  await ayse.type(
+    t('damageResult.note'),
+    '98.000 km, 1.150.000 ₺ istiyor. Cumartesi ekspertize gidecek.',
+  );
+  await ayse.photograph('damage-03-with-note');
   await query(ayse, USED_CARS.wrecked.chassis);
   await ayse.sees(t('damageQuery.isThisIt'));
   await ayse.photograph('damage-04-confirm');
@@ -34,6 +39,8 @@ test('used cars, from the query to the history', async ({ newPhone }) => {
   await photographAndSave(ayse, 'damage-05-wrecked');
   await query(ayse, USED_CARS.clean.plate);
   await photographAndSave(ayse, 'damage-06-clean');
+  await query(ayse, `Plaka: ${USED_CARS.justInsured.plate},`);
+  await photographAndSave(ayse, 'damage-06-just-insured');
   await query(ayse, '16 klm 45');
   await photographAndSave(ayse, 'damage-07-unknown');
 

@@ -23,10 +23,15 @@ export function createLookupApi(client: SignedInClient) {
     runDamageQuery: (subject: DamageSubject): Promise<DamageQuery> =>
       client.send('POST', '/v1/damage-queries', subject),
     listDamageQueries: (): Promise<DamageQuery[]> => client.get('/v1/damage-queries'),
-    listDamageQueryIds: (): Promise<string[]> => client.get('/v1/damage-query-ids'),
+    listDamageQueryNotes: (): Promise<Record<string, string>> =>
+      client.get('/v1/damage-query-notes'),
     readDamageQuery: (id: string): Promise<DamageQuery> => client.get(damageQueryPath(id)),
     saveDamageQuery: (id: string): Promise<DamageQuery> =>
       client.send('PUT', `${damageQueryPath(id)}/saved`),
+    saveDamageQueryCopy: (sealedCopy: string): Promise<DamageQuery> =>
+      client.send('POST', '/v1/damage-query-copies', { sealedCopy }),
+    writeDamageQueryNote: (id: string, note: string): Promise<DamageQuery> =>
+      client.send('PUT', `${damageQueryPath(id)}/note`, { note }),
     deleteDamageQuery: (id: string): Promise<null> => client.send('DELETE', damageQueryPath(id)),
     downloadDamagePdf: (id: string, language: Language): Promise<Bytes> =>
       client.download(`${damageQueryPath(id)}/pdf`, { searchParams: { language } }),

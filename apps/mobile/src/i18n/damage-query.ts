@@ -1,6 +1,6 @@
 export default {
   damageQuery: {
-    headline: { tr: 'Almadan önce geçmişine bakın', en: 'Know its past before you buy' },
+    headline: { tr: 'Almadan önce aracın geçmişine bakın', en: 'Know its past before you buy' },
     explanation: {
       tr: 'Aracın hasar kayıtlarını, değişen parçalarını ve sigorta geçmişini gösterir.',
       en: 'Shows a vehicle’s damage records, replaced parts and insurance history.',
@@ -17,13 +17,13 @@ export default {
     },
     run: { tr: 'Sorgula', en: 'Query' },
     doubted: {
-      tr: 'Numara, kontrol hanesiyle (9. karakter) uyuşmuyor; bir karakter yanlış olabilir. Ruhsatla karşılaştırın.',
+      tr: 'Bir karakter yanlış yazılmış olabilir: kontrol hanesi (9. karakter) tutmuyor. Numarayı ruhsatla karşılaştırın.',
       en: 'The number does not match its check digit (the 9th character), so one character may be wrong. Compare it with the registration document.',
     },
     numberIsRight: { tr: 'Numara doğru', en: 'The number is right' },
     isThisIt: { tr: 'Araç bu mu?', en: 'Is this the vehicle?' },
     ifNot: {
-      tr: 'Şasi numarasından okundu. Araç bu değilse yukarıdaki numarayı düzeltin.',
+      tr: 'Bu bilgiler şasi numarasına göredir. Araç bu değilse yukarıdaki numarayı düzeltin.',
       en: 'Read from the chassis number. If this is another vehicle, correct the number above.',
     },
     confirm: { tr: 'Evet, sorgula', en: 'Yes, query it' },
@@ -40,7 +40,17 @@ export default {
     },
     share: { tr: 'PDF paylaş', en: 'Share PDF' },
     file: { tr: 'hasar-gecmisi', en: 'damage-history' },
-    saved: { tr: 'Kayıtlı', en: 'Saved' },
+    saveToShare: {
+      tr: 'Sorgunun üzerinden bir gün geçti. Paylaşmak için önce sonucu kaydedin.',
+      en: 'This result is over a day old. Save it first, and then share it.',
+    },
+    note: { tr: 'Notunuz', en: 'Your note' },
+    noteExample: { tr: 'Fiyat, kilometre, satıcı…', en: 'Price, mileage, seller…' },
+    noteHint: {
+      tr: 'Yalnızca siz görürsünüz, PDF’te yer almaz. En çok {{limit}} karakter.',
+      en: 'Only you see it, and it is not in the PDF. Up to {{limit}} characters.',
+    },
+    saved: { tr: 'Kaydedildi', en: 'Saved' },
     savedNews: { tr: 'Sorgu geçmişine kaydedildi', en: 'Saved to Query history' },
   },
   damageHistory: {
@@ -61,8 +71,8 @@ export default {
     delete: {
       title: { tr: 'Sorgu silinsin mi?', en: 'Delete this query?' },
       message: {
-        tr: '{{vehicle}} için kaydettiğiniz sonuç silinir.',
-        en: 'The result that you saved for {{vehicle}} will be deleted.',
+        tr: '{{vehicle}} için kaydettiğiniz sonuç, notuyla birlikte silinecek.',
+        en: 'The result that you saved for {{vehicle}} will be deleted, with its note.',
       },
       action: { tr: 'Sil', en: 'Delete' },
     },

@@ -15,9 +15,14 @@ export function savedQueries(services: Services, userId: string): DamageQuery[] 
   return selectQueries(services, savedBy(userId));
 }
 
-export function savedQueryIds({ db }: Services, userId: string): string[] {
-  const rows = db.select({ id: damageQueries.id }).from(damageQueries).where(savedBy(userId)).all();
-  return rows.map(({ id }) => id);
+/** By query id. A result never changes, so these tell a phone whether its history is current. */
+export function savedQueryNotes({ db }: Services, userId: string): Record<string, string> {
+  const rows = db
+    .select({ id: damageQueries.id, note: damageQueries.note })
+    .from(damageQueries)
+    .where(savedBy(userId))
+    .all();
+  return Object.fromEntries(rows.map(({ id, note }) => [id, note]));
 }
 
 export function readQuery(services: Services, userId: string, queryId: string): DamageQuery {
@@ -28,6 +33,29 @@ export function readQuery(services: Services, userId: string, queryId: string): 
 
 export function saveQuery(services: Services, userId: string, queryId: string): DamageQuery {
   services.db.update(damageQueries).set({ saved: true }).where(ownQuery(userId, queryId)).run();
+  return readQuery(services, userId, queryId);
+}
+
+export function saveErasedQuery(
+  services: Services,
+  userId: string,
+  query: DamageQuery,
+): DamageQuery {
+  services.db
+    .insert(damageQueries)
+    .values({ ...query, userId })
+    .onConflictDoNothing()
+    .run();
+  return saveQuery(services, userId, query.id);
+}
+
+export function writeNote(
+  services: Services,
+  userId: string,
+  queryId: string,
+  note: string,
+): DamageQuery {
+  services.db.update(damageQueries).set({ note }).where(ownQuery(userId, queryId)).run();
   return readQuery(services, userId, queryId);
 }
 

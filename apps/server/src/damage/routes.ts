@@ -1,5 +1,7 @@
 import {
   LANGUAGES,
+  MAX_QUERY_NOTE_LENGTH,
+  MEGABYTE,
   parseChassis,
   parsePlate,
   type DamageSubject,
@@ -7,12 +9,21 @@ import {
 } from '@tutanak/domain';
 import type { FastifyInstance } from 'fastify';
 import Joi from 'joi';
-import { oneOf, parsedBy, uuid } from '../http/validation.ts';
+import { line, oneOf, parsedBy, uuid } from '../http/validation.ts';
 import type { Services } from '../services.ts';
 import { decodeChassis } from './chassis/decode-chassis.ts';
 import { damagePdf } from '../pdf/pdfs.ts';
-import { deleteQuery, readQuery, savedQueries, savedQueryIds, saveQuery } from './queries.ts';
+import {
+  deleteQuery,
+  readQuery,
+  savedQueries,
+  savedQueryNotes,
+  saveErasedQuery,
+  saveQuery,
+  writeNote,
+} from './queries.ts';
 import { runQuery } from './run-query.ts';
+import { openSealedCopy, withSealedCopy } from './sealed-copy.ts';
 
 interface QueryParams {
   queryId: string;
@@ -42,17 +53,19 @@ export async function damageRoutes(app: FastifyInstance, services: Services): Pr
   app.post<{ Body: DamageSubject }>(
     '/v1/damage-queries',
     { schema: { body: subject } },
-    ({ caller, body }) => runQuery(services, caller.userId, body),
+    async ({ caller: { userId }, body }) =>
+      withSealedCopy(services, userId, await runQuery(services, userId, body)),
   );
 
   app.get('/v1/damage-queries', ({ caller }) => savedQueries(services, caller.userId));
 
-  app.get('/v1/damage-query-ids', ({ caller }) => savedQueryIds(services, caller.userId));
+  app.get('/v1/damage-query-notes', ({ caller }) => savedQueryNotes(services, caller.userId));
 
   app.get<{ Params: QueryParams }>(
     '/v1/damage-queries/:queryId',
     { schema: { params: queryParams } },
-    ({ caller, params }) => readQuery(services, caller.userId, params.queryId),
+    ({ caller: { userId }, params }) =>
+      withSealedCopy(services, userId, readQuery(services, userId, params.queryId)),
   );
 
   app.get<{ Params: QueryParams; Querystring: { language: Language } }>(
@@ -68,6 +81,19 @@ export async function damageRoutes(app: FastifyInstance, services: Services): Pr
     '/v1/damage-queries/:queryId/saved',
     { schema: { params: queryParams } },
     ({ caller, params }) => saveQuery(services, caller.userId, params.queryId),
+  );
+
+  app.post<{ Body: { sealedCopy: string } }>(
+    '/v1/damage-query-copies',
+    { bodyLimit: MEGABYTE, schema: { body: Joi.object({ sealedCopy: Joi.string() }) } },
+    ({ caller: { userId }, body }) =>
+      saveErasedQuery(services, userId, openSealedCopy(services, userId, body.sealedCopy)),
+  );
+
+  app.put<{ Params: QueryParams; Body: { note: string } }>(
+    '/v1/damage-queries/:queryId/note',
+    { schema: { params: queryParams, body: Joi.object({ note: line(MAX_QUERY_NOTE_LENGTH) }) } },
+    ({ caller, params, body }) => writeNote(services, caller.userId, params.queryId, body.note),
   );
 
   app.delete<{ Params: QueryParams }>(

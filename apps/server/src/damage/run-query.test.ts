@@ -22,6 +22,42 @@ test('a chassis query keeps what the number says of the vehicle', async ({ world
   expect(query.decoded).toEqual({ make: 'Volkswagen', model: 'Golf', year: 2019 });
 });
 
+const GOLF = 'WVWZZZAUZKW012012';
+
+test.for([
+  [
+    { make: 'Fiat', model: 'Egea', year: 2021 },
+    { make: 'Fiat', model: 'Egea', year: 2021 },
+  ],
+  [{ chassisNo: GOLF }, { make: 'Volkswagen', model: 'Golf', year: 2019 }],
+  [
+    { make: 'VOLKSWAGEN', year: 2018, chassisNo: GOLF },
+    { make: 'VOLKSWAGEN', model: 'Golf', year: 2018 },
+  ],
+  [
+    { make: 'Fiat', chassisNo: GOLF },
+    { make: 'Fiat', model: null, year: null },
+  ],
+  [
+    { make: 'Fiat', model: '', year: 0 },
+    { make: 'Fiat', model: null, year: null },
+  ],
+  ['Fiat Egea', null],
+  [undefined, null],
+])('the insurer’s vehicle %j is named %j', async ([vehicle, named], { world, insurerPeer }) => {
+  insurerPeer.answerWith((reply) =>
+    reply.send({ vehicle, events: [], replacedParts: [], insuranceHistory: [] }),
+  );
+
+  expect((await (await world.signIn('ayse')).queryPlate()).decoded).toEqual(named);
+});
+
+test('a plate does not give away its chassis number', async ({ world }) => {
+  const query = await (await world.signIn('ayse')).saveQuery(USED_CARS.wrecked.plate);
+
+  expect(JSON.stringify(query)).not.toContain(USED_CARS.wrecked.chassis);
+});
+
 test('a chassis number with a wrong check digit is accepted', async ({ world }) => {
   const query = await (await world.signIn('ayse')).queryChassis('1HGCM82603A004352');
 

@@ -5,7 +5,7 @@ import { damageQueries } from '../db/schema/damage-queries.ts';
 import { Refusal } from '../http/refusal.ts';
 import { requireQuota, spendQuota, type Quota } from '../quotas/quotas.ts';
 import type { Services } from '../services.ts';
-import { decodeChassis } from './chassis/decode-chassis.ts';
+import { nameVehicle } from './name-vehicle.ts';
 
 const QUERY_QUOTA: Quota = {
   name: 'damage_query',
@@ -20,17 +20,18 @@ export async function runQuery(
 ): Promise<DamageQuery> {
   const { db, insurer, now } = services;
   requireQuota(services, userId, QUERY_QUOTA);
-  const result = await insurer.fetchDamage(subject).catch((cause: unknown) => {
+  const { vehicle = {}, ...result } = await insurer.fetchDamage(subject).catch((cause: unknown) => {
     throw new Refusal('insurer_unavailable', { cause });
   });
 
   const query: DamageQuery = {
     id: randomUUID(),
     ...subject,
-    decoded: subject.inputType === 'chassis' ? decodeChassis(subject.inputValue, now()) : null,
+    decoded: nameVehicle(subject, vehicle, now()),
     result,
     queriedAt: now().toISOString(),
     saved: false,
+    note: '',
   };
   transact(db, () => {
     // Only an answer counts, so other queries may have used up the quota while this one waited.

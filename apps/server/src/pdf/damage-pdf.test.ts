@@ -14,6 +14,7 @@ test('the PDF holds the vehicle, its events, parts and gaps in cover', async ({ 
 
   for (const fact of [
     '34 ABC 12',
+    '2019 Volkswagen Golf',
     '61.250,50',
     'Tutar bildirilmemiş',
     'Sol ön çamurluk',
@@ -22,6 +23,14 @@ test('the PDF holds the vehicle, its events, parts and gaps in cover', async ({ 
     expect(text).toContain(fact);
   }
   expect(text).toMatch(/\d{4} Kasko yok/);
+});
+
+test('the buyer’s note stays out of the PDF', async ({ world }) => {
+  const buyer = await world.signIn('ayse');
+  const path = `/v1/damage-queries/${(await buyer.saveQuery()).id}`;
+  await buyer.call('PUT', `${path}/note`, { note: 'Pazarlık payı var' });
+
+  expect(pdfText(await buyer.download(`${path}/pdf`))).not.toContain('Pazarlık');
 });
 
 test('heavy damage stands above the events, in the language asked for', async ({ world }) => {

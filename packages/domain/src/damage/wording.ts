@@ -8,7 +8,7 @@ export const DAMAGE_WORDING = {
   queriedAt: { tr: 'Sorgu zamanı', en: 'Queried' },
   heavyDamage: { tr: 'Ağır hasar kaydı var', en: 'Heavy damage on record' },
   heavyDamageHint: {
-    tr: 'Sigorta şirketi bu aracı ağır hasarlı saymış. Almadan önce ekspertiz yaptırın.',
+    tr: 'Araç, sigorta kayıtlarında ağır hasarlı görünüyor. Almadan önce ekspertiz yaptırın.',
     en: 'An insurer classed this vehicle as heavily damaged. Have it inspected before you buy.',
   },
   noDamage: { tr: 'Hasar kaydı bulunamadı', en: 'No damage records found' },
@@ -22,9 +22,9 @@ export const DAMAGE_WORDING = {
     en: 'No policy is known under this number. Check it; if the plate has changed, query by chassis number.',
   },
   eventCount: { tr: 'Hasar kaydı', en: 'Damage records' },
-  total: { tr: 'Bilinen tutarların toplamı', en: 'Known total' },
+  total: { tr: 'Bilinen hasar tutarı', en: 'Known total' },
   eventsWithoutAmount: {
-    tr: 'Tutarı bildirilmeyen kayıt (toplamda yok)',
+    tr: 'Tutarı bildirilmeyen kayıt (toplama dahil değil)',
     en: 'With no amount (not in the total)',
   },
   partCount: { tr: 'Değişen parça', en: 'Parts replaced' },

@@ -23,7 +23,11 @@ export function QueryHeading({
           {query.inputValue}
         </Text>
       )}
-      {vehicle !== '' && <Text colour={colour}>{vehicle}</Text>}
+      {vehicle !== '' && (
+        <Text variant={onBand ? 'title' : 'strong'} colour={colour}>
+          {vehicle}
+        </Text>
+      )}
       <Text variant="caption" colour={onBand ? 'onBandMuted' : 'muted'}>
         {words.queriedAt}: {formatInstant(query.queriedAt)}
       </Text>

@@ -14,6 +14,7 @@ import {
   RADIUS,
   SPACE,
   Tag,
+  Text,
   Touchable,
   useColours,
 } from '../../../ui/index.ts';
@@ -54,6 +55,7 @@ export function HistoryCard({ query }: { query: DamageQuery }): ReactNode {
         <Touchable onPress={() => router.push(`/damage/${query.id}`)} style={styles.open}>
           <QueryHeading query={query} />
           <Findings query={query} />
+          {query.note !== '' && <Text>{query.note}</Text>}
         </Touchable>
         <View style={styles.delete}>
           <IconButton

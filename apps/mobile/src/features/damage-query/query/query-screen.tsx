@@ -1,4 +1,4 @@
-import { compactCode, decodedLabel, type DecodedChassis } from '@tutanak/domain';
+import { decodedLabel, pastedNumber, type DecodedChassis } from '@tutanak/domain';
 import { router } from 'expo-router';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import type { ReactNode } from 'react';
@@ -38,7 +38,7 @@ export function QueryScreen(): ReactNode {
     if (step.kind === 'doubted') return t('damageQuery.doubted');
     if (step.kind !== 'refused') return null;
     if (step.reason !== 'length') return t(`mistake.${step.reason}`);
-    return `${t('mistake.length')} ${t('damageQuery.typedLength', { length: compactCode(typed).length })}`;
+    return `${t('mistake.length')} ${t('damageQuery.typedLength', { length: pastedNumber(typed).length })}`;
   }
 
   return (

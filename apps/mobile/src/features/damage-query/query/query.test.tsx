@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { phone, world } from '@tutanak/test/app';
 import { USED_CARS } from '../../../../../../dev/insurer/damage-records.ts';
 
@@ -47,4 +47,16 @@ test('an insurer failure does not look like a clean car', async () => {
 
   expect(await screen.findByText(/The insurer cannot be reached/)).toBeOnTheScreen();
   expect(screen.queryByText('No damage records found')).not.toBeOnTheScreen();
+});
+
+test('"No connection" goes when the connection is back', async () => {
+  await phone.signIn('ayse', '/damage');
+  phone.device.goOffline();
+  await phone.fill('Plate or chassis number', USED_CARS.clean.plate);
+  await phone.tap('Query');
+  await screen.findByText(/No connection/);
+
+  phone.device.goOnline();
+
+  await waitFor(() => expect(screen.queryByText(/No connection/)).not.toBeOnTheScreen());
 });

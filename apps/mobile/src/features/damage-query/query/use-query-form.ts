@@ -8,7 +8,8 @@ import {
 } from '@tutanak/domain';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { failureCodeOf, type FailureCode } from '../../../api/failure.ts';
+import type { FailureCode } from '../../../api/failure.ts';
+import { useCurrentFailure } from '../../../parts/policies/use-current-failure.ts';
 import { useSession } from '../../../session/use-session.ts';
 import { damageQueryKey } from '../result/use-damage-query.ts';
 
@@ -61,7 +62,7 @@ export function useQueryForm(): QueryForm {
     typed,
     step,
     busy: isPending,
-    failure: error && failureCodeOf(error),
+    failure: useCurrentFailure({ error, reset }),
     type(text) {
       // This also drops an answer that is still on its way for the old number.
       reset();

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import type { DamageQuery } from '@tutanak/domain';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import Check from 'lucide-react-native/icons/check';
@@ -5,9 +6,10 @@ import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useCurrentFailure } from '../../../parts/policies/use-current-failure.ts';
 import { useDevice } from '../../../session/runtime.ts';
 import { useSession } from '../../../session/use-session.ts';
-import { Button, FailureNotice, showGoodNews, SPACE } from '../../../ui/index.ts';
+import { Button, FailureNotice, Notice, showGoodNews, SPACE } from '../../../ui/index.ts';
 import { useAction } from '../../../ui/use-action.ts';
 import { useDamageWording } from '../use-damage-wording.ts';
 
@@ -15,30 +17,39 @@ export function ResultActions({ query }: { query: DamageQuery }): ReactNode {
   const { t } = useTranslation();
   const { language } = useDamageWording();
   const { otherApps } = useDevice();
-  const { api, damageHistory } = useSession();
+  const { api, damageHistory, syncLoop } = useSession();
 
-  const save = useAction(async () => {
-    await damageHistory.save(query.id);
-    showGoodNews(t('damageResult.savedNews'));
-  });
-
-  const share = useAction(async () => {
+  async function sharePdf(): Promise<void> {
+    // The server makes the PDF, so it must first have a result that was saved with no signal.
+    if (damageHistory.hasUnsentChanges()) await syncLoop.run();
     const bytes = await api.downloadDamagePdf(query.id, language);
     const name = `${t('damageResult.file')}-${query.inputValue}.pdf`;
     await otherApps.shareFile({ name, mimeType: 'application/pdf', bytes });
+  }
+  const share = useMutation({ mutationFn: sharePdf });
+  const shareFailure = useCurrentFailure(share);
+
+  const save = useAction(async () => {
+    if (shareFailure) share.reset();
+    damageHistory.save(query);
+    showGoodNews(t('damageResult.savedNews'));
   });
 
   return (
     <>
-      <FailureNotice failure={save.failure ?? share.failure} />
+      {shareFailure === 'not_found' && !query.saved ? (
+        <Notice tone="warning" text={t('damageResult.saveToShare')} />
+      ) : (
+        <FailureNotice failure={shareFailure ?? save.failure} />
+      )}
       <View style={styles.buttons}>
         <View style={styles.button}>
           <Button
             kind="secondary"
             icon={Share}
             label={t('damageResult.share')}
-            busy={share.busy}
-            onPress={share.run}
+            busy={share.isPending}
+            onPress={() => share.mutate()}
           />
         </View>
         <View style={styles.button}>

@@ -6,6 +6,7 @@ import { QueryHeading } from '../query-heading.tsx';
 import { useDamageWording } from '../use-damage-wording.ts';
 import { CoverTimeline } from './cover-timeline.tsx';
 import { Events } from './events.tsx';
+import { NoteField } from './note-field.tsx';
 import { Parts } from './parts.tsx';
 import { ResultActions } from './result-actions.tsx';
 import { Summary } from './summary.tsx';
@@ -35,6 +36,7 @@ export function ResultScreen(): ReactNode {
       footer={<ResultActions query={query} />}
     >
       <Summary query={query} />
+      {query.saved && <NoteField query={query} />}
       <Events events={query.result.events} />
       <Parts record={query.result} />
       <CoverTimeline query={query} />
