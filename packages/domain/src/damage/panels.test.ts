@@ -30,6 +30,7 @@ test.each([
   ['SOL ÖN KAPI DIŞ SACI', 'front_left_door'],
   ['1 adet arka tampon (yan sanayi, sensörlü)', 'rear_bumper'],
   ['ORJ. MOTOR KAPUTU', 'bonnet'],
+  ['Değişen parça: ön tampon (sis farlı, 2019 model)', 'front_bumper'],
 ])('"%s" is the %s', (name, panel) => {
   expect(sortParts([name])).toEqual({ panels: [panel], others: [] });
 });
@@ -48,6 +49,8 @@ test.each([
   'ÖN TAMPON KAPAĞI',
   'Sol ön kapı dış kolu',
   'Bagaj kapağı dış kapağı',
+  'Bagaj plastik kapak',
+  'Sol arka kapak',
 ])('"%s" is not a panel, and is still listed', (name) => {
   expect(sortParts([name])).toEqual({ panels: [], others: [name] });
 });

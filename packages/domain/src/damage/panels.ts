@@ -26,8 +26,8 @@ interface ReplacedParts {
 }
 
 /**
- * Every word that a panel's name can hold, in Turkish and English, by what it says. FR and RR are
- * also short for plain front and rear, so they give no side.
+ * Every word that a panel's name or a remark on it can hold, in Turkish and English, by what it
+ * says. FR and RR are also short for plain front and rear, so they give no side.
  */
 const WORDS = {
   front: ['on', 'front', 'frt', 'fl', 'fr', 'lf', 'rf'],
@@ -42,12 +42,22 @@ const WORDS = {
   door: ['kapi', 'kapisi', 'door'],
   lid: ['kapak', 'kapagi', 'lid'],
   sheet: ['sac', 'saci', 'panel', 'paneli', 'dis', 'outer', 'skin', 'side', 'hand'],
-  quantity: ['komple', 'tek', 'adet', 'parca', 'assembly', 'complete'],
+  quantity: ['komple', 'tek', 'adet', 'assembly', 'complete'],
   original: ['orijinal', 'orjinal', 'orj', 'oem', 'logolu', 'yeni', 'original', 'genuine', 'new'],
   substitute: ['esdeger', 'muadil', 'yansanayi', 'logosuz', 'cikma', 'aftermarket', 'used'],
-  finish: ['boyali', 'boyasiz', 'astarli', 'plastik', 'aluminyum', 'painted', 'primed'],
-  variant: ['sensorlu', 'sensorsuz', 'delikli', 'deliksiz', 'sinyalli', 'sinyalsiz'],
-  replaced: ['degisim', 'degisimi', 'degisen', 'degisti', 'replaced', 'replacement'],
+  finish: ['boyali', 'boyasiz', 'astarli', 'painted', 'primed'],
+  sensors: ['sensorlu', 'sensorsuz', 'parksensorlu', 'sensordelikli', 'delikli', 'deliksiz'],
+  lamps: ['sisli', 'sissiz', 'sisfarli', 'sinyalli', 'sinyalsiz'],
+  body: ['sedan', 'hb', 'sw', 'model', 'makyajli'],
+  replaced: [
+    'degisim',
+    'degisimi',
+    'degisen',
+    'degisenparca',
+    'degisti',
+    'replaced',
+    'replacement',
+  ],
   recordSource: ['erp', 'ktt'],
 };
 
@@ -93,10 +103,12 @@ function panelNamed(name: string): Panel | null {
   const lids = words.filter((word) => WORDS.lid.includes(word));
   if (lids.length > (kind === 'boot' ? 1 : 0)) return null;
 
+  // Only wings and doors come in pairs. With a side, anything else is a corner piece.
+  if (side && kind !== 'wing' && kind !== 'door') return null;
+
   switch (kind) {
     case 'bumper':
-      // With a side it is a corner piece, and not the bumper itself.
-      return end && !side ? `${end}_bumper` : null;
+      return end && `${end}_bumper`;
     case 'bonnet':
       // "Arka kaput" is the boot lid.
       return end === 'rear' ? 'boot_lid' : 'bonnet';
