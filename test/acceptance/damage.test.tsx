@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { formatMoney } from '@tutanak/domain';
 import { phone, world } from '@tutanak/test/app';
 import { swipeAway } from '@tutanak/test/swipe';
 
@@ -10,7 +11,7 @@ test('acceptance 9: the result for 34ABC12 lists its events and replaced parts',
   await phone.tap('Query');
 
   expect(await screen.findAllByText('Collision')).toHaveLength(2);
-  for (const text of ['18.500,00 ₺', 'Glass breakage', 'Amount not reported']) {
+  for (const text of [formatMoney(1_850_000), 'Glass breakage', 'Amount not reported']) {
     expect(screen.getByText(text)).toBeOnTheScreen();
   }
   for (const part of ['Front bumper', 'Bonnet', 'Left front wing', 'Sol far']) {

@@ -28,6 +28,7 @@ test('a policy that is due, and its reminder', async ({ newPhone }) => {
 test('renewed and lapsed policies', async ({ newPhone }) => {
   const deniz = await newPhone();
   await deniz.signIn('Deniz Sınama');
+  await deniz.photograph('policies-5-banner');
   await deniz.tap(t('home.policies'));
   await deniz.sees(t('policies.status.lapsed'));
   await deniz.photograph('policies-5-every-status');

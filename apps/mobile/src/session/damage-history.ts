@@ -57,7 +57,7 @@ export class DamageHistory {
   async sync(): Promise<void> {
     for (const query of this.state.getState().queries.filter(({ unsent }) => unsent)) {
       await this.#send(query).catch((error: unknown) => {
-        // What is refused for good was deleted on another phone, and the next refresh drops it.
+        // A lasting refusal, as of a query deleted on another phone, is left to the next refresh.
         if (isTemporary(error)) throw error;
       });
       this.#markSent(query);

@@ -71,5 +71,5 @@ export function coverLabel(entry: CoverEntry, language: Language): string {
 }
 
 export function rangeLabel({ from, to }: DayRange): string {
-  return `${formatDay(from)} – ${formatDay(to)}`;
+  return from === to ? formatDay(from) : `${formatDay(from)} – ${formatDay(to)}`;
 }

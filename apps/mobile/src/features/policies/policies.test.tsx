@@ -5,6 +5,7 @@ import {
   DAY,
   dayInIstanbul,
   formatInstant,
+  formatMoney,
   HOUR,
   withVehicle,
 } from '@tutanak/domain';
@@ -18,7 +19,12 @@ test('Home’s banner leads to the policy that is due', async () => {
   await phone.tap('20 days to renewal');
 
   expect(await screen.findByText('700100101')).toBeOnTheScreen();
-  for (const fact of ['Anadolu Sigorta', 'Fiat Egea', '12.450,00 ₺', '400.000,00 ₺']) {
+  for (const fact of [
+    'Anadolu Sigorta',
+    'Fiat Egea',
+    formatMoney(1_245_000),
+    formatMoney(40_000_000),
+  ]) {
     expect(screen.getByText(fact)).toBeOnTheScreen();
   }
 });
