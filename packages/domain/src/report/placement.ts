@@ -2,9 +2,13 @@ import type { Role } from './party.ts';
 
 export const ROAD_LAYOUTS = [
   'straight',
+  'wide_road',
   'junction',
+  'wide_junction',
   't_junction',
   'roundabout',
+  'wide_roundabout',
+  'driveway',
   'car_park',
 ] as const;
 export type RoadLayout = (typeof ROAD_LAYOUTS)[number];
@@ -58,6 +62,13 @@ export const SCENARIO_IDS = [
   'overtaking',
   'merging',
   'oncoming',
+  'both_over_centre',
+  'wrong_way',
+  'u_turn',
+  'right_turn',
+  'roundabout_lanes',
+  'private_exit',
+  'fallen_load',
 ] as const;
 export type ScenarioId = (typeof SCENARIO_IDS)[number];
 

@@ -1,16 +1,14 @@
+import { accountOf } from '@tutanak/test/sample-accounts';
 import { expect, test } from 'vitest';
 import { BLANK_SECTION } from '../report/party.ts';
-import { scenarioDraft } from '../sketch/scenario-draft.ts';
 import { doubtsAbout } from './doubts.ts';
-
-const draft = (id, car) => scenarioDraft({ id, car, mirrored: false }, 'en');
 
 /** B ran into A at half past one on the night of 5 January, Istanbul time. */
 function doubtsWith(a, b = {}) {
   const scene = { occurredAt: '2027-01-04T22:30:00.000Z', layout: 'straight' };
   const parties = [
-    { role: 'A', section: { ...BLANK_SECTION, ...draft('rear_end', 'second'), ...a } },
-    { role: 'B', section: { ...BLANK_SECTION, ...draft('rear_end', 'first'), ...b } },
+    { role: 'A', section: { ...BLANK_SECTION, ...accountOf('rear_end', 'second'), ...a } },
+    { role: 'B', section: { ...BLANK_SECTION, ...accountOf('rear_end', 'first'), ...b } },
   ];
   return doubtsAbout({ scene, parties });
 }
@@ -40,9 +38,15 @@ test.each([
   ['each_hit_rear', { circumstances: ['hit_rear'] }],
   ['each_from_right', { circumstances: ['from_right'] }],
   ['neither_moving', { circumstances: ['waiting_in_traffic'] }],
-  ['same_car', draft('lane_change', 'second')],
+  ['same_car', accountOf('lane_change', 'second')],
 ])('%s arises when both drivers say the same', (kind, change) => {
   expect(doubtsWith(change, change)).toEqual([{ kind, role: null }]);
+});
+
+test('two drivers may both say green', () => {
+  const onGreen = (car) => ({ ...accountOf('junction', car, 'green_light'), car: null });
+
+  expect(doubtsWith(onGreen('first'), onGreen('second'))).toEqual([]);
 });
 
 test('hitting a rear that the other driver says was not touched is a doubt', () => {
@@ -52,7 +56,7 @@ test('hitting a rear that the other driver says was not touched is a doubt', () 
 });
 
 test('two different pictures of one accident are a doubt', () => {
-  expect(doubtsWith({}, draft('lane_change', 'first'))).toEqual([
+  expect(doubtsWith({}, accountOf('lane_change', 'first'))).toEqual([
     { kind: 'different_pictures', role: null },
   ]);
 });

@@ -3,7 +3,7 @@ import type { PartySection, Role } from '../report/party.ts';
 import type { Party } from '../report/report.ts';
 import type { Scene } from '../report/scene.ts';
 import { coversDay } from '../report/vehicles.ts';
-import { zonesAt } from '../sketch/car.ts';
+import { zonesAt } from '../sketch/damage-diagram.ts';
 import { movementOf } from '../sketch/movement.ts';
 import { oppositeChoice } from '../sketch/scenario-draft.ts';
 import { impactsLieApart } from '../sketch/sketch.ts';
@@ -76,7 +76,7 @@ function clashBetween(a: PartySection, b: PartySection): DoubtKind | null {
 }
 
 function wasStanding(section: PartySection): boolean {
-  const standing = ['parked', 'waiting'].includes(movementOf(section));
+  const standing = ['parked', 'standing'].includes(movementOf(section));
   return standing && !section.circumstances.includes('hit_rear');
 }
 

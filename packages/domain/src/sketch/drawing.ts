@@ -15,6 +15,8 @@ export interface Point {
   y: number;
 }
 
+export const ORIGIN: Point = { x: 0, y: 0 };
+
 interface Paint {
   fill?: string;
   stroke?: string;
@@ -56,6 +58,10 @@ export function turned({ x, y }: Point, degrees: number): Point {
 
 export function path(d: string, paint: Paint): PathShape {
   return { kind: 'path', d, ...paint };
+}
+
+export function label(text: string, at: Point, size: number, fill: string): LabelShape {
+  return { kind: 'label', text, ...at, size, fill };
 }
 
 export function circle({ x, y }: Point, radius: number, paint: Paint): PathShape {

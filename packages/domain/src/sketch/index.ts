@@ -1,9 +1,16 @@
-export * from './car.ts';
+export * from './colours.ts';
+export * from './damage-diagram.ts';
 export * from './drawing.ts';
+export { carShapes } from './outlines.ts';
 export * from './qr.ts';
+export * from './question-wording.ts';
+export * from './redraft.ts';
+export { showsDirection } from './road-direction.ts';
 export * from './scenario-draft.ts';
+export * from './scenario-picture.ts';
 export * from './scenario-wording.ts';
-export * from './sketch.ts';
+export { SCENARIO_GROUPS } from './scenarios.ts';
 export * from './signature.ts';
-
+export * from './sketch.ts';
+export { halfSizeOf } from './sketched-car.ts';
 export * from './statement.ts';

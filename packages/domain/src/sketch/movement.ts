@@ -3,29 +3,40 @@ import type { PartySection } from '../report/party.ts';
 
 export type Movement =
   | 'door_open'
+  | 'parked'
+  | 'standing'
   | 'reversing'
+  | 'u_turn'
   | 'turning_left'
   | 'turning_right'
   | 'overtaking'
   | 'pulling_out'
+  | 'shedding_load'
   | 'circling'
   | 'veering'
   | 'ahead'
-  | 'parked'
-  | 'waiting';
+  | 'unstated';
 
-/** The first row that the driver has ticked decides. */
+/** The first row that the driver has ticked decides, so a car that waits to turn is standing. */
 const MOVEMENTS: [Circumstance, Movement][] = [
+  ['opening_door', 'door_open'],
+  ['rolled_back', 'reversing'],
+  ['had_stopped', 'standing'],
   ['reversing', 'reversing'],
+  ['pulling_out', 'pulling_out'],
+  ['parked', 'parked'],
+  ['waiting_at_red', 'standing'],
+  ['waiting_in_traffic', 'standing'],
+  ['load_fell', 'shedding_load'],
+  ['u_turn', 'u_turn'],
   ['turning_left', 'turning_left'],
   ['turning_right', 'turning_right'],
   ['overtaking', 'overtaking'],
   ['leaving_parking', 'pulling_out'],
-  ['parked', 'parked'],
-  ['waiting_in_traffic', 'waiting'],
   ['in_roundabout', 'circling'],
   ['entering_roundabout', 'veering'],
   ['entering_parking', 'veering'],
+  ['leaving_private_ground', 'veering'],
   ['changing_lanes', 'veering'],
   ['opposite_lane', 'veering'],
 ];
@@ -35,9 +46,9 @@ export function movementOf({
   scenario,
   circumstances,
 }: Pick<PartySection, 'scenario' | 'circumstances'>): Movement {
-  // One box covers both leaving a parking place and opening a door. The scenario tells which.
-  if (scenario?.id === 'door_opened' && circumstances.includes('leaving_parking')) {
-    return 'door_open';
-  }
+  if (circumstances.length === 0) return 'unstated';
+  // This retired box covers both leaving a parking place and opening a door.
+  const stayedParked = scenario?.id === 'door_opened' || circumstances.includes('parked');
+  if (circumstances.includes('leaving_parking') && stayedParked) return 'door_open';
   return MOVEMENTS.find(([circumstance]) => circumstances.includes(circumstance))?.[1] ?? 'ahead';
 }

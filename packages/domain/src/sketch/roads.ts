@@ -1,14 +1,9 @@
 import type { RoadLayout } from '../report/placement.ts';
 import { circle, group, path, type Shape } from './drawing.ts';
+import { ASPHALT, KERB, KERBSIDE, MARKING, PAVING, VERGE } from './road-paint.ts';
 
 // Lanes are 48 wide. No layout has a stop line, a sign or a light: a claims handler would read
-// priority into it, and neither driver has said that there was one.
-
-const ASPHALT = '#C9CCD3';
-const KERBSIDE = '#DADCE1';
-const VERGE = '#E6EEDF';
-const KERB = { stroke: '#868B96', strokeWidth: 2 };
-const MARKING = { stroke: '#FFFFFF', strokeWidth: 2.5 };
+// priority into it, so those are drawn only where a driver has stated them.
 
 const WHOLE_SKETCH = 'M0 0 H300 V300 H0 Z';
 
@@ -26,6 +21,19 @@ const ANTICLOCKWISE_ARROW = 'M14 -59 Q0 -63 -14 -59 M-8 -66 L-14 -59 L-6 -55';
 
 const BAY_LINES = [3, 45, 87, 129, 171, 213, 255, 297].map((y) => `M28 ${y} H108 M192 ${y} H272`);
 
+const BUILDING = [
+  path('M226 46 H288 V106 H226 Z', { fill: '#DDB9A5', ...KERB }),
+  path('M226 76 H288 V106 H226 Z', { fill: '#CFA48C', ...KERB }),
+];
+
+const MIDDLE = { x: 150, y: 150 };
+
+/** One corner and one arm of the two-lane roundabout, around the origin. */
+const ROUNDABOUT_QUARTER = [
+  ...verge('M48 -150 V-132 Q48 -118 60 -111 A126 126 0 0 1 111 -60 Q118 -48 132 -48 H150', 'V-150'),
+  laneMarks('M0 -134 V-150'),
+];
+
 const ROADS: Record<RoadLayout, Shape[]> = {
   straight: [
     path('M62 0 H102 V300 H62 Z M198 0 H238 V300 H198 Z', { fill: KERBSIDE }),
@@ -40,6 +48,37 @@ const ROADS: Record<RoadLayout, Shape[]> = {
     ...verge('M102 300 V224 Q102 198 76 198 H0', 'V300'),
     ...verge('M198 300 V224 Q198 198 224 198 H300', 'V300'),
     laneMarks('M150 96 V0 M150 204 V300 M96 150 H0 M204 150 H300'),
+  ],
+  wide_road: [
+    ...verge('M54 0 V300', 'H0 V0'),
+    ...verge('M246 0 V300', 'H300 V0'),
+    laneMarks('M102 8 V300 M150 8 V300 M198 8 V300'),
+  ],
+  wide_junction: [
+    ...verge('M54 0 V56 Q54 82 28 82 H0', 'V0'),
+    ...verge('M246 0 V56 Q246 82 272 82 H300', 'V0'),
+    ...verge('M54 300 V204 Q54 178 28 178 H0', 'V300'),
+    ...verge('M246 300 V204 Q246 178 272 178 H300', 'V300'),
+    laneMarks('M102 72 V0 M150 72 V0 M198 72 V0 M102 188 V300 M150 188 V300 M198 188 V300'),
+    laneMarks('M44 130 H0 M256 130 H300'),
+  ],
+  wide_roundabout: [
+    ...[0, 90, 180, 270].map((rotation) => group({ ...MIDDLE, rotation }, ROUNDABOUT_QUARTER)),
+    circle(MIDDLE, 36, { fill: VERGE, ...KERB }),
+    circle(MIDDLE, 82, { ...MARKING, dash: [14, 13] }),
+    ...[-30, 40, 110].map((rotation) =>
+      group({ ...MIDDLE, rotation }, [path(ANTICLOCKWISE_ARROW, MARKING)]),
+    ),
+  ],
+  driveway: [
+    path('M62 0 H102 V300 H62 Z', { fill: KERBSIDE }),
+    path('M198 100 H300 V200 H198 Z', { fill: PAVING }),
+    ...verge('M62 0 V300', 'H0 V0'),
+    ...verge('M198 0 V100 Q198 118 216 118 H300', 'V0'),
+    ...verge('M198 300 V200 Q198 182 216 182 H300', 'V300'),
+    ...BUILDING,
+    path('M102 0 V300', { ...MARKING, strokeWidth: 1.5 }),
+    laneMarks('M150 8 V300'),
   ],
   t_junction: [
     ...verge('M0 62 H300', 'V0 H0'),
@@ -65,12 +104,6 @@ const ROADS: Record<RoadLayout, Shape[]> = {
     ...verge('M272 0 V300', 'H300 V0'),
   ],
 };
-
-/** For a straight road whose two lanes both run up the sketch. */
-export const SAME_WAY_ARROWS = path(
-  'M126 38 V12 m-6 8 l6 -8 l6 8 M174 38 V12 m-6 8 l6 -8 l6 8',
-  MARKING,
-);
 
 export function roadShapes(layout: RoadLayout): Shape[] {
   return [path(WHOLE_SKETCH, { fill: ASPHALT }), ...ROADS[layout]];

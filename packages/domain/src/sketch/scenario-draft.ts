@@ -1,49 +1,24 @@
-import { isSame } from '../json.ts';
-import { otherRole, type PartySection, type Role } from '../report/party.ts';
-import {
-  SCENARIO_CARS,
-  SKETCH_SIZE,
-  type CarPlacement,
-  type ScenarioCar,
-  type ScenarioChoice,
-  type ScenarioId,
-} from '../report/placement.ts';
-import { LANGUAGES, type Language } from '../wording.ts';
-import { ROLE_COLOURS, zonesAt } from './car.ts';
-import { group, turned, type Drawing } from './drawing.ts';
-import { scenarioStatement } from './scenario-wording.ts';
-import { SCENARIOS, type Staging } from './scenarios.ts';
-import { carsOnRoad } from './sketch.ts';
-import { contactOn, type CarAccount, type SketchedCar } from './sketched-car.ts';
+import type { VehicleKind } from '../policy/vehicle-kind.ts';
+import type { Circumstance, Question, ScenarioAnswer } from '../report/circumstances.ts';
+import type { PartySection } from '../report/party.ts';
+import type { CarPlacement, RoadKind, ScenarioChoice, ScenarioId } from '../report/placement.ts';
+import { zonesAt } from './damage-diagram.ts';
+import { ORIGIN, turned } from './drawing.ts';
+import { showsDirection } from './road-direction.ts';
+import { SCENARIOS } from './scenarios.ts';
+import { contactOn } from './sketched-car.ts';
+import type { Staging } from './staging.ts';
 
-type Picture = Pick<ScenarioChoice, 'id' | 'mirrored'>;
-type CarLook = Pick<SketchedCar, 'label' | 'colours'>;
+export type ScenarioPicture = Pick<ScenarioChoice, 'id' | 'mirrored'>;
 
-/** A driver, and the car in the picture that they say was theirs. */
-type CarClaim = { role: Role; car: ScenarioCar };
-
-/** The parts of a section that a scenario fills in. */
-type ScenarioDraft = CarAccount & Pick<PartySection, 'statement' | 'damageZones' | 'car'>;
-
-const CLOSE_UP_SIZE = 244;
-
-const NO_DRAFT: ScenarioDraft = {
-  scenario: null,
-  circumstances: [],
-  statement: '',
-  damageZones: [],
-  impactPoint: null,
-  car: null,
-};
-
-/** How the cars look until a driver has said which was theirs. */
-const UNCLAIMED: Record<ScenarioCar, CarLook> = {
-  first: { label: '1', colours: { fill: '#8A4A80', onFill: '#FFFFFF', line: '#5B1F52' } },
-  second: { label: '2', colours: { fill: '#FAF8FB', onFill: '#1D1820', line: '#46505E' } },
-};
+/** What a driver says under "What happened": their car in a picture, and their answer. */
+export interface Telling {
+  choice: ScenarioChoice;
+  answer: ScenarioAnswer;
+}
 
 export function canBeMirrored(id: ScenarioId): boolean {
-  return SCENARIOS[id].mirrored !== null;
+  return 'mirrored' in SCENARIOS[id];
 }
 
 /** The other car of the same picture. */
@@ -51,92 +26,53 @@ export function oppositeChoice(choice: ScenarioChoice): ScenarioChoice {
   return { ...choice, car: choice.car === 'first' ? 'second' : 'first' };
 }
 
-export function scenarioDraft(choice: ScenarioChoice | null, language: Language): ScenarioDraft {
-  if (!choice) return NO_DRAFT;
-  return {
-    ...accountOf(choice),
-    statement: scenarioStatement(choice, language),
-    damageZones: zonesAt(stagingOf(choice)[choice.car].impactPoint),
-    car: placementOf(choice),
-  };
+export function questionFor({ id, car }: Pick<ScenarioChoice, 'id' | 'car'>): Question {
+  return SCENARIOS[id].asks[car];
 }
 
-/**
- * The section's account after its driver has chosen a scenario, or none. Words, ticks and damage
- * are replaced only where they are empty or still as the last scenario drafted them. The car always
- * goes where the chosen picture shows it.
- */
-export function redraft(
-  section: ScenarioDraft,
-  choice: ScenarioChoice | null,
-  language: Language,
-): ScenarioDraft {
-  const draft = scenarioDraft(choice, language);
-  const untouched = [NO_DRAFT, ...LANGUAGES.map((each) => scenarioDraft(section.scenario, each))];
-
-  function sourceOf(...parts: (keyof ScenarioDraft)[]): ScenarioDraft {
-    const isUntouched = untouched.some((earlier) =>
-      parts.every((part) => isSame(section[part], earlier[part])),
-    );
-    return isUntouched ? draft : section;
-  }
-
-  const isNewPicture = choice !== null && !isSame(choice, section.scenario);
-  const { damageZones, impactPoint } = sourceOf('damageZones', 'impactPoint');
-  return {
-    scenario: choice,
-    circumstances: sourceOf('circumstances').circumstances,
-    statement: sourceOf('statement').statement,
-    damageZones,
-    impactPoint,
-    car: isNewPicture ? draft.car : sourceOf('car').car,
-  };
+/** The kinds of road that driver A chooses from. A picture that has only one shows it. */
+export function roadsFor(id: ScenarioId): readonly RoadKind[] {
+  return SCENARIOS[id].roads ?? [];
 }
 
-export function scenarioCarLook(car: ScenarioCar, claim?: CarClaim): CarLook {
-  if (!claim) return UNCLAIMED[car];
-  const role = claim.car === car ? claim.role : otherRole(claim.role);
-  return { label: role, colours: ROLE_COLOURS[role] };
+/** The stated road if the picture can have it, and otherwise the picture's only one, or none. */
+export function roadIn(id: ScenarioId, stated: RoadKind | null): RoadKind | null {
+  const roads = roadsFor(id);
+  if (roads.length === 0) return showsDirection(SCENARIOS[id].usual.layout) ? stated : null;
+  return roads.find((road) => road === stated || roads.length === 1) ?? null;
 }
 
-export function scenarioDrawing(picture: Picture, claim?: CarClaim): Drawing {
-  const cars = SCENARIO_CARS.map((car) => {
-    const choice = { ...picture, car };
-    return {
-      account: accountOf(choice),
-      placement: placementOf(choice),
-      ...scenarioCarLook(car, claim),
-    };
-  });
-  return carsOnRoad(stagingOf(picture).layout, cars);
+/** The road as far as driver A chose it. One that came with their picture goes with it too. */
+export function chosenRoad(road: RoadKind | null, choice: ScenarioChoice | null): RoadKind | null {
+  return choice && road === roadIn(choice.id, null) ? null : road;
 }
 
-/** The picture cut down to the part around the cars, to be told apart from others at a glance. */
-export function scenarioCloseUp(id: ScenarioId): Drawing {
-  const picture = { id, mirrored: false };
-  const first = placementOf({ ...picture, car: 'first' });
-  const second = placementOf({ ...picture, car: 'second' });
-  const edge = (axis: 'x' | 'y'): number => {
-    const centred = (first[axis] + second[axis] - CLOSE_UP_SIZE) / 2;
-    return Math.min(Math.max(centred, 0), SKETCH_SIZE - CLOSE_UP_SIZE);
-  };
-  const shapes = [group({ x: -edge('x'), y: -edge('y') }, scenarioDrawing(picture).shapes)];
-  return { width: CLOSE_UP_SIZE, height: CLOSE_UP_SIZE, shapes };
-}
-
-function stagingOf({ id, mirrored }: Picture): Staging {
+export function stagingOf({ id, mirrored }: ScenarioPicture): Staging {
   return (mirrored && SCENARIOS[id].mirrored) || SCENARIOS[id].usual;
 }
 
-function accountOf(choice: ScenarioChoice): CarAccount {
+/** The ticks and damage that the picture alone gives its car. */
+export function pictured(choice: ScenarioChoice): PartySection['drafted'] {
   const { circumstances, impactPoint } = stagingOf(choice)[choice.car];
-  return { scenario: choice, circumstances, impactPoint };
+  return { circumstances, damageZones: zonesAt(impactPoint), impactPoint };
 }
 
-function placementOf(choice: ScenarioChoice): CarPlacement {
+export function withAnswer(ticks: Circumstance[], answer: ScenarioAnswer | null): Circumstance[] {
+  if (answer === null || answer === 'unsure' || ticks.includes(answer)) return ticks;
+  // One picture serves for both, but a driver whose vehicle rolled was not reversing.
+  const kept = answer === 'rolled_back' ? ticks.filter((tick) => tick !== 'reversing') : ticks;
+  return [...kept, answer];
+}
+
+/** Where a vehicle of this size touches the other at the picture's point of impact. */
+export function picturedPlacement(
+  choice: ScenarioChoice,
+  vehicleKind: VehicleKind | null,
+): CarPlacement {
   const { layout, impact, ...cars } = stagingOf(choice);
   const { heading } = cars[choice.car];
-  const contact = turned(contactOn(accountOf(choice)) ?? { x: 0, y: 0 }, heading);
+  const account = { ...pictured(choice), scenario: choice, vehicleKind };
+  const contact = turned(contactOn(account) ?? ORIGIN, heading);
   return {
     layout,
     x: Math.round(impact.x - contact.x),

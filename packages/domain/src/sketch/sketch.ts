@@ -1,36 +1,38 @@
-import { SKETCH_SIZE, type CarPlacement, type RoadLayout } from '../report/placement.ts';
+import type { Role } from '../report/party.ts';
+import { SKETCH_SIZE, type CarPlacement } from '../report/placement.ts';
 import type { Party } from '../report/report.ts';
 import type { Scene } from '../report/scene.ts';
-import { ROLE_COLOURS } from './car.ts';
-import { group, turned, type Drawing, type Point, type Shape } from './drawing.ts';
-import { roadShapes, SAME_WAY_ARROWS } from './roads.ts';
-import {
-  bodyShapes,
-  contactOn,
-  impactStar,
-  movementShapes,
-  type SketchedCar,
-} from './sketched-car.ts';
+import { markShapes } from './car-marks.ts';
+import { ROLE_COLOURS } from './colours.ts';
+import { group, type Drawing, type Shape } from './drawing.ts';
+import { impactsOf, impactStar } from './impacts.ts';
+import { directionShapes } from './road-direction.ts';
+import { roadShapes } from './roads.ts';
+import { bodyShapes, type SketchedCar } from './sketched-car.ts';
+import { streetPlate } from './street-plate.ts';
 
 type Driver = Pick<Party, 'role' | 'section'>;
+type Ground = Pick<Scene, 'layout' | 'road' | 'addressText'>;
 
 export interface Sketched {
-  scene: Pick<Scene, 'layout'>;
+  scene: Ground;
   parties: Driver[];
 }
 
-/** Half a car's length, so that "left side" still meets the other driver's "front right". */
-const SAME_IMPACT_WITHIN = 34;
-
-const IN_OWN_LANE = ['driving_straight', 'waiting_in_traffic', 'other_lane'] as const;
-
-/** The road with each car that has been placed on it, the way it came, and the point of impact. */
+/** The road with each vehicle that has been placed on it, the way it came, and the point of impact. */
 export function sketchDrawing(report: Sketched): Drawing {
-  return carsOnRoad(report.scene.layout, placedCars(report));
+  return carsOnRoad(report.scene, placedCars(report));
 }
 
-export function isOnSketch({ section }: Driver, { layout }: Sketched['scene']): boolean {
+export function isOnSketch({ section }: Driver, { layout }: Pick<Scene, 'layout'>): boolean {
   return section.car?.layout === layout;
+}
+
+/** Driver A chooses the layout. Until A has begun to tell, B's vehicle stays on the one B pictured. */
+export function sketchSoFar({ scene, parties }: Sketched): Sketched {
+  const [a, b] = parties.map(({ section }) => section);
+  const aHasBegun = a?.car !== null || a.circumstances.length > 0;
+  return { parties, scene: b?.car && !aHasBegun ? { ...scene, layout: b.car.layout } : scene };
 }
 
 /** Whether the two cars' points of impact lie too far apart on the sketch to be one. */
@@ -38,43 +40,45 @@ export function impactsLieApart(report: Sketched): boolean {
   return impactsOf(placedCars(report)).length > 1;
 }
 
-/** One car alone in the middle of a clear drawing, nose up, for a screen to move over the road. */
+/** What `sketchDrawing` has under and over one driver's vehicle, for a screen that moves it. */
+export function sketchAround(report: Sketched, role: Role): { under: Drawing; over: Drawing } {
+  const cars = placedCars(report);
+  const others = cars.filter(({ letter }) => letter !== role);
+  return {
+    under: square([...groundShapes(report.scene), ...carsShapes(others)]),
+    over: square(impactsOf(cars).map(impactStar)),
+  };
+}
+
+/** One vehicle alone in the middle of a clear drawing, nose up, to be moved over the road. */
 export function looseCarDrawing(driver: Driver, placement: CarPlacement): Drawing {
   const car = sketchedCar(driver, placement);
-  const contact = contactOn(car.account);
-  const shapes = [...movementShapes(car), ...bodyShapes(car)];
-  if (contact) shapes.push(impactStar(contact));
-  // Room for the longest trail on every side.
-  const reach = 190;
+  const shapes = [...markShapes(car), ...bodyShapes(car)];
+  // Room for a lorry with the longest trail, on every side.
+  const reach = 210;
   return { width: 2 * reach, height: 2 * reach, shapes: [group({ x: reach, y: reach }, shapes)] };
 }
 
-export function carsOnRoad(layout: RoadLayout, cars: SketchedCar[]): Drawing {
-  const layer = (shapesOf: (car: SketchedCar) => Shape[]): Shape[] =>
-    cars.map((car) => {
-      const { x, y, heading } = car.placement;
-      return group({ x, y, rotation: heading }, shapesOf(car));
-    });
-  const shapes = [
-    ...roadShapes(layout),
-    ...(layout === 'straight' && runsOneWay(cars) ? [SAME_WAY_ARROWS] : []),
-    ...layer(movementShapes),
-    ...layer(bodyShapes),
-    ...impactsOf(cars).map(impactStar),
-  ];
+export function carsOnRoad(ground: Ground, cars: SketchedCar[]): Drawing {
+  return square([...groundShapes(ground), ...carsShapes(cars), ...impactsOf(cars).map(impactStar)]);
+}
+
+function square(shapes: Shape[]): Drawing {
   return { width: SKETCH_SIZE, height: SKETCH_SIZE, shapes };
 }
 
-/** Without lane arrows, a car that kept to the left lane would seem to be on the wrong side. */
-function runsOneWay(cars: SketchedCar[]): boolean {
-  const facesUp = ({ placement }: SketchedCar): boolean =>
-    placement.heading < 45 || placement.heading > 315;
-  const wasOnWrongSide = ({ account }: SketchedCar): boolean =>
-    account.circumstances.includes('opposite_lane');
-  const keptLeftLane = ({ account, placement }: SketchedCar): boolean =>
-    placement.x < SKETCH_SIZE / 2 &&
-    IN_OWN_LANE.some((circumstance) => account.circumstances.includes(circumstance));
-  return cars.every(facesUp) && cars.some(keptLeftLane) && !cars.some(wasOnWrongSide);
+function groundShapes({ layout, road, addressText }: Ground): Shape[] {
+  return [...roadShapes(layout), ...directionShapes(layout, road), ...streetPlate(addressText)];
+}
+
+/** Both bodies come last, so that no arrow crosses one. */
+function carsShapes(cars: SketchedCar[]): Shape[] {
+  return [markShapes, bodyShapes].flatMap((shapesOf) =>
+    cars.map((car) => {
+      const { x, y, heading } = car.placement;
+      return group({ x, y, rotation: heading }, shapesOf(car));
+    }),
+  );
 }
 
 function placedCars({ scene, parties }: Sketched): SketchedCar[] {
@@ -84,19 +88,5 @@ function placedCars({ scene, parties }: Sketched): SketchedCar[] {
 }
 
 function sketchedCar({ role, section }: Driver, placement: CarPlacement): SketchedCar {
-  return { account: section, placement, label: role, colours: ROLE_COLOURS[role] };
-}
-
-/** One point where the drivers agree, and each driver's own where they do not. */
-function impactsOf(cars: SketchedCar[]): Point[] {
-  const points = cars.flatMap(({ account, placement }) => {
-    const contact = contactOn(account);
-    if (!contact) return [];
-    const { x, y } = turned(contact, placement.heading);
-    return [{ x: placement.x + x, y: placement.y + y }];
-  });
-  const [one, other] = points;
-  if (!one || !other) return points;
-  const meet = Math.hypot(one.x - other.x, one.y - other.y) <= SAME_IMPACT_WITHIN;
-  return meet ? [{ x: (one.x + other.x) / 2, y: (one.y + other.y) / 2 }] : points;
+  return { account: section, placement, letter: role, colours: ROLE_COLOURS[role] };
 }

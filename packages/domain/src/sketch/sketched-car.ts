@@ -1,109 +1,90 @@
 import type { PartySection } from '../report/party.ts';
 import type { CarPlacement } from '../report/placement.ts';
-import { carShapes, DAMAGE, IMPACT_SPOTS, INK, type CarColours } from './car.ts';
-import { group, path, turned, type Point, type Shape } from './drawing.ts';
-import { movementOf, type Movement } from './movement.ts';
-import { arrowAlong, trailOf } from './trail.ts';
+import { INK, type CarColours } from './colours.ts';
+import { impactSpot } from './damage-diagram.ts';
+import { circle, group, label, ORIGIN, path, type Point, type Shape } from './drawing.ts';
+import { movementOf } from './movement.ts';
+import { OUTLINE_LENGTH, outlineOf } from './outlines.ts';
 
-/** As much of a driver's section as decides how their car is drawn. */
-export type CarAccount = Pick<PartySection, 'scenario' | 'circumstances' | 'impactPoint'>;
+// Here the origin is the middle of the vehicle and its nose is up, in the units of the sketch.
+
+/** As much of a driver's section as decides how their vehicle is drawn. */
+export type CarAccount = Pick<
+  PartySection,
+  'scenario' | 'circumstances' | 'impactPoint' | 'vehicleKind'
+>;
 
 export interface SketchedCar {
   account: CarAccount;
   placement: CarPlacement;
-  label: string;
+  letter: string;
   colours: CarColours;
 }
 
-// Here the origin is the middle of the car and its nose is up, in the units of the sketch.
-const ORIGIN = { x: 0, y: 0 };
-const SCALE = 0.36;
-const CLEAR_OF_BUMPER = 37;
-// Printed small, a car's two ends look alike without it.
-const NOSE_MARK = 'M0 -25.5 L5.5 -18.5 H-5.5 Z';
+const DOOR_REACH = 22;
+/** How far behind the vehicle the far edge of its fallen load lies. */
+const LOAD_REACH = 58;
 
-// In the units of `carShapes`, for a door on the right.
-const DOOR = { hinge: { x: 40, y: -36 }, edge: { x: 102, y: -2 } };
+/** From the middle of the vehicle to its side, and to either end. */
+export function halfSizeOf({ vehicleKind }: Pick<CarAccount, 'vehicleKind'>): Point {
+  const { halfWidth, scale } = outlineOf(vehicleKind);
+  return { x: halfWidth * scale, y: (OUTLINE_LENGTH / 2) * scale };
+}
 
-/** Signs that need no translation. */
-const SIGNS: Partial<Record<Movement, string>> = {
-  parked: 'P',
-  door_open: 'P',
-  pulling_out: 'P',
-  reversing: 'R',
-  waiting: '0 km/h',
-};
-
-/** Where the car was touched: an open door's edge, or else the point that its driver marked. */
+/** Where the other vehicle met it: its open door, its fallen load, or the point that its driver marked. */
 export function contactOn(account: CarAccount): Point | null {
   if (!account.impactPoint) return null;
-  const { x, y } =
-    movementOf(account) === 'door_open'
-      ? { x: DOOR.edge.x * doorSide(account), y: DOOR.edge.y }
-      : IMPACT_SPOTS[account.impactPoint];
-  return { x: x * SCALE, y: y * SCALE };
-}
-
-export function bodyShapes({ account, placement, label, colours }: SketchedCar): Shape[] {
-  const door = movementOf(account) === 'door_open' ? openDoor(doorSide(account), colours) : [];
-  return [
-    group({ ...ORIGIN, scale: SCALE }, [...door, ...carShapes(colours.fill)]),
-    path(NOSE_MARK, { fill: colours.onFill }),
-    group({ x: 0, y: 4.5, rotation: -placement.heading }, [
-      { kind: 'label', ...ORIGIN, text: label, size: 17, fill: colours.onFill },
-    ]),
-  ];
-}
-
-/** An arrow along the way that the car came, and a sign if it was standing or reversing. */
-export function movementShapes({ account, placement, colours }: SketchedCar): Shape[] {
+  const half = halfSizeOf(account);
   const movement = movementOf(account);
-  const trail = trailOf(movement, placement.heading);
-  // A standing car has its sign at the end that was not hit, where the other car cannot cover it.
-  const atNose =
-    movement === 'reversing' || (trail.length === 0 && !account.impactPoint?.startsWith('front'));
-  const rotation = atNose ? 180 : 0;
-
-  const text = SIGNS[movement];
-  const tail = trail.at(-1) ?? ORIGIN;
-  const signPlace = { x: tail.x, y: tail.y + 11, rotation: -rotation - placement.heading };
-  return [
-    group({ ...turned({ x: 0, y: CLEAR_OF_BUMPER }, rotation), rotation }, [
-      ...arrowAlong(trail, colours.line),
-      ...(text ? [group(signPlace, sign(text))] : []),
-    ]),
-  ];
+  if (movement === 'door_open') return { x: (half.x + DOOR_REACH) * struckSide(account), y: 0 };
+  if (movement === 'shedding_load') return { x: 0, y: half.y + LOAD_REACH };
+  const { x, y } = impactSpot(account.impactPoint, account.vehicleKind);
+  const { scale } = outlineOf(account.vehicleKind);
+  return { x: x * scale, y: y * scale };
 }
 
-export function impactStar(at: Point): Shape {
-  const corners = Array.from({ length: 16 }, (_, index) => {
-    const { x, y } = turned({ x: 0, y: index % 2 === 0 ? 8.5 : 4.2 }, index * 22.5);
-    return `${x.toFixed(1)} ${y.toFixed(1)}`;
-  });
-  const paint = { fill: DAMAGE, stroke: '#FFFFFF', strokeWidth: 0.8 };
-  return group(at, [path(`M${corners.join(' L')} Z`, paint)]);
-}
-
-function doorSide({ impactPoint }: CarAccount): 1 | -1 {
+/** 1 for the right, and otherwise -1. */
+export function struckSide({ impactPoint }: CarAccount): 1 | -1 {
   return impactPoint?.endsWith('right') ? 1 : -1;
 }
 
-function openDoor(side: 1 | -1, { fill }: CarColours): Shape[] {
-  const { hinge, edge } = DOOR;
-  const door = `M${hinge.x * side} ${hinge.y} L${edge.x * side} ${edge.y}`;
-  const swing = `${door} Q${82 * side} 34 ${hinge.x * side} 34 Z`;
+export function bodyShapes({ account, placement, letter, colours }: SketchedCar): Shape[] {
+  const { scale, shapes } = outlineOf(account.vehicleKind);
+  const movement = movementOf(account);
+  // Printed small, a vehicle's two ends look alike without it.
+  const noseMark = `M0 ${7 - halfSizeOf(account).y} l5 7 h-10 Z`;
   return [
-    path(swing, { fill, opacity: 0.3 }),
-    path(door, { stroke: INK, strokeWidth: 15 }),
-    path(door, { stroke: fill, strokeWidth: 10 }),
+    ...(movement === 'door_open' ? openDoor(account, colours) : []),
+    ...(movement === 'shedding_load' ? [fallenLoad(account, colours)] : []),
+    group({ ...ORIGIN, scale }, shapes(colours.fill)),
+    path(noseMark, { fill: colours.onFill }),
+    group({ x: letterShift(account), y: 4.5, rotation: -placement.heading }, [
+      // A motorcycle is narrower than its letter.
+      circle(ORIGIN, 8.5, { fill: colours.fill }),
+      label(letter, ORIGIN, 16, colours.onFill),
+    ]),
   ];
 }
 
-function sign(text: string): Shape[] {
-  const isLetter = text.length === 1;
-  const reach = isLetter ? 6 : 21;
+/** Keeps the letter of a narrow vehicle clear of a star on its side. */
+function letterShift(account: CarAccount): number {
+  const hitOnSide = account.impactPoint === 'left' || account.impactPoint === 'right';
+  return hitOnSide ? Math.min(halfSizeOf(account).x - 14, 0) * struckSide(account) : 0;
+}
+
+function openDoor(account: CarAccount, { fill }: CarColours): Shape[] {
+  const side = struckSide(account);
+  const door = `M${halfSizeOf(account).x * side} -13 l${DOOR_REACH * side} 13`;
   return [
-    path(`M${-reach} -6 H${reach} V6 H${-reach} Z`, { fill: INK, stroke: INK, strokeWidth: 8 }),
-    { kind: 'label', ...ORIGIN, text, size: isLetter ? 15 : 12, fill: '#FFFFFF' },
+    path(`${door} q${-7 * side} 12 ${-DOOR_REACH * side} 12 Z`, { fill, opacity: 0.3 }),
+    path(door, { stroke: INK, strokeWidth: 5.4 }),
+    path(door, { stroke: fill, strokeWidth: 3.6 }),
   ];
+}
+
+function fallenLoad(account: CarAccount, { fill }: CarColours): Shape {
+  return group({ x: 0, y: halfSizeOf(account).y + LOAD_REACH - 12, rotation: 18 }, [
+    path('M-9 -9 H9 V9 H-9 Z', { fill, stroke: INK, strokeWidth: 1.2 }),
+    path('M-9 -9 L9 9 M9 -9 L-9 9', { stroke: INK, strokeWidth: 1 }),
+  ]);
 }

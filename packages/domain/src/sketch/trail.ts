@@ -13,21 +13,32 @@ const STEPS_UNDER_ARROWHEAD = 3;
 function legsOf(movement: Movement, heading: number): Leg[] {
   const offAxis = heading - 90 * Math.round(heading / 90);
   switch (movement) {
+    case 'unstated':
     case 'parked':
-    case 'waiting':
+    case 'standing':
     case 'door_open':
       return [];
     case 'ahead':
       return [{ length: LENGTH, bend: 0 }];
     case 'reversing':
+    case 'shedding_load':
       return [{ length: 28, bend: 0 }];
+    case 'u_turn':
+      return [
+        { length: 56, bend: (heading % 90) - 180 },
+        { length: 44, bend: 0 },
+      ];
     case 'turning_left':
       return [{ length: LENGTH, bend: (heading % 90) - 90 }];
     case 'turning_right':
       return [{ length: LENGTH, bend: heading % 90 || 90 }];
     case 'circling':
-      return [{ length: LENGTH, bend: -85 }];
+      return [{ length: LENGTH, bend: -70 }];
     case 'veering':
+      return [
+        { length: 28, bend: offAxis },
+        { length: 28, bend: 0 },
+      ];
     case 'pulling_out':
       return [{ length: LENGTH, bend: offAxis }];
     case 'overtaking': {
@@ -66,5 +77,13 @@ export function arrowAlong(trail: Point[], colour: string): Shape[] {
   return [
     path(`M${line}`, { stroke: colour, strokeWidth: 4.5 }),
     group({ x: 0, y: 0, rotation }, [path(ARROWHEAD, { fill: colour })]),
+  ];
+}
+
+/** A short arrow that sets out upwards from the origin. */
+export function leadingArrow(colour: string): Shape[] {
+  return [
+    path('M0 0 V-12', { stroke: colour, strokeWidth: 4.5 }),
+    group({ x: 0, y: -24 }, [path(ARROWHEAD, { fill: colour })]),
   ];
 }
