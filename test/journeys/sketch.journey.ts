@@ -16,6 +16,7 @@ async function openSketch(newPhone, world) {
   const { mouse } = ayse.page;
   const board = await ayse.page
     .locator(`svg[viewBox="0 0 ${SKETCH_SIZE} ${SKETCH_SIZE}"]`)
+    .first()
     .boundingBox();
   const scale = board.width / SKETCH_SIZE;
 

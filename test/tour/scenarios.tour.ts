@@ -1,33 +1,105 @@
 import { join } from 'node:path';
-import { canBeMirrored, SCENARIO_IDS, scenarioDraft, scenarioTitle } from '@tutanak/domain';
+import { canBeMirrored, SCENARIO_IDS, scenarioTitle, VEHICLE_KINDS } from '@tutanak/domain';
 import { test } from '../browser/browser-test.ts';
 import { LOOK, t } from '../browser/look.ts';
+import { acceptScenario, giveAnswer, pickCar, pickScenario } from '../browser/scenario-steps.ts';
+import { accountOf } from '../support/sample-accounts.ts';
 import { SECTION_A } from '../support/samples.ts';
+import { SITUATIONS } from '../support/situations.ts';
 import { completedReport, joinedReport } from '../support/stages.ts';
 
-const draftOf = (id, car, mirrored = false) => scenarioDraft({ id, car, mirrored }, LOOK.language);
-
-test('every scenario’s sketch, as it stands in the report', async ({ newPhone, world }) => {
+/** Gives a function that has both drivers tell an accident, and photographs its sketch. */
+async function openSketches(newPhone, world) {
   const { driverA, driverB, report } = await completedReport(world);
   const ayse = await newPhone();
   await ayse.signIn('Ayşe Deneme');
   await ayse.restart(`/reports/${report.id}/read`);
 
-  for (const id of SCENARIO_IDS) {
-    for (const mirrored of canBeMirrored(id) ? [false, true] : [false]) {
-      const [first, second] = [draftOf(id, 'first', mirrored), draftOf(id, 'second', mirrored)];
-      const name = mirrored ? `${id}-mirrored` : id;
-      await driverA.saveScene(report, { layout: first.car.layout });
-      await driverA.saveParty(report, first);
-      await driverB.saveParty(report, { ...second, statement: `[${name}]` });
-      // A phone that comes back online asks at once, without waiting for its next poll.
-      await ayse.goOnline();
-      await ayse.sees(`[${name}]`);
-      await ayse.page
-        .getByRole('img', { name: t(`layout.${first.car.layout}`) })
-        .screenshot({ path: join(LOOK.folder, `sketch-${name}.png`) });
-    }
+  return async (name, a, b, road = null) => {
+    await driverA.saveScene(report, { layout: a.car.layout, road });
+    await driverA.saveParty(report, a);
+    await driverB.saveParty(report, { ...b, statement: `[${name}]` });
+    // A phone that comes back online asks at once, without waiting for its next poll.
+    await ayse.goOnline();
+    await ayse.sees(`[${name}]`);
+    await ayse.page
+      .getByRole('img', { name: t(`layout.${a.car.layout}`) })
+      .screenshot({ path: join(LOOK.folder, `sketch-${name.replaceAll(' ', '-')}.png`) });
+  };
+}
+
+test('the sketch of each situation that insurers decide by', async ({ newPhone, world }) => {
+  const photograph = await openSketches(newPhone, world);
+
+  for (const { name, picture, answers, road } of SITUATIONS) {
+    const [a, b] = [
+      accountOf(picture, 'first', answers[0]),
+      accountOf(picture, 'second', answers[1]),
+    ];
+    await photograph(name, a, b, road);
   }
+});
+
+test('the sketch of each picture from its other side', async ({ newPhone, world }) => {
+  const photograph = await openSketches(newPhone, world);
+
+  for (const id of SCENARIO_IDS.filter(canBeMirrored)) {
+    const mirrored = (car) => accountOf(id, car, 'unsure', { mirrored: true });
+    await photograph(`mirrored ${id}`, mirrored('first'), mirrored('second'));
+  }
+});
+
+test('each kind of vehicle', async ({ newPhone, world }) => {
+  const { report } = await completedReport(world);
+  const ayse = await newPhone();
+  await ayse.signIn('Ayşe Deneme');
+
+  for (const kind of VEHICLE_KINDS) {
+    await ayse.restart(`/reports/${report.id}/damage`);
+    await ayse.tap(t(`vehicleKind.${kind}`), 'radio');
+    await ayse.photograph(`vehicle-${kind}-damage`);
+    await ayse.restart(`/reports/${report.id}/sketch`);
+    await ayse.sees(t('sketch.hint'));
+    await ayse.photograph(`vehicle-${kind}-sketch`);
+  }
+});
+
+test('driver A tells a lane change, and adds to it', async ({ newPhone, world }) => {
+  const { report } = await joinedReport(world);
+  const ayse = await newPhone();
+  await ayse.signIn('Ayşe Deneme');
+  await ayse.restart(`/reports/${report.id}/scenario`);
+
+  await ayse.sees(t('scenario.heading'));
+  await ayse.photograph('telling-1-pictures');
+  await ayse.tap(scenarioTitle('lane_change', LOOK.language));
+  await pickCar(ayse, 'lane_change', 'second', 'braked_hard');
+  await ayse.tap(t('road.divided'), 'radio');
+  await ayse.photograph('telling-2-questions');
+  await ayse.tap(t('common.continue'));
+  await ayse.restart(`/reports/${report.id}/circumstances`);
+  await ayse.tap(t('circumstances.group.lanes'));
+  await ayse.tap(t('circumstance.in_right_lane'), 'checkbox');
+  await ayse.tap(t('circumstances.group.lanes'));
+  await ayse.photograph('telling-3-circumstances');
+});
+
+test('driver B tells it first', async ({ newPhone, world }) => {
+  const { report } = await joinedReport(world);
+  const [ayse, burak] = [await newPhone(), await newPhone()];
+  await burak.signIn('Burak Örnek');
+  await burak.restart(`/reports/${report.id}/scenario`);
+  await pickScenario(burak, 'junction', 'first');
+  await burak.restart(`/reports/${report.id}/sketch`);
+  await burak.sees(t('sketch.hint'));
+  await burak.photograph('b-first-1-sketch');
+
+  await ayse.signIn('Ayşe Deneme');
+  await ayse.restart(`/reports/${report.id}/scenario`);
+  await acceptScenario(ayse, 'green_light');
+  await ayse.restart(`/reports/${report.id}/sketch`);
+  await ayse.sees(t('sketch.hint'));
+  await ayse.photograph('b-first-2-accepted');
 });
 
 test('the other driver is offered a role, and tells it their own way', async ({
@@ -36,12 +108,17 @@ test('the other driver is offered a role, and tells it their own way', async ({
 }) => {
   const { driverA, report } = await joinedReport(world);
   await driverA.saveScene(report, { layout: 'junction' });
-  await driverA.saveParty(report, { ...SECTION_A, ...draftOf('left_turn', 'second') });
+  await driverA.saveParty(report, {
+    ...SECTION_A,
+    ...accountOf('left_turn', 'second', 'green_light'),
+  });
   const burak = await newPhone();
   await burak.signIn('Burak Örnek');
   await burak.restart(`/reports/${report.id}/scenario`);
 
-  await burak.sees(t('scenario.offer'));
+  await burak.tap(t('scenario.accept'));
+  await burak.photograph('scenario-0-unanswered');
+  await giveAnswer(burak, 'green_light');
   await burak.photograph('scenario-1-offer');
   await burak.tap(t('scenario.myOwnWay'));
   await burak.tap(scenarioTitle('junction', LOOK.language));
@@ -49,11 +126,13 @@ test('the other driver is offered a role, and tells it their own way', async ({
   await burak.photograph('scenario-2-which-car');
   await burak.page.goBack();
   await burak.tap(t('scenario.somethingElse'));
+  await burak.tap(t('circumstances.group.turns'));
   await burak.tap(t('circumstance.turning_left'), 'checkbox');
   await burak.tap(t('witness.title'));
   await burak.type(t('witness.name'), 'Deniz Sınama');
   await burak.photograph('scenario-3-circumstances');
   await burak.tap(t('common.continue'));
+  await burak.tap(t('damageStep.byName'));
   await burak.tap(t('carPart.front'), 'checkbox');
   await burak.photograph('scenario-4-damage');
   await burak.goOffline();
@@ -71,7 +150,7 @@ test('the review points out mistakes and changes', async ({ newPhone, world }) =
   await ayse.sees(t('review.confirmedAt', { time: '' }));
 
   await driverB.saveParty(report, {
-    ...draftOf('lane_change', 'first'),
+    ...accountOf('overtaking', 'first', 'overtaking_allowed'),
     plate: SECTION_A.plate,
     policyEnd: '2020-01-01',
   });

@@ -6,10 +6,41 @@ export default {
       en: 'Tick all that apply. This is not an admission of fault.',
     },
     needed: { tr: 'En az birini işaretleyin.', en: 'Tick at least one.' },
-    statement: { tr: 'Kendi sözlerinizle', en: 'In your own words' },
+    more: { tr: 'Eklemek istediğiniz var mı?', en: 'Anything else to tick?' },
+    group: {
+      pace: { tr: 'Durma ve hareket', en: 'Standing and moving' },
+      lanes: { tr: 'Şerit ve yön', en: 'Lanes and direction' },
+      turns: { tr: 'Dönüş ve kavşak', en: 'Turns and junctions' },
+      signs: { tr: 'Işık ve levhalar', en: 'Lights and signs' },
+      parking: { tr: 'Park ve çıkışlar', en: 'Parking and exits' },
+    },
+    groupHint: {
+      pace: {
+        tr: 'Bekleme, fren, geri gitme, düşen yük',
+        en: 'Waiting, braking, reversing, a fallen load',
+      },
+      lanes: {
+        tr: 'Düz gitme, şerit değiştirme, geçme, ters yön',
+        en: 'Going straight, changing lanes, overtaking, one-way',
+      },
+      turns: {
+        tr: 'Sağa, sola, U dönüşü, sinyal, dönel kavşak',
+        en: 'Right, left, U-turn, signalling, roundabout',
+      },
+      signs: {
+        tr: 'Trafik ışığı, dur, yol ver, görevli',
+        en: 'Traffic light, stop, give way, an officer',
+      },
+      parking: { tr: 'Park yasağı, kapı, özel mülk', en: 'Parking bans, a door, private ground' },
+    },
+    statement: { tr: 'Beyanınız', en: 'Your statement' },
     statementHint: {
-      tr: 'İsteğe bağlı. Yalnızca gördüğünüzü yazın.',
-      en: 'Optional. Write only what you saw.',
+      tr: 'İsterseniz kendi sözlerinizi ekleyin. Yalnızca gördüğünüzü yazın.',
+      en: 'Add your own words if you wish. Write only what you saw.',
+    },
+    drafted: {
+      tr: 'Seçtiğiniz resme ve yanıtınıza göre yazıldı. Bir işareti kaldırırsanız cümlesi de silinir.',
+      en: 'Drafted from your picture and answer. Remove a tick, and its sentence goes too.',
     },
     count: { tr: '{{used}} / {{limit}} karakter', en: '{{used}} of {{limit}} characters' },
     speed: { tr: 'Hız ve fren izi', en: 'Speed and brake marks' },
@@ -21,5 +52,7 @@ export default {
     phone: { tr: 'Tanığın telefonu', en: 'Witness’s phone' },
     address: { tr: 'Tanığın adresi', en: 'Witness’s address' },
     add: { tr: 'Tanık ekle', en: 'Add a witness' },
+    removed: { tr: 'Tanık silindi', en: 'Witness removed' },
+    undo: { tr: 'Geri al', en: 'Undo' },
   },
 };

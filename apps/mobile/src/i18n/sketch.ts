@@ -17,6 +17,8 @@ export default {
       en: 'Your car was placed on another kind of road. Place it again on this one.',
     },
     road: { tr: 'Yol tipi', en: 'Kind of road' },
+    direction: { tr: 'Yol nasıldı?', en: 'Which way does the road run?' },
+    noDirection: { tr: 'Belirtilmedi', en: 'Not stated' },
     roadByA: {
       tr: 'Yol tipini sürücü A seçer: {{layout}}.',
       en: 'Driver A chooses the kind of road: {{layout}}.',
@@ -34,8 +36,8 @@ export default {
       turnRight: { tr: 'Sağa döndür', en: 'Turn right' },
     },
     legend: {
-      tr: 'Ok gidiş yönünü, yıldız çarpışma noktasını gösterir. P: park, R: geri gidiş.',
-      en: 'An arrow is the direction of travel, and the star the impact. P: parking, R: reversing.',
+      tr: 'Ok gidiş yönünü, yıldız çarpışma noktasını gösterir. P: park, R: geri gidiş. Işık ve levhalar, harfini taşıdığı sürücünün beyanıdır.',
+      en: 'An arrow is the direction of travel, and the star the impact. P: parking, R: moving back, Duruyor: standing. A light or sign is as stated by the driver whose letter it bears.',
     },
     absent: {
       tr: '{{role}} aracı krokiye yerleştirilmedi.',
@@ -44,9 +46,13 @@ export default {
   },
   layout: {
     straight: { tr: 'Düz yol', en: 'Straight road' },
+    wide_road: { tr: 'Çok şeritli yol', en: 'Multi-lane road' },
     junction: { tr: 'Dört yol kavşağı', en: 'Junction' },
+    wide_junction: { tr: 'Çok şeritli kavşak', en: 'Multi-lane junction' },
     t_junction: { tr: 'T kavşak', en: 'T-junction' },
     roundabout: { tr: 'Dönel kavşak', en: 'Roundabout' },
+    wide_roundabout: { tr: 'İki şeritli dönel kavşak', en: 'Two-lane roundabout' },
+    driveway: { tr: 'Özel mülk çıkışı', en: 'Private exit' },
     car_park: { tr: 'Otopark', en: 'Car park' },
   },
   damageStep: {
@@ -54,6 +60,12 @@ export default {
     hint: {
       tr: 'Hasarlı bölgelere, sonra ilk darbenin geldiği halkaya dokunun.',
       en: 'Tap the damaged zones, then the ring where the first impact came from.',
+    },
+    byName: { tr: 'Listeden seç', en: 'Choose from a list' },
+    noneMarked: { tr: 'Henüz bölge seçilmedi', en: 'Nothing marked yet' },
+    marked: {
+      tr: 'Hasar: {{zones}}. İlk darbe: {{point}}.',
+      en: 'Damage: {{zones}}. First impact: {{point}}.',
     },
     zones: { tr: 'Hasarlı bölgeler', en: 'Damaged zones' },
     zoneNeeded: {

@@ -1,57 +1,73 @@
-import { SCENARIO_IDS, scenarioCloseUp, scenarioTitle, type ScenarioId } from '@tutanak/domain';
+import { SCENARIO_GROUPS, scenarioTile, scenarioTitle, type ScenarioId } from '@tutanak/domain';
+import { useNavigation } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLanguage } from '../../i18n/use-language.ts';
 import { useTurnPage } from '../../parts/report/navigation.ts';
-import { Icon, Picture, RADIUS, SPACE, Text, Touchable, useColours } from '../../ui/index.ts';
+import {
+  Button,
+  Column,
+  Picture,
+  RADIUS,
+  SPACE,
+  Text,
+  Touchable,
+  useColours,
+} from '../../ui/index.ts';
 import { useChooseScenario } from './use-choose-scenario.ts';
+import { useChosenRoad } from './use-chosen-road.ts';
 
 export function ScenarioGrid({ chosen }: { chosen: ScenarioId | undefined }): ReactNode {
   const { t } = useTranslation();
-  const language = useLanguage();
-  const colours = useColours();
   const turnPage = useTurnPage();
+  const navigation = useNavigation();
   const choose = useChooseScenario();
+  const road = useChosenRoad();
+
+  function open(id: ScenarioId): void {
+    // The second half of a double tap arrives while this screen is sliding away.
+    if (navigation.isFocused()) turnPage(`scenario/${id}`);
+  }
+
   return (
-    <View style={styles.grid}>
-      {SCENARIO_IDS.map((id) => (
-        <ScenarioTile
-          key={id}
-          title={scenarioTitle(id, language)}
-          selected={id === chosen}
-          onPress={() => turnPage(`scenario/${id}`)}
-        >
-          <ScenarioPicture id={id} />
-        </ScenarioTile>
+    <Column gap="xl">
+      {SCENARIO_GROUPS.map(({ name, ids }) => (
+        <Column key={name}>
+          <Text variant="strong" role="heading">
+            {t(`scenario.group.${name}`)}
+          </Text>
+          <View style={styles.grid}>
+            {ids.map((id) => (
+              <ScenarioTile key={id} id={id} selected={id === chosen} onPress={() => open(id)} />
+            ))}
+          </View>
+        </Column>
       ))}
-      <ScenarioTile
-        title={t('scenario.somethingElse')}
-        selected={false}
-        onPress={() => choose(null)}
-      >
-        <View style={[styles.blank, { backgroundColor: colours.primaryTint }]}>
-          <Icon glyph={PencilLine} size={44} />
-        </View>
-      </ScenarioTile>
-    </View>
+      <Button
+        kind="secondary"
+        icon={PencilLine}
+        label={t('scenario.somethingElse')}
+        onPress={() => choose(null, road)}
+      />
+    </Column>
   );
 }
 
 // The pictures come to hundreds of paths, which must not be redrawn as the other driver types.
 const ScenarioPicture = memo(function ScenarioPicture({ id }: { id: ScenarioId }): ReactNode {
-  return <Picture drawing={scenarioCloseUp(id)} />;
+  return <Picture drawing={scenarioTile(id)} />;
 });
 
 interface ScenarioTileProps {
-  title: string;
+  id: ScenarioId;
   selected: boolean;
   onPress: () => void;
-  children: ReactNode;
 }
 
-function ScenarioTile({ title, selected, onPress, children }: ScenarioTileProps): ReactNode {
+function ScenarioTile({ id, selected, onPress }: ScenarioTileProps): ReactNode {
+  const title = scenarioTitle(id, useLanguage());
   const { card, primary } = useColours();
   const colour = selected ? primary : card;
   return (
@@ -61,7 +77,7 @@ function ScenarioTile({ title, selected, onPress, children }: ScenarioTileProps)
       onPress={onPress}
       style={[styles.tile, { backgroundColor: colour, borderColor: colour }]}
     >
-      {children}
+      <ScenarioPicture id={id} />
       <View style={styles.caption}>
         <Text variant="label" colour={selected ? 'onPrimary' : 'text'} centred>
           {title}
@@ -74,6 +90,5 @@ function ScenarioTile({ title, selected, onPress, children }: ScenarioTileProps)
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
   tile: { flexBasis: '45%', flexGrow: 1, borderRadius: RADIUS, borderWidth: 2, overflow: 'hidden' },
-  blank: { width: '100%', aspectRatio: 1, alignItems: 'center', justifyContent: 'center' },
   caption: { flexGrow: 1, justifyContent: 'center', padding: SPACE.sm },
 });

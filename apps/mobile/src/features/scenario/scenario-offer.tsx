@@ -1,18 +1,13 @@
-import {
-  scenarioCarName,
-  scenarioDrawing,
-  scenarioTitle,
-  type ScenarioChoice,
-} from '@tutanak/domain';
+import { scenarioTitle, type ScenarioChoice } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language.ts';
-import { SketchPicture } from '../../parts/reading/sketch-picture.tsx';
 import { SyncNotice } from '../../parts/report/sync-notice.tsx';
-import { useReport } from '../../parts/report/use-report.ts';
-import { Button, List, RoleBadge, Row, Screen, Section } from '../../ui/index.ts';
-import { DraftPreview } from './draft-preview.tsx';
-import { useChooseScenario } from './use-choose-scenario.ts';
+import { Button, Column, Screen, Text } from '../../ui/index.ts';
+import { CarCards } from './car-cards.tsx';
+import { Questions, Unanswered } from './questions.tsx';
+import { TellingPicture } from './telling-picture.tsx';
+import { useTellingForm } from './use-telling-form.ts';
 
 interface ScenarioOfferProps {
   from: string;
@@ -24,35 +19,27 @@ interface ScenarioOfferProps {
 export function ScenarioOffer({ from, choice, onDecline }: ScenarioOfferProps): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { holderRole } = useReport();
-  const choose = useChooseScenario();
+  const form = useTellingForm(choice, choice.car);
   return (
     <Screen
-      title={t('step.scenario')}
+      title={t('scenario.offer')}
       footer={
         <>
+          <Unanswered form={form} />
+          <Button label={t('scenario.accept')} onPress={form.finish} />
           <Button kind="plain" label={t('scenario.myOwnWay')} onPress={onDecline} />
-          <Button label={t('scenario.accept')} onPress={() => choose(choice)} />
         </>
       }
     >
       <SyncNotice />
-      <Section
-        title={t('scenario.offer')}
-        hint={t('scenario.offerHint', { name: from, title: scenarioTitle(choice.id, language) })}
-      >
-        <SketchPicture
-          small
-          drawing={scenarioDrawing(choice, { role: holderRole, car: choice.car })}
-        />
-        <List>
-          <Row
-            leading={<RoleBadge role={holderRole} />}
-            title={t('scenario.yourCar', { car: scenarioCarName(choice, language) })}
-          />
-          <DraftPreview choice={choice} />
-        </List>
-      </Section>
+      <Column>
+        <Text colour="muted">
+          {t('scenario.offerHint', { name: from, title: scenarioTitle(choice.id, language) })}
+        </Text>
+        <TellingPicture form={form} />
+        <CarCards id={choice.id} own={choice.car} />
+      </Column>
+      <Questions form={form} />
     </Screen>
   );
 }

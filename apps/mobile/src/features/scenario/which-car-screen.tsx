@@ -1,25 +1,17 @@
-import {
-  canBeMirrored,
-  SCENARIO_CARS,
-  SCENARIO_IDS,
-  scenarioCarLook,
-  scenarioCarName,
-  scenarioDrawing,
-  scenarioTitle,
-  type ScenarioId,
-} from '@tutanak/domain';
+import { canBeMirrored, SCENARIO_IDS, scenarioTitle, type ScenarioId } from '@tutanak/domain';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguage } from '../../i18n/use-language.ts';
-import { SketchPicture } from '../../parts/reading/sketch-picture.tsx';
-import { useDocument, useReport, useReportId } from '../../parts/report/use-report.ts';
+import { useDocument, useReportId } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
 import { ownSection } from '../../reports/shown-report.ts';
-import { Button, Choice, Column, FieldError, List, Screen, Section } from '../../ui/index.ts';
-import { DraftPreview } from './draft-preview.tsx';
-import { useChooseScenario } from './use-choose-scenario.ts';
+import { Button, Column, Screen, Section } from '../../ui/index.ts';
+import { CarCards } from './car-cards.tsx';
+import { Questions, Unanswered } from './questions.tsx';
+import { TellingPicture } from './telling-picture.tsx';
+import { useTellingForm } from './use-telling-form.ts';
 
 export const WhichCarScreen = withReport(ScenarioInAddress, { editing: true });
 
@@ -33,31 +25,24 @@ function ScenarioInAddress(): ReactNode {
 function WhichCar({ id }: { id: ScenarioId }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { holderRole } = useReport();
-  const choose = useChooseScenario();
   const stored = useDocument((document) => ownSection(document).scenario);
   const earlier = stored?.id === id ? stored : null;
-  const [car, setCar] = useState(earlier?.car);
+  const [car, setCar] = useState(earlier?.car ?? null);
   const [mirrored, setMirrored] = useState(earlier?.mirrored ?? false);
-  const [checked, setChecked] = useState(false);
-  const choice = car && { id, car, mirrored };
-  const claim = car && { role: holderRole, car };
+  const form = useTellingForm({ id, mirrored }, car);
 
   return (
     <Screen
       title={scenarioTitle(id, language)}
       footer={
         <>
-          <FieldError error={checked && !choice ? t('scenario.carNeeded') : null} />
-          <Button
-            label={t('common.continue')}
-            onPress={() => (choice ? choose(choice) : setChecked(true))}
-          />
+          <Unanswered form={form} />
+          <Button label={t('common.continue')} onPress={form.finish} />
         </>
       }
     >
-      <Column gap="xs">
-        <SketchPicture small drawing={scenarioDrawing({ id, mirrored }, claim)} />
+      <Column gap={canBeMirrored(id) ? 'xs' : 'lg'}>
+        <TellingPicture form={form} />
         {canBeMirrored(id) && (
           <Button
             kind="plain"
@@ -66,21 +51,11 @@ function WhichCar({ id }: { id: ScenarioId }): ReactNode {
             onPress={() => setMirrored(!mirrored)}
           />
         )}
+        <Section title={t('scenario.whichCar')}>
+          <CarCards id={id} own={car} onChoose={setCar} />
+        </Section>
       </Column>
-      <Section title={t('scenario.whichCar')}>
-        <List>
-          {SCENARIO_CARS.map((each) => (
-            <Choice
-              key={each}
-              role="radio"
-              label={`${scenarioCarLook(each, claim).label} · ${scenarioCarName({ id, car: each }, language)}`}
-              checked={each === car}
-              onPress={() => setCar(each)}
-            />
-          ))}
-        </List>
-        {choice && <DraftPreview choice={choice} />}
-      </Section>
+      <Questions form={form} />
     </Screen>
   );
 }

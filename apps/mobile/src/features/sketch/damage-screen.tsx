@@ -1,13 +1,21 @@
-import { DAMAGE_ZONES, IMPACT_POINTS, type DamageZone, type ImpactPoint } from '@tutanak/domain';
+import {
+  asVehicleKind,
+  DAMAGE_ZONES,
+  ownMarks,
+  VEHICLE_KINDS,
+  type DamageZone,
+  type ImpactPoint,
+  type PartySection,
+} from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { StepScreen, useChecked } from '../../parts/report/step-screen.tsx';
 import { useDocument, useEditor, useReport } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
 import { withPartyEdit } from '../../reports/edits.ts';
 import { ownSection } from '../../reports/shown-report.ts';
 import { Card, Chip, Column, FieldError, Inline, Section, Text, toggled } from '../../ui/index.ts';
+import { DamageChips } from './damage-chips.tsx';
 import { TappableCar } from './tappable-car.tsx';
 
 export const DamageScreen = withReport(DamageStep, { editing: true });
@@ -16,6 +24,7 @@ function DamageStep(): ReactNode {
   return (
     <StepScreen step="damage">
       <DamageFields />
+      <KindChoice />
     </StepScreen>
   );
 }
@@ -28,62 +37,52 @@ function DamageFields(): ReactNode {
   const section = useDocument(ownSection);
   const { damageZones, impactPoint } = section;
 
+  function mark(change: Pick<PartySection, 'damageZones' | 'impactPoint'>): void {
+    edit((document) => withPartyEdit(document, ownMarks(section, change)));
+  }
+
   function toggleZone(zone: DamageZone): void {
     const zones = toggled(DAMAGE_ZONES, damageZones, zone);
     // The point of impact follows the zones until the driver puts it somewhere else.
     const follows = impactPoint === null || (impactPoint === zone && !zones.includes(zone));
-    edit((document) =>
-      withPartyEdit(document, {
-        damageZones: zones,
-        impactPoint: follows ? (zones[0] ?? null) : impactPoint,
-      }),
-    );
+    mark({ damageZones: zones, impactPoint: follows ? (zones[0] ?? null) : impactPoint });
   }
 
   function setImpact(point: ImpactPoint): void {
-    edit((document) => withPartyEdit(document, { impactPoint: point }));
+    mark({ damageZones, impactPoint: point });
   }
 
   return (
     <Section title={t('damageStep.heading')} hint={t('damageStep.hint')}>
+      <FieldError error={checked && damageZones.length === 0 ? t('damageStep.zoneNeeded') : null} />
       <Card fill="paper">
         <TappableCar role={holderRole} section={section} onZone={toggleZone} onImpact={setImpact} />
       </Card>
-      <Column>
-        <Text variant="strong">{t('damageStep.zones')}</Text>
-        <Inline wrap>
-          {DAMAGE_ZONES.map((zone) => (
-            <Chip
-              key={zone}
-              role="checkbox"
-              label={t(`carPart.${zone}`)}
-              checked={damageZones.includes(zone)}
-              onPress={() => toggleZone(zone)}
-            />
-          ))}
-        </Inline>
-        <FieldError
-          error={checked && damageZones.length === 0 ? t('damageStep.zoneNeeded') : null}
-        />
-      </Column>
-      <Column>
-        <Text variant="strong">{t('damageStep.impact')}</Text>
-        <Inline wrap>
-          {IMPACT_POINTS.map((point) => (
-            <View key={point} style={styles.third}>
-              <Chip
-                role="radio"
-                label={t(`carPart.${point}`)}
-                checked={point === impactPoint}
-                onPress={() => setImpact(point)}
-              />
-            </View>
-          ))}
-        </Inline>
-      </Column>
+      <DamageChips section={section} onZone={toggleZone} onImpact={setImpact} />
     </Section>
   );
 }
 
-// Three to a line, the points of impact lie as they do on the car.
-const styles = StyleSheet.create({ third: { flexBasis: '30%', flexGrow: 1 } });
+function KindChoice(): ReactNode {
+  const { t } = useTranslation();
+  const { edit } = useEditor();
+  const section = useDocument(ownSection);
+  return (
+    <Column>
+      <Text variant="strong">{t('details.vehicleKind')}</Text>
+      <Inline wrap>
+        {VEHICLE_KINDS.map((kind) => (
+          <Chip
+            key={kind}
+            role="radio"
+            label={t(`vehicleKind.${kind}`)}
+            checked={kind === section.vehicleKind}
+            onPress={() =>
+              edit((document) => withPartyEdit(document, asVehicleKind(section, kind)))
+            }
+          />
+        ))}
+      </Inline>
+    </Column>
+  );
+}

@@ -1,4 +1,5 @@
 import {
+  halfSizeOf,
   looseCarDrawing,
   PLACEMENT_RANGE,
   ROLE_COLOURS,
@@ -19,7 +20,8 @@ type Pose = Omit<CarPlacement, 'layout'>;
 const [LEAST, MOST] = PLACEMENT_RANGE;
 const RADIANS = Math.PI / 180;
 // In the units of the sketch.
-const GRIP = { width: 56, height: 84 };
+const GRIP_WIDTH = 56;
+const GRIP_PAST_BUMPER = 10;
 const KNOB_DISTANCE = 54;
 
 export interface MovableCarProps {
@@ -113,6 +115,7 @@ export function MovableCar({
   });
 
   const drawing = looseCarDrawing(driver, placement);
+  const gripLength = 2 * (halfSizeOf(driver.section).y + GRIP_PAST_BUMPER);
   const { fill, onFill } = ROLE_COLOURS[driver.role];
   return (
     <>
@@ -134,7 +137,7 @@ export function MovableCar({
         </Animated.View>
       </GestureDetector>
       <GestureDetector gesture={drag}>
-        <Animated.View style={[centred(GRIP.width * scale, GRIP.height * scale), onCar]} />
+        <Animated.View style={[centred(GRIP_WIDTH * scale, gripLength * scale), onCar]} />
       </GestureDetector>
     </>
   );

@@ -6,11 +6,13 @@ import { MovableCar, type MovableCarProps } from './movable-car.tsx';
 
 interface SketchBoardProps extends Omit<MovableCarProps, 'scale'> {
   /** The road and the other driver's car. */
-  backdrop: Drawing;
+  under: Drawing;
+  /** The point of impact. */
+  over: Drawing;
 }
 
 /** Hidden from screen readers, which get the plain buttons beneath it instead. */
-export function SketchBoard({ backdrop, ...car }: SketchBoardProps): ReactNode {
+export function SketchBoard({ under, over, ...car }: SketchBoardProps): ReactNode {
   const [width, setWidth] = useState(0);
   return (
     <View
@@ -18,8 +20,11 @@ export function SketchBoard({ backdrop, ...car }: SketchBoardProps): ReactNode {
       style={styles.board}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
     >
-      <Picture drawing={backdrop} />
+      <Picture drawing={under} />
       {width > 0 && <MovableCar {...car} scale={width / SKETCH_SIZE} />}
+      <View style={[StyleSheet.absoluteFill, styles.untouchable]}>
+        <Picture drawing={over} />
+      </View>
     </View>
   );
 }
@@ -32,4 +37,5 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     overflow: 'hidden',
   },
+  untouchable: { pointerEvents: 'none' },
 });

@@ -1,19 +1,21 @@
 import {
-  ROAD_LAYOUTS,
   settledPlacement,
-  sketchDrawing,
+  sketchAround,
+  sketchSoFar,
   startingPlacement,
   type CarPlacement,
 } from '@tutanak/domain';
+import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StepScreen, useChecked } from '../../parts/report/step-screen.tsx';
 import { useDocument, useEditor, useReport } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
-import { withPartyEdit, withSceneEdit } from '../../reports/edits.ts';
+import { withPartyEdit } from '../../reports/edits.ts';
 import { ownSection } from '../../reports/shown-report.ts';
-import { Chip, Column, FieldError, Inline, Section, Text } from '../../ui/index.ts';
+import { FieldError, Section, Text } from '../../ui/index.ts';
 import { MoveButtons } from './move-buttons.tsx';
+import { RoadChoice } from './road-choice.tsx';
 import { SketchBoard } from './sketch-board.tsx';
 
 export const SketchScreen = withReport(SketchStep, { editing: true });
@@ -21,6 +23,8 @@ export const SketchScreen = withReport(SketchStep, { editing: true });
 function SketchStep(): ReactNode {
   return (
     <StepScreen step="sketch">
+      {/* On iOS a drag anywhere on the screen would otherwise count as a swipe back. */}
+      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
       <OwnCar />
       <RoadChoice />
     </StepScreen>
@@ -31,10 +35,13 @@ function OwnCar(): ReactNode {
   const { t } = useTranslation();
   const { edit } = useEditor();
   const checked = useChecked();
-  const { scene, parties, holderRole } = useReport();
+  const report = useReport();
+  const { holderRole } = report;
+  const sketch = holderRole === 'B' ? sketchSoFar(report) : report;
+  const { layout } = sketch.scene;
   const section = useDocument(ownSection);
-  const placed = section.car?.layout === scene.layout ? section.car : null;
-  const placement = placed ?? startingPlacement(holderRole, scene.layout);
+  const placed = section.car?.layout === layout ? section.car : null;
+  const placement = placed ?? startingPlacement(holderRole, layout);
 
   function place(moved: CarPlacement): void {
     edit((document) => withPartyEdit(document, { car: settledPlacement(moved) }));
@@ -43,10 +50,7 @@ function OwnCar(): ReactNode {
   return (
     <Section title={t('sketch.heading', { role: holderRole })} hint={t('sketch.hint')}>
       <SketchBoard
-        backdrop={sketchDrawing({
-          scene,
-          parties: parties.filter(({ role }) => role !== holderRole),
-        })}
+        {...sketchAround(sketch, holderRole)}
         driver={{ role: holderRole, section }}
         placement={placement}
         faint={!placed}
@@ -60,34 +64,5 @@ function OwnCar(): ReactNode {
       )}
       <FieldError error={!placed && checked ? t('sketch.placeAgain') : null} />
     </Section>
-  );
-}
-
-function RoadChoice(): ReactNode {
-  const { t } = useTranslation();
-  const { edit } = useEditor();
-  const { scene, holderRole } = useReport();
-  if (holderRole === 'B') {
-    return (
-      <Text variant="caption" colour="muted">
-        {t('sketch.roadByA', { layout: t(`layout.${scene.layout}`) })}
-      </Text>
-    );
-  }
-  return (
-    <Column>
-      <Text variant="strong">{t('sketch.road')}</Text>
-      <Inline wrap>
-        {ROAD_LAYOUTS.map((layout) => (
-          <Chip
-            key={layout}
-            role="radio"
-            label={t(`layout.${layout}`)}
-            checked={layout === scene.layout}
-            onPress={() => edit((document) => withSceneEdit(document, { layout }))}
-          />
-        ))}
-      </Inline>
-    </Column>
   );
 }

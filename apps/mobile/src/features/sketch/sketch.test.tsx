@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { phone, world } from '@tutanak/test/app';
-import { completedReport } from '@tutanak/test/stages';
+import { accountOf } from '@tutanak/test/sample-accounts';
+import { completedReport, joinedReport } from '@tutanak/test/stages';
 
 test('buttons move and turn the car', async () => {
   const { driverA, report } = await completedReport(world);
@@ -27,4 +28,31 @@ test('on another kind of road the car has to be placed again', async () => {
   await phone.tap('Continue');
 
   expect(await screen.findByText(/Place it again on this one/)).toBeOnTheScreen();
+});
+
+test('driver B, who pictured it first, moves their car on that picture’s road', async () => {
+  const { driverB, report } = await joinedReport(world);
+  const account = accountOf('roundabout', 'first');
+  await driverB.saveParty(report, account);
+  await phone.signIn('burak', `/reports/${report.id}/sketch`);
+
+  await phone.tap('Move left');
+
+  await waitFor(async () =>
+    expect((await driverB.read(report)).parties[1].section.car).toEqual({
+      ...account.car,
+      x: account.car.x - 8,
+    }),
+  );
+});
+
+test('a motorcycle is not asked about its roof', async () => {
+  const { report } = await completedReport(world);
+  await phone.signIn('ayse', `/reports/${report.id}/damage`);
+
+  await phone.tap('Motorcycle', 'radio');
+  await phone.tap('Choose from a list');
+
+  expect(screen.getByRole('checkbox', { name: 'Rear' })).toBeChecked();
+  expect(screen.queryByText('Roof')).toBeNull();
 });

@@ -3,13 +3,16 @@ import {
   DAMAGE_DIAGRAM,
   DAMAGE_ZONES,
   damageDiagram,
+  hasPart,
   IMPACT_POINTS,
-  IMPACT_SPOTS,
+  impactSpot,
+  turned,
   type DamageZone,
   type ImpactPoint,
   type PartySection,
   type Point,
   type Role,
+  type VehicleKind,
 } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { View, type ViewStyle } from 'react-native';
@@ -18,54 +21,72 @@ import { Picture, Touchable } from '../../ui/index.ts';
 // Screen points for each unit of the diagram.
 const SCALE = 1.25;
 const RING_DISTANCE = 26;
-const RING_TARGET = 39;
+const TARGET = 39;
 
 type Area = Point & { width: number; height: number };
 
-const ZONE_AREAS: Record<DamageZone, Area> = {
-  front: { x: 100, y: 68, width: 84, height: 46 },
-  rear: { x: 100, y: 205, width: 84, height: 42 },
-  left: { x: 64, y: 137, width: 39, height: 92 },
-  right: { x: 136, y: 137, width: 39, height: 92 },
-  roof: { x: 100, y: 140, width: 39, height: 80 },
-};
-
-const RINGS = IMPACT_POINTS.filter((point) => point !== 'roof').map((point) => {
-  const { x, y, rotation } = IMPACT_SPOTS[point];
-  const angle = (rotation * Math.PI) / 180;
-  return {
-    point,
-    x: DAMAGE_DIAGRAM.width / 2 + x + RING_DISTANCE * Math.sin(angle),
-    y: DAMAGE_DIAGRAM.height / 2 + y - RING_DISTANCE * Math.cos(angle),
-    width: RING_TARGET,
-    height: RING_TARGET,
-  };
-});
-
-interface TappableCarProps {
-  role: Role;
+export interface DamageProps {
   section: PartySection;
   onZone: (zone: DamageZone) => void;
   onImpact: (point: ImpactPoint) => void;
 }
 
 /** Hidden from screen readers, which get the plain buttons beneath it instead. */
-export function TappableCar({ role, section, onZone, onImpact }: TappableCarProps): ReactNode {
+export function TappableCar({
+  role,
+  section,
+  onZone,
+  onImpact,
+}: DamageProps & { role: Role }): ReactNode {
+  const { vehicleKind, impactPoint } = section;
   const car = damageDiagram(role, section);
-  const rings = RINGS.filter(({ point }) => point !== section.impactPoint).map((ring) =>
-    circle(ring, 7, { stroke: '#6F6574', strokeWidth: 1.5 }),
-  );
+  const ringed = IMPACT_POINTS.filter((point) => point !== 'roof');
+  const rings = ringed
+    .filter((point) => point !== impactPoint)
+    .map((point) =>
+      circle(ringArea(point, vehicleKind), 7, { stroke: '#6F6574', strokeWidth: 1.5 }),
+    );
   return (
     <View aria-hidden style={{ width: car.width * SCALE, alignSelf: 'center' }}>
       <Picture drawing={{ ...car, shapes: [...rings, ...car.shapes] }} />
-      {RINGS.map((ring) => (
-        <Touchable key={ring.point} style={over(ring)} onPress={() => onImpact(ring.point)} />
+      {ringed.map((point) => (
+        <Touchable
+          key={point}
+          style={over(ringArea(point, vehicleKind))}
+          onPress={() => onImpact(point)}
+        />
       ))}
-      {DAMAGE_ZONES.map((zone) => (
-        <Touchable key={zone} style={over(ZONE_AREAS[zone])} onPress={() => onZone(zone)} />
+      {DAMAGE_ZONES.filter((zone) => hasPart(vehicleKind, zone)).map((zone) => (
+        <Touchable
+          key={zone}
+          style={over(zoneArea(zone, vehicleKind))}
+          onPress={() => onZone(zone)}
+        />
       ))}
     </View>
   );
+}
+
+function zoneArea(zone: DamageZone, kind: VehicleKind | null): Area {
+  const toSide = impactSpot('right', kind).x - 4;
+  return {
+    front: { x: 100, y: 68, width: 2 * toSide + 12, height: 46 },
+    rear: { x: 100, y: 205, width: 2 * toSide + 12, height: 42 },
+    left: { x: 100 - toSide, y: 137, width: TARGET, height: 92 },
+    right: { x: 100 + toSide, y: 137, width: TARGET, height: 92 },
+    roof: { x: 100, y: 140, width: TARGET, height: 80 },
+  }[zone];
+}
+
+function ringArea(point: ImpactPoint, kind: VehicleKind | null): Area {
+  const { x, y, rotation } = impactSpot(point, kind);
+  const outwards = turned({ x: 0, y: -RING_DISTANCE }, rotation);
+  return {
+    x: DAMAGE_DIAGRAM.width / 2 + x + outwards.x,
+    y: DAMAGE_DIAGRAM.height / 2 + y + outwards.y,
+    width: TARGET,
+    height: TARGET,
+  };
 }
 
 function over({ x, y, width, height }: Area): ViewStyle {

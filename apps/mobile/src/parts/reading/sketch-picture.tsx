@@ -6,13 +6,11 @@ import { Picture, RADIUS } from '../../ui/index.ts';
 interface SketchPictureProps {
   drawing: Drawing;
   label?: string;
-  /** Leaves room on the screen for a question beneath it. */
-  small?: boolean;
 }
 
-export function SketchPicture({ drawing, label, small = false }: SketchPictureProps): ReactNode {
+export function SketchPicture({ drawing, label }: SketchPictureProps): ReactNode {
   return (
-    <View style={[styles.frame, small && styles.small]}>
+    <View style={styles.frame}>
       <Picture drawing={drawing} label={label} />
     </View>
   );
@@ -26,5 +24,4 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS,
     overflow: 'hidden',
   },
-  small: { width: '68%' },
 });
