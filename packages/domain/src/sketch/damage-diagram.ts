@@ -7,7 +7,7 @@ import {
   type Role,
 } from '../report/party.ts';
 import { DAMAGE, INK, ROLE_COLOURS, WHITE } from './colours.ts';
-import { group, path, type Drawing, type Point, type Shape } from './drawing.ts';
+import { group, label, path, type Drawing, type Point } from './drawing.ts';
 import { outlineOf } from './outlines.ts';
 
 export const DAMAGE_DIAGRAM = { width: 200, height: 270 } as const;
@@ -65,7 +65,7 @@ export function damageDiagram(
       path(d, { fill: DAMAGE, opacity: 0.6 }),
       path(d, { stroke: DAMAGE, strokeWidth: 2 }),
     ]);
-  const letter: Shape = { kind: 'label', text: role, x: 0, y: 16, size: 26, fill: INK };
+  const letter = label(role, { x: 0, y: 16 }, 26, INK);
   const impact = impactPoint ? [group(impactSpot(impactPoint, vehicleKind), [ARROW])] : [];
   const centre = { x: DAMAGE_DIAGRAM.width / 2, y: DAMAGE_DIAGRAM.height / 2 };
   const shapes = [...outline.shapes(ROLE_COLOURS[role].tint), ...zones, letter, ...impact];

@@ -41,14 +41,27 @@ const MOVEMENTS: [Circumstance, Movement][] = [
   ['opposite_lane', 'veering'],
 ];
 
+/** These say that the vehicle was moving, though not that it turned. A sign or a lane does not. */
+// prettier-ignore
+const GOING_AHEAD: Circumstance[] = [
+  'moving', 'slowing', 'braked_hard', 'driving_straight', 'other_lane', 'hit_rear', 'hit_parked',
+  'from_right', 'from_side_road', 'against_one_way', 'entering_private_ground', 'missed_priority',
+];
+
+type Told = Pick<PartySection, 'scenario' | 'circumstances'>;
+
 /** Read from the circumstances, so that the sketch can never say something else than they do. */
-export function movementOf({
-  scenario,
-  circumstances,
-}: Pick<PartySection, 'scenario' | 'circumstances'>): Movement {
-  if (circumstances.length === 0) return 'unstated';
-  // This retired box covers both leaving a parking place and opening a door.
-  const stayedParked = scenario?.id === 'door_opened' || circumstances.includes('parked');
-  if (circumstances.includes('leaving_parking') && stayedParked) return 'door_open';
-  return MOVEMENTS.find(([circumstance]) => circumstances.includes(circumstance))?.[1] ?? 'ahead';
+export function movementOf(section: Told): Movement {
+  if (retiredTickMeansDoor(section)) return 'door_open';
+  const isTicked = (circumstance: Circumstance): boolean =>
+    section.circumstances.includes(circumstance);
+  const stated = MOVEMENTS.find(([circumstance]) => isTicked(circumstance));
+  return stated?.[1] ?? (GOING_AHEAD.some(isTicked) ? 'ahead' : 'unstated');
+}
+
+/** `leaving_parking` covers both pulling out and opening a door. A car still parked did the second. */
+function retiredTickMeansDoor({ scenario, circumstances }: Told): boolean {
+  if (!circumstances.includes('leaving_parking')) return false;
+  if (scenario?.id === 'leaving_parking' || scenario?.id === 'car_park') return false;
+  return scenario?.id === 'door_opened' || circumstances.includes('parked');
 }

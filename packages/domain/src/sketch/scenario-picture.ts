@@ -32,7 +32,7 @@ type Drivers = Partial<Record<ScenarioCar, PicturedDriver>>;
 type Size = Pick<Drawing, 'width' | 'height'>;
 
 const TILE: Size = { width: 210, height: 196 };
-const BANNER: Size = { width: SKETCH_SIZE, height: 190 };
+const BANNER: Size = { width: SKETCH_SIZE, height: 206 };
 
 /** How the cars look until a driver has said which was theirs. */
 export const UNCLAIMED_CARS: Record<ScenarioCar, Pick<SketchedCar, 'letter' | 'colours'>> = {

@@ -174,8 +174,8 @@ export const SCENARIOS: Record<ScenarioId, Scenario> = {
     mirrored: {
       layout: 'wide_roundabout',
       impact: { x: 166, y: 224 },
-      first: car(58, 'front_left', 'changing_lanes', 'in_roundabout'),
-      second: car(82, 'right', 'in_roundabout'),
+      first: car(72, 'front_left', 'changing_lanes', 'in_roundabout'),
+      second: car(86, 'right', 'in_roundabout'),
     },
   },
   overtaking: {

@@ -44,6 +44,8 @@ test.each([
   [['parked', 'leaving_parking'], 'door_open'],
   [['leaving_parking'], 'pulling_out'],
   [['turning_left'], 'turning_left'],
+  [['slowing'], 'ahead'],
+  [['parking_banned'], 'unstated'],
   [[], 'unstated'],
 ])('the ticks %j are drawn as %s', (circumstances, movement) => {
   expect(movementOf({ scenario: null, circumstances })).toBe(movement);
