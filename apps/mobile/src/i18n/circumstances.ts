@@ -52,7 +52,7 @@ export default {
     phone: { tr: 'Tanığın telefonu', en: 'Witness’s phone' },
     address: { tr: 'Tanığın adresi', en: 'Witness’s address' },
     add: { tr: 'Tanık ekle', en: 'Add a witness' },
-    removed: { tr: 'Tanık silindi', en: 'Witness removed' },
+    removed: { tr: 'Tanık kaldırıldı', en: 'Witness removed' },
     undo: { tr: 'Geri al', en: 'Undo' },
   },
 };

@@ -26,8 +26,8 @@ export function ScenarioOffer({ from, choice, onDecline }: ScenarioOfferProps): 
       footer={
         <>
           <Unanswered form={form} />
-          <Button label={t('scenario.accept')} onPress={form.finish} />
           <Button kind="plain" label={t('scenario.myOwnWay')} onPress={onDecline} />
+          <Button label={t('scenario.accept')} onPress={form.finish} />
         </>
       }
     >
