@@ -76,7 +76,7 @@ export function buildDevServer(services: DevServices, previewUrl?: string): Fast
   services.authProvider.servePage(app);
   if (previewUrl) {
     services.settings.appRedirectUris.push(`${previewUrl}/welcome`);
-    app.register(cors, { origin: previewUrl, methods: '*', maxAge: 600 });
+    app.register(cors, { origin: previewUrl, methods: '*', exposedHeaders: 'date', maxAge: 600 });
   }
   return app;
 }

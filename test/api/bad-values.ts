@@ -29,7 +29,7 @@ const DEEPLY_NESTED = [
   '{"":'.repeat(10_000) + '0' + '}'.repeat(10_000),
 ];
 const OVERSIZED = [JSON.stringify(MARK.repeat(250_000)), JSON.stringify(Array(100_000).fill(0))];
-const NOT_JSON = ['', MARK, `"${MARK}`, '{', 'NaN'];
+const NOT_JSON = [',', MARK, `"${MARK}`, '{', 'NaN'];
 
 /** Each of these makes a JSON body that has to be refused. */
 export function malformedValues({ body }: RouteRequest): fc.Arbitrary<BadValue> {

@@ -1,4 +1,4 @@
-import { act, cleanup, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, cleanup, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import {
@@ -8,6 +8,12 @@ import {
 } from '../../apps/mobile/src/session/runtime.ts';
 import { TestDevice } from '../support/device/test-device.ts';
 import type { World } from '../support/world.ts';
+
+let touches = 0;
+
+function touchElsewhere() {
+  return { nativeEvent: { pageX: 0, pageY: 100 * touches++ } };
+}
 
 /** The real app with its real routes, on a stand-in device. It speaks English. */
 export class Phone {
@@ -52,19 +58,32 @@ export class Phone {
     this.device.identity = name;
     await this.open();
     await this.tap('Sign in with e-Government');
-    await screen.findByText('Recent reports');
+    await screen.findByText('New accident report');
     if (path) await this.restart(path);
   }
 
   /** Presses the control that has this name, or else starts with it, once it is enabled. */
   async tap(name: string | RegExp, role = 'button') {
+  await fireEvent.press(await this.#find(name, role), touchElsewhere());
+}
+
+/** Two quick taps on one spot. The second lands on `next`, if the first has brought that there. */
+async doubleTap(name: string, next = name) {
+  const touch = touchElsewhere();
+  const control = await this.#find(name, 'button');
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+  await fireEvent.press(control, touch);
+  await fireEvent.press(await this.#find(next, 'button'), touch);
+  clock.mockRestore();
+}
+
+#find(name: string | RegExp, role: string) {
     const start = typeof name === 'string' ? new RegExp(`^${RegExp.escape(name)}`) : name;
-    const control = await waitFor(
+    return waitFor(
       () =>
         screen.queryByRole(role, { name, disabled: false }) ??
         screen.getByRole(role, { name: start, disabled: false }),
     );
-    await userEvent.press(control);
   }
 
   async goBack() {

@@ -1,19 +1,22 @@
 import { join } from 'node:path';
 import { expect, type Page } from '@playwright/test';
 import { LOOK, t } from './look.ts';
+import { PHONE_FRAME, scaleText } from './phone-frame.ts';
 
 /** One driver's phone, played by the preview in its own browser context. */
 export class BrowserPhone {
   readonly page: Page;
   readonly apiUrl: string;
 
+  #lastTap = { x: 0, y: 0, at: 0 };
+
   constructor(page: Page, apiUrl: string) {
     this.page = page;
     this.apiUrl = apiUrl;
   }
 
-  async signIn(fullName: string) {
-    await this.tap(t('auth.signIn'));
+  async signIn(fullName: string, button: string = t('auth.signIn')) {
+    await this.tap(button);
     await this.page.getByRole('link', { name: fullName }).click();
     await this.page.waitForURL((url) => url.origin !== this.apiUrl && url.pathname !== '/welcome');
   }
@@ -24,7 +27,17 @@ export class BrowserPhone {
     const holding = this.page
       .getByRole(role)
       .filter({ has: this.page.getByText(name, { exact: true }) });
-    await named.or(holding).click();
+    const control = named.or(holding);
+
+    // A second tap on the same spot would be taken for a double tap.
+    const box = await control.boundingBox();
+    const [x, y] = box ? [box.x + box.width / 2, box.y + box.height / 2] : [0, 0];
+    const isElsewhere =
+      box && y < LOOK.viewport.height && Math.hypot(x - this.#lastTap.x, y - this.#lastTap.y) > 100;
+    if (!isElsewhere)
+      await this.page.waitForTimeout(Math.max(this.#lastTap.at + 370 - Date.now(), 0));
+    await control.click();
+    this.#lastTap = { x, y, at: Date.now() };
   }
 
   async type(label: string, text: string) {
@@ -36,14 +49,14 @@ export class BrowserPhone {
     await expect(this.page.getByText(text).filter({ visible: true }).first()).toBeVisible();
   }
 
-  /** Points the camera at a QR code that holds this link. */
-  async scan(link: string) {
-    await this.sees(t('join.scan'));
+  /** Points the camera at a QR code. */
+  async scan(code: string, heading: string = t('join.scan')) {
+    await this.sees(heading);
     await this.page.evaluate((text) => {
       const clipboardData = new DataTransfer();
       clipboardData.setData('text', text);
       document.dispatchEvent(new ClipboardEvent('paste', { clipboardData }));
-    }, link);
+    }, code);
   }
 
   /** Cuts off the API alone: the app itself is on the phone, and still opens. */
@@ -68,6 +81,7 @@ export class BrowserPhone {
   /** Writes the screen into the tour, made as tall as its content. */
   async photograph(name: string) {
     await this.page.waitForTimeout(400);
+    await scaleText(this.page);
     const hidden = await this.page.evaluate(() => {
       const scrollers = [...document.querySelectorAll('div')].filter(
         (element) => getComputedStyle(element).overflowY === 'auto',
@@ -78,7 +92,7 @@ export class BrowserPhone {
       );
     });
     await this.page.setViewportSize({ ...LOOK.viewport, height: LOOK.viewport.height + hidden });
-    await this.page.screenshot({ path: join(LOOK.folder, `${name}.png`) });
+    await this.page.screenshot({ path: join(LOOK.folder, `${name}.png`), style: PHONE_FRAME });
     await this.page.setViewportSize(LOOK.viewport);
   }
 

@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import serveFiles from '@fastify/static';
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import Fastify from 'fastify';
 import { startDueWork } from '../../apps/server/src/due-work.ts';
 import { openWorld, type World } from '../support/world.ts';
@@ -48,6 +48,8 @@ export const test = base.extend<Fixtures>({
       contexts.push(context);
       await context.addInitScript((url) => localStorage.setItem('preview/api-url', url), world.url);
       const page = await context.newPage();
+      const devTools = await context.newCDPSession(page);
+      await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: LOOK.insets });
       page.on('dialog', (dialog) => dialog.accept());
       page.on('pageerror', (error) => crashes.push(error.stack));
       await page.goto('/');

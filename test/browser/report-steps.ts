@@ -14,8 +14,9 @@ export async function startReport(phone: BrowserPhone) {
   await phone.tap(t('start.start'));
 }
 
-/** Reads the invite screen as the other driver would. */
+/** Opens the invite screen, and reads it as the other driver would. */
 export async function readInvite(phone: BrowserPhone) {
+  await phone.tap(t('otherDriver.theirPhone.title'));
   const code = await phone.page.getByLabel(t('invite.spokenCode', { code: '' })).innerText();
   return { code, link: joinLink(phone.apiUrl, phone.reportId(), code) };
 }
@@ -30,6 +31,12 @@ export async function typeLicence(phone: BrowserPhone, number: string, date: str
   await phone.type(t('field.licenceNo'), number);
   await phone.tap('B', 'radio');
   await phone.type(t('field.licenceDate'), date);
+}
+
+/** What a driver whose car is known types on their first report. */
+export async function typeFirstDetails(phone: BrowserPhone) {
+  await typeLicence(phone, '104512', '12052015');
+  await phone.type(t('field.phone'), '5000000001');
 }
 
 /** One tap each. After the last, the camera goes on by itself. */

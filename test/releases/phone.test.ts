@@ -1,14 +1,21 @@
-import { sampleSignature } from '@tutanak/test/samples';
+import { sampleSignature, SECTION_A, SECTION_B } from '@tutanak/test/samples';
 import { expect } from 'vitest';
-import { signReport, takeBack } from '../../apps/mobile/src/reports/commands/one-phone.ts';
+import { typeField } from '../../apps/mobile/src/reports/commands/details.ts';
+import {
+  handOver,
+  signReport,
+  takeBack,
+} from '../../apps/mobile/src/reports/commands/one-phone.ts';
 import { heldReport, newDocument } from '../../apps/mobile/src/reports/document.ts';
-import { fieldText, withTyping } from '../../apps/mobile/src/reports/edits.ts';
+import { fieldText, withPartyEdit } from '../../apps/mobile/src/reports/edits.ts';
 import { REPORTS, test, updatedPhone } from './release-test.ts';
 
-/** Burak confirms over HTTP, and the phone's driver confirms and submits. */
+/** Each adds the phone number that an edited report needs. Burak confirms over HTTP, and the phone's driver confirms and submits. */
 async function finishWithBurak(world, phone) {
+  typeField(phone.session, phone.reportId, 'phone', '0500 000 00 01');
   await phone.catchUp();
-  await (await world.signIn('burak')).confirm(await phone.readFromServer());
+  const burak = await world.signIn('burak');
+  await burak.confirm(await burak.saveParty(phone.shown, { phone: '+905000000002' }));
   await phone.catchUp();
   phone.confirm();
   await phone.catchUp();
@@ -44,7 +51,9 @@ test.for(['onlyOnPhone', 'awaitingConfirm', 'signingUnsent'])(
   async (name, { world }) => {
     const { document } = await updatedPhone(world, 'ayse', REPORTS[name]);
 
-    expect(Object.keys(document).sort()).toEqual(Object.keys(newDocument()).sort());
+    expect(Object.keys(document).sort()).toEqual(
+      Object.keys(newDocument(document.id, document.server)).sort(),
+    );
   },
 );
 
@@ -145,7 +154,10 @@ test('on a phone that was handed over, each driver keeps their half-typed text',
 test('on a phone that was handed over, both can go on to sign', async ({ world }) => {
   const phone = await updatedPhone(world, 'deniz', REPORTS.handedOver);
 
-  phone.edit((document) => withTyping(document, 'plate', '06 ORN 202'));
+  phone.edit((document) => withPartyEdit(document, SECTION_B));
+  takeBack(phone.session, phone.reportId);
+  phone.edit((document) => withPartyEdit(document, SECTION_A));
+  handOver(phone.session, phone.reportId, 'tr');
   signReport(phone.session, phone.reportId, sampleSignature(6));
   takeBack(phone.session, phone.reportId);
   signReport(phone.session, phone.reportId, sampleSignature(4));

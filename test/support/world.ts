@@ -35,6 +35,11 @@ export async function openWorld({ previewUrl, settings, log, prepare }: WorldOpt
   Object.assign(services.settings, settings);
   services.log = log ?? services.log;
   const app = buildDevServer(services, previewUrl);
+  // Phones learn the time from this header, which Node would take from the machine's clock.
+  app.addHook(
+    'onSend',
+    async (_request, reply) => void reply.header('date', services.now().toUTCString()),
+  );
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   services.settings.publicUrl = url;
   const http = httpTo(url);

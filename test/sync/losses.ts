@@ -54,7 +54,8 @@ export function* lostFiles(phone: SimulatedPhone, report: ReportView, droppedIds
       droppedIds.has(own.id) ||
       own.transfer.reason === `${own.declaration.kind}_limit`;
     const isInOrder = statuses.length === 0 ? mayBeLeftOut : isSame(statuses, ['uploaded']);
-    if (!isInOrder) yield `a file of ${role} is ${statuses.join(' and ') || 'not'} on the server`;
+    if (!isInOrder)
+      yield `a file of ${role} is ${statuses.join(' and ') || 'not'} on the server, and ${JSON.stringify(own.transfer)} on the phone`;
   }
   if (isOpen(report) && report.media.some(({ sha256 }) => did.deleted.has(sha256))) {
     yield `a file that ${role} deleted is still on the server`;
@@ -81,9 +82,14 @@ export function* lostOnWayToInsurer(insurer: InsurerPeer, report: ReportView) {
     yield 'the insurer has no record under the report’s id';
     return;
   }
-  if (
-    fingerprintOf({ ...record, id: report.id, format: report.format }) !== fingerprintOf(report)
-  ) {
+  const isAsAgreed =
+    record.fingerprint === fingerprintOf(report) &&
+    record.scene.addressText === report.scene.addressText &&
+    record.media.length === report.media.length &&
+    report.parties.every(({ role, section }) =>
+      partyOf(record, role).section.statement.endsWith(section.statement),
+    );
+  if (!isAsAgreed) {
     yield 'the insurer holds something other than what was agreed';
   }
   for (const item of report.media) {

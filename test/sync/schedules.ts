@@ -1,22 +1,22 @@
-import { HOUR, ROLES, type MediaKind, type Role } from '@tutanak/domain';
-import type { InsurerPeer } from '@tutanak/test/insurer-peer';
-import type { World } from '@tutanak/test/world';
+import { ROLES, type MediaKind, type Role } from '@tutanak/domain';
 import * as fc from 'fast-check';
 import { FAILED_OUTCOMES, type RequestOutcome } from '../support/bad-signal.ts';
-import { Simulation } from './simulation.ts';
 
 /** A method of `SimulatedPhone`, and its argument. */
 type Action =
   | { kind: 'writeStatement' | 'writeAddress'; role: Role; argument: string }
   | { kind: 'shoot'; role: Role; argument: MediaKind }
   | { kind: 'deleteFile' | 'dropAwaitedFile' | 'offerFileAgain'; role: Role; argument: number }
-  | { kind: 'confirm' | 'submit'; role: Role };
+  | {
+      kind: 'confirm' | 'submit' | 'withdraw' | 'separate' | 'bringAlong' | 'signOnOnePhone';
+      role: Role;
+    };
 
 export type Step =
   | Action
   | { kind: 'badSignal'; role: Role; outcomes: RequestOutcome[] }
-  | { kind: 'lateRequestsArrive' | 'appKilled'; role: Role }
-  | { kind: 'hourPasses' | 'goodSignal' };
+  | { kind: 'lateRequestsArrive' | 'appKilled' | 'startOwn' | 'scanOther'; role: Role }
+  | { kind: 'hourPasses' | 'goodSignal' | 'backUp' | 'restore' };
 
 const role = fc.constantFrom(...ROLES);
 // Few enough that a driver often goes back to an earlier one.
@@ -48,12 +48,21 @@ const anyStep = weighted(
   [1, step('hourPasses')],
 );
 
-/** Steps come in bursts on one phone, or a driver would seldom act while a reply is on its way. */
-const burst = fc
-  .tuple(role, fc.array(anyStep, { minLength: 1, maxLength: 10 }))
-  .map(([role, steps]) => steps.map((each) => ({ role, ...each })));
+const partingStep = weighted(
+  [70, anyStep],
+  [8, step('scanOther')],
+  [5, step('bringAlong')],
+  [4, step('separate')],
+  [3, step('startOwn')],
+  [2, step('withdraw')],
+  [2, step('signOnOnePhone')],
+);
 
-function bursts(minLength: number, maxLength: number) {
+/** Steps come in bursts on one phone, or a driver would seldom act while a reply is on its way. */
+function bursts(minLength: number, maxLength: number, oneStep = anyStep) {
+  const burst = fc
+    .tuple(role, fc.array(oneStep, { minLength: 1, maxLength: 10 }))
+    .map(([role, steps]) => steps.map((each) => ({ role, ...each })));
   return fc.array(burst, { minLength, maxLength });
 }
 
@@ -77,40 +86,21 @@ export const schedules: fc.Arbitrary<Step[]> = fc
   )
   .map((parts) => parts.flat(2));
 
-/** Takes two new drivers through the schedule and on to the insurer. */
-export async function runSchedule(world: World, insurer: InsurerPeer, schedule: Step[]) {
-  const simulation = await Simulation.open(world, world.addIdentity(), world.addIdentity());
-  for (const step of schedule) {
-    await take(step, simulation, world);
-    await simulation.checkInvariants();
-  }
+/** The server is backed up early on, and restored when the phones have got further. */
+export const restoreSchedules: fc.Arbitrary<Step[]> = fc
+  .tuple(schedules, fc.integer({ min: 0, max: 50 }), fc.integer({ min: 60, max: 100 }))
+  .map(([steps, backUpAt, restoreAt]) => {
+    const at = (percent: number) => Math.floor((steps.length * percent) / 100);
+    const getAhead = [
+      { kind: 'writeStatement', role: 'A', argument: 'yedekten sonra' },
+      { kind: 'goodSignal' },
+    ];
+    return steps
+      .toSpliced(at(restoreAt), 0, { kind: 'restore' })
+      .toSpliced(at(backUpAt), 0, { kind: 'backUp' }, ...getAhead);
+  });
 
-  await simulation.settle();
-  for (const { signal } of simulation.phones) await signal.deliverLateRequests();
-  await simulation.settle();
-  await simulation.agreeAndSubmit();
-  await world.runDueWork();
-  await simulation.checkDelivered(insurer);
-  return {
-    losses: [...simulation.losses],
-    signedOut: simulation.phones.filter((phone) => phone.isSignedOut).length,
-  };
-}
-
-function take(step: Step, simulation: Simulation, world: World) {
-  const phone = simulation.phones[ROLES.indexOf(step.role)];
-  switch (step.kind) {
-    case 'goodSignal':
-      return simulation.settle();
-    case 'badSignal':
-      return phone.syncOverBadSignal(step.outcomes);
-    case 'lateRequestsArrive':
-      return phone.signal.deliverLateRequests();
-    case 'appKilled':
-      return phone.killAndRelaunch();
-    case 'hourPasses':
-      return world.passTime(HOUR);
-    default:
-      return phone.canAct && phone[step.kind](step.argument);
-  }
-}
+/** The drivers also start reports of their own, join, bring work along, leave, withdraw and sign. */
+export const partingSchedules: fc.Arbitrary<Step[]> = fc
+  .array(fc.tuple(bursts(1, 4, partingStep), goodSignal), { minLength: 3, maxLength: 5 })
+  .map((parts) => parts.flat(3));

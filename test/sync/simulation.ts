@@ -12,13 +12,12 @@ import {
   unseenConfirmation,
 } from './losses.ts';
 
-// One to send, one to act on what the other sent, and one to hear of that.
-const TURNS_TO_CATCH_UP = 3;
-
 /** Two drivers making one report, and all that has been found missing or altered in it. */
 export class Simulation {
   readonly losses = new Set<string>();
   readonly phones: SimulatedPhone[];
+  /** One to send, one to act on what the other sent, and one to hear of that. */
+  #turnsToCatchUp = 3;
 
   constructor(phones: SimulatedPhone[]) {
     this.phones = phones;
@@ -34,7 +33,7 @@ export class Simulation {
   }
 
   async catchUp() {
-    for (let turn = 0; turn < TURNS_TO_CATCH_UP; turn++) {
+    for (let turn = 0; turn < this.#turnsToCatchUp; turn++) {
       for (const phone of this.phones) await phone.catchUp();
     }
   }
@@ -49,6 +48,22 @@ export class Simulation {
       this.#note(lostEdits(phone, report));
       this.#note(lostFiles(phone, report, droppedIds));
       this.#note(unseenConfirmation(phone, report));
+    }
+  }
+
+  /** A restore also loses the sign-ins that began, or were renewed, after the backup. */
+  async restore(world: World, backup: string) {
+    // No request is under way for as long as a restore takes.
+    for (const { signal } of this.phones) {
+      await signal.settleAll('late');
+      await signal.deliverLateRequests();
+    }
+    await world.restore(backup);
+    // The report may first have to be found missing, and made again.
+    this.#turnsToCatchUp = 5;
+    for (const phone of this.phones) {
+      await phone.killAndRelaunch();
+      await phone.signIn(world, phone.name);
     }
   }
 
@@ -80,7 +95,9 @@ export class Simulation {
   async checkInvariants() {
     for (const phone of this.phones) if (phone.canAct) this.#note(undoneEdits(phone));
     if (this.phones.every(({ did }) => did.confirmed.length === 0)) return;
-    const report = await this.read();
+    // After a restore the server may not have the report just now.
+    const report = await this.read().catch(() => null);
+    if (!report) return;
     for (const phone of this.phones)
       if (phone.document) this.#note(unseenConfirmation(phone, report));
   }

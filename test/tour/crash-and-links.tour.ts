@@ -7,7 +7,10 @@ test('the error screen', async ({ newPhone, world }) => {
   const report = await (await world.signIn('ayse')).startReport();
   const ayse = await newPhone();
   await ayse.page.route(`**/v1/reports/${report.id}`, async (route) =>
-    route.fulfill({ response: await route.fetch(), json: { ...report, timeline: null } }),
+    route.fulfill({
+      response: await route.fetch(),
+      json: { ...report, outcome: { kind: 'withdrawn', by: 'A' }, timeline: null },
+    }),
   );
   await ayse.signIn('Ayşe Deneme');
   await ayse.restart(`/reports/${report.id}`);

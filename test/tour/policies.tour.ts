@@ -1,4 +1,4 @@
-import { NO_SAVED_DETAILS, vehicleDetailsOf, withVehicle } from '@tutanak/domain';
+import { NO_CHANGE, vehicleDetailsOf } from '@tutanak/domain';
 import { SECTION_A } from '@tutanak/test/samples';
 import { driverWithPolicies } from '@tutanak/test/stages';
 import { test } from '../browser/browser-test.ts';
@@ -53,8 +53,8 @@ test('an insurer that fails, and then has no policies', async ({ newPhone, world
   await cem.sees(t('policies.none'));
   await cem.photograph('policies-8-none');
 
-  const details = withVehicle(NO_SAVED_DETAILS, vehicleDetailsOf(SECTION_A));
-  await (await world.signIn('cem')).call('PUT', '/v1/me/details', details);
+  const details = { ...NO_CHANGE, vehicles: [vehicleDetailsOf(SECTION_A)] };
+  await (await world.signIn('cem')).call('PATCH', '/v1/me/details', details);
   await cem.restart('/policies');
   await cem.sees(t('policies.savedVehicles'));
   await cem.photograph('policies-8-saved-car');

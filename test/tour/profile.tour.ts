@@ -47,5 +47,5 @@ test('Profile, from the privacy notice to a deletion request', async ({ newPhone
   await ayse.sees(t('keepAccount.title'));
   await ayse.photograph('profile-09-keep-account');
   await ayse.tap(t('keepAccount.keep'));
-  await ayse.sees(t('home.recent'));
+  await ayse.sees(t('home.newReport'));
 });

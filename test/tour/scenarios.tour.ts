@@ -166,6 +166,6 @@ test('the licence is saved beforehand', async ({ newPhone }) => {
   await cem.tap(t('licence.add'));
   await cem.type(t('field.licenceNo'), '104512');
   await cem.type(t('field.phone'), '0532 12');
-  await cem.tap(t('common.save'));
+  await cem.tap(t('common.done'));
   await cem.photograph('licence');
 });

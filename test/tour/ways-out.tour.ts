@@ -1,33 +1,7 @@
 import { test } from '../browser/browser-test.ts';
 import { t } from '../browser/look.ts';
-import { letGuestSign, signOnOnePhone } from '../browser/one-phone-steps.ts';
 import { answerSafetyQuestions, startReport } from '../browser/report-steps.ts';
 import { completedReport, draftReport, rejectedReport } from '../support/stages.ts';
-
-test('one phone for both', async ({ newPhone }) => {
-  const ayse = await newPhone();
-  await ayse.signIn('Ayşe Deneme');
-  await signOnOnePhone(ayse, (name) => ayse.photograph(`one-phone-${name}`));
-  await ayse.tap(t('common.done'));
-  await ayse.keepSharedFile(t('pdf.signed.share'), 'one-phone.pdf');
-  await ayse.photograph('one-phone-9-waiting');
-});
-
-test('the owner edits after the guest has signed', async ({ newPhone }) => {
-  const ayse = await newPhone();
-  await ayse.signIn('Ayşe Deneme');
-  await letGuestSign(ayse);
-  await ayse.tap(t('lent.takeBack'));
-  await ayse.photograph('signing-again-1-owner');
-  await ayse.tap(`${t('common.change')}: ${t('step.circumstances')}`);
-  await ayse.tap(t('circumstance.turning_right'), 'checkbox');
-  await ayse.tap(t('common.continue'));
-  await ayse.tap(t('onePhone.handOver'));
-  await ayse.photograph('signing-again-2-lent');
-  await ayse.tap(t('lent.changed.open'));
-  await ayse.sees(t('changes.since.signing'));
-  await ayse.photograph('signing-again-3-changes');
-});
 
 test('the wrong person, a refusal and a withdrawal', async ({ newPhone, world }) => {
   const { report } = await completedReport(world);
@@ -36,10 +10,10 @@ test('the wrong person, a refusal and a withdrawal', async ({ newPhone, world })
   await ayse.restart(`/reports/${report.id}`);
   await ayse.sees(t('waysOut.title'));
   await ayse.photograph('ways-out-1-detail');
-  await ayse.tap(t('step.invite'));
+  await ayse.restart(`/reports/${report.id}/invite`);
   await ayse.photograph('ways-out-2-joined');
-  await ayse.page.goBack();
-  await ayse.tap(t('oneSided.entry'));
+  await ayse.restart(`/reports/${report.id}`);
+  await ayse.tap(t('alone.no_agreement.name'));
   await ayse.photograph('ways-out-3-one-sided');
   await ayse.page.goBack();
   await ayse.tap(t('waysOut.withdraw.action'));

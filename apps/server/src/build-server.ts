@@ -14,7 +14,7 @@ import { compileValidator } from './http/validation.ts';
 import { linkRoutes } from './links/routes.ts';
 import { mediaRoutes, uploadRoutes } from './media/routes.ts';
 import { RequestLog } from './monitoring/log.ts';
-import { readinessRoute } from './operations/readiness.ts';
+import { healthRoutes } from './operations/readiness.ts';
 import { pdfRoutes, verificationRoutes } from './pdf/routes.ts';
 import { policyRoutes } from './policies/routes.ts';
 import { reportRoutes } from './reports/routes.ts';
@@ -65,8 +65,7 @@ export function buildServer(services: Services): FastifyInstance {
   handleErrors(app, services);
   collectOpenApi(app);
 
-  app.get('/health', { logLevel: 'warn' }, () => ({ status: 'ok' }));
-  app.register(readinessRoute, services);
+  app.register(healthRoutes, services);
 
   // Each group is counted apart, so that a flood of one kind leaves the others open.
   for (const routes of [...PUBLIC_ROUTES, ...APP_ROUTES]) {

@@ -7,7 +7,7 @@ import { browserGallery } from './gallery.ts';
 import { browserOtherApps } from './other-apps.ts';
 import { BrowserQrScanner } from './qr-scanner.tsx';
 import { reencodeBrowserPhoto } from './reencode-photo.ts';
-import { BrowserVideoPlayer } from './video-player.tsx';
+import { BrowserVideoPlayer, BrowserVideoThumbnail } from './video-player.tsx';
 
 const KADIKOY = { lat: 40.96634, lng: 29.06291 };
 
@@ -15,6 +15,8 @@ export function browserDevice(): Device {
   return {
     platform: 'android',
     appVersion: OLDEST_APP_VERSION,
+    buildNumber: 'preview',
+    now: () => Date.now(),
     languageCode: navigator.language.slice(0, 2),
     randomBytes: (count) => crypto.getRandomValues(new Uint8Array(count)),
     storage: {
@@ -33,6 +35,7 @@ export function browserDevice(): Device {
     },
     network: {
       fetch: (input, init) => fetch(input, init),
+      onLeaving: () => () => undefined,
       onChanceToSync(listener) {
         addEventListener('online', listener);
         return () => removeEventListener('online', listener);
@@ -47,7 +50,11 @@ export function browserDevice(): Device {
       requestPermission: async () => true,
       current: async () => KADIKOY,
       recent: async () => KADIKOY,
-      addressAt: async () => 'Bağdat Caddesi, Caddebostan, Kadıköy, İstanbul',
+      addressAt: async () => ({
+        addressText: 'Bağdat Caddesi, Caddebostan',
+        district: 'Kadıköy',
+        province: 'İstanbul',
+      }),
     },
     dialogs: { confirm: async ({ title, message }) => confirm(`${title}\n\n${message}`) },
     haptics: { tap: () => undefined, success: () => undefined },
@@ -56,11 +63,13 @@ export function browserDevice(): Device {
       permission: async () =>
         localStorage.getItem('preview/notifications') === 'denied' ? 'denied' : 'granted',
       requestPermission: async () => 'granted',
-      replaceReminders: async (reminders) => console.info('A phone would schedule', reminders),
+      replaceReminders: async (group, reminders) =>
+        console.info('A phone would schedule', group, reminders),
       pushToken: async () => 'ExponentPushToken[preview]',
       stopPushes: async () => undefined,
       onTap: () => () => undefined,
     },
+    display: { keepAwake: () => () => undefined, brighten: () => () => undefined },
     screenLock: { isOwner: async (prompt) => confirm(prompt) },
     onUncaughtError(listener) {
       addEventListener('error', ({ error }) => listener(error));
@@ -68,6 +77,7 @@ export function browserDevice(): Device {
     },
     Camera: BrowserCamera,
     VideoPlayer: BrowserVideoPlayer,
+    VideoThumbnail: BrowserVideoThumbnail,
     QrScanner: BrowserQrScanner,
     DateTimePicker: BrowserDateTimePicker,
   };

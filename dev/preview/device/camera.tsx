@@ -1,4 +1,5 @@
 import { MAX_VIDEO_SECONDS, SECOND } from '@tutanak/domain';
+import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CameraProps, Shutter } from '../../../apps/mobile/src/device/camera.tsx';
@@ -29,7 +30,7 @@ export function BrowserCamera({
 
   if (denied) return whenUnavailable;
   return (
-    <View style={{ flexGrow: 1 }}>
+    <View style={{ alignSelf: 'center' }}>
       <img
         alt=""
         src={uri}

@@ -1,14 +1,12 @@
 import type { Capture, Gallery } from '../../../apps/mobile/src/device/gallery.ts';
 
-const ACCEPTED = { photo: 'image/*', video: 'video/*' };
-
 /** The browser's file dialog stands for the gallery. */
 export const browserGallery: Gallery = {
   async pick(kinds) {
     const input = document.createElement('input');
     input.type = 'file';
     input.multiple = true;
-    input.accept = kinds.map((kind) => ACCEPTED[kind]).join();
+    input.accept = kinds.map((kind) => (kind === 'video' ? 'video/*' : 'image/*')).join();
     await new Promise((resolve) => {
       input.onchange = input.oncancel = resolve;
       input.click();

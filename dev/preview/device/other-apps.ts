@@ -11,5 +11,6 @@ export const browserOtherApps: OtherApps = {
     link.download = name;
     link.click();
   },
+  shareKeptFile: async (uri) => void open(uri),
   forgetSharedFiles: () => undefined,
 };

@@ -5,9 +5,9 @@ import { Text } from '../../../apps/mobile/src/ui/index.ts';
 /** Pasting a link stands for pointing the camera at its QR code. */
 export function BrowserQrScanner({ onScan }: QrScannerProps): ReactNode {
   useEffect(() => {
-    function scan({ clipboardData }: ClipboardEvent): void {
+    function scan({ clipboardData, target }: ClipboardEvent): void {
       const text = clipboardData?.getData('text') ?? '';
-      if (text.includes('://')) onScan(text);
+      if (!(target instanceof HTMLInputElement)) onScan(text);
     }
     document.addEventListener('paste', scan);
     return () => document.removeEventListener('paste', scan);
@@ -15,7 +15,7 @@ export function BrowserQrScanner({ onScan }: QrScannerProps): ReactNode {
 
   return (
     <Text colour="muted" centred>
-      A phone shows its camera here. In the preview, paste the link or type the code.
+      A phone shows its camera here. In the preview, paste what the QR code holds.
     </Text>
   );
 }

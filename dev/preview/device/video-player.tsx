@@ -1,22 +1,29 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import type { VideoPlayerProps } from '../../../apps/mobile/src/device/video-player.tsx';
+import type {
+  VideoPlayerProps,
+  VideoSource,
+} from '../../../apps/mobile/src/device/video-player.tsx';
+
+const FILL = { position: 'absolute', width: '100%', height: '100%' } as const;
+
+export function BrowserVideoPlayer({ source, onError }: VideoPlayerProps): ReactNode {
+  return <video src={useAddress(source)} controls autoPlay muted onError={onError} style={FILL} />;
+}
+
+export function BrowserVideoThumbnail({ source }: { source: VideoSource }): ReactNode {
+  return <video src={useAddress(source)} muted style={{ ...FILL, objectFit: 'cover' }} />;
+}
 
 /** A `video` element cannot send headers, so the file is fetched whole first. */
-export function BrowserVideoPlayer({ source }: VideoPlayerProps): ReactNode {
+function useAddress(source: VideoSource): string | undefined {
   const [address, setAddress] = useState<string>();
   useEffect(() => {
     void fetch(source.uri, { headers: source.headers })
       .then((response) => response.blob())
-      .then((file) => setAddress(URL.createObjectURL(file)));
+      .then(
+        (file) => setAddress(URL.createObjectURL(file)),
+        () => undefined,
+      );
   }, [source]);
-
-  return (
-    <video
-      src={address}
-      controls
-      autoPlay
-      muted
-      style={{ position: 'absolute', width: '100%', height: '100%' }}
-    />
-  );
+  return address;
 }

@@ -4,7 +4,7 @@ export class TestNotifications {
   status = 'undetermined';
   /** What the user will say when the phone asks. */
   answer = 'granted';
-  reminders = [];
+  scheduled = { renewal: [], report: [], signed_out: [], pocket: [] };
   token = `ExponentPushToken[${randomUUID()}]`;
   /** Call this with a notification's path to tap it. */
   tap = null;
@@ -16,8 +16,8 @@ export class TestNotifications {
     return this.status;
   };
 
-  replaceReminders = async (reminders) => {
-    this.reminders = reminders;
+  replaceReminders = async (group, reminders) => {
+    this.scheduled[group] = reminders;
   };
 
   pushToken = async () => this.token;

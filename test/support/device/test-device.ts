@@ -46,11 +46,15 @@ export class TestDevice implements Device {
     this.stored.forEach((value, key) => copy.stored.set(key, value));
     this.secrets.forEach((secret, name) => copy.secrets.set(name, secret));
     this.files.kept.forEach((bytes, path) => copy.files.kept.set(path, bytes));
+    copy.now = this.now;
     return copy;
   }
 
   platform = 'ios';
   appVersion = OLDEST_APP_VERSION;
+  buildNumber = '7';
+  clockAhead = 0;
+  now = () => Date.now() + this.clockAhead;
   languageCode = 'en';
 
   randomBytes = (count) => new Uint8Array(randomBytes(count));
@@ -87,6 +91,10 @@ export class TestDevice implements Device {
       this.requests.push(`${request.method} ${new URL(request.url).pathname}`);
       return fetch(request);
     },
+    onLeaving: (listener) => {
+      this.leaveApp = listener;
+      return () => undefined;
+    },
     onChanceToSync: (listener) => {
       this.#listeners.add(listener);
       return () => this.#listeners.delete(listener);
@@ -102,7 +110,11 @@ export class TestDevice implements Device {
     requestPermission: async () => true,
     current: async () => HERE,
     recent: async () => null,
-    addressAt: async () => 'Bağdat Caddesi, Kadıköy, İstanbul',
+    addressAt: async () => ({
+      addressText: 'Bağdat Caddesi',
+      district: 'Kadıköy',
+      province: 'İstanbul',
+    }),
   };
 
   dialogs = {
@@ -120,12 +132,22 @@ export class TestDevice implements Device {
     copy: async (text) => void this.handedOut.push(text),
     shareText: async (text) => void this.handedOut.push(text),
     shareFile: async (file) => void this.handedOut.push(file),
+    shareKeptFile: async (uri) => void this.handedOut.push(uri),
     forgetSharedFiles() {},
   };
 
   notifications = new TestNotifications();
 
   screenLock = { isOwner: async () => true };
+
+  /** How many parts of the app are keeping the screen awake, and bright. */
+  holds = { awake: 0, bright: 0 };
+  display = { keepAwake: () => this.#hold('awake'), brighten: () => this.#hold('bright') };
+
+  #hold(kind) {
+    this.holds[kind] += 1;
+    return () => void (this.holds[kind] -= 1);
+  }
 
   /** Call this to play an error that nothing caught. */
   throwUncaught = null;
@@ -145,6 +167,8 @@ export class TestDevice implements Device {
     this.playing = source;
     return null;
   };
+
+  VideoThumbnail = () => null;
 
   QrScanner = (props) => {
     this.scanner = props;

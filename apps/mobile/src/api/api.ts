@@ -1,7 +1,9 @@
 import type {
   Account,
   Crash,
+  Day,
   DeclarationAnswer,
+  DetailsChange,
   JoinRequest,
   Language,
   MediaDeclaration,
@@ -9,12 +11,14 @@ import type {
   PartySection,
   Profile,
   ProfileChange,
+  Registration,
   ReportSummary,
   ReportView,
   SavedDetails,
   Scene,
   SectionWrite,
   SignedVersionWrite,
+  VehicleLookup,
 } from '@tutanak/domain';
 import { createLookupApi } from './lookup-api.ts';
 import { SignedInClient, type Bytes } from './signed-in-client.ts';
@@ -43,8 +47,11 @@ export function createApi(client: SignedInClient) {
     saveSignedVersion: (id: string, write: SignedVersionWrite): Promise<ReportView> =>
       client.send('PUT', `${reportPath(id)}/signed-version`, write),
     join: (request: JoinRequest): Promise<ReportView> => client.send('POST', '/v1/joins', request),
-    claim: (reportId: string): Promise<ReportView> =>
-      client.send('POST', '/v1/claims', { reportId }),
+    cancelJoin: (request: JoinRequest): Promise<null> =>
+      client.send('POST', '/v1/joins/cancellation', request),
+    dispute: (id: string): Promise<ReportView> => client.send('POST', `${reportPath(id)}/dispute`),
+    lookUpVehicle: (registration: Registration, day: Day): Promise<VehicleLookup> =>
+      client.send('POST', '/v1/vehicle-lookups', { ...registration, day }),
     renewInvite: (id: string): Promise<ReportView> =>
       client.send('POST', `${reportPath(id)}/invite`),
     confirm: (id: string, revision: number): Promise<ReportView> =>
@@ -80,8 +87,10 @@ export function createApi(client: SignedInClient) {
     changeProfile: (change: ProfileChange): Promise<Profile> =>
       client.send('PATCH', '/v1/me', change),
     readSavedDetails: (): Promise<SavedDetails> => client.get('/v1/me/details'),
-    saveDetails: (details: SavedDetails): Promise<SavedDetails> =>
-      client.send('PUT', '/v1/me/details', details),
+    changeSavedDetails: (change: DetailsChange): Promise<SavedDetails> =>
+      client.send('PATCH', '/v1/me/details', change),
+    checkIdentity: (nationalId: string): Promise<{ isMine: boolean }> =>
+      client.send('POST', '/v1/me/identity-check', { nationalId }),
     savePushToken: (token: string): Promise<null> =>
       client.send('PUT', '/v1/me/push-token', { token }),
     sendEmailCode: (email: string, language: Language): Promise<null> =>
@@ -89,7 +98,8 @@ export function createApi(client: SignedInClient) {
     verifyEmail: (code: string): Promise<Profile> => client.send('PUT', '/v1/me/email', { code }),
     removeEmail: (): Promise<Profile> => client.send('DELETE', '/v1/me/email'),
     downloadMyData: (): Promise<Bytes> => client.download('/v1/me/export'),
-    requestDeletion: (): Promise<null> => client.send('POST', '/v1/me/deletion'),
+    requestDeletion: (receipt: string): Promise<null> =>
+      client.send('POST', '/v1/me/deletion', { receipt }),
     keepAccount: (): Promise<Account> => client.send('DELETE', '/v1/me/deletion'),
     reportCrash: (crash: Crash): Promise<null> => client.send('POST', '/v1/crashes', crash),
   };

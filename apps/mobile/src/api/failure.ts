@@ -1,4 +1,4 @@
-import type { ErrorCode } from '@tutanak/domain';
+import type { ErrorCode, GoneReason } from '@tutanak/domain';
 
 export type FailureCode = ErrorCode | 'offline' | 'phone_full' | 'keychain_failed' | 'app_bug';
 
@@ -6,9 +6,12 @@ export type FailureCode = ErrorCode | 'offline' | 'phone_full' | 'keychain_faile
 export class Failure extends Error {
   readonly code: FailureCode;
 
-  constructor(code: FailureCode, options?: ErrorOptions) {
+  readonly gone: GoneReason | undefined;
+
+  constructor(code: FailureCode, options?: ErrorOptions & { gone?: GoneReason }) {
     super(code, options);
     this.code = code;
+    this.gone = options?.gone;
   }
 }
 
@@ -31,6 +34,7 @@ const TEMPORARY: FailureCode[] = [
   'unauthenticated',
   'deletion_pending',
   'app_outdated',
+  'disk_full',
   'keychain_failed',
   'app_bug',
 ];

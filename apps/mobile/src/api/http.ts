@@ -1,12 +1,14 @@
 import { APP_VERSION_HEADER, ERROR_STATUS, SECOND, type ErrorBody } from '@tutanak/domain';
 import ky, { isHTTPError, type KyInstance, type ResponsePromise } from 'ky';
 import type { Device } from '../device/device.ts';
+import { Clock } from './clock.ts';
 import { Failure } from './failure.ts';
 
 /** It never retries: the sync loop and the queries each decide that for themselves. */
 export function createHttp(
   { network, appVersion }: Device,
   apiUrl: string,
+  clock: Clock,
   onOutdated: () => void,
 ): KyInstance {
   return ky.create({
@@ -16,6 +18,12 @@ export function createHttp(
     retry: 0,
     timeout: 15 * SECOND,
     hooks: {
+      // Only from our own answers: a hotel's sign-in page has a clock of its own.
+      afterResponse: [
+        ({ response }) => {
+          if (response.ok) clock.learnFrom(response.headers.get('date'));
+        },
+      ],
       beforeError: [
         ({ error }) => {
           if (toFailure(error).code === 'app_outdated') onOutdated();
@@ -49,6 +57,6 @@ export async function readBytes(response: ResponsePromise): Promise<Uint8Array<A
 function toFailure(cause: unknown): Failure {
   if (!isHTTPError<Partial<ErrorBody>>(cause)) return new Failure('offline', { cause });
   // An answer without one of our codes came from a proxy on the way, and decides nothing.
-  const code = typeof cause.data === 'object' ? cause.data?.code : undefined;
-  return new Failure(code && code in ERROR_STATUS ? code : 'busy', { cause });
+  const { code, gone } = (typeof cause.data === 'object' && cause.data) || {};
+  return new Failure(code && code in ERROR_STATUS ? code : 'busy', { cause, gone });
 }

@@ -39,6 +39,10 @@ export class PublicApi {
     return readJson(this.#http.post('/v1/auth/sign-out', { json: { refreshToken } }));
   }
 
+  findDeletion(receipt: string): Promise<{ received: boolean }> {
+    return readJson(this.#http.get(`/v1/deletions/${receipt}`));
+  }
+
   uploadChunk(
     { url, offset }: Upload,
     body: Uint8Array<ArrayBuffer>,

@@ -8,6 +8,9 @@ import { useCameraPermission } from './use-camera-permission.ts';
 // A minute weighs about 19 MB.
 const VIDEO_BITS_A_SECOND = 2_500_000;
 
+// We re-encode each photo, so Android need not decode and compress it first.
+const PICTURE_OPTIONS = { skipProcessing: true };
+
 export interface Shutter {
   /** Takes a photo, or records until `stop` or the longest allowed time. */
   capture(): Promise<Capture>;
@@ -16,7 +19,7 @@ export interface Shutter {
 
 export interface CameraProps {
   /** Fixed for the camera's life: mount another to change it. */
-  kind: MediaKind;
+  kind: 'photo' | 'video';
   torch: boolean;
   onReady: (shutter: Shutter) => void;
   onSecondsRecorded: (seconds: number) => void;
@@ -42,7 +45,7 @@ export function PhoneCamera({
   async function capture(): Promise<Capture> {
     const file =
       kind === 'photo'
-        ? await view.current?.takePictureAsync()
+        ? await view.current?.takePictureAsync(PICTURE_OPTIONS)
         : // iOS ignores the bitrate unless a codec is named.
           await view.current?.recordAsync({ maxDuration: MAX_VIDEO_SECONDS, codec: 'avc1' });
     if (!file) throw new Error('The camera gave no file.');
@@ -52,7 +55,8 @@ export function PhoneCamera({
   if (!access) return null;
   if (!access.camera || broken) return whenUnavailable;
   return (
-    <View style={{ flexGrow: 1 }}>
+    <View style={{ alignSelf: 'center' }}>
+      {' '}
       <CameraView
         ref={view}
         style={StyleSheet.absoluteFill}

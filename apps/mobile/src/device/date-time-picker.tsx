@@ -7,6 +7,7 @@ const TIME_ZONE = 'Europe/Istanbul';
 /** Picks a past time on Istanbul's clock. It is mounted when it should open. */
 export interface DateTimePickerProps {
   value: Date;
+  latest: Date;
   language: string;
   onChange: (value: Date) => void;
   onClose: () => void;
@@ -14,8 +15,8 @@ export interface DateTimePickerProps {
 
 export const PhoneDateTimePicker = Platform.OS === 'ios' ? IosWheels : AndroidDialogs;
 
-function IosWheels({ value, language, onChange }: DateTimePickerProps): ReactNode {
-  const [openedAt] = useState(() => new Date());
+function IosWheels({ value, latest, language, onChange }: DateTimePickerProps): ReactNode {
+  const [openedAt] = useState(latest);
   return (
     <NativePicker
       mode="datetime"
@@ -33,14 +34,14 @@ function IosWheels({ value, language, onChange }: DateTimePickerProps): ReactNod
  * One dialog for the day, then one for the time. The library's component would reopen its dialog at
  * every render, which undoes what the driver has picked so far.
  */
-function AndroidDialogs({ value, onChange, onClose }: DateTimePickerProps): ReactNode {
+function AndroidDialogs({ value, latest, onChange, onClose }: DateTimePickerProps): ReactNode {
   const [step, setStep] = useState<'date' | 'time'>('date');
 
   const open = useEffectEvent(() =>
     DateTimePickerAndroid.open({
       mode: step,
       value,
-      maximumDate: new Date(),
+      maximumDate: latest,
       timeZoneName: TIME_ZONE,
       is24Hour: true,
       onDismiss: onClose,

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import type { CameraProps } from './camera.tsx';
 import type { DateTimePickerProps } from './date-time-picker.tsx';
 import type { Dialogs } from './dialogs.ts';
+import type { Display } from './display.ts';
 import type { Files } from './files.ts';
 import type { Gallery } from './gallery.ts';
 import type { Haptics } from './haptics.ts';
@@ -16,12 +17,15 @@ import type { ScreenLock } from './screen-lock.ts';
 import type { SignInSheet } from './sign-in-sheet.ts';
 import type { Storage } from './storage.ts';
 import type { OnUncaughtError } from './uncaught-errors.ts';
-import type { VideoPlayerProps } from './video-player.tsx';
+import type { VideoPlayerProps, VideoSource } from './video-player.tsx';
 
 /** The app's whole outside world. An entry point decides what to hand in. */
 export interface Device {
   platform: 'ios' | 'android';
   appVersion: string;
+  buildNumber: string;
+  /** The phone's own clock, in milliseconds. It may be wrong: `Clock` corrects it. */
+  now: () => number;
   /** The phone's language, such as `tr`. */
   languageCode: string;
   /** From a secure generator. */
@@ -39,9 +43,11 @@ export interface Device {
   otherApps: OtherApps;
   notifications: Notifications;
   screenLock: ScreenLock;
+  display: Display;
   onUncaughtError: OnUncaughtError;
   Camera: ComponentType<CameraProps>;
   VideoPlayer: ComponentType<VideoPlayerProps>;
+  VideoThumbnail: ComponentType<{ source: VideoSource }>;
   QrScanner: ComponentType<QrScannerProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

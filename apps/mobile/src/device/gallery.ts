@@ -2,6 +2,7 @@ import { SECOND, type MediaKind } from '@tutanak/domain';
 import {
   getPendingResultAsync,
   launchImageLibraryAsync,
+  VideoExportPreset,
   type ImagePickerResult,
 } from 'expo-image-picker';
 
@@ -19,15 +20,15 @@ export interface Gallery {
   recover(): Promise<Capture[]>;
 }
 
-const PICKER_TYPES = { photo: 'images', video: 'videos' } as const;
-
 export const phoneGallery: Gallery = {
   async pick(kinds, limit) {
     const result = await launchImageLibraryAsync({
-      mediaTypes: kinds.map((kind) => PICKER_TYPES[kind]),
+      mediaTypes: kinds.map((kind) => (kind === 'video' ? 'videos' : 'images')),
       allowsMultipleSelection: true,
       selectionLimit: limit,
       orderedSelection: true,
+      // iOS would hand over the original: HEVC that may not play elsewhere, and 100 MB by 45 seconds.
+      videoExportPreset: VideoExportPreset.H264_1280x720,
     });
     return capturesOf(result);
   },

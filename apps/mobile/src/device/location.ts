@@ -1,37 +1,52 @@
-import { MINUTE, type Coordinates } from '@tutanak/domain';
+import { MINUTE, type Coordinates, type Scene } from '@tutanak/domain';
 import * as ExpoLocation from 'expo-location';
 
+/** In metres. Beyond it a position may be in the next street. */
+const ROUGHEST_ACCURACY = 100;
+
+export type Address = Pick<Scene, 'addressText' | 'district' | 'province'>;
+
 export interface Location {
-  /** Asks when it has to, and says whether the location may be read. */
   requestPermission(): Promise<boolean>;
-  /** A precise fix. It can take for ever, and rejects when location services are off. */
-  current(): Promise<Coordinates>;
-  /** A fix from the last minutes, if the phone has one. */
+  /** It can hang. With `mayAsk`, Android offers to turn location on. */
+  current(options: { mayAsk: boolean }): Promise<Coordinates | 'approximate'>;
+  /** An exact position from the last minutes, if the phone has one. */
   recent(): Promise<Coordinates | null>;
   /** Rejects without a connection. */
-  addressAt(coordinates: Coordinates): Promise<string>;
+  addressAt(coordinates: Coordinates): Promise<Address>;
 }
 
 export const phoneLocation: Location = {
   async requestPermission() {
     return (await ExpoLocation.requestForegroundPermissionsAsync()).granted;
   },
-  async current() {
-    return coordinatesOf(
-      await ExpoLocation.getCurrentPositionAsync({ accuracy: ExpoLocation.Accuracy.High }),
-    );
+
+  async current({ mayAsk }) {
+    const position = await ExpoLocation.getCurrentPositionAsync({
+      accuracy: ExpoLocation.Accuracy.High,
+      mayShowUserSettingsDialog: mayAsk,
+    });
+    return (position.coords.accuracy ?? Infinity) > ROUGHEST_ACCURACY
+      ? 'approximate'
+      : coordinatesOf(position);
   },
+
   async recent() {
     const position = await ExpoLocation.getLastKnownPositionAsync({
       maxAge: 2 * MINUTE,
-      requiredAccuracy: 100,
+      requiredAccuracy: ROUGHEST_ACCURACY,
     });
     return position && coordinatesOf(position);
   },
+
   async addressAt({ lat, lng }) {
     const [place] = await ExpoLocation.reverseGeocodeAsync({ latitude: lat, longitude: lng });
-    const parts = [place?.street, place?.district, place?.subregion ?? place?.city, place?.region];
-    return Array.from(new Set(parts.filter(Boolean))).join(', ');
+    // Expo's `district` is the neighbourhood (mahalle).
+    return {
+      addressText: [place?.street, place?.district].filter(Boolean).join(', '),
+      district: place?.subregion ?? place?.city ?? '',
+      province: place?.region ?? '',
+    };
   },
 };
 

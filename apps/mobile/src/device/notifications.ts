@@ -13,13 +13,15 @@ export interface Reminder {
   at: Instant;
 }
 
+export type ReminderGroup = 'renewal' | 'report' | 'signed_out' | 'pocket';
+
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface Notifications {
   permission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
-  /** Afterwards these are the only reminders that are scheduled. */
-  replaceReminders(reminders: Reminder[]): Promise<void>;
+  /** Afterwards these are the only reminders of that group that are scheduled. */
+  replaceReminders(group: ReminderGroup, reminders: Reminder[]): Promise<void>;
   /** Rejects without a connection. */
   pushToken(): Promise<string>;
   /** Gives up the token, as far as the phone can, and clears what has been delivered. */
@@ -32,7 +34,8 @@ ExpoNotifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
     shouldShowList: true,
-    shouldPlaySound: false,
+    // Without it Android shows no banner either.
+    shouldPlaySound: true,
     shouldSetBadge: false,
   }),
 });
@@ -47,15 +50,21 @@ function permissionFrom({
 }
 
 /** It never cancels one that is still wanted, so being killed halfway loses none. */
-async function scheduleOnly(reminders: Reminder[]): Promise<void> {
-  for (const { identifier } of await ExpoNotifications.getAllScheduledNotificationsAsync()) {
+async function scheduleOnly(group: ReminderGroup, reminders: Reminder[]): Promise<void> {
+  for (const {
+    identifier,
+    content,
+  } of await ExpoNotifications.getAllScheduledNotificationsAsync()) {
     const isWanted = reminders.some(({ id }) => id === identifier);
-    if (!isWanted) await ExpoNotifications.cancelScheduledNotificationAsync(identifier);
+    // The first release scheduled renewals only, and named no group.
+    const isInGroup = (content.data?.group ?? 'renewal') === group;
+    if (isInGroup && !isWanted)
+      await ExpoNotifications.cancelScheduledNotificationAsync(identifier);
   }
-  if (Platform.OS === 'android' && reminders[0]) {
+  if (Platform.OS === 'android' && reminders.length > 0) {
     // Without a channel, the phone's settings would list reminders as "Miscellaneous".
     await ExpoNotifications.setNotificationChannelAsync(REMINDER_CHANNEL, {
-      name: reminders[0].title,
+      name: 'Hatırlatmalar · Reminders',
       importance: ExpoNotifications.AndroidImportance.DEFAULT,
     });
   }
@@ -63,7 +72,7 @@ async function scheduleOnly(reminders: Reminder[]): Promise<void> {
     // This replaces the one that has the same identifier.
     await ExpoNotifications.scheduleNotificationAsync({
       identifier: id,
-      content: { title, body, data: { path } },
+      content: { title, body, data: { path, group } },
       trigger: {
         type: ExpoNotifications.SchedulableTriggerInputTypes.DATE,
         date: new Date(at),
@@ -91,8 +100,8 @@ export const phoneNotifications: Notifications = {
     await openChannel();
     return permissionFrom(await ExpoNotifications.requestPermissionsAsync());
   },
-  replaceReminders(reminders) {
-    const replace = (): Promise<void> => scheduleOnly(reminders);
+  replaceReminders(group, reminders) {
+    const replace = (): Promise<void> => scheduleOnly(group, reminders);
     lastReplacement = lastReplacement.then(replace, replace);
     return lastReplacement;
   },

@@ -18,6 +18,8 @@ export interface OtherApps {
   shareText(text: string): Promise<void>;
   /** Opens the share sheet, which also offers to save the file. */
   shareFile(file: SharedFile): Promise<void>;
+  /** The same, for one of the app's own files. */
+  shareKeptFile(uri: string, mimeType: string): Promise<void>;
   /** Erases the copies that were made for the share sheet. */
   forgetSharedFiles(): void;
 }
@@ -39,6 +41,8 @@ export const phoneOtherApps: OtherApps = {
     await file.write(bytes);
     await shareAsync(file.uri, { mimeType });
   },
+  shareKeptFile: (uri, mimeType) => shareAsync(uri, { mimeType }),
+
   forgetSharedFiles() {
     if (sharedFiles.exists) sharedFiles.delete();
   },

@@ -1,4 +1,4 @@
-import Constants from 'expo-constants';
+import { nativeApplicationVersion, nativeBuildVersion } from 'expo-application';
 import { getRandomValues } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
 import { Platform } from 'react-native';
@@ -6,6 +6,7 @@ import { PhoneCamera } from './camera.tsx';
 import { PhoneDateTimePicker } from './date-time-picker.tsx';
 import type { Device } from './device.ts';
 import { phoneDialogs } from './dialogs.ts';
+import { phoneDisplay } from './display.ts';
 import { phoneFiles } from './files.ts';
 import { phoneGallery } from './gallery.ts';
 import { phoneHaptics } from './haptics.ts';
@@ -20,12 +21,14 @@ import { phoneScreenLock } from './screen-lock.ts';
 import { phoneSignInSheet } from './sign-in-sheet.ts';
 import { phoneStorage } from './storage.ts';
 import { onPhoneUncaughtError } from './uncaught-errors.ts';
-import { PhoneVideoPlayer } from './video-player.tsx';
+import { PhoneVideoPlayer, PhoneVideoThumbnail } from './video-player.tsx';
 
 export function phoneDevice(): Device {
   return {
     platform: Platform.OS === 'ios' ? 'ios' : 'android',
-    appVersion: Constants.expoConfig?.version ?? '',
+    appVersion: nativeApplicationVersion ?? '',
+    buildNumber: nativeBuildVersion ?? '',
+    now: Date.now,
     languageCode: getLocales()[0].languageCode ?? 'tr',
     randomBytes: (count) => getRandomValues(new Uint8Array(count)),
     storage: phoneStorage,
@@ -41,9 +44,11 @@ export function phoneDevice(): Device {
     otherApps: phoneOtherApps,
     notifications: phoneNotifications,
     screenLock: phoneScreenLock,
+    display: phoneDisplay,
     onUncaughtError: onPhoneUncaughtError,
     Camera: PhoneCamera,
     VideoPlayer: PhoneVideoPlayer,
+    VideoThumbnail: PhoneVideoThumbnail,
     QrScanner: PhoneQrScanner,
     DateTimePicker: PhoneDateTimePicker,
   };

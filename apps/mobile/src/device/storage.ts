@@ -1,3 +1,4 @@
+import { openDatabaseSync } from 'expo-sqlite';
 import store from 'expo-sqlite/kv-store';
 
 /** Synchronous, so that a change is on disk before the screen shows it. */
@@ -7,6 +8,9 @@ export interface Storage {
   remove(key: string): void;
   keys(): string[];
 }
+
+// kv-store's own journal syncs the disk four times for each key. The mode stays with the file.
+openDatabaseSync('ExpoSQLiteStorage').execSync('PRAGMA journal_mode = WAL');
 
 export const phoneStorage: Storage = {
   get: (key) => store.getItemSync(key),

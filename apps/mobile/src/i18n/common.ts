@@ -19,5 +19,11 @@ export default {
       en: 'To go on, complete what is marked above.',
     },
     noSuchPage: { tr: 'Bu bağlantıya ait sayfa bulunamadı', en: 'This link leads nowhere' },
+    copied: { tr: '{{address}} kopyalandı', en: 'Copied {{address}}' },
+    gotIt: { tr: 'Anladım', en: 'Got it' },
+    cannotScan: {
+      tr: 'Kamera kullanılamıyor. İzin verin ya da bilgiyi yazın.',
+      en: 'The camera cannot be used. Allow it, or type instead.',
+    },
   },
 };

@@ -43,8 +43,8 @@ export default {
       en: 'The app ran into a problem. What you entered is kept on your phone.',
     },
     keychain_failed: {
-      tr: 'Telefonun güvenli belleği açılamadı. Tekrar deneyin.',
-      en: 'The phone’s secure storage could not be opened. Try again.',
+      tr: 'Telefonun güvenli belleği açılamadı.',
+      en: 'The phone’s secure storage could not be opened.',
     },
     sign_in_expired: {
       tr: 'Girişin süresi doldu. Yeniden giriş yapın.',
@@ -72,8 +72,8 @@ export default {
       en: 'That code is in use. Try again.',
     },
     join_code_invalid: {
-      tr: 'Bu kodla katılınamıyor. Kodu kontrol edin ya da diğer sürücüden yenisini isteyin.',
-      en: 'This code does not open a report. Check it, or ask the other driver for a new one.',
+      tr: 'Bu davet geçerli değil. Kodu elle yazdıysanız QR kodu okutun: o, diğer telefon çevrimdışıyken de çalışır.',
+      en: 'This invitation is not valid, or no longer. If you typed the code, scan the QR code instead: that works even while the other phone is offline.',
     },
     join_attempts_exceeded: {
       tr: 'Çok fazla hatalı kod girildi. QR kodu okutun ya da daha sonra deneyin.',
@@ -115,10 +115,6 @@ export default {
       tr: 'İmzalanan metin doğrulanamadı. Destek hattını arayın.',
       en: 'The signed version could not be verified. Call support.',
     },
-    not_the_signer: {
-      tr: 'Bu tutanak başka bir kimlik numarasıyla imzalanmış. Numara yanlış yazıldıysa imzalı PDF’i diğer sürücüden isteyin.',
-      en: 'This report was signed with another identity number. If it was mistyped, ask the other driver for the signed PDF.',
-    },
     photo_limit: {
       tr: `Bir tutanakta iki sürücü için toplam en çok ${PHOTOS} fotoğraf olabilir.`,
       en: `A report holds at most ${PHOTOS} photos, across both drivers.`,
@@ -136,15 +132,15 @@ export default {
       en: `A video may be at most ${MAX_VIDEO_SECONDS} seconds long.`,
     },
     media_wrong_type: {
-      tr: 'Bu dosya desteklenen bir fotoğraf veya video değil.',
-      en: 'This file is not a supported photo or video.',
+      tr: 'Bu dosya desteklenmiyor. Fotoğrafı ya da videoyu uygulamayla çekin.',
+      en: 'This file is not a supported photo or video. Take one with the app instead.',
     },
     media_damaged: {
       tr: 'Dosya bozuk veya eksik. Yeniden çekin.',
       en: 'The file is damaged or incomplete. Take it again.',
     },
     media_hash_mismatch: {
-      tr: 'Dosya yolda bozuldu. Tekrar deneyin.',
+      tr: 'Dosya yüklenirken bozuldu. Tekrar deneyin.',
       en: 'The file was damaged on its way. Try again.',
     },
     image_dimensions: {
@@ -160,8 +156,8 @@ export default {
       en: 'Your phone is nearly full. Free some space and try again.',
     },
     disk_full: {
-      tr: 'Sunucuda şu an yer yok. Dosya telefonunuzda duruyor; daha sonra tekrar deneyin.',
-      en: 'The server has no room right now. The file is kept on your phone; try again later.',
+      tr: 'Sunucuda şu an yer yok. Bilgileriniz telefonunuzda duruyor ve yeniden denenecek.',
+      en: 'The server has no room right now. Your work is kept on your phone, and will be tried again.',
     },
     query_quota_exceeded: {
       tr: 'Günlük sorgu sınırına ulaştınız. Yarın tekrar deneyin.',
@@ -180,12 +176,25 @@ export default {
       en: 'You have asked for too many codes. Try again later.',
     },
     mail_unavailable: {
-      tr: 'E-posta gönderilemedi. Adresi kontrol edip tekrar deneyin.',
-      en: 'The e-mail could not be sent. Check the address and try again.',
+      tr: 'Şu an e-posta gönderemiyoruz. Sorun adresinizde değil; birazdan tekrar deneyin.',
+      en: 'We cannot send e-mail right now. Your address is not at fault: try again shortly.',
     },
     deletion_pending: {
       tr: 'Hesabınız silinmeyi bekliyor.',
       en: 'Your account is waiting to be erased.',
+    },
+    report_gone: { tr: 'Bu tutanak artık yok.', en: 'This report is no longer there.' },
+    lookup_quota_exceeded: {
+      tr: 'Bugünkü araç sorgusu hakkınız doldu.',
+      en: 'You have used up today’s vehicle look-ups.',
+    },
+    document_limit: {
+      tr: 'Her belgenin bir fotoğrafı eklenebilir.',
+      en: 'A report holds one photo of each document.',
+    },
+    email_refused: {
+      tr: 'Bu adres e-posta kabul etmiyor. Adresi kontrol edin.',
+      en: 'That address does not take e-mail. Check it.',
     },
   } satisfies Record<FailureCode, Bilingual>,
 };

@@ -13,5 +13,14 @@ export default {
     damage: { tr: 'Hasar sorgulama', en: 'Damage query' },
     damageHint: { tr: 'Plaka veya şasi numarasıyla', en: 'By plate or chassis number' },
     recent: { tr: 'Son tutanaklar', en: 'Recent reports' },
+    unfinished: { tr: 'Yarım kalan tutanağınız var', en: 'You have an unfinished report' },
+    due: {
+      tr: '{{accident}} tarihli kaza · son gün {{day}}',
+      en: 'Accident of {{accident}} · due by {{day}}',
+    },
+    wasDue: {
+      tr: '{{accident}} tarihli kaza · süre {{day}} günü doldu',
+      en: 'Accident of {{accident}} · was due by {{day}}',
+    },
   },
 };

@@ -1,6 +1,6 @@
 import { inLanguage, type Language } from '@tutanak/domain';
 import { createInstance, type i18n } from 'i18next';
-import type { Device } from '../device/device.ts';
+import type { Storage } from '../device/storage.ts';
 import { stored } from '../storage/stored.ts';
 import { APP_WORDING, type Words } from './words.ts';
 
@@ -26,7 +26,7 @@ export function createI18n(language: Language): i18n {
 }
 
 /** Follows the phone's language until the user chooses one. */
-export function startI18n({ storage, languageCode }: Device): i18n {
+export function startI18n(storage: Storage, languageCode: string): i18n {
   const chosen = stored<Language>(storage, 'language', languageCode === 'tr' ? 'tr' : 'en');
   const instance = createI18n(chosen.getState());
   instance.on('languageChanged', (language: Language) => chosen.save(language));

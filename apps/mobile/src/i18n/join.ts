@@ -17,6 +17,11 @@ export default {
     renew: { tr: 'Yeni kod al', en: 'Get a new code' },
     joined: { tr: '{{name}} katıldı', en: '{{name}} has joined' },
     wrongPerson: { tr: 'Yanlış kişi mi? Tutanaktan çıkar', en: 'Wrong person? Remove them' },
+    title: { tr: 'Diğer sürücüyü davet et', en: 'Invite the other driver' },
+    notOnlineYet: {
+      tr: 'QR kod şimdi okutulabilir. Elle yazılan kod ise telefonunuz internete bağlanınca çalışır.',
+      en: 'They can scan now. Typing the code works only once your phone is online.',
+    },
   },
   join: {
     title: { tr: 'Tutanağa katıl', en: 'Join a report' },
@@ -24,10 +29,6 @@ export default {
     scanHint: { tr: 'Kod, diğer sürücünün ekranında.', en: 'It is on the other driver’s screen.' },
     code: { tr: 'Ya da 6 karakterli kodu yazın', en: 'Or type the 6-character code' },
     join: { tr: 'Katıl', en: 'Join' },
-    cameraDenied: {
-      tr: 'Kamera izni verilmedi. Kodu aşağıya yazabilirsiniz.',
-      en: 'The camera is not allowed. You can type the code below.',
-    },
     notAJoinLink: {
       tr: 'Bu QR kod bir tutanak daveti değil.',
       en: 'That QR code is not an invitation to a report.',
@@ -57,5 +58,46 @@ export default {
     },
     yes: { tr: 'Fotoğraf ve bilgilerimi aktar', en: 'Bring my photos and details' },
     no: { tr: 'Hayır, o başka bir kaza', en: 'No, that is another accident' },
+  },
+  otherDriver: {
+    moveCars: {
+      title: {
+        tr: 'Artık araçları güvenli bir yere çekebilirsiniz',
+        en: 'You can now move the cars to a safe place',
+      },
+      text: {
+        tr: 'Gerisini trafikten uzakta doldurun.',
+        en: 'Fill in the rest away from the traffic.',
+      },
+    },
+    photosFirst: {
+      title: { tr: 'Araçları güvenli bir yere çekin', en: 'Move the cars to a safe place' },
+      text: {
+        tr: 'Henüz fotoğraf yok. Güvenliyse önce geri dönüp çekin.',
+        en: 'There are no photos yet. If it is safe, go back and take some first.',
+      },
+    },
+    question: { tr: 'Diğer sürücü nasıl katılacak?', en: 'How will the other driver take part?' },
+    theirPhone: {
+      title: { tr: 'Kendi telefonunda', en: 'On their own phone' },
+      detail: {
+        tr: 'Uygulama ve e-Devlet girişi gerekir',
+        en: 'They need the app and an e-Government sign-in',
+      },
+    },
+    thisPhone: {
+      title: { tr: 'Bu telefonda', en: 'On this phone' },
+      detail: {
+        tr: 'İkiniz de burada imzalarsınız; internet gerekmez',
+        en: 'You both sign here, with or without signal',
+      },
+    },
+    notHere: {
+      title: { tr: 'Burada değil', en: 'They are not here' },
+      detail: {
+        tr: 'Araç park hâlinde, sürücü gitti ya da anlaşamadınız',
+        en: 'The car is parked, they have left, or you cannot agree',
+      },
+    },
   },
 };

@@ -12,7 +12,10 @@ export default {
       otherDamage: { tr: 'Diğer aracın hasarı ve plakası', en: 'The other car’s damage and plate' },
     },
     anyShot: { tr: 'Önemli gördüğünüz her şey', en: 'Anything else that matters' },
-    videoShot: { tr: 'Araçların çevresinde yavaşça dolaşın', en: 'Walk slowly round both cars' },
+    videoShot: {
+      tr: 'Telefonu dik tutup araçların çevresinde dolaşın',
+      en: 'Hold the phone upright, and walk round both cars',
+    },
     position: { tr: '{{number}} / {{total}}', en: '{{number}} of {{total}}' },
     skipShot: { tr: 'Bu kareyi atla', en: 'Skip this shot' },
     shutter: { tr: 'Fotoğrafı çek', en: 'Take photo' },
@@ -29,6 +32,8 @@ export default {
     name: {
       photo: { tr: 'Fotoğraf {{number}}', en: 'Photo {{number}}' },
       video: { tr: 'Video', en: 'Video' },
+      licence: { tr: 'Sürücü belgesi', en: 'Driving licence' },
+      certificate: { tr: 'Ruhsat', en: 'Registration certificate' },
     },
     noCamera: { tr: 'Kamera kullanılamıyor', en: 'The camera cannot be used' },
     noCameraHint: {
@@ -60,8 +65,8 @@ export default {
     },
     percent: { tr: '%{{percent}}', en: '{{percent}}%' },
     awaited: {
-      tr: 'Siz devam ederken yükleme sürer. Tutanak, hepsi yüklenince gönderilebilir. Yüklenmeyen bir dosyayı açıp tutanaktan çıkarabilirsiniz.',
-      en: 'Uploads carry on while you fill in the rest. Submit waits for all of them. If one is stuck, open it and drop it.',
+      tr: 'Uygulama açık kaldıkça yükleme sürer. Yüklenmeyen bir dosyayı açıp tutanaktan çıkarabilirsiniz.',
+      en: 'Uploads carry on for as long as the app is open. If one is stuck, open it and drop it.',
     },
     videoAwaited: {
       tr: 'Video henüz yüklenmedi. Şimdi onaylayabilirsiniz; gönderim videoyu bekler.',
@@ -108,5 +113,23 @@ export default {
       tr: 'Tutanak dolu. Yer açılması için diğer sürücüden bir dosyasını silmesini isteyin.',
       en: 'The report is full. To make room, ask the other driver to delete one of theirs.',
     },
+    pickVideo: { tr: 'Galeriden video seç', en: 'Pick a video from the gallery' },
+    share: { tr: 'Kaydet veya paylaş', en: 'Save or share' },
+    cannotPlay: {
+      tr: 'Bu video bu telefonda oynatılamıyor. Sizinse silip uygulamayla yeniden çekin.',
+      en: 'This phone cannot play the video. If it is yours, delete it and record one with the app.',
+    },
+    failedFile: { tr: '{{name}} yüklenemedi', en: '{{name}} could not be uploaded' },
+    failedElsewhere: {
+      tr: 'Sunucu diğer telefondan gelen dosyayı kabul etmedi.',
+      en: 'The server refused the file from the other phone.',
+    },
+    retryOrDrop: { tr: 'Yeniden dene ya da çıkar', en: 'Retry or drop it' },
+    notInReport: {
+      tr: '{{number}} dosyanız tutanağa girmedi: tutanak doldu ya da diğer sürücü çıkardı.',
+      en: 'The report lacks {{number}} of your files: it was full, or the other driver dropped them.',
+    },
+    choose: { tr: 'Hangilerinin gireceğini seç', en: 'Choose which go in' },
+    goOnWithout: { tr: 'Bunlar olmadan devam et', en: 'Go on without them' },
   },
 };

@@ -1,28 +1,6 @@
 export default {
   onePhone: {
-    entry: {
-      tr: 'Diğer sürücü şu an uygulamayı kullanamıyor',
-      en: 'The other driver can’t use the app now',
-    },
-    title: { tr: 'Tek telefonla tutanak', en: 'One phone for both' },
-    hint: {
-      tr: 'İnternet gerekmez. Telefon diğer sürücüdeyken uygulamada yalnızca bu tutanak açılır.',
-      en: 'No signal is needed. While the other driver holds the phone, the app opens only this report.',
-    },
-    ownPart: { tr: 'Kendi bölümünüzü doldurun', en: 'Fill in your own part' },
-    otherPart: {
-      tr: 'Telefonu verin: diğer sürücü kendi bölümünü doldurup imzalasın',
-      en: 'Hand the phone over: the other driver fills in theirs and signs',
-    },
-    ownSignature: {
-      tr: 'Okuyup imzalayın, makbuzu ona gösterin',
-      en: 'Read it, sign, and show them the receipt',
-    },
     handOver: { tr: 'Telefonu diğer sürücüye ver', en: 'Hand the phone over' },
-    alsoJoined: {
-      tr: '{{name}} kendi telefonundan katıldı. İki telefonla devam edebilirsiniz.',
-      en: '{{name}} has joined on their own phone. You can go on with two phones.',
-    },
     cancel: {
       title: { tr: 'İki telefonla devam edilsin mi?', en: 'Go on with two phones?' },
       message: {
@@ -31,21 +9,26 @@ export default {
       },
       action: { tr: 'İki telefonla devam et', en: 'Go on with two phones' },
     },
+    offer: { tr: 'Diğer sürücünün telefonu mu kapandı?', en: 'Has their phone died?' },
+    offerHint: {
+      tr: 'Bu telefonda bitirin. Yazdıkları ve yüklenen fotoğrafları korunur.',
+      en: 'Finish on this one. Their part and their uploaded photos are kept.',
+    },
   },
   lent: {
     unsigned: {
       title: { tr: 'Sıra sizde, Sürücü B', en: 'Your turn, driver B' },
       text: {
-        tr: 'Kendi bölümünüzü doldurun, tutanağı okuyun ve parmağınızla imzalayın.',
-        en: 'Fill in your own part, read the report and sign it with your finger.',
+        tr: 'Kendi bölümünüzü doldurun, tutanağı okuyun ve imzalayın. İkiniz de imzalayınca tutanak sigorta şirketlerine gider.',
+        en: 'Fill in your own part, read the report and sign it. Once you have both signed, it goes to the insurers.',
       },
       open: { tr: 'Bölümümü doldur', en: 'Fill in my part' },
     },
     signed: {
-      title: { tr: 'İmzanız alındı', en: 'You have signed' },
+      title: { tr: 'Bu özetin fotoğrafını çekin', en: 'Photograph this summary' },
       text: {
-        tr: 'Telefonu sahibine verin. O da imzalayınca makbuzun fotoğrafını çekin. Bu arada tutanak değişirse imzanız geçersiz olur.',
-        en: 'Give the phone back. Once its owner has signed too, you get a receipt to photograph. Any change before then voids your signature.',
+        tr: 'İmzanız alındı. Sonra telefonu sahibine verin. Tutanak değişirse imzanız geçersiz olur.',
+        en: 'You have signed. Then give the phone back. Any change to the report voids your signature.',
       },
       open: { tr: 'Tutanağa dön', en: 'Back to the report' },
     },
@@ -57,7 +40,7 @@ export default {
       },
       open: { tr: 'Tutanağı oku', en: 'Read the report' },
     },
-    takeBack: { tr: 'Telefonun sahibiyim', en: 'This is my phone' },
+    takeBack: { tr: 'Telefonu geri aldım', en: 'I have my phone back' },
     unlock: { tr: 'Telefonun sahibi olduğunuzu doğrulayın', en: 'Confirm that this is your phone' },
   },
   identity: {
@@ -65,20 +48,23 @@ export default {
     national_id: { tr: 'T.C. kimlik numarası', en: 'Turkish identity number' },
     passport: { tr: 'Pasaport numarası', en: 'Passport number' },
     visitor: { tr: 'T.C. kimlik numaram yok', en: 'I have no Turkish identity number' },
-    hint: {
-      national_id: {
-        tr: 'Tutanakta gizlenir. Tutanağı kendi telefonunuzda yalnızca bu numarayla açabilirsiniz.',
-        en: 'It is masked in the report. Only this number can open the report on your own phone.',
-      },
-      passport: {
-        tr: 'Tutanakta gizlenir. İmzalı PDF’i diğer sürücüden alırsınız.',
-        en: 'It is masked in the report. The other driver sends you the signed PDF.',
-      },
-    },
     saved: {
       tr: '{{number}} olarak kaydedildi. Değiştirmek için yeniden yazın.',
       en: 'Saved as {{number}}. Type it again to change it.',
     },
+    guestHint: {
+      tr: 'Tutanakta gizlenir. Tamamını yalnızca sigorta şirketleri görür.',
+      en: 'It is masked in the report. Only the insurers get it in full.',
+    },
+    ownerHint: {
+      tr: 'Tutanak yalnızca bu numarayla yeniden açılır ve gönderilir.',
+      en: 'Only this number can reopen the report, and send it.',
+    },
+    ownersNumber: {
+      tr: 'Bu, telefon sahibinin numarasına benziyor. Kendi numaranızı yazın.',
+      en: 'That looks like the number of this phone’s owner. Enter your own.',
+    },
+    itIsMine: { tr: 'Bu benim numaram, kontrol et', en: 'It is my own: check it' },
   },
   signature: {
     title: { tr: 'İmza', en: 'Signature' },
@@ -96,7 +82,7 @@ export default {
     },
     meaningTitle: { tr: 'İmzalamak ne demek?', en: 'What signing means' },
     open: { tr: 'İmzaya geç', en: 'Go on to sign' },
-    heading: { tr: '{{name}}, parmağınızla imzalayın', en: '{{name}}, sign with your finger' },
+    heading: { tr: '{{name}}, imzanızı atın', en: '{{name}}, sign here' },
     meaning: {
       tr: 'İmzanız, tutanağın iki sürücünün beyanını doğru yansıttığını gösterir. Kusur kabulü değildir.',
       en: 'Your signature says that the report is accurate as to what each driver stated. It is not an admission of fault.',
@@ -109,29 +95,36 @@ export default {
     clear: { tr: 'Temizle', en: 'Clear' },
     empty: { tr: 'Önce yukarıdaki alana imzanızı atın.', en: 'Draw your signature above first.' },
     sign: { tr: 'İmzala', en: 'Sign' },
+    guestSends: {
+      tr: 'Diğer sürücü de imzalayınca tutanak, kimlik ya da pasaport numaranızla birlikte sigorta şirketlerine gönderilir. Size yeniden sorulmaz.',
+      en: 'Once the other driver signs too, the report goes to the insurers with your identity or passport number. You will not be asked again.',
+    },
+    ownerSends: {
+      tr: 'İmzanızla tutanak kapanır ve sigorta şirketlerine gider. Sonradan değiştirilemez.',
+      en: 'Your signature closes the report and sends it to the insurers. It cannot be changed afterwards.',
+    },
+    signAndSend: { tr: 'İmzala ve gönder', en: 'Sign and send' },
+    cannotDraw: { tr: 'Çizemiyorum, adımı yazayım', en: 'I cannot draw: type my name' },
+    draw: { tr: 'Çizerek imzala', en: 'Draw it instead' },
+    typeName: {
+      tr: 'İmza yerine adınızı ve soyadınızı yazın',
+      en: 'Type your full name as your signature',
+    },
+    otherName: {
+      tr: 'Adınızı tutanaktaki gibi yazın: {{name}}',
+      en: 'Type your name as it is in the report: {{name}}',
+    },
+    leave: {
+      title: { tr: 'İmzalamadan çıkılsın mı?', en: 'Leave without signing?' },
+      message: { tr: 'Çizdiğiniz imza silinir.', en: 'What you have drawn is discarded.' },
+      action: { tr: 'Çık', en: 'Leave' },
+    },
   },
-  receipt: {
-    title: { tr: 'Makbuzun fotoğrafını çekin', en: 'Photograph this receipt' },
-    entry: { tr: 'Makbuzu göster', en: 'Show the receipt' },
-    claim: {
-      tr: 'Sürücü B: tutanağı onaylamak için bu kodu kendi telefonunuzla okutup giriş yapın.',
-      en: 'Driver B: to confirm the report, scan this code with your own phone and sign in.',
-    },
-    visitor: {
-      tr: 'İmzalı PDF’i Sürücü A size gönderecek.',
-      en: 'Driver A will send you the signed PDF.',
-    },
-    qr: { tr: 'Tutanağı kendi telefonunuzda açmak için QR kod', en: 'QR code to claim the report' },
-    signedAt: { tr: 'İmza zamanı', en: 'Signed' },
-    fingerprint: { tr: 'Belgenin parmak izi', en: 'Document fingerprint' },
-    message: {
-      tr: 'İmzaladığımız kaza tutanağını kendi telefonunuzda açın: {{link}}',
-      en: 'Here is the accident report that we signed. Open it to confirm it: {{link}}',
-    },
-    signedVersion: { tr: 'İmzalı nüsha', en: 'Signed version' },
-    signedVersionHint: {
-      tr: '{{time}} tarihinde yüz yüze imzalandı. Sonraki değişiklikler onu etkilemez.',
-      en: 'Signed in person on {{time}}. Later changes do not affect it.',
+  summary: {
+    title: { tr: 'Tutanak özeti', en: 'Report summary' },
+    findIt: {
+      tr: 'T.C. kimlik numaranızı yazdıysanız, Tutanak uygulamasına giriş yaptığınızda tutanağı orada bulursunuz.',
+      en: 'If you gave a Turkish identity number, you will find the report in the Tutanak app whenever you sign in.',
     },
   },
 };

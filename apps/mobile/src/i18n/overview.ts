@@ -3,14 +3,16 @@ export default {
     title: { tr: 'Kaza tutanağı', en: 'Accident report' },
     gone: { tr: 'Bu tutanak artık yok', en: 'This report is no longer there' },
     read: { tr: 'Tutanağın tamamını oku', en: 'Read the whole report' },
-    yourSteps: { tr: 'Adımlarınız', en: 'Your steps' },
+    yourSteps: { tr: 'Tüm adımlar', en: 'All steps' },
     toDo: { tr: 'Tamamlanmadı', en: 'Not done yet' },
-    otherDriver: { tr: 'Diğer sürücü', en: 'The other driver' },
-    otherHasLeft: { tr: 'Kalanlar: {{parts}}', en: 'Still to do: {{parts}}' },
+    stillToDo: { tr: 'Kalanlar: {{parts}}', en: 'Still to do: {{parts}}' },
     otherConfirmed: { tr: 'Bölümünü tamamladı ve onayladı', en: 'Has finished and confirmed' },
     timeline: { tr: 'Geçmiş', en: 'Timeline' },
-    insurerRef: { tr: 'Sigorta dosya numarası', en: 'Insurer’s reference' },
     reason: { tr: 'Gerekçe', en: 'Reason' },
+    progress: { tr: 'Adım {{number}} / {{total}}', en: 'Step {{number}} of {{total}}' },
+    formerDriver: { tr: 'Diğer sürücünün bilgileri', en: 'The other driver’s details' },
+    sendNow: { tr: 'Şimdi göndermeyi dene', en: 'Try to send now' },
+    sendSigned: { tr: 'İmzalı tutanağı gönder', en: 'Send the signed report' },
   },
   reached: {
     draft: { tr: 'Tutanak başlatıldı', en: 'Report started' },
@@ -18,7 +20,7 @@ export default {
     awaiting_confirm: { tr: 'Onaya sunuldu', en: 'Ready to confirm' },
     submitting: { tr: 'Tutanak gönderildi', en: 'Report sent' },
     submitted: { tr: 'Sigorta şirketi teslim aldı', en: 'Received by the insurer' },
-    accepted: { tr: 'Sigorta şirketi kabul etti', en: 'Accepted by the insurer' },
+    accepted: { tr: 'Sigorta şirketi karar verdi', en: 'Decided by the insurer' },
     rejected: { tr: 'Sigorta şirketi reddetti', en: 'Rejected by the insurer' },
     withdrawn: { tr: 'Tutanak geri çekildi', en: 'Report withdrawn' },
   },
@@ -33,8 +35,8 @@ export default {
         en: 'Waiting for the other driver to join',
       },
       text: {
-        tr: 'Davet kodunu ona gösterin ya da bağlantıyı gönderin.',
-        en: 'Show them the invite code, or send them the link.',
+        tr: 'Kendi telefonundan katılabilir ya da bölümünü bu telefonda doldurabilir.',
+        en: 'They can join on their own phone, or fill in their part on this one.',
       },
     },
     signatures: {
@@ -42,23 +44,6 @@ export default {
       text: {
         tr: 'Diğer sürücü bölümünü bu telefonda doldurup imzalar. Sonra siz imzalarsınız.',
         en: 'The other driver fills in their part on this phone and signs. Then you sign.',
-      },
-    },
-    claim: {
-      title: { tr: '{{name}} bekleniyor', en: 'Waiting for {{name}}' },
-      text: {
-        tr: 'Makbuzdaki QR kodu okutup kendi telefonunda giriş yapınca ikiniz de onaylayıp gönderirsiniz. Gelmezse imzalı PDF’i sigorta şirketinize kendiniz iletin.',
-        en: 'Once they scan the receipt and sign in on their own phone, you both confirm and submit. If they never do, hand the signed PDF to your insurer yourself.',
-      },
-    },
-    visitor: {
-      title: {
-        tr: 'İmzalı PDF’i sigorta şirketinize iletin',
-        en: 'Hand the signed PDF to your insurer',
-      },
-      text: {
-        tr: 'Diğer sürücü pasaportuyla imzaladığı için tutanak uygulamadan gönderilemez. PDF’i ona da gönderin.',
-        en: 'The other driver signed with a passport, so the app cannot submit this report. Send them the PDF too.',
       },
     },
     otherPart: {
@@ -94,10 +79,10 @@ export default {
       },
     },
     delivery: {
-      title: { tr: 'Sigorta şirketlerine iletiliyor', en: 'On its way to the insurers' },
+      title: { tr: 'Tutanağınız gönderildi', en: 'Your report has been sent' },
       text: {
-        tr: 'Yapmanız gereken bir şey yok. Dosya numarası burada görünecek.',
-        en: 'There is nothing for you to do. The reference will appear here.',
+        tr: 'Olay yerinden ayrılabilirsiniz. Sigorta şirketlerine biz iletiyoruz. Kararın {{day}} tarihine kadar çıkması beklenir.',
+        en: 'You may leave the scene. We are passing it to the insurers. A decision is expected by {{day}}.',
       },
     },
     overdue: {
@@ -108,21 +93,18 @@ export default {
       },
     },
     verdict: {
-      title: {
-        tr: 'Sigorta şirketinin kararı bekleniyor',
-        en: 'Waiting for the insurer’s decision',
-      },
+      title: { tr: 'Tutanağınız gönderildi', en: 'Your report has been sent' },
       text: {
-        tr: 'Yapmanız gereken bir şey yok. Karar burada görünecek.',
-        en: 'There is nothing for you to do. The decision will appear here.',
+        tr: 'Olay yerinden ayrılabilirsiniz. Sigorta şirketleri teslim aldı. Kararın {{day}} tarihine kadar çıkması beklenir.',
+        en: 'You may leave the scene. The insurers have it. A decision is expected by {{day}}.',
       },
     },
     accepted: {
-      title: {
-        tr: 'Onarım için sigorta şirketinizi arayın',
-        en: 'Call your insurer about the repair',
+      title: { tr: 'Tutanak işleme alındı', en: 'The insurers have accepted the report' },
+      text: {
+        tr: 'Kusur oranı bildirilmedi. Oranı ve hasarı kimin ödeyeceğini dosya numarasıyla sigorta şirketinize sorun.',
+        en: 'They gave no fault shares. Ask your insurer for yours, and who pays, quoting the reference.',
       },
-      text: { tr: 'Dosya numarasını söylemeniz yeterli.', en: 'The reference is all they need.' },
     },
     rejected: {
       title: {
@@ -147,8 +129,57 @@ export default {
         en: 'The other driver withdrew this report',
       },
       text: {
-        tr: 'Sigorta şirketine gönderilmeyecek. Kendi beyanınızı tek taraflı PDF olarak alabilirsiniz.',
+        tr: 'Sigorta şirketine gönderilmeyecek. Kendi beyanınızı PDF olarak alabilirsiniz.',
         en: 'It will not go to the insurers. You can still get your own account as a one-sided PDF.',
+      },
+    },
+    signIn: {
+      title: { tr: 'İmzalandı, henüz gönderilmedi', en: 'Signed, and not sent yet' },
+      text: {
+        tr: 'Olay yerinden ayrılabilirsiniz. Tutanak, e-Devlet ile giriş yaptığınızda sigorta şirketlerine gider.',
+        en: 'You may leave the scene. The report goes to the insurers when you sign in with e-Government.',
+      },
+    },
+    signal: {
+      title: { tr: 'İmzalandı, henüz gönderilmedi', en: 'Signed, and not sent yet' },
+      text: {
+        tr: 'Olay yerinden ayrılabilirsiniz. Tutanak yalnızca uygulama açıkken gönderilir; internet varken uygulamayı açın.',
+        en: 'You may leave the scene. The report is sent only while the app is open, so open it when you have signal.',
+      },
+    },
+    submitQueued: {
+      title: { tr: 'Henüz gönderilmedi', en: 'Not sent yet' },
+      text: {
+        tr: 'Tutanak yalnızca uygulama açıkken gönderilir; internet varken uygulamayı açın.',
+        en: 'The report is sent only while the app is open, so open it when you have signal.',
+      },
+    },
+    lastUploads: {
+      title: { tr: 'Fotoğraflar yükleniyor', en: 'The photos are uploading' },
+      text: {
+        tr: 'Olay yerinden ayrılabilirsiniz. Yükleme bitene kadar uygulamayı açık tutun.',
+        en: 'You may leave the scene. Keep the app open until they have arrived.',
+      },
+    },
+    failedUpload: {
+      title: { tr: 'Bir dosya yüklenemedi', en: 'A file could not be uploaded' },
+      text: {
+        tr: 'Tutanağı açıp dosyayı yeniden deneyin ya da çıkarın.',
+        en: 'Review the report, and retry the file or drop it.',
+      },
+    },
+    sendSigned: {
+      title: { tr: 'İmzalandı, henüz gönderilmedi', en: 'Signed, and not sent yet' },
+      text: {
+        tr: 'Tutanağı imzalandığı hâliyle gönderebilirsiniz. PDF’ini sigorta şirketinize zaten ilettiyseniz gerek yok.',
+        en: 'You can send it just as it was signed. There is no need if you have already handed in its PDF.',
+      },
+    },
+    ownRecord: {
+      title: { tr: 'Yalnızca sizin beyanınız', en: 'Your own record' },
+      text: {
+        tr: 'Bu kayıt sigorta şirketine kendiliğinden gitmez. PDF’ini alıp kendiniz iletin.',
+        en: 'It does not go to the insurers by itself. Get its PDF, and hand that in.',
       },
     },
   },
@@ -172,16 +203,16 @@ export default {
       en: 'You are no longer on the other driver’s report. Your part and your photos were moved to this one, which is your own.',
     },
     openRejected: { tr: 'Ret gerekçesine bak', en: 'See why it was rejected' },
-  },
-  faultShares: {
-    title: { tr: 'Kusur oranları', en: 'Fault shares' },
-    firstDecision: { tr: 'İlk karar, {{day}}', en: 'First decision, {{day}}' },
-    share: { tr: '%{{share}}', en: '{{share}}%' },
-    objectTitle: { tr: 'Karara katılmıyor musunuz?', en: 'Do you disagree?' },
-    object: {
-      tr: '5 iş günü içinde sigorta şirketinize ya da SBM’ye bir kez itiraz edebilirsiniz. Son gün: {{day}}.',
-      en: 'You may object once, through your insurer or SBM, within 5 business days: by {{day}}.',
+    openCorrection: { tr: 'Düzeltilmiş tutanağı aç', en: 'Open the corrected report' },
+    withdrawn: {
+      tr: 'Diğer sürücü tutanağı geri çekti. Bölümünüz ve fotoğraflarınız size ait bu kayda taşındı.',
+      en: 'The other driver withdrew the report. Your part and your photos were moved to this one, which is your own.',
     },
+    signed: {
+      tr: 'Tutanak diğer sürücünün telefonunda imzalandı. Kendi telefonunuzda yazdıklarınız burada saklanıyor.',
+      en: 'The report was signed on the other driver’s phone. What you had written on your own is kept here.',
+    },
+    openSigned: { tr: 'İmzalanan tutanağı aç', en: 'Open the signed report' },
   },
   waysOut: {
     title: { tr: 'Bir sorun mu var?', en: 'Something wrong?' },
@@ -233,22 +264,96 @@ export default {
     },
     openOwn: { tr: 'Kendi tutanağımı aç', en: 'Open my own report' },
   },
-  oneSided: {
-    entry: {
-      tr: 'Diğer sürücü anlaşmıyor ya da gitti',
-      en: 'The other driver refuses or has left',
+  result: {
+    yourShare: { tr: 'Kusur oranınız: %{{share}}', en: 'Your share of the fault: {{share}}%' },
+    othersShare: { tr: 'Diğer sürücü ({{name}})', en: 'The other driver ({{name}})' },
+    share: { tr: '%{{share}}', en: '{{share}}%' },
+    decidedOn: { tr: 'Karar tarihi', en: 'Decided on' },
+    revised: { tr: 'Karar değişti. Önceki karar:', en: 'The decision was revised. Before:' },
+    before: { tr: '{{result}} ({{day}})', en: '{{result}} ({{day}})' },
+    whoPays: {
+      other_insurer: {
+        tr: 'Aracınızın hasarını, poliçe limitine kadar diğer sürücünün trafik sigortası öder.',
+        en: 'The other driver’s traffic insurer pays for your car, up to its limit.',
+      },
+      half_and_kasko: {
+        tr: 'Aracınızın hasarının yarısını limitine kadar diğer sürücünün trafik sigortası, kalanını kaskonuz öder.',
+        en: 'The other driver’s traffic insurer pays half of your damage, up to its limit, and your kasko the rest.',
+      },
+      half_and_you: {
+        tr: 'Aracınızın hasarının yarısını limitine kadar diğer sürücünün trafik sigortası öder; kaskonuz görünmediği için kalanı size aittir.',
+        en: 'The other driver’s traffic insurer pays half of your damage, up to its limit, and as we see no kasko, you pay the rest.',
+      },
+      half_and_kasko_if_any: {
+        tr: 'Aracın hasarının yarısını limitine kadar diğer sürücünün trafik sigortası, kalanını varsa aracın kaskosu öder.',
+        en: 'The other driver’s traffic insurer pays half of the car’s damage, up to its limit, and the rest is for its kasko, if it has one.',
+      },
+      kasko: {
+        tr: 'Aracınızın hasarını kaskonuz öder; trafik sigortası kendi aracınızı karşılamaz.',
+        en: 'Your kasko pays for your car, since traffic insurance never pays for its own.',
+      },
+      you: {
+        tr: 'Kaskonuz görünmediği için aracınızın hasarı size aittir; trafik sigortası kendi aracınızı karşılamaz.',
+        en: 'You pay for your own car, since we see no kasko and traffic insurance never pays for its own.',
+      },
+      kasko_if_any: {
+        tr: 'Aracın hasarını varsa kaskosu öder; trafik sigortası kendi aracını karşılamaz.',
+        en: 'The car’s damage is for its kasko, if it has one, since traffic insurance never pays for its own.',
+      },
     },
-    title: { tr: 'Tek taraflı kayıt', en: 'One-sided record' },
-    callTitle: { tr: 'Polis için 112’yi arayın', en: 'Call 112 for the police' },
-    callText: {
-      tr: 'Bu tutanak iki sürücünün onayıyla geçerli olur. Anlaşma yoksa tutanağı polis tutar. Giden aracı takip etmeyin.',
-      en: 'This report counts only when both drivers confirm it. Without that, the police write the report. Do not follow a car that drives off.',
+  },
+  toDo: {
+    title: { tr: 'Şimdi ne yapabilirsiniz?', en: 'What to do now' },
+    callOthersInsurer: {
+      tr: 'Karşı tarafın sigortasını ara',
+      en: 'Call the other driver’s insurer',
     },
-    plateHint: { tr: 'Gördüğünüz kadarını yazın.', en: 'As much of it as you saw.' },
-    ownAccount: { tr: 'Kendi beyanınız', en: 'Your own account' },
-    ownAccountHint: {
-      tr: 'PDF’te yalnızca sizin beyanınız ve fotoğraflarınız yer alır; her sayfasında tek taraflı olduğu yazar.',
-      en: 'The PDF holds only your own statement and photos, and every page says that it is one-sided.',
+    callKasko: { tr: 'Kasko şirketini ara', en: 'Call your kasko insurer' },
+    callOther: { tr: 'Diğer sürücüyü ara', en: 'Call the other driver' },
+    noNumber: {
+      tr: 'hasar hattı şirketin internet sitesinde yazar',
+      en: 'its claims line is on its website',
+    },
+    copyReference: { tr: 'Dosya numarasını kopyala', en: 'Copy the insurer’s reference' },
+    garage: { tr: 'Servise götürülecekler', en: 'What to take to the garage' },
+    garageHint: {
+      tr: 'Tutanağın PDF’i, dosya numarası, ruhsat, sürücü belgesi ve poliçe. Onarımdan önce ödeyecek şirkete danışın.',
+      en: 'The report’s PDF, the reference, the registration certificate, your licence and the policy. Ask the insurer that pays before any repair.',
+    },
+    lossInValue: { tr: 'Değer kaybını sorun', en: 'Ask about loss in value' },
+    lossInValueHint: {
+      tr: 'Aracın değer kaybı da ödenebilir. Diğer sürücünün sigorta şirketine sorun.',
+      en: 'You may also be owed the car’s loss in value. Ask the other driver’s insurer.',
+    },
+  },
+  objection: {
+    title: { tr: 'Karara katılmıyor musunuz?', en: 'Do you disagree?' },
+    text: {
+      tr: '{{day}} tarihine kadar sigorta şirketiniz ya da SBM üzerinden bir kez itiraz edebilirsiniz. Görüntü ya da tanık gibi yeni bir kanıt gerekir.',
+      en: 'You may object once, through your insurer or SBM, by {{day}}. You need new evidence, such as a recording or a witness.',
+    },
+    passed: {
+      tr: 'İtiraz süresi {{day}} tarihinde doldu.',
+      en: 'The time to object ended on {{day}}.',
+    },
+    remind: { tr: 'Süre dolmadan hatırlat', en: 'Remind me before then' },
+  },
+  dispute: {
+    why: {
+      tr: 'Bu tutanak diğer sürücünün telefonunda, adınız ve kimlik numaranızla imzalandı.',
+      en: 'This report was signed on the other driver’s phone, with your name and identity number.',
+    },
+    question: {
+      title: { tr: 'Bu tutanağı siz imzalamadınız mı?', en: 'Did you not sign this report?' },
+      message: {
+        tr: 'Destek ekibimize bildirilir ve tutanağa not düşülür.',
+        en: 'Our support team is told, and the report gets a note saying so.',
+      },
+      action: { tr: 'Bu ben değilim', en: 'This was not me' },
+    },
+    received: {
+      tr: 'Bu tutanağı imzalamadığınızı destek ekibimize bildirdiniz. Sigorta şirketinize de haber verin.',
+      en: 'You have told our support team that you did not sign this. Tell your insurer too.',
     },
   },
 };

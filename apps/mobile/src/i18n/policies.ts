@@ -72,7 +72,6 @@ export default {
     callTow: { tr: 'Çekici çağır', en: 'Call for a tow' },
     share: { tr: 'Poliçe bilgilerini paylaş', en: 'Share the policy’s details' },
     renew: { tr: 'Şirketin sitesinde yenile', en: 'Renew with the insurer' },
-    addressCopied: { tr: '{{address}} kopyalandı', en: 'Copied {{address}}' },
     refresh: { tr: 'Güncelle', en: 'Refresh' },
     gone: {
       tr: 'Bu poliçe artık listenizde yer almıyor',

@@ -13,16 +13,12 @@ export default {
     language: { tr: 'Dil', en: 'Language' },
   },
   licence: {
-    title: { tr: 'Sürücü belgesi ve telefon', en: 'Licence and phone' },
+    title: { tr: 'Sürücü belgesi ve araçlar', en: 'Licence and vehicles' },
     why: {
       tr: 'Bir kez kaydedin; kaza yerinde yazmanız gerekmez.',
       en: 'Save it once, and you will not have to type it at the roadside.',
     },
     phone: { tr: 'Telefon numaranız', en: 'Your phone number' },
-    phoneHint: {
-      tr: 'İsteğe bağlı. Tutanakta diğer sürücü ve sigorta şirketleri görür.',
-      en: 'Optional. The other driver and the insurers see it in a report.',
-    },
     saved: {
       tr: 'Kaydedildi. Yeni tutanaklarda hazır gelecek.',
       en: 'Saved. New reports will have it filled in.',
@@ -30,6 +26,30 @@ export default {
     invitation: { tr: 'Sürücü belgeniz hazır olsun', en: 'Have your licence ready' },
     add: { tr: 'Belgemi ekle', en: 'Add my licence' },
     decline: { tr: 'Gerek yok', en: 'No thanks' },
+    savesItself: {
+      tr: 'Yazdıkça kaydedilir ve yeni tutanaklarda hazır gelir.',
+      en: 'It is saved as you type, and filled in for you in new reports.',
+    },
+    vehicleHint: {
+      tr: 'Kullandığınız araç başkasının adına sigortalıysa buraya kaydedin; kaza yerinde hazır gelir.',
+      en: 'Save a car that is insured in someone else’s name, and it is ready at the roadside.',
+    },
+    remove: {
+      title: { tr: 'Kayıtlı belge silinsin mi?', en: 'Remove your saved licence?' },
+      message: {
+        tr: 'Belge ve iletişim bilgileriniz yeni tutanaklarda hazır gelmez. Eski tutanaklar değişmez.',
+        en: 'New reports will not have your licence and contact details filled in. Earlier reports do not change.',
+      },
+      action: { tr: 'Belgemi kaldır', en: 'Remove my licence' },
+    },
+    removeVehicle: {
+      title: { tr: '{{plate}} kaldırılsın mı?', en: 'Remove {{plate}}?' },
+      message: {
+        tr: 'Bu araç için yazdıklarınız silinir. Eski tutanaklar değişmez.',
+        en: 'What you typed for this vehicle is forgotten. Earlier reports do not change.',
+      },
+      action: { tr: 'Kaldır', en: 'Remove' },
+    },
   },
   email: {
     title: { tr: 'E-posta', en: 'E-mail' },
@@ -60,10 +80,6 @@ export default {
   },
   notifications: {
     title: { tr: 'Bildirimler', en: 'Notifications' },
-    invitation: {
-      tr: 'Sigorta şirketi yanıt verdiğinde hemen haberiniz olsun.',
-      en: 'Hear at once when the insurer answers.',
-    },
     allow: { tr: 'Bildirimlere izin ver', en: 'Allow notifications' },
     denied: {
       tr: 'Telefonunuz bu uygulamanın bildirimlerini engelliyor.',
@@ -78,7 +94,10 @@ export default {
     },
     insurer: {
       title: { tr: 'Sigorta şirketinden haberler', en: 'News from the insurer' },
-      detail: { tr: 'Yanıt gelince veya iletim gecikince', en: 'An answer, or a late delivery' },
+      detail: {
+        tr: 'Yanıt gelince veya iletim gecikince; bildirim ve e-posta',
+        en: 'An answer or a late delivery, by notification and e-mail',
+      },
     },
     private: {
       tr: 'Bu bildirimlerde ad, plaka veya sonuç yer almaz.',
@@ -89,13 +108,26 @@ export default {
       tr: 'Her poliçenin kendi sayfasından açılır',
       en: 'Set on each policy’s own page',
     },
+    invitation: {
+      insurer: {
+        tr: 'Sigorta şirketi yanıt verdiğinde hemen haberiniz olsun.',
+        en: 'Hear at once when the insurer answers.',
+      },
+      otherDriver: {
+        tr: 'Onayınız gerektiğinde hemen haberiniz olsun.',
+        en: 'Hear at once when your confirmation is needed.',
+      },
+      deadline: {
+        tr: 'Tutanak gönderilmeden kalırsa süre dolmadan hatırlatalım.',
+        en: 'Be reminded in time if the report is still unsent.',
+      },
+    },
   },
   support: {
     title: { tr: 'Destek', en: 'Support' },
     call: { tr: 'Destek hattını ara', en: 'Call support' },
     always: { tr: '{{phone}} · 7/24', en: '{{phone}} · 24/7' },
     write: { tr: 'Destek ekibine yaz', en: 'Write to support' },
-    copied: { tr: '{{address}} kopyalandı', en: 'Copied {{address}}' },
   },
   myData: {
     title: { tr: 'Verilerim', en: 'My data' },
@@ -112,8 +144,8 @@ export default {
     allSent: {
       title: { tr: 'Çıkış yapılsın mı?', en: 'Sign out?' },
       message: {
-        tr: 'Yeni bir tutanak için internete bağlanıp e-Devlet ile yeniden giriş yapmanız gerekir.',
-        en: 'To start a report you will need a connection, to sign in with e-Government again.',
+        tr: 'Tutanak göndermek ve poliçelerinizi görmek için yeniden giriş yapmanız gerekir.',
+        en: 'You will need to sign in again to send a report or see your policies.',
       },
     },
     unsent: {

@@ -3,8 +3,8 @@ export default {
     missing: { tr: 'Eksik kalanlar', en: 'Still missing' },
     fromOther: { tr: 'Diğer sürücüden bekleniyor', en: 'Waiting for the other driver' },
     waitingFor: {
-      tr: 'Beklenen: {{what}} (sürücü {{role}})',
-      en: 'Waiting for: {{what}} (driver {{role}})',
+      tr: 'Diğer sürücü bekleniyor: {{what}}',
+      en: 'Waiting for the other driver: {{what}}',
     },
     meaningTitle: { tr: 'Onaylamak ne demek?', en: 'What confirming means' },
     meaning: {
@@ -24,18 +24,13 @@ export default {
       en: 'You have both confirmed. Either of you can submit.',
     },
     submitQueued: {
-      tr: 'Bağlantı gelince kendiliğinden gönderilecek.',
-      en: 'It will be submitted as soon as there is a connection.',
+      tr: 'Bağlantı gelince gönderilecek. Uygulamayı açık tutun.',
+      en: 'It will be submitted as soon as there is a connection. Keep the app open.',
     },
     confirm: { tr: 'Onayla', en: 'Confirm' },
     submit: { tr: 'Gönder', en: 'Submit' },
     confirmedAt: { tr: 'Onayladı: {{time}}', en: 'Confirmed {{time}}' },
     notFilledIn: { tr: 'Bölümünü henüz doldurmadı', en: 'Has not filled in their part yet' },
-    noScenario: { tr: 'Resim seçilmedi', en: 'No picture chosen' },
-    noWitness: {
-      tr: 'Görgü tanığı varsa “Değiştir” ile ekleyin.',
-      en: 'If there was a witness, add them under “Change”.',
-    },
     yes: { tr: 'Evet', en: 'Yes' },
     no: { tr: 'Hayır', en: 'No' },
     doubts: { tr: 'Bir daha bakmanızda yarar var', en: 'Worth a second look' },
@@ -44,18 +39,31 @@ export default {
       en: 'None of this is about fault. If it is right, you can still confirm.',
     },
     doubtsAbove: {
-      tr: 'Onaylamadan önce sayfanın başındaki uyarılara bakın.',
-      en: 'Before you confirm, see the notes at the top.',
+      tr: 'Onaylamadan önce beyanların altındaki uyarılara bakın.',
+      en: 'Before you confirm, see the notes under the accounts.',
     },
     changesAbove: {
       tr: 'Tutanak değişti. Değişenler sayfanın başında.',
       en: 'See what has changed, at the top.',
     },
     lookAt: { tr: 'Gözden geçir: {{step}}', en: 'Check: {{step}}' },
+    youLack: { tr: 'Eksiğiniz var: {{what}}', en: 'Still needed from you: {{what}}' },
+    paperwork: {
+      tr: '{{name}}: belge, araç ve poliçe',
+      en: '{{name}}: licence, vehicle and policy',
+    },
+    unverified: {
+      tr: '{{number}} · kimliği doğrulanmadı',
+      en: '{{number}} · identity not verified',
+    },
+    enlargeSketch: { tr: 'Krokiyi büyüt ve açıkla', en: 'Enlarge and explain the sketch' },
   },
   missing: {
     place: { tr: 'Kaza yeri', en: 'Place of the accident' },
-    second_driver: { tr: 'Tutanağa katılım', en: 'Joining the report' },
+    second_driver: {
+      tr: 'Diğer sürücü henüz katılmadı',
+      en: 'The other driver has not joined yet',
+    },
     details: { tr: 'Sürücü ve araç', en: 'Driver and vehicle' },
     circumstances: { tr: 'Kaza durumu', en: 'Circumstances' },
     damage: { tr: 'Hasar ve darbe noktası', en: 'Damage and point of impact' },
@@ -123,5 +131,7 @@ export default {
     video: { tr: 'Video', en: 'Video' },
     added: { tr: 'Eklenen', en: 'Added' },
     removed: { tr: 'Kaldırılan', en: 'Removed' },
+    licence: { tr: 'Sürücü belgesi fotoğrafı', en: 'Photo of the licence' },
+    certificate: { tr: 'Ruhsat fotoğrafı', en: 'Photo of the certificate' },
   },
 };

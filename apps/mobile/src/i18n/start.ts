@@ -7,10 +7,10 @@ export default {
     },
     injuredYes: { tr: 'Evet, yaralı var', en: 'Yes, someone is injured' },
     injuredNo: { tr: 'Hayır, kimse yaralanmadı', en: 'No, nobody is injured' },
-    police: { tr: 'Bunlardan biri geçerli mi?', en: 'Do any of these apply?' },
+    police: { tr: 'Bu durumlardan biri var mı?', en: 'Do any of these apply?' },
     policeHint: {
-      tr: 'Geçerliyse tutanağı polis veya jandarma tutar.',
-      en: 'If so, the police must write the report.',
+      tr: 'Varsa dokunun; ne yapmanız gerektiğini gösterelim.',
+      en: 'If one does, tap it to see what to do.',
     },
     noLicence: {
       tr: 'Sürücülerden biri ehliyetsiz, belge sınıfı yetersiz veya yaşı küçük',
@@ -32,13 +32,7 @@ export default {
       tr: 'Kamu malı veya üçüncü kişinin malı zarar gördü',
       en: 'Public or third-party property is damaged',
     },
-    oneVehicle: { tr: 'Kazaya tek araç karıştı', en: 'Only one vehicle is involved' },
-    threeVehicles: {
-      tr: 'Üç veya daha fazla araç varsa kâğıt tutanak doldurmanız gerekir.',
-      en: 'Three or more vehicles need the paper form.',
-    },
-    oneApplies: { tr: 'Evet, biri geçerli', en: 'One of these applies' },
-    noneApply: { tr: 'Hiçbiri geçerli değil', en: 'None of these apply' },
+    noneApply: { tr: 'Hayır, hiçbiri yok', en: 'None of these apply' },
   },
   emergency: {
     title: { tr: 'Acil çağrı', en: 'Emergency call' },
@@ -47,13 +41,6 @@ export default {
       text: {
         tr: 'Yaralanmalı kazada tutanağı sürücüler tutamaz. Tehlike yoksa yaralıyı ve araçları yerinden oynatmayın.',
         en: 'Drivers cannot write their own report when someone is injured. Unless there is danger, move neither the injured nor the vehicles.',
-      },
-    },
-    police: {
-      title: { tr: 'Polis için 112’yi arayın', en: 'Call 112 for the police' },
-      text: {
-        tr: 'Bu kazanın tutanağını polis veya jandarma tutmalı. Ekip gelene kadar olay yerinden ayrılmayın.',
-        en: 'The police must write the report for this accident. Stay at the scene until they come.',
       },
     },
     whileWaiting: {
@@ -71,6 +58,10 @@ export default {
     vehicle: { tr: 'Hangi aracı kullanıyordunuz?', en: 'Which vehicle were you driving?' },
     start: { tr: 'Tutanağı başlat', en: 'Start the report' },
     foreign: { tr: 'Yabancı plakayla devam et', en: 'Go on with a foreign plate' },
+    plateHint: {
+      tr: 'Boş bırakıp sonra ruhsatı da okutabilirsiniz.',
+      en: 'Or leave it, and scan the registration certificate later.',
+    },
   },
   scene: {
     district: { tr: 'İlçe', en: 'District' },
@@ -80,11 +71,11 @@ export default {
     changeTime: { tr: 'Tarih ve saati değiştir', en: 'Change the date and time' },
     address: { tr: 'Kaza yeri', en: 'Place of the accident' },
     addressHint: {
-      tr: 'Cadde veya sokak, mahalle, ilçe, il',
-      en: 'Street, neighbourhood, district, province',
+      tr: 'Önce cadde veya sokak, sonra mahalle',
+      en: 'The street first, then the neighbourhood',
     },
     coordinates: { tr: 'Koordinatlar', en: 'Coordinates' },
-    removeCoordinates: { tr: 'Koordinatları kaldır', en: 'Remove the coordinates' },
+    removeCoordinates: { tr: 'Konumu kaldır', en: 'Remove the location' },
     locate: { tr: 'Konumumu kullan', en: 'Use my location' },
     locating: { tr: 'Konum aranıyor', en: 'Finding your location' },
     denied: {
@@ -98,6 +89,11 @@ export default {
     placeNeeded: {
       tr: 'Adresi yazın veya konumunuzu kullanın.',
       en: 'Type the address or use your location.',
+    },
+    located: { tr: 'Konumunuz eklendi', en: 'Your location is attached' },
+    approximate: {
+      tr: 'Telefon yalnızca yaklaşık konum veriyor; sokak yanlış çıkabilir. Adresi yazın.',
+      en: 'The phone gives only a rough position, which may be the wrong street. Type the address.',
     },
   },
 };

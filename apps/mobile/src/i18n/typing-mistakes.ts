@@ -82,5 +82,15 @@ export default {
       tr: 'Kodda U, Türkçe harf veya işaret bulunmaz. Tekrar bakın.',
       en: 'The code has no U, Turkish letters or signs. Look again.',
     },
+    too_short: { tr: 'Numaranın tamamını yazın.', en: 'Enter the whole number.' },
+    latin: { tr: 'Latin harfleriyle yazın.', en: 'Use Latin letters.' },
+    future: {
+      tr: 'Bu tarih henüz gelmedi. Belgenin verildiği tarihi (4a) yazın.',
+      en: 'That day is still to come. Enter the date of issue (4a).',
+    },
+    owner_number: {
+      tr: '11 haneli kimlik ya da 10 haneli vergi numarasını yazın.',
+      en: 'Enter an 11-digit identity number or a 10-digit tax number.',
+    },
   },
 };

@@ -5,20 +5,8 @@ export default {
       en: 'Agree the accident report together, at the roadside',
     },
     explanation: {
-      tr: 'Yalnızca maddi hasarlı kazalar için. İki sürücü de onaylar, tutanak sigorta şirketlerine gider.',
-      en: 'For accidents with damage only. Both drivers confirm, and the report goes to your insurers.',
-    },
-    prefilled: {
-      tr: 'Bilgileriniz poliçenizden hazır gelir',
-      en: 'Your details are filled in from your policy',
-    },
-    offline: {
-      tr: 'İnternet ya da şarj bitse de hiçbir şey kaybolmaz',
-      en: 'Nothing is lost if the signal or the battery fails',
-    },
-    more: {
-      tr: 'Poliçeleriniz ve araç hasar sorgusu da burada',
-      en: 'Your policies and a used car’s damage history, too',
+      tr: 'Maddi hasarlı kazalar için. Tek telefon yeter; giriş yapmadan, internetsiz başlayabilirsiniz.',
+      en: 'For accidents with damage only. One phone is enough, and you can start with no sign-in and no signal.',
     },
     notGovernment: {
       tr: 'Bu bir kamu uygulaması değildir. e-Devlet yalnızca kimliğinizi doğrular.',
@@ -41,6 +29,24 @@ export default {
     },
     signInAgain: { tr: 'Yeniden giriş yap', en: 'Sign in again' },
     privacy: { tr: 'Aydınlatma metni', en: 'Privacy notice' },
+    justCrashed: { tr: 'Az önce kaza yaptım', en: 'I have just had an accident' },
+    emergency: { tr: 'Yaralı varsa 112’yi arayın', en: 'Anyone injured? Call 112' },
+    noPassword: {
+      tr: 'e-Devlet şifrenizi mi unuttunuz?',
+      en: 'Forgotten your e-Government password?',
+    },
+    internetBanking: {
+      tr: 'e-Devlet’e internet bankacılığınızla da girebilirsiniz.',
+      en: 'e-Government also lets you in with your internet banking.',
+    },
+    invited: {
+      tr: 'Bir kaza tutanağına davet edildiniz',
+      en: 'You have been invited to an accident report',
+    },
+    invitedHint: {
+      tr: 'Katılmak için giriş yapın. Giriş yapamıyorsanız bölümünüzü diğer sürücünün telefonunda doldurabilirsiniz.',
+      en: 'Sign in to join it. If you cannot, you can fill in your part on the other driver’s phone.',
+    },
   },
   keepAccount: {
     title: { tr: 'Hesabınız kalsın mı?', en: 'Keep your account?' },
@@ -51,5 +57,44 @@ export default {
     keep: { tr: 'Hesabım kalsın', en: 'Keep my account' },
     kept: { tr: 'Silme talebi iptal edildi', en: 'The deletion request is cancelled' },
     goOn: { tr: 'Silinsin, çıkış yap', en: 'Delete it, and sign out' },
+  },
+  signedOut: {
+    atStart: {
+      tr: 'Tutanağı göndermek için sonradan e-Devlet ile giriş yapmanız gerekir. e-Devlet hesabınız yoksa gönderemezsiniz; tutanağı diğer sürücü başlatsın.',
+      en: 'To send the report you will need to sign in with e-Government later. Without e-Government you cannot send it, so let the other driver start it.',
+    },
+    unsent: { tr: 'Gönderilmemiş tutanak: {{time}}', en: 'Unsent report of {{time}}' },
+    open: { tr: 'Tutanağı aç', en: 'Open the report' },
+    locked: { tr: 'Bu tutanak sizin mi?', en: 'Is this your report?' },
+    lockedHint: {
+      tr: 'Açmak için tutanağa yazdığınız kimlik numarasını girin.',
+      en: 'To open it, enter the identity number that you typed in it.',
+    },
+    wrongNumber: {
+      tr: 'Tutanaktaki numara bu değil.',
+      en: 'That is not the number in this report.',
+    },
+    toInvite: { tr: 'Davet etmek için giriş yapın', en: 'Sign in to invite them' },
+    toInviteHint: {
+      tr: 'Yazdıklarınız ve fotoğraflarınız hesabınıza taşınır. Şimdi giriş yapamıyorsanız geri dönüp “Bu telefonda”yı seçin.',
+      en: 'Your work moves into your account. If you cannot sign in now, go back and choose “On this phone”.',
+    },
+    toSend: { tr: 'Giriş yap ve gönder', en: 'Sign in and send' },
+    toGetPdf: { tr: 'PDF için giriş yap', en: 'Sign in to get the PDF' },
+    isItYours: { tr: 'Bu tutanak sizin mi?', en: 'Is this your report?' },
+    isItYoursHint: {
+      tr: '{{time}} tarihli kaza için bu telefonda, giriş yapılmadan başlatıldı.',
+      en: 'It was started on this phone with nobody signed in, for an accident on {{time}}.',
+    },
+    mine: { tr: 'Evet, benim', en: 'Yes, it is mine' },
+    notMine: { tr: 'Hayır, benim değil', en: 'No, it is not mine' },
+    movingIn: {
+      tr: '{{time}} tarihli tutanak sizinse, bağlantı kurulunca hesabınıza taşınacak.',
+      en: 'If the report of {{time}} is yours, it moves into your account as soon as there is a connection.',
+    },
+    notYours: {
+      tr: 'Bu telefonda başkasına ait, gönderilmemiş bir tutanak var ({{time}}). Çıkış yaptığınızda sahibi açabilir.',
+      en: 'This phone holds someone else’s unsent report, of {{time}}. They can open it once you sign out.',
+    },
   },
 };

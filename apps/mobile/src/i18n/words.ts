@@ -9,8 +9,10 @@ import home from './home.ts';
 import join from './join.ts';
 import media from './media.ts';
 import myReports from './my-reports.ts';
+import notices from './notices.ts';
 import onePhone from './one-phone.ts';
 import overview from './overview.ts';
+import ownRecord from './own-record.ts';
 import policies from './policies.ts';
 import privacy from './privacy.ts';
 import profile from './profile.ts';
@@ -37,7 +39,9 @@ export const APP_WORDING = {
   ...media,
   ...myReports,
   ...onePhone,
+  ...notices,
   ...overview,
+  ...ownRecord,
   ...policies,
   ...privacy,
   ...profile,

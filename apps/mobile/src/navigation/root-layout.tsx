@@ -8,7 +8,9 @@ import { I18nextProvider } from 'react-i18next';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useUpdatePrompt } from '../features/update/update-screen.tsx';
+import { useLandingAfterSignIn } from '../features/welcome/use-landing-after-sign-in.ts';
 import { useRuntime } from '../session/runtime.ts';
 import { FONT_FILES, GoodNewsToast } from '../ui/index.ts';
 import { useStackOptions } from './use-stack-options.ts';
@@ -25,26 +27,29 @@ export function RootLayout(): ReactNode {
 
   return (
     <GestureHandlerRootView>
-      <KeyboardProvider>
-        <I18nextProvider i18n={i18n}>
-          <ThemeProvider value={scheme === 'dark' ? DarkTheme : DefaultTheme}>
-            <StatusBar style="light" />
-            <QueryClientProvider client={queryClient}>
-              <RootStack />
-            </QueryClientProvider>
-            <GoodNewsToast />
-          </ThemeProvider>
-        </I18nextProvider>
-      </KeyboardProvider>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <ThemeProvider value={scheme === 'dark' ? DarkTheme : DefaultTheme}>
+              <StatusBar style="light" />
+              <QueryClientProvider client={queryClient}>
+                <RootStack />
+              </QueryClientProvider>
+              <GoodNewsToast />
+            </ThemeProvider>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
     </GestureHandlerRootView>
   );
 }
 
 function RootStack(): ReactNode {
   useUpdatePrompt();
+  useLandingAfterSignIn();
   return (
     <Stack screenOptions={useStackOptions()}>
-      <Stack.Screen name="(signed-in)" options={{ headerShown: false }} />
+      <Stack.Screen name="(main)" options={{ headerShown: false }} />
     </Stack>
   );
 }

@@ -14,7 +14,9 @@ export async function copyOwnMedia(
   toReportId: string,
 ): Promise<void> {
   const originals = reports.get(fromReportId)?.media;
-  for (const { declaration, path: fromPath } of originals ?? []) {
+  for (const { declaration, path: fromPath, transfer: before } of originals?.filter(
+    ({ ofGuest }) => !ofGuest,
+  ) ?? []) {
     const { sha256, kind } = declaration;
     const target = reports.get(toReportId);
     if (!target || target.media.some((own) => own.declaration.sha256 === sha256)) continue;
@@ -24,7 +26,10 @@ export async function copyOwnMedia(
     );
     const id = listed?.id ?? newId(device);
     const path = filePath(reports.folderOf(toReportId), id, kind);
-    const transfer: Transfer = { kind: listed?.status === 'uploaded' ? 'ended' : 'undeclared' };
+    const isLeftOut = !listed && before.kind === 'left_out';
+    const transfer: Transfer = isLeftOut
+      ? before
+      : { kind: listed?.status === 'uploaded' ? 'ended' : 'undeclared' };
     await device.files.copy(fromPath, path);
     reports.edit(toReportId, (document) =>
       withOwnMedia(document, { id, path, declaration, transfer }),

@@ -1,8 +1,9 @@
-import type { MediaItem, MediaStatus } from '@tutanak/domain';
+import { isDocument, removalRefusal, type MediaItem, type MediaStatus } from '@tutanak/domain';
 import type { FailureCode } from '../api/failure.ts';
 import { isLent, type ReportDocument } from './document.ts';
+import { guestProgress } from './one-phone.ts';
 import { asPendingItem, type OwnMedia } from './own-media.ts';
-import { shownReport } from './shown-report.ts';
+import { isClosed, shownReport } from './shown-report.ts';
 
 /** An item as the screens show it: what the server says of it, and what this phone knows better. */
 export interface Entry {
@@ -14,6 +15,8 @@ export interface Entry {
   status: MediaStatus | 'left_out';
   percentSent: number | null;
   failure: FailureCode | null;
+  /** It is out of the report, and not by its owner's choice. */
+  needsChoice: boolean;
 }
 
 type Progress = Pick<Entry, 'status' | 'percentSent' | 'failure'>;
@@ -22,18 +25,42 @@ export function isInReport({ status }: Entry): boolean {
   return status !== 'left_out';
 }
 
-/** The report's items, and after them the owner's files that are not in it, which no guest sees. */
+export function filesNeedingChoice(document: ReportDocument): Entry[] {
+  return isClosed(document) ? [] : entriesOf(document).filter(({ needsChoice }) => needsChoice);
+}
+
+/** Whether the phone's owner may take it out of the report, or off the phone. */
+export function mayRemove(document: ReportDocument, entry: Entry): boolean {
+  if (isLent(document)) return false;
+  if (!isInReport(entry)) return true;
+  return (
+    guestProgress(document) !== 'signed' &&
+    removalRefusal(shownReport(document), entry.item) === null
+  );
+}
+
+/**
+ * The report's items, and after them the owner's files that are not in it, which no guest sees.
+ * Nobody sees the other driver's papers.
+ */
 export function entriesOf(document: ReportDocument): Entry[] {
-  const listed = shownReport(document).media;
+  const { media, holderRole } = shownReport(document);
+  const listed = media.filter(({ kind, role }) => !isDocument(kind) || role === holderRole);
   const leftOut = (isLent(document) ? [] : document.media)
-    .filter((own) => !listed.some(({ id }) => id === own.id))
+    .filter((own) => !own.ofGuest && !listed.some(({ id }) => id === own.id))
     .map((own) => asPendingItem(document, own));
   const items = [...listed, ...leftOut];
   return items.map((item) => {
     const own = document.media.find(({ id }) => id === item.id);
     const number = items.filter(({ kind }) => kind === item.kind).indexOf(item) + 1;
     const entry = { item, number, path: own?.path ?? null, ...progressOf(item, own) };
-    return leftOut.includes(item) ? { ...entry, status: 'left_out', percentSent: null } : entry;
+    if (!leftOut.includes(item)) return { ...entry, needsChoice: false };
+    return {
+      ...entry,
+      status: 'left_out',
+      percentSent: null,
+      needsChoice: own?.transfer.kind !== 'left_out',
+    };
   });
 }
 

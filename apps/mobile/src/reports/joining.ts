@@ -4,91 +4,82 @@ import {
   instantAfter,
   isSame,
   JOIN_CODE_LIFETIME,
-  parseClaimLink,
-  parseJoinLink,
-  type Day,
   type Instant,
   type JoinRequest,
   type PartySection,
   type ReportView,
+  type Scene,
 } from '@tutanak/domain';
-import type { Api } from '../api/api.ts';
 import { failureCodeOf, isTemporary, type FailureCode } from '../api/failure.ts';
-import type { SyncLoop } from '../api/sync-loop.ts';
+import { SyncLoop } from '../api/sync-loop.ts';
 import type { Storage } from '../device/storage.ts';
 import { stored, type Stored } from '../storage/stored.ts';
-import type { SyncContext } from './context.ts';
+import type { KnownDetails, SyncContext } from './context.ts';
 import { withPartyEdit } from './edits.ts';
-import type { ReportStore } from './report-store.ts';
 import { ownSection } from './shown-report.ts';
 
-/** A way into a report: its code, or else the claim of the driver who signed it on another phone. */
-export type Admission = JoinRequest | { code: null; reportId: string };
-
-export function admissionIn(link: string): Admission | null {
-  const join = parseJoinLink(link);
-  if (join.ok) return join.value;
-  const claim = parseClaimLink(link);
-  return claim.ok ? { code: null, reportId: claim.value } : null;
-}
-
 export type JoinAttempt =
-  | { status: 'trying'; request: Admission; until: Instant; obstacle: FailureCode | null }
-  | { status: 'refused'; request: Admission; reason: FailureCode }
+  | { status: 'trying'; request: JoinRequest; until: Instant; obstacle: FailureCode | null }
+  | { status: 'refused'; request: JoinRequest; reason: FailureCode }
   | { status: 'joined'; reportId: string };
-
-type KnownDetails = (day: Day) => Promise<Partial<PartySection>>;
 
 /** The driver's attempt to join a report, which carries on through lost signal and restarts. */
 export class Joining {
   readonly attempt: Stored<JoinAttempt | null>;
-  readonly #api: Api;
-  readonly #reports: ReportStore;
+  /** Joins that were called off, and may have reached the server all the same. */
+  readonly #calledOff: Stored<JoinRequest[]>;
+  readonly #context: SyncContext;
   readonly #loop: SyncLoop;
 
-  readonly #knownDetails: KnownDetails;
-
-  constructor(
-    storage: Storage,
-    { api, reports }: SyncContext,
-    loop: SyncLoop,
-    knownDetails: KnownDetails,
-  ) {
-    this.#knownDetails = knownDetails;
+  constructor(storage: Storage, context: SyncContext, loop: SyncLoop) {
     this.attempt = stored<JoinAttempt | null>(storage, 'join-attempt', null);
-    this.#api = api;
-    this.#reports = reports;
+    this.#calledOff = stored<JoinRequest[]>(storage, 'joins-called-off', []);
+    this.#context = context;
     this.#loop = loop;
   }
 
-  begin(request: Admission): void {
-    const until = instantAfter(new Date(), JOIN_CODE_LIFETIME);
+  /** It takes the place of any earlier attempt. */
+  begin(request: JoinRequest): void {
+    this.end();
+    this.#calledOff.save(this.#calledOff.getState().filter(({ code }) => code !== request.code));
+    const until = instantAfter(this.#context.clock.now(), JOIN_CODE_LIFETIME);
     this.attempt.save({ status: 'trying', request, until, obstacle: null });
     this.#loop.runSoon();
   }
 
-  isUnderWay(): boolean {
-    const status = this.attempt.getState()?.status;
-    return status === 'trying' || status === 'joined';
-  }
-
-  forget(): void {
+  /** Calls off an attempt that is waiting, or forgets how the last one ended. */
+  end(): void {
+    const attempt = this.attempt.getState();
+    if (attempt?.status === 'trying')
+      this.#calledOff.save([...this.#calledOff.getState(), attempt.request]);
     this.attempt.save(null);
   }
 
-  async sync(): Promise<void> {
+  /** A driver who has opened the report needs no more telling that they joined it. */
+  endIfJoined(reportId: string): void {
     const attempt = this.attempt.getState();
-    if (attempt?.status !== 'trying') return;
-    const { request, until } = attempt;
-    if (until < new Date().toISOString()) {
-      const reason = request.code === null ? 'report_not_arrived' : 'join_code_invalid';
-      return this.attempt.save({ status: 'refused', request, reason });
+    if (attempt?.status === 'joined' && attempt.reportId === reportId) this.end();
+  }
+
+  async sync(): Promise<void> {
+    for (const request of this.#calledOff.getState()) {
+      await this.#context.api.cancelJoin(request);
+      this.#calledOff.save(this.#calledOff.getState().filter((other) => other !== request));
     }
+    const attempt = this.attempt.getState();
+    if (attempt?.status === 'trying') await this.#try(attempt);
+  }
+
+  async #try(attempt: Extract<JoinAttempt, { status: 'trying' }>): Promise<void> {
+    const { api, clock, known } = this.#context;
+    const { request, until } = attempt;
+    if (until < clock.now().toISOString())
+      return this.attempt.save({ status: 'refused', request, reason: 'join_code_invalid' });
 
     try {
-      const report = await this.#send(request);
-      await this.#enter(report);
-      this.attempt.save({ status: 'joined', reportId: report.id });
+      const report = await api.join(request);
+      await known.load();
+      if (this.attempt.getState() === attempt) this.#enter(report);
     } catch (error) {
       if (this.attempt.getState() !== attempt) return;
       const reason = failureCodeOf(error);
@@ -100,16 +91,20 @@ export class Joining {
     }
   }
 
-  async #enter(report: ReportView): Promise<void> {
-    const known = await this.#knownDetails(dayInIstanbul(report.scene.occurredAt));
-    this.#reports.adopt(report);
+  #enter(report: ReportView): void {
+    const { reports, known } = this.#context;
+    reports.adopt(report);
     // Scanning the code a second time must not replace what the driver has written since.
-    this.#reports.edit(report.id, (document) =>
-      isSame(ownSection(document), BLANK_SECTION) ? withPartyEdit(document, known) : document,
+    reports.edit(report.id, (document) =>
+      isSame(ownSection(document), BLANK_SECTION)
+        ? withPartyEdit(document, prefilledSection(known, report.scene))
+        : document,
     );
+    this.attempt.save({ status: 'joined', reportId: report.id });
   }
+}
 
-  #send({ code, reportId }: Admission): Promise<ReportView> {
-    return code === null ? this.#api.claim(reportId) : this.#api.join({ code, reportId });
-  }
+/** The driver's licence and likeliest vehicle. */
+export function prefilledSection(known: KnownDetails, { occurredAt }: Scene): PartySection {
+  return { ...BLANK_SECTION, ...known.driver(), ...known.vehicles(dayInIstanbul(occurredAt))[0] };
 }

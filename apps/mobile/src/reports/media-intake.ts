@@ -1,8 +1,9 @@
 import {
   brokenLimit,
   freeSlots,
-  MEDIA_KINDS,
+  isDocument,
   MEDIA_LIMITS,
+  noSlotRefusal,
   type MediaDeclaration,
   type MediaKind,
 } from '@tutanak/domain';
@@ -12,7 +13,9 @@ import type { Capture } from '../device/gallery.ts';
 import { newId } from '../device/new-id.ts';
 import type { Storage } from '../device/storage.ts';
 import { stored, type Stored } from '../storage/stored.ts';
-import { withOwnMedia } from './own-media.ts';
+import { isLent, ownerRole } from './document.ts';
+import { entriesOf } from './entries.ts';
+import { withMediaDeleted, withOwnMedia, type OwnMedia } from './own-media.ts';
 import { successorOf } from './report-list.ts';
 import type { ReportStore } from './report-store.ts';
 import { shownReport } from './shown-report.ts';
@@ -38,7 +41,9 @@ export class MediaIntake {
 
   /** Ask before the camera runs, so that nobody films for a minute in vain. */
   requireRoom(reportId: string, kind: MediaKind): void {
-    if (this.#freeSlots(reportId, kind) === 0) throw new Failure(`${kind}_limit`);
+    // A new photo of a document takes the place of the last.
+    if (!isDocument(kind) && this.#freeSlots(reportId, kind) === 0)
+      throw new Failure(noSlotRefusal(kind));
     if (this.#device.files.freeBytes() < MEDIA_LIMITS[kind].sizeBytes)
       throw new Failure('phone_full');
   }
@@ -47,7 +52,7 @@ export class MediaIntake {
     const { files, reencodePhoto } = this.#device;
     const id = newId(this.#device);
     const encoded =
-      kind === 'photo' ? await reencodePhoto(uri).catch(failWith('media_wrong_type')) : uri;
+      kind !== 'video' ? await reencodePhoto(uri).catch(failWith('media_wrong_type')) : uri;
     const homeId = this.#homeFor(reportId);
     const path = filePath(this.#reports.folderOf(homeId), id, kind);
     const declaration = { kind, durationSec, ...stamp, ...(await files.keep(encoded, path)) };
@@ -57,17 +62,26 @@ export class MediaIntake {
       files.erase(path);
       throw new Failure(refusal);
     }
-    this.#reports.edit(homeId, (document) =>
-      withOwnMedia(document, { id, path, declaration, transfer: { kind: 'undeclared' } }),
-    );
+    const own: OwnMedia = { id, path, declaration, transfer: { kind: 'undeclared' } };
+    if (isDocument(kind)) this.#replaceDocument(homeId, own);
+    else this.#reports.edit(homeId, (document) => withOwnMedia(document, own));
   }
 
-  async pickFromGallery(reportId: string): Promise<void> {
-    const kinds = MEDIA_KINDS.filter((kind) => this.#freeSlots(reportId, kind) > 0);
-    if (kinds.length === 0) throw new Failure('photo_limit');
-    const limit = this.#freeSlots(reportId, 'photo') + this.#freeSlots(reportId, 'video');
+  /** While photos are picked, a video may be picked with them. */
+  async pickFromGallery(reportId: string, kind: MediaKind): Promise<void> {
+    this.requireRoom(reportId, kind);
+    const { gallery } = this.#device;
+    if (isDocument(kind)) {
+      const [picked] = await gallery.pick([kind], 1);
+      return picked && this.add(reportId, { ...picked, kind }, NO_STAMP);
+    }
+
+    const kinds = Array.from(new Set([kind, 'video'] as const)).filter(
+      (each) => this.#freeSlots(reportId, each) > 0,
+    );
+    const limit = kinds.reduce((sum, each) => sum + this.#freeSlots(reportId, each), 0);
     this.#pickingFor.save(reportId);
-    await this.#addPicks(reportId, await this.#device.gallery.pick(kinds, limit));
+    await this.#addPicks(reportId, await gallery.pick(kinds, limit));
   }
 
   /** Call it at launch. No screen is there to hear of a refusal, and the pick is still in the gallery. */
@@ -75,6 +89,20 @@ export class MediaIntake {
     const reportId = this.#pickingFor.getState();
     if (reportId === null) return;
     await Promise.allSettled([this.#addPicks(reportId, await this.#device.gallery.recover())]);
+  }
+
+  #replaceDocument(reportId: string, own: OwnMedia): void {
+    const before = this.#reports.get(reportId);
+    const earlier =
+      before && entriesOf(before).find(({ item }) => item.kind === own.declaration.kind);
+    this.#reports.edit(reportId, (document) => {
+      if (!isLent(document))
+        return withOwnMedia(earlier ? withMediaDeleted(document, earlier.item.id) : document, own);
+      // The server has not heard of a guest's, so there is nothing to remove there.
+      const others = document.media.filter(({ id }) => id !== earlier?.item.id);
+      return { ...document, media: [...others, { ...own, ofGuest: true }] };
+    });
+    if (earlier?.path) this.#device.files.erase(earlier.path);
   }
 
   /** One refused pick does not cost the others. */
@@ -100,6 +128,6 @@ export class MediaIntake {
 
   #freeSlots(reportId: string, kind: MediaKind): number {
     const document = this.#reports.get(reportId);
-    return document ? freeSlots(shownReport(document).media, kind) : 0;
+    return document ? freeSlots(shownReport(document).media, kind, ownerRole(document)) : 0;
   }
 }

@@ -1,20 +1,21 @@
-import { inviteFrom, makeJoinCode, type Invite, type Scene } from '@tutanak/domain';
-import type { Device } from '../device/device.ts';
+import { inviteFrom, makeJoinCode, pick, type Invite, type Scene } from '@tutanak/domain';
+import type { SyncContext } from './context.ts';
 import type { Draft } from './document.ts';
 
-export function newInvite(device: Device): Invite {
-  return inviteFrom(makeJoinCode(device.randomBytes), new Date());
+type Maker = Pick<SyncContext, 'device' | 'clock'>;
+
+export function newInvite({ device, clock }: Maker, code: string | null = null): Invite {
+  return inviteFrom(code ?? makeJoinCode(device.randomBytes), clock.now());
 }
 
-export function newDraft(
-  device: Device,
-  { fullName, maskedId }: Draft['driver'],
-  scene: Scene,
-): Draft {
+/** With no `driver`, nobody is signed in, and the driver will type who they are. */
+export function newDraft(maker: Maker, driver: Draft['driver'] | null, scene: Scene): Draft {
   return {
-    driver: { fullName, maskedId },
+    driver: driver ? pick(driver, ['fullName', 'maskedId']) : { fullName: '', maskedId: '' },
+    isSignedOut: driver === null,
     scene,
-    invite: newInvite(device),
-    createdAt: new Date().toISOString(),
+    invite: newInvite(maker),
+    createdAt: maker.clock.now().toISOString(),
+    clockOffset: maker.clock.offset,
   };
 }

@@ -1,7 +1,7 @@
 import { summarise, type ReportSummary } from '@tutanak/domain';
 import type { Storage } from '../device/storage.ts';
 import { stored, type Stored } from '../storage/stored.ts';
-import { heldReport, isLent, type ReportDocument } from './document.ts';
+import { heldReport, isLent, type News, type ReportDocument } from './document.ts';
 import { shownReport } from './shown-report.ts';
 import { isAnythingWaiting } from './waiting.ts';
 
@@ -13,6 +13,7 @@ export interface ListedReport extends Omit<ReportSummary, 'version'> {
   deleted: boolean;
   /** The other driver is holding the phone, to fill in this report. */
   lent: boolean;
+  news: News[];
 }
 
 export function storedIndex(storage: Storage): Stored<ListedReport[]> {
@@ -26,13 +27,41 @@ export function entryFor(document: ReportDocument): ListedReport {
     waiting: isAnythingWaiting(document),
     deleted: document.ending?.kind === 'delete',
     lent: isLent(document),
+    news: document.news,
   };
 }
 
 /** Newest first. Each new entry takes the place of the one with its id. */
 export function withEntries(list: ListedReport[], entries: ListedReport[]): ListedReport[] {
   const byId = new Map([...list, ...entries].map((entry) => [entry.id, entry]));
-  return Array.from(byId.values()).sort((one, other) => (one.createdAt < other.createdAt ? 1 : -1));
+  return Array.from(byId.values()).sort((one, other) => (sortKey(one) < sortKey(other) ? 1 : -1));
+}
+
+/** The accident's time is the one that a list shows. A correction shares it with what it corrects. */
+function sortKey({ occurredAt, createdAt }: ListedReport): string {
+  return occurredAt + createdAt;
+}
+
+/** A joint report that its drivers have yet to send, or that has yet to leave the phone. */
+export function isUnfinished({
+  state,
+  waiting,
+  isOwnRecord,
+  deleted,
+  origin,
+}: ListedReport): boolean {
+  const isKeepsake = origin?.kind === 'departure' && origin.because === 'signed';
+  if (isOwnRecord || isKeepsake || deleted) return false;
+  return state === 'submitting'
+    ? waiting
+    : ['draft', 'awaiting_party_b', 'awaiting_confirm'].includes(state);
+}
+
+export function correctionOf(reportId: string, list: ListedReport[]): string | undefined {
+  return list.find(
+    ({ origin, state }) =>
+      origin?.kind === 'correction' && origin.reportId === reportId && state !== 'withdrawn',
+  )?.id;
 }
 
 /** Those of the server's summaries that say more than the phone knows. */
@@ -43,7 +72,7 @@ export function newerEntries(list: ListedReport[], summaries: ReportSummary[]): 
       const entry = known.get(id);
       return !entry || (!entry.waiting && version > (entry.version ?? 0));
     })
-    .map((summary) => ({ ...summary, waiting: false, deleted: false, lent: false }));
+    .map((summary) => ({ ...summary, waiting: false, deleted: false, lent: false, news: [] }));
 }
 
 /** The report that a driver's work was moved to when they left, or were removed from, this one. */

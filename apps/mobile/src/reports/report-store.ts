@@ -20,7 +20,7 @@ export class ReportStore {
   /** Newest first. Screens and the sync loop read this, never every document. */
   readonly list: StoreApi<ListedReport[]>;
   /** Reports that were removed while the app ran, for any screen that still shows one. */
-  readonly gone = createStore<Record<string, true>>(() => ({}));
+  readonly gone = createStore<Record<string, boolean>>(() => ({}));
   /** The list as it is stored. An entry that says `waiting` may be behind its document. */
   readonly #index: Stored<ListedReport[]>;
   readonly #documents = new Map<string, Stored<ReportDocument | null>>();
@@ -36,12 +36,9 @@ export class ReportStore {
     this.#device = device;
     this.#loop = loop;
     this.#index = storedIndex(storage);
-    this.list = createStore(() =>
-      this.#index.getState().map((entry) => {
-        const document = entry.waiting ? this.get(entry.id) : null;
-        return document ? entryFor(document) : entry;
-      }),
-    );
+    const entries = this.#index.getState();
+    const waiting = entries.flatMap((entry) => (entry.waiting && this.get(entry.id)) || []);
+    this.list = createStore(() => withEntries(entries, waiting.map(entryFor)));
   }
 
   get isClosed(): boolean {
@@ -67,7 +64,12 @@ export class ReportStore {
   }
 
   create(id: string, server: ServerCopy): void {
-    this.#save(newDocument(id, server, newId(this.#device)));
+    this.add(newDocument(id, server, newId(this.#device)));
+  }
+
+  add(document: ReportDocument): void {
+    this.#save(document);
+    this.gone.setState({ [document.id]: false });
   }
 
   /** A change by the driver: stored at once, and sent when they pause. */
@@ -88,10 +90,16 @@ export class ReportStore {
     else this.create(report.id, { kind: 'held', report });
   }
 
-  adoptList(summaries: ReportSummary[]): void {
+  /** Gives the ids of the documents that are behind the server's list. Their entries follow them. */
+  adoptList(summaries: ReportSummary[]): string[] {
     const list = this.list.getState();
-    const newer = newerEntries(list, summaries);
-    if (newer.length > 0) this.#storeList(withEntries(list, newer));
+    // The server may have written its list before it heard of a deletion.
+    const newer = newerEntries(list, summaries).filter(({ id }) => !this.gone.getState()[id]);
+    const listedIds = new Set(list.map(({ id }) => id));
+    const behind = newer.filter(({ id }) => listedIds.has(id) && this.get(id));
+    const others = newer.filter((entry) => !behind.includes(entry));
+    if (others.length > 0) this.#storeList(withEntries(list, others));
+    return behind.map(({ id }) => id);
   }
 
   /** Replies may still come in. By then the user's next sign-in may have a store of its own. */

@@ -3,15 +3,19 @@ import {
   deriveState,
   isOpen,
   isSame,
+  isSentBySigning,
   NEWEST_FORMAT,
   partyOf,
   signingOf,
   type DriversReport,
+  type MediaItem,
+  type Party,
   type PartySection,
   type Role,
+  type SignedVersion,
 } from '@tutanak/domain';
-import { isLent, ownerRole, type Draft, type ReportDocument } from './document.ts';
-import { overlayMedia } from './own-media.ts';
+import { isLent, ownerRole, type Draft, type Guest, type ReportDocument } from './document.ts';
+import { asPendingItem, overlayMedia } from './own-media.ts';
 
 /** What the screens show: the server's copy, with the unsent work laid over it. */
 export interface ShownReport extends DriversReport {
@@ -24,7 +28,7 @@ const shownReports = new WeakMap<ReportDocument, ShownReport>();
 /** One document always gives one object, so a screen can tell that nothing has changed. */
 export function shownReport(document: ReportDocument): ShownReport {
   const report = shownReports.get(document) ?? {
-    ...overlayGuest(ownersReport(document), document),
+    ...overlayOnePhone(ownersReport(document), document),
     holderRole: isLent(document) ? 'B' : ownerRole(document),
   };
   shownReports.set(document, report);
@@ -35,6 +39,18 @@ export function shownReport(document: ReportDocument): ShownReport {
 export function ownSection(document: ReportDocument): PartySection {
   const report = shownReport(document);
   return partyOf(report, report.holderRole)?.section ?? BLANK_SECTION;
+}
+
+/** The phone's owner, whoever is holding it. */
+export function ownerOf(document: ReportDocument): Party {
+  const report = shownReport(document);
+  const owner = partyOf(report, report.myRole);
+  if (!owner) throw new Error('A report lacks its own driver.');
+  return owner;
+}
+
+export function isClosed(document: ReportDocument): boolean {
+  return !isOpen(shownReport(document));
 }
 
 function ownersReport(document: ReportDocument): DriversReport {
@@ -73,6 +89,7 @@ function reportFromDraft(id: string, { driver, scene, invite, createdAt }: Draft
     invite,
     signing: null,
     origin: null,
+    formerDriver: null,
     outcome: { kind: 'open' },
     timeline: [{ state: 'draft', at: createdAt }],
     createdAt,
@@ -80,24 +97,68 @@ function reportFromDraft(id: string, { driver, scene, invite, createdAt }: Draft
   };
 }
 
-/** The guest takes the place of anyone who joined by code, as they will on the server. */
+function overlayOnePhone(report: DriversReport, document: ReportDocument): DriversReport {
+  const { onePhone } = document;
+  if (onePhone.stage === 'signed')
+    return withState(overlaySigned(report, document, onePhone.version));
+  return 'guest' in onePhone && isOpen(report)
+    ? withState(overlayGuest(report, document, onePhone.guest))
+    : report;
+}
+
+function withState(report: DriversReport): DriversReport {
+  return { ...report, state: deriveState(report) };
+}
+
+/** The guest takes driver B's place, and B's photos if B is who the guest was begun from. */
 function overlayGuest(
   report: DriversReport,
-  { handover, unsentSigning }: ReportDocument,
+  document: ReportDocument,
+  guest: Guest,
 ): DriversReport {
-  const guest = unsentSigning ? partyOf(unsentSigning.version.content, 'B') : handover?.guest;
-  const owner = partyOf(report, 'A');
-  if (!guest || !owner || !isOpen(report)) return report;
-
   const { fullName, maskedId, section } = guest;
-  const shared: DriversReport = {
+  const earlier = partyOf(report, 'B');
+  const isSamePerson =
+    !earlier?.verified || (guest.idKind === 'account' && earlier.maskedId === maskedId);
+  const papers = document.media
+    .filter(({ ofGuest }) => ofGuest)
+    .map((own) => asPendingItem(document, own));
+  const isKept = ({ role, status, kind }: MediaItem): boolean =>
+    role === 'A' ||
+    (isSamePerson && status === 'uploaded' && !papers.some((paper) => paper.kind === kind));
+
+  return {
     ...report,
+    format: NEWEST_FORMAT,
     parties: [
-      { ...owner, confirmedAt: null },
+      ...report.parties
+        .filter(({ role }) => role === 'A')
+        .map((owner) => ({ ...owner, confirmedAt: null })),
       { role: 'B', fullName, maskedId, section, verified: false, confirmedAt: null },
     ],
-    media: report.media.filter(({ role }) => role === 'A'),
-    signing: unsentSigning && signingOf(unsentSigning.version, unsentSigning.claimable),
+    media: [...report.media.filter(isKept), ...papers],
   };
-  return { ...shared, state: deriveState(shared) };
+}
+
+/** As the server will have it. */
+function overlaySigned(
+  report: DriversReport,
+  document: ReportDocument,
+  version: SignedVersion,
+): DriversReport {
+  const { content, signedAt } = version;
+  const sends = isSentBySigning(version);
+  const known = [...report.media, ...document.media.map((own) => asPendingItem(document, own))];
+  return {
+    ...report,
+    ...content,
+    parties: content.parties.map((party) => ({
+      ...party,
+      verified: party.role === 'A',
+      confirmedAt: sends ? signedAt : null,
+    })),
+    media: content.media.flatMap(({ id }) => known.find((item) => item.id === id) ?? []),
+    signing: signingOf(version),
+    outcome: sends ? { kind: 'submitting', submittedAt: signedAt } : report.outcome,
+  };
 }

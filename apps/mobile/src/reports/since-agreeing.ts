@@ -1,5 +1,5 @@
 import { changesBetween, type ContentChange, type ReportContent } from '@tutanak/domain';
-import { isLent, type ReportDocument } from './document.ts';
+import { guestOf, isLent, type ReportDocument } from './document.ts';
 import { shownReport } from './shown-report.ts';
 import { isDone } from './steps.ts';
 
@@ -10,9 +10,9 @@ interface Agreed {
 
 /** What the driver who holds the phone last confirmed or signed. */
 export function lastAgreed(document: ReportDocument): Agreed | null {
-  const { confirmed, handover } = document;
+  const { confirmed } = document;
   if (confirmed && !isLent(document)) return { by: 'confirming', content: confirmed };
-  const signed = isLent(document) ? handover?.guestSigned : shownReport(document).signing;
+  const signed = isLent(document) ? guestOf(document)?.signed : shownReport(document).signing;
   return signed ? { by: 'signing', content: signed.content } : null;
 }
 

@@ -2,6 +2,7 @@ import { CRASH_LIMITS, redact, toError, type Crash } from '@tutanak/domain';
 import type { Api } from '../api/api.ts';
 import { Failure, isTemporary } from '../api/failure.ts';
 import type { Device } from '../device/device.ts';
+import type { Storage } from '../device/storage.ts';
 import { stored, type Stored } from '../storage/stored.ts';
 
 // The first errors of a run say most: the rest tend to follow from them.
@@ -14,9 +15,9 @@ export class CrashReports {
   readonly #seen = new Set<string>();
   readonly #release: string;
 
-  constructor({ storage, appVersion, platform }: Device) {
+  constructor(storage: Storage, { appVersion, buildNumber, platform }: Device) {
     this.#waiting = stored<Crash[]>(storage, 'crashes', []);
-    this.#release = `${appVersion} ${platform}`;
+    this.#release = `${appVersion} (${buildNumber}) ${platform}`;
   }
 
   readonly recordIfBug = (thrown: unknown): void => {

@@ -17,11 +17,16 @@ export interface Runtime extends Connection {
 
 export function createRuntime(device: Device, apiUrl: string): Runtime {
   const connection = createConnection(device, apiUrl);
-  const { crashes } = connection;
+  const { crashes, storage } = connection;
   device.onUncaughtError((error) => crashes.record(error));
-  const queryClient = createQueryClient(device.storage, crashes.recordIfBug);
+  const queryClient = createQueryClient(storage, crashes.recordIfBug);
   keepQueriesCurrent(queryClient, device.network);
-  return { ...connection, auth: new Auth(connection), i18n: startI18n(device), queryClient };
+  return {
+    ...connection,
+    auth: new Auth(connection),
+    i18n: startI18n(storage, device.languageCode),
+    queryClient,
+  };
 }
 
 export const RuntimeContext = createContext<Runtime | null>(null);

@@ -1,5 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
-import type { Account } from '@tutanak/domain';
+import type { Account, Day } from '@tutanak/domain';
+import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApi } from '../api/api.ts';
 import { createQueryClient, keepQueriesCurrent } from '../api/queries.ts';
 import { SignedInClient } from '../api/signed-in-client.ts';
@@ -13,16 +14,20 @@ import { ReportStore } from '../reports/report-store.ts';
 import { ReportSync } from '../reports/sync/report-sync.ts';
 import { Uploader } from '../reports/sync/uploader.ts';
 import { userFolder } from '../reports/user-files.ts';
+import { stored, type Stored } from '../storage/stored.ts';
 import { userStorage } from '../storage/user-storage.ts';
 import type { Connection } from './connection.ts';
 import { DamageHistory } from './damage-history.ts';
-import { knownDetails } from './known-details.ts';
+import { DeletionRequest } from './deletion-request.ts';
+import { knownDetailsOf, NOTHING_KNOWN } from './known-details.ts';
 import { NoticeSettings } from './notice-settings.ts';
 import { SavedDetailsStore } from './saved-details-store.ts';
+import { SIGNED_OUT, SignedOutWork } from './signed-out-work.ts';
 
-/** All that belongs to the signed-in user. It is built anew for each, so nothing carries over. */
+/** All that belongs to whoever is using the phone. It is built anew for each, so nothing carries over. */
 export interface Session extends CommandContext {
-  account: Account;
+  /** Null while nobody is signed in. Reports can then be made, and nothing is sent. */
+  account: Account | null;
   tokens: TokenKeeper;
   storage: Storage;
   queryClient: QueryClient;
@@ -32,23 +37,34 @@ export interface Session extends CommandContext {
   savedDetails: SavedDetailsStore;
   damageHistory: DamageHistory;
   noticeSettings: NoticeSettings;
+  deletion: DeletionRequest;
+  signedOutWork: SignedOutWork | null;
+  /** While signed out: the report whose driver has just typed their identity number. */
+  unlockedReportId: StoreApi<string | null>;
+  /** The last day to object, for each report whose driver wants to be reminded of it. */
+  objectionReminders: Stored<Record<string, Day>>;
   start(): void;
   stop(): void;
 }
 
-export function createSession(connection: Connection, account: Account): Session {
-  const { device, http, publicApi, crashes } = connection;
-  const tokens = new TokenKeeper(publicApi, device.keychain, account.id);
+export function createSession(
+  connection: Connection,
+  account: Account | null,
+  onDeleted: () => Promise<void>,
+): Session {
+  const { device, http, publicApi, clock, crashes } = connection;
+  const userId = account?.id ?? SIGNED_OUT;
+  const tokens = new TokenKeeper(publicApi, device.keychain, userId);
   const api = createApi(new SignedInClient(http, tokens));
-  const storage = userStorage(device.storage, account.id);
+  const storage = userStorage(connection.storage, userId);
   const queryClient = createQueryClient(storage, crashes.recordIfBug);
 
   const loopOf = (startJobs: () => Promise<void>[]): SyncLoop =>
     new SyncLoop(device.network, startJobs, crashes.recordIfBug);
   const syncLoop = loopOf(() => [
-    joining.sync(),
-    savedDetails.sync(),
-    damageHistory.sync(),
+    ...[deletion, signedOutWork, joining, savedDetails, damageHistory].flatMap(
+      (part) => part?.sync() ?? [],
+    ),
     ...reportSync.sync(),
   ]);
   // Apart, so that neither a video nor what nobody waits for holds up an edit.
@@ -56,22 +72,33 @@ export function createSession(connection: Connection, account: Account): Session
   const backgroundLoop = loopOf(() => [noticeSettings.sync(), crashes.sync(api)]);
   const loops = [syncLoop, uploadLoop, backgroundLoop];
 
-  const reports = new ReportStore(storage, userFolder(account.id), device, syncLoop);
-  const context = { api, device, reports };
-  const reportSync: ReportSync = new ReportSync(context, syncLoop);
+  const reportsOf = (id: string): ReportStore =>
+    new ReportStore(userStorage(connection.storage, id), userFolder(id), device, syncLoop);
+  const reports = reportsOf(userId);
+  const savedDetails: SavedDetailsStore = new SavedDetailsStore(storage, api, syncLoop);
+  const known = account ? knownDetailsOf(api, queryClient, savedDetails) : NOTHING_KNOWN;
+  const syncContext = { api, device, clock, reports, known };
+  const reportSync: ReportSync = new ReportSync(syncContext, syncLoop);
+  const context = { ...syncContext, reportSync, syncLoop, uploadLoop };
+
   const mediaIntake = new MediaIntake(storage, device, reports);
   const uploader: Uploader = new Uploader(context, publicApi);
-  const savedDetails: SavedDetailsStore = new SavedDetailsStore(storage, api, syncLoop);
-  const joining: Joining = new Joining(storage, context, syncLoop, (day) =>
-    knownDetails({ api, queryClient, savedDetails }, day),
-  );
+  const joining: Joining = new Joining(storage, context, syncLoop);
   const damageHistory: DamageHistory = new DamageHistory(storage, api, syncLoop);
   const noticeSettings: NoticeSettings = new NoticeSettings(
     api,
     device.notifications,
     backgroundLoop,
   );
+  const deletion = new DeletionRequest(connection, storage, api, onDeleted);
+  const signedOutWork: SignedOutWork | null =
+    account && new SignedOutWork(storage, reportsOf(SIGNED_OUT), context, account);
   let subscriptions: (() => void)[] = [];
+
+  function catchUp(): void {
+    savedDetails.refresh();
+    void reportSync.refreshList();
+  }
 
   return {
     ...context,
@@ -79,21 +106,25 @@ export function createSession(connection: Connection, account: Account): Session
     tokens,
     storage,
     queryClient,
-    reportSync,
     mediaIntake,
     uploader,
     joining,
     savedDetails,
     damageHistory,
     noticeSettings,
-    syncLoop,
+    deletion,
+    signedOutWork,
+    unlockedReportId: createStore<string | null>(() => null),
+    objectionReminders: stored(storage, 'objection-reminders', {}),
     start() {
+      void mediaIntake.recoverPicks();
+      if (!account || account.deletionRequestedAt) return;
       subscriptions = [
         reports.list.subscribe(() => uploadLoop.runSoon()),
         keepQueriesCurrent(queryClient, device.network),
+        device.network.onChanceToSync(catchUp),
       ];
       for (const loop of loops) loop.start();
-      void mediaIntake.recoverPicks();
     },
     stop() {
       for (const unsubscribe of subscriptions) unsubscribe();

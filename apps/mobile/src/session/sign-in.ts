@@ -6,6 +6,7 @@ import { createStore } from 'zustand/vanilla';
 import { PublicApi } from '../api/public-api.ts';
 import type { Device } from '../device/device.ts';
 import { stored, type Stored } from '../storage/stored.ts';
+import type { Connection } from './connection.ts';
 
 type SignInStatus = 'idle' | 'working' | 'cancelled' | SignInFailure;
 
@@ -26,11 +27,15 @@ export class SignIn {
   readonly #api: PublicApi;
   readonly #onSignedIn: OnSignedIn;
 
-  constructor(device: Device, api: PublicApi, onSignedIn: OnSignedIn) {
-    this.#codeVerifier = stored<string | null>(device.storage, 'code-verifier', null);
+  constructor({ device, storage, publicApi }: Connection, onSignedIn: OnSignedIn) {
+    this.#codeVerifier = stored<string | null>(storage, 'code-verifier', null);
     this.#device = device;
-    this.#api = api;
+    this.#api = publicApi;
     this.#onSignedIn = onSignedIn;
+  }
+
+  isUnderWay(): boolean {
+    return this.#codeVerifier.getState() !== null || this.status.getState() === 'working';
   }
 
   async begin(): Promise<void> {

@@ -8,9 +8,9 @@ interface Content {
 
 interface Report extends Content {
   version: number;
-  invite: object | null;
+  invite: { code: string } | null;
   createdAt: string;
-  signing: { content: Content } | null;
+  signing: { content: Content; claimable: boolean } | null;
 }
 
 interface Document {
@@ -18,8 +18,14 @@ interface Document {
   request: object | null;
   unsent: Record<'scene' | 'party', { value: object } | null>;
   confirmed: Content | null;
-  handover: { guest: { section: object }; guestSigned: { content: Content } | null } | null;
-  unsentSigning: { version: { content: Content } } | null;
+  halfTyped: object;
+  handover: {
+    holder: 'A' | 'B';
+    guest: { section: object };
+    setAside: object;
+    guestSigned: { content: Content } | null;
+  } | null;
+  unsentSigning: { version: { content: Content }; claimable: boolean } | null;
 }
 
 interface ListEntry {
@@ -51,16 +57,29 @@ export function fromVersion1(key: string, value: unknown): unknown {
   if (key === 'start-form') return migrateStartForm(value as { scene: object });
   if (key === 'saved-details') return migrateSavedDetails(value as SavedDetails);
   if (key === 'damage-history') return migrateDamageHistory(value as { queries: object[] });
+  // These two had no time, and so never lapsed.
+  if (key === 'opened-link') return null;
+  if (key === 'new-email')
+    return { address: (value as { address: string }).address, codeSentAt: null };
+  // A claim had no code. Its report now shows in the list by itself.
+  if (
+    key === 'join-attempt' &&
+    (value as { request?: { code: string | null } }).request?.code === null
+  )
+    return null;
   if (key === 'queries') return migrateQueries(value as Queries);
   if (key === 'service-info') return { ...(value as object), stores: {} };
   return value;
 }
 
-function migrateDocument({ request, ...document }: Document): object {
-  const { server, confirmed, handover, unsentSigning } = document;
+function migrateDocument({ request, handover, unsentSigning, ...document }: Document): object {
+  const { server, confirmed } = document;
   const { scene, party } = document.unsent;
   return {
     ...document,
+    ...migrateOnePhone({ handover, unsentSigning, halfTyped: document.halfTyped }),
+    joinCode: server.invite?.code ?? null,
+    news: [],
     id: server.id,
     ending: request,
     unsent: {
@@ -72,16 +91,39 @@ function migrateDocument({ request, ...document }: Document): object {
         ? { kind: 'none', draft: draftOf(server) }
         : { kind: 'held', report: migrateReport(server) },
     confirmed: confirmed && migrateContent(confirmed),
-    handover: handover && {
-      ...handover,
-      guest: migrateParty(handover.guest),
-      guestSigned: handover.guestSigned && migrateSigned(handover.guestSigned),
-    },
-    unsentSigning: unsentSigning && {
-      ...unsentSigning,
-      version: migrateSigned(unsentSigning.version),
-    },
   };
+}
+
+/** Version 1 kept the holder's half-typed text in `halfTyped`, and the other's in `setAside`. */
+function migrateOnePhone({
+  handover,
+  unsentSigning,
+  halfTyped,
+}: Pick<Document, 'handover' | 'unsentSigning' | 'halfTyped'>): object {
+  if (unsentSigning) {
+    const version = {
+      ...migrateSigned(unsentSigning.version),
+      guestIdKind: idKindOf(unsentSigning),
+    };
+    return { onePhone: { stage: 'signed', version } };
+  }
+  if (!handover) return { onePhone: { stage: 'off' } };
+
+  const { holder, setAside, guestSigned } = handover;
+  const [ofOwner, ofGuest] = holder === 'A' ? [halfTyped, setAside] : [setAside, halfTyped];
+  const guest = {
+    ...migrateParty(handover.guest),
+    halfTyped: ofGuest,
+    signed: guestSigned && migrateSigned(guestSigned),
+  };
+  return {
+    halfTyped: ofOwner,
+    onePhone: { stage: holder === 'A' ? 'with_owner' : 'with_guest', guest },
+  };
+}
+
+function idKindOf({ claimable }: { claimable: boolean }): string {
+  return claimable ? 'national_id' : 'passport';
 }
 
 function draftOf({ scene, invite, createdAt, parties: [driver] }: Report): object {
@@ -89,6 +131,8 @@ function draftOf({ scene, invite, createdAt, parties: [driver] }: Report): objec
     scene: { ...scene, ...NEW_IN_SCENE },
     invite,
     createdAt,
+    clockOffset: 0,
+    isSignedOut: false,
     driver: { fullName: driver?.fullName, maskedId: driver?.maskedId },
   };
 }
@@ -97,8 +141,13 @@ function migrateReport(report: Report): object {
   return {
     ...migrateContent(report),
     lostVersions: [],
-    signing: report.signing && migrateSigned(report.signing),
+    formerDriver: null,
+    signing: report.signing && migrateSigning(report.signing),
   };
+}
+
+function migrateSigning({ claimable, ...signing }: NonNullable<Report['signing']>): object {
+  return { ...migrateSigned(signing), guestIdKind: idKindOf({ claimable }), notes: [] };
 }
 
 function migrateSigned(signed: { content: Content }): object {
@@ -128,11 +177,20 @@ function migrateStartForm(form: { scene: object }): object {
 
 function migrateSavedDetails({ details, unsent }: SavedDetails): object {
   const vehicles = details.vehicles.map((vehicle) => ({ ...vehicle, ...NEW_IN_VEHICLE }));
-  return { details: { ...details, vehicles }, unsent };
+  return {
+    details: { ...details, vehicles },
+    unsent: unsent ? { ...details, vehicles, removedPlates: [] } : null,
+  };
 }
 
 function migrateListEntry({ unsent, version, ...entry }: ListEntry): object {
-  return { ...entry, version: version === 0 ? null : version, waiting: unsent };
+  return {
+    ...entry,
+    version: version === 0 ? null : version,
+    waiting: unsent,
+    news: [],
+    isOwnRecord: false,
+  };
 }
 
 function migrateQueries({ clientState }: Queries): object {

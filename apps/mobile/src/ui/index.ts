@@ -27,6 +27,5 @@ export * from './text.tsx';
 export * from './theme.ts';
 export * from './toast.tsx';
 export * from './touchable.tsx';
-export * from './use-action.ts';
 export * from './use-announcement.ts';
-export * from './use-now.ts';
+export * from './answer.tsx';

@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
@@ -76,12 +77,12 @@ export function FailureNotice({
 }): ReactNode {
   const { t } = useTranslation();
   if (!failure) return null;
+  // Only a new sign-in mends a keychain that came over from another phone without its key.
+  const needsSignIn = failure === 'unauthenticated' || (failure === 'keychain_failed' && !onRetry);
+  const signIn = { label: t('auth.signInAgain'), onPress: () => router.push('/welcome') };
+  const retry = onRetry && { label: t('common.retry'), onPress: onRetry };
   return (
-    <Notice
-      tone="danger"
-      text={t(`failure.${failure}`)}
-      action={onRetry && { label: t('common.retry'), onPress: onRetry }}
-    />
+    <Notice tone="danger" text={t(`failure.${failure}`)} action={needsSignIn ? signIn : retry} />
   );
 }
 

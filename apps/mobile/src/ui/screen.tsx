@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACE, useColours } from './theme.ts';
@@ -18,6 +18,7 @@ interface ScreenProps {
 export function Screen({ title, headerAction, band, footer, children }: ScreenProps): ReactNode {
   const colours = useColours();
   const { bottom } = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
   const [footerHeight, setFooterHeight] = useState(0);
   const clearOfHomeBar = { paddingBottom: bottom + SPACE.md };
 
@@ -36,16 +37,16 @@ export function Screen({ title, headerAction, band, footer, children }: ScreenPr
       </KeyboardAwareScrollView>
       {Boolean(footer) && (
         <KeyboardStickyView offset={{ opened: bottom }}>
-          <View
+          {/* With large text, a whole footer and the keyboard would hide the form between them. */}
+          <ScrollView
+            bounces={false}
+            keyboardShouldPersistTaps="handled"
             onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
-            style={[
-              styles.footer,
-              clearOfHomeBar,
-              { backgroundColor: colours.card, borderColor: colours.line },
-            ]}
+            style={{ maxHeight: height / 3 + bottom, backgroundColor: colours.card }}
+            contentContainerStyle={[styles.footer, clearOfHomeBar, { borderColor: colours.line }]}
           >
             {footer}
-          </View>
+          </ScrollView>
         </KeyboardStickyView>
       )}
     </View>

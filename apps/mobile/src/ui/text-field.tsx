@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { KeyboardController } from 'react-native-keyboard-controller';
 import { Column } from './layout.tsx';
 import { Text } from './text.tsx';
 import { MIN_TARGET, RADIUS, SPACE, TYPE, useColours } from './theme.ts';
@@ -19,7 +20,17 @@ export interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur
   onChangeText: (text: string) => void;
   hint?: string;
   error?: string | null;
+  /** The return key then reads Next and moves on. Otherwise it reads Done. */
+  hasNext?: boolean;
+  /** Changes the text as it is typed. */
+  shape?: (typed: string) => string;
 }
+
+const NEXT: TextInputProps = {
+  returnKeyType: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
 
 export function TextField({
   label,
@@ -27,6 +38,8 @@ export function TextField({
   onChangeText,
   hint,
   error = null,
+  hasNext = false,
+  shape,
   style,
   ...input
 }: TextFieldProps): ReactNode {
@@ -44,7 +57,8 @@ export function TextField({
         aria-label={label}
         accessibilityHint={error ?? hint}
         value={typing ?? value}
-        onChangeText={(text) => {
+        onChangeText={(typed) => {
+          const text = shape ? shape(typed) : typed;
           setTyping(text);
           onChangeText(text);
         }}
@@ -64,6 +78,8 @@ export function TextField({
           error !== null && { borderColor: colours.danger },
           style,
         ]}
+        returnKeyType={input.multiline ? 'default' : 'done'}
+        {...(hasNext && NEXT)}
         {...input}
       />
       <FieldError error={error} />

@@ -5,6 +5,9 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { Notice } from './notice.tsx';
 import { SPACE } from './theme.ts';
 
+// The taller of the two systems', so that a toast never covers Back.
+const HEADER_HEIGHT = 64;
+
 /** Toasts vanish, so they carry good news only. An error goes beside its cause. */
 export function showGoodNews(text: string): void {
   Toast.show({ type: 'success', text1: text, visibilityTime: 2500 });
@@ -22,5 +25,5 @@ const CONFIG: ToastConfig = {
 
 export function GoodNewsToast(): ReactNode {
   const { top } = useSafeAreaInsets();
-  return <Toast config={CONFIG} topOffset={top + SPACE.sm} />;
+  return <Toast config={CONFIG} topOffset={top + HEADER_HEIGHT + SPACE.sm} />;
 }

@@ -64,7 +64,9 @@ export interface Answers {
   'POST /v1/chassis-decodings': DecodedChassis;
   'POST /v1/damage-queries': DamageQuery;
   'GET /v1/damage-queries': DamageQuery[];
-  'GET /v1/damage-query-ids': string[];
+  'GET /v1/damage-query-notes': Record<string, string>;
+  'POST /v1/damage-query-copies': DamageQuery;
+  'PUT /v1/damage-queries/:queryId/note': DamageQuery;
   'GET /v1/damage-queries/:queryId': DamageQuery;
   'PUT /v1/damage-queries/:queryId/saved': DamageQuery;
 }

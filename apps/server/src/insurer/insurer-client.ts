@@ -3,13 +3,13 @@ import type {
   DamageSubject,
   Day,
   InsuredVehicle,
-  InsurerPolicy,
   MediaKind,
   PhonesByRole,
   Registration,
   TrafficPolicy,
 } from '@tutanak/domain';
 import type { InsurerReport } from './insurer-report.ts';
+import type { PolicyAnswer } from './lookup-replies.ts';
 
 export interface Submission {
   report: InsurerReport;
@@ -30,7 +30,7 @@ export interface VehicleAnswer {
 
 /** Each call throws when the insurer is slow, down or answers nonsense. */
 export interface InsurerClient {
-  fetchPolicies(nationalId: string): Promise<InsurerPolicy[]>;
+  fetchPolicies(nationalId: string): Promise<PolicyAnswer>;
   submitReport(submission: Submission): Promise<SubmissionAnswer>;
   fetchDamage(subject: DamageSubject): Promise<DamageRecord>;
   fetchVehicle(registration: Registration, day: Day): Promise<VehicleAnswer | 'not_offered'>;

@@ -9,13 +9,15 @@ import type { Services } from '../services.ts';
 // Anyone can call it, so it must not cost a write each time.
 const GOOD_FOR = SECOND;
 
-/** Answers 503 unless the server can write to its database and to its folder. */
-export async function readinessRoute(
+export async function healthRoutes(
   app: FastifyInstance,
   { db, settings, now }: Services,
 ): Promise<void> {
   let goodUntil = '';
 
+  app.get('/health', { logLevel: 'warn' }, () => ({ status: 'ok' }));
+
+  // It answers 503 unless the server can write to its database and to its folder.
   app.get('/ready', { logLevel: 'warn' }, () => {
     const at = now().toISOString();
     if (at < goodUntil) return { status: 'ok' };

@@ -1,6 +1,6 @@
 import type { Drawing, LabelShape, PathShape, Shape } from '@tutanak/domain';
 import type { Block, Pdf } from './blocks.ts';
-import { setStyle } from './text.ts';
+import { text } from './text.ts';
 
 /** A drawing of the domain as vectors, scaled to the width that it is given. */
 export function picture(drawing: Drawing): Block {
@@ -41,7 +41,10 @@ function drawPath(pdf: Pdf, { d, fill, stroke, strokeWidth = 1, dash, opacity }:
   if (stroke) pdf.lineWidth(strokeWidth).path(d).stroke(stroke);
 }
 
-function drawLabel(pdf: Pdf, { text, x, y, size, fill }: LabelShape): void {
-  setStyle(pdf, { font: 'bold', size, colour: fill });
-  pdf.text(text, x - pdf.widthOfString(text) / 2, y, { lineBreak: false, baseline: 'middle' });
+// So wide that no label wraps.
+const LABEL_ROOM = 10_000;
+
+function drawLabel(pdf: Pdf, { text: words, x, y, size, fill }: LabelShape): void {
+  const line = text(words, { font: 'bold', size, colour: fill, align: 'center' })(pdf, LABEL_ROOM);
+  line.draw(x - LABEL_ROOM / 2, y - line.height / 2);
 }

@@ -47,5 +47,6 @@ test('the other driver’s withdrawal does not take it away', async ({ world }) 
   const { driverA, driverB, report } = await completedReport(world);
   await driverA.withdraw(report);
 
-  expect(pdfText(await oneSided(driverB, report))).toContain(SECTION_B.statement);
+  const [own] = await driverB.list();
+  expect(pdfText(await oneSided(driverB, own))).toContain(SECTION_B.statement);
 });

@@ -7,10 +7,6 @@ import { COLOURS, TYPE, type TextStyle } from './style.ts';
 /** How much of a line's spare width lies to its left. */
 const SPARE_ON_LEFT = { left: 0, center: 0.5, right: 1 };
 
-export function setStyle(pdf: Pdf, style: TextStyle): void {
-  setFont(pdf, 'latin', style).fillColor(style.colour);
-}
-
 /** Wraps to its width, and stays on one page. */
 export function text(content: string, style: TextStyle = TYPE.body): Block {
   return stack([longText(content, style)]);

@@ -67,6 +67,7 @@ test('eight submissions that hang hold up a healthy one for seconds only', async
   }
   const deliveries = new Deliveries(world.services);
   deliveries.startDue(world.services.now());
+  await expect.poll(() => submitReport.mock.calls, { timeout: 20_000 }).toHaveLength(8);
   const { driverA, report } = await submittingReport(world);
 
   world.passTime(6 * SECOND);

@@ -1,11 +1,11 @@
 import { parseChassis, type ChassisFault } from '../input/chassis.ts';
-import { parsePlate, type PlateFault } from '../input/plate.ts';
+import { parsePlate, type PlateMistake } from '../input/plate.ts';
 import { compactCode } from '../input/text.ts';
 import type { DamageSubject } from './damage-record.ts';
 
 export type ParsedSubject =
   | { ok: true; value: DamageSubject; doubted: boolean }
-  | { ok: false; reason: PlateFault | ChassisFault | 'required' };
+  | { ok: false; reason: PlateMistake | ChassisFault | 'required' };
 
 const LONGEST_PLATE = 'TR34ABC1234'.length;
 

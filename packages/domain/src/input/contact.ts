@@ -25,9 +25,3 @@ export function parseEmail(typed: string): Parsed<string, 'email'> {
     ? { ok: true, value }
     : { ok: false, reason: 'email' };
 }
-
-/** An insurer's line may also be one of the seven-digit 444 numbers. */
-export function parseInsurerPhone(given: string): Parsed<string, 'phone'> {
-  const digits = compactCode(given);
-  return /^444\d{4}$/.test(digits) ? { ok: true, value: digits } : parsePhone(given);
-}

@@ -13,7 +13,7 @@ const MONTHS = {
 export function parseDay(typed: string): Parsed<Day, 'date_format' | 'no_such_date'> {
   const text = looseLetters(plainCharacters(typed))
     .trim()
-    .replace(/^(\d{2})(\d{2})(\d{4}|\d{2})$/, '$1.$2.$3');
+    .replace(/^(\d{2})(\d{2})(\d{4})$/, '$1.$2.$3');
   const parts = text.split(/[\s.,/-]+/).filter(Boolean);
   const [year = '', month = '', day = ''] = parts[0]?.length === 4 ? parts : parts.reverse();
   const value = `${fullYear(year)}-${monthNumber(month).padStart(2, '0')}-${day.padStart(2, '0')}`;

@@ -3,9 +3,9 @@ import { compactCode, plainCharacters } from './text.ts';
 
 const PROVINCES = 81;
 
-export type PlateFault = 'province' | 'letters' | 'digits';
+export type PlateMistake = 'province' | 'letters' | 'digits';
 
-export function parsePlate(typed: string): Parsed<string, PlateFault> {
+export function parsePlate(typed: string): Parsed<string, PlateMistake> {
   const value = compactCode(typed).replace(/^TR/, '');
   const [, province = '', letters = '', digits = ''] = /^(\d*)(\D*)(.*)$/.exec(value) ?? [];
 

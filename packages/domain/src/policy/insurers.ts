@@ -1,3 +1,5 @@
+import { looseLetters } from '../input/text.ts';
+
 export interface Insurer {
   /** Empty where it is not known. */
   code: string;
@@ -46,3 +48,7 @@ export const INSURERS: Insurer[] = [
   { code: '', name: 'Unico Sigorta' },
   { code: '018', name: 'Zurich Sigorta' },
 ];
+
+export function insurerCodeOf(name: string): string {
+  return INSURERS.find((insurer) => looseLetters(insurer.name) === looseLetters(name))?.code ?? '';
+}

@@ -65,7 +65,7 @@ export const QUESTIONS = {
   parking: ['parking_allowed', 'parking_banned', 'stopping_banned'],
 } as const satisfies Record<string, Circumstance[]>;
 export type Question = keyof typeof QUESTIONS;
-export type StatedAnswer = (typeof QUESTIONS)[Question][number];
+export type StatedAnswer = { [Each in Question]: (typeof QUESTIONS)[Each][number] }[Question];
 
 /** Every question also takes `unsure`, which states nothing. */
 export type ScenarioAnswer = StatedAnswer | 'unsure';

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { addDays, daysBetween } from '../time.ts';
-import { deadlineAfter, decisionExpectedBy } from './deadlines.ts';
+import { deadlineAfter, decisionExpectedBy, reminderBefore } from './deadlines.ts';
 import { isReligiousFeast } from './religious-feasts.ts';
 
 test('five business days from a Thursday end on the next Thursday', () => {
@@ -48,4 +48,12 @@ test.each([
   ['2027-03-08', '2027-03-16'],
 ])('a report submitted on %s should be decided by %s', (day, expected) => {
   expect(decisionExpectedBy(`${day}T09:00:00.000Z`)).toBe(expected);
+});
+
+test.for([
+  ['2027-01-08T12:00:00Z', '2027-01-14T07:00:00.000Z'],
+  ['2027-01-14T12:00:00Z', '2027-01-15T07:00:00.000Z'],
+  ['2027-01-15T12:00:00Z', null],
+])('at %s, the reminder of a deadline on 15 January is at %s', ([now, at]) => {
+  expect(reminderBefore('2027-01-15', new Date(now))).toBe(at);
 });

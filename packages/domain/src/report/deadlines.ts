@@ -15,6 +15,12 @@ export function decisionExpectedBy(submittedAt: Instant): Day {
   return businessDaysAfter(submittedAt, BUSINESS_DAYS_TO_DECIDE);
 }
 
+/** Ten in the morning of the day before, or else of the last day itself. Null once both have passed. */
+export function reminderBefore(lastDay: Day, now: Date): Instant | null {
+  const mornings = [addDays(lastDay, -1), lastDay].map((day) => new Date(`${day}T10:00:00+03:00`));
+  return mornings.find((morning) => morning > now)?.toISOString() ?? null;
+}
+
 function businessDaysAfter(start: Instant, count: number): Day {
   let day = dayInIstanbul(start);
   let businessDays = 0;

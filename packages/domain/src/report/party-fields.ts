@@ -16,6 +16,7 @@ import type { PartySection, VehicleDetails } from './party.ts';
 import { MAX_ADDRESS_LENGTH } from './scene.ts';
 
 export const MAX_STATEMENT_LENGTH = 1000;
+export const MAX_OTHER_VEHICLES_LENGTH = 120;
 
 // prettier-ignore
 export const LICENCE_CLASSES = [
@@ -36,6 +37,12 @@ function parseReference(typed: string): Parsed<string, 'too_long'> {
       .toUpperCase(),
     30,
   );
+}
+
+/** Whole or partial plates, perhaps with a name, between commas. */
+function parseOtherVehicles(typed: string): Parsed<string, 'too_long'> {
+  const parts = typed.split(',').map((part) => (/^\s*\d/.test(part) ? part.toUpperCase() : part));
+  return parseLine(parts.join(','), MAX_OTHER_VEHICLES_LENGTH);
 }
 
 /** A trailer may be foreign behind a Turkish lorry. */
@@ -71,7 +78,7 @@ const PARSERS = {
   statement: (typed) => parseParagraphs(typed, MAX_STATEMENT_LENGTH),
   speedKmh: (typed) => parseWholeNumber(typed, 300),
   brakeMarkMetres: (typed) => parseWholeNumber(typed, 300),
-  otherPlate: (typed) => parseLine(typed.toUpperCase(), 80),
+  otherPlate: parseOtherVehicles,
 } satisfies Partial<Record<keyof PartySection, (typed: string) => Parsed<string, string>>>;
 
 export type PartyField = keyof typeof PARSERS;

@@ -73,7 +73,11 @@ export interface PartySection extends DriverDetails, VehicleDetails {
   scenario: ScenarioChoice | null;
   scenarioAnswer: ScenarioAnswer | null;
   /** Those of the section's ticks and damage that the scenario put there. The rest are the driver's own. */
-  drafted: Pick<PartySection, 'circumstances' | 'damageZones' | 'impactPoint'>;
+  drafted: {
+    circumstances: Circumstance[];
+    damageZones: DamageZone[];
+    impactPoint: ImpactPoint | null;
+  };
   circumstances: Circumstance[];
   /** The driver's own words. `draftedStatement` gives the scenario's. */
   statement: string;
@@ -84,7 +88,7 @@ export interface PartySection extends DriverDetails, VehicleDetails {
   damageZones: DamageZone[];
   impactPoint: ImpactPoint | null;
   car: CarPlacement | null;
-  /** As much as this driver saw of the plate of someone who refused or drove off. */
+  /** For a driver's own record: as much as they know of the other plates and drivers. */
   otherPlate: string;
 }
 

@@ -14,7 +14,7 @@ export type ContentFormat = (typeof CONTENT_FORMATS)[number];
 export const NEWEST_FORMAT: ContentFormat = 2;
 
 export const FAULT_SHARES = [0, 50, 100] as const;
-type FaultShare = (typeof FAULT_SHARES)[number];
+export type FaultShare = (typeof FAULT_SHARES)[number];
 
 export const VERDICT_STATUSES = ['accepted', 'rejected'] as const;
 
@@ -68,8 +68,12 @@ export type Origin =
 export type DepartureReason = 'left' | 'removed' | 'withdrawn' | 'signed';
 
 /** What a driver keeps of one who is no longer in the report. */
-export type FormerDriver = Pick<Party, 'fullName'> &
-  Pick<PartySection, 'plate' | 'insurerName' | 'policyNo'>;
+export interface FormerDriver {
+  fullName: string;
+  plate: string;
+  insurerName: string;
+  policyNo: string;
+}
 
 export interface Report {
   id: string;

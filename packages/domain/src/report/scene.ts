@@ -36,6 +36,10 @@ export const ALONE_REASONS = [
 ] as const;
 export type AloneReason = (typeof ALONE_REASONS)[number];
 
+export function needsPolice(reason: AloneReason): boolean {
+  return reason !== 'one_vehicle' && reason !== 'many_vehicles';
+}
+
 export function blankScene(occurredAt: Instant): Scene {
   return {
     occurredAt,

@@ -24,9 +24,10 @@ test('an edited field is named with its driver', () => {
   ]);
 });
 
-test('an edited address is a change of the scene', () => {
+test('an edited address is a change of the scene, and of the street’s name on the sketch', () => {
   expect(changesAfter(({ scene }) => (scene.addressText = 'Moda Caddesi'))).toEqual([
     { part: 'scene', entry: 'addressText' },
+    { part: 'sketch' },
   ]);
 });
 

@@ -10,7 +10,7 @@ import { Checklist, FoldedChecklists, NothingTicked } from './checklist.tsx';
 import { Statement } from './statement.tsx';
 import { Witnesses } from './witnesses.tsx';
 
-export const CircumstancesScreen = withReport(CircumstancesStep, { editing: true });
+export const CircumstancesScreen = withReport(CircumstancesStep, { step: 'circumstances' });
 
 function CircumstancesStep(): ReactNode {
   const { t } = useTranslation();

@@ -26,7 +26,7 @@ test('a screen that breaks offers the way back to Home', async () => {
 
   await phone.tap('Back to Home');
 
-  expect(await screen.findByText('Recent reports')).toBeVisible();
+  expect(await screen.findByText('New accident report')).toBeVisible();
 });
 
 test('a screen that breaks is reported', async () => {

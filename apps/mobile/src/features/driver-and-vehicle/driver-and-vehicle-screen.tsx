@@ -1,115 +1,58 @@
-import { dayInIstanbul, driverDetailsOf, vehicleDetailsOf, withVehicle } from '@tutanak/domain';
-import type { ReactNode } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { LicenceClassPicker } from '../../parts/fields/licence-class-picker.tsx';
-import { OptionalFields } from '../../parts/fields/optional-fields.tsx';
-import { SectionField } from '../../parts/fields/section-field.tsx';
-import { useVehicleChoices, VehiclePicker } from '../../parts/fields/vehicle-picker.tsx';
-import { StepScreen, useChecked } from '../../parts/report/step-screen.tsx';
-import { useDocument, useEditor, useReportId } from '../../parts/report/use-report.ts';
+import { StepScreen } from '../../parts/report/step-screen.tsx';
+import { useEditor, useReportId } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
-import { chooseVehicle } from '../../reports/commands/start.ts';
-import { isLent } from '../../reports/document.ts';
-import { withForeignPlate, withPartyEdit } from '../../reports/edits.ts';
-import { ownSection, shownReport } from '../../reports/shown-report.ts';
+import { rememberVehicle } from '../../reports/commands/details.ts';
 import { useSession } from '../../session/use-session.ts';
-import { Card, Choice, List, Section } from '../../ui/index.ts';
-import { InsurerField } from './insurer-field.tsx';
+import { Button, type ButtonProps } from '../../ui/index.ts';
+import { DocumentPhotos } from './document-photos.tsx';
+import { DriverFields } from './driver-fields.tsx';
+import { KnownCard } from './known-card.tsx';
+import { lackingTopics, TOPICS } from './topics.ts';
+import { PolicyFields, VehicleFields } from './vehicle-fields.tsx';
 
-export const DriverAndVehicleScreen = withReport(DriverAndVehicle, { editing: true });
+export const DriverAndVehicleScreen = withReport(DriverAndVehicle, { step: 'details' });
 
 function DriverAndVehicle(): ReactNode {
-  const { t } = useTranslation();
-  const { savedDetails } = useSession();
-  const { current, edit } = useEditor();
-  const foreignPlate = useDocument((document) => ownSection(document).foreignPlate);
-  // A driver who was handed the phone neither sees its owner's saved details nor adds to them.
-  const ownsPhone = !useDocument(isLent);
+  const session = useSession();
+  const reportId = useReportId();
+  const { current } = useEditor();
+  const [changing, setChanging] = useState(false);
+  // Decided on arriving, so that a field does not fold away under the finger that completes it.
+  const [lacking, setLacking] = useState(() => lackingTopics(current()));
+  const asked = changing ? [...TOPICS] : lacking;
 
-  function remember(): void {
-    const section = ownSection(current());
-    const saved = withVehicle(savedDetails.get(), vehicleDetailsOf(section));
-    savedDetails.save({ ...saved, driver: driverDetailsOf(section) });
-  }
+  useFocusEffect(
+    useCallback(() => {
+      const document = session.reports.get(reportId);
+      if (document) setLacking(lackingTopics(document));
+    }, [session, reportId]),
+  );
 
   return (
-    <StepScreen step="details" onDone={ownsPhone ? remember : undefined}>
-      <Section title={t('details.licence')}>
-        <Card>
-          <SectionField field="licenceNo" />
-          <LicenceClass />
-          <SectionField field="licenceDate" />
-        </Card>
-        <OptionalFields
-          title={t('details.moreDriver')}
-          fields={['phone', 'email', 'address', 'licencePlace']}
+    <StepScreen step="details" onDone={() => rememberVehicle(session, reportId)}>
+      {asked.length < TOPICS.length && (
+        <KnownCard
+          topics={TOPICS.filter((topic) => !asked.includes(topic))}
+          onChange={() => setChanging(true)}
         />
-      </Section>
-      <Section title={t('details.vehicle')}>
-        {ownsPhone && <KnownVehicles />}
-        <List>
-          <Card>
-            <SectionField field="plate" />
-          </Card>
-          <Choice
-            role="checkbox"
-            label={t('details.foreignPlate')}
-            checked={foreignPlate}
-            onPress={() => edit((document) => withForeignPlate(document, !foreignPlate))}
-          />
-          <Card>
-            {foreignPlate && <SectionField field="plateCountry" />}
-            <SectionField field="make" />
-            <SectionField field="model" />
-          </Card>
-        </List>
-        <OptionalFields
-          title={t('details.moreVehicle')}
-          fields={['chassisNo', 'vehicleUse', 'trailerPlate']}
-        />
-      </Section>
-      <Section title={t('details.policy')}>
-        <Card>
-          <InsurerField />
-          {foreignPlate && <SectionField field="greenCardNo" />}
-          <SectionField field="policyNo" />
-        </Card>
-        <OptionalFields
-          title={t('details.morePolicy')}
-          fields={['policyholder', 'policyStart', 'policyEnd', 'agencyNo']}
-        />
-      </Section>
+      )}
+      {asked.includes('vehicle') && <VehicleFields whole={changing} />}
+      {asked.includes('policy') && <PolicyFields whole={changing} />}
+      {(asked.includes('licence') || asked.includes('phone')) && (
+        <DriverFields asked={asked} whole={changing} />
+      )}
+      <DocumentPhotos />
+      {asked.length === TOPICS.length && !changing && (
+        <MoreButton onPress={() => setChanging(true)} />
+      )}
     </StepScreen>
   );
 }
 
-function LicenceClass(): ReactNode {
-  const { edit } = useEditor();
-  const checked = useChecked();
-  const value = useDocument((document) => ownSection(document).licenceClass);
-  return (
-    <LicenceClassPicker
-      value={value}
-      checked={checked}
-      onPick={(licenceClass) => edit((document) => withPartyEdit(document, { licenceClass }))}
-    />
-  );
-}
-
-function KnownVehicles(): ReactNode {
-  const session = useSession();
-  const id = useReportId();
-  const day = useDocument((document) => dayInIstanbul(shownReport(document).scene.occurredAt));
-  const vehicles = useVehicleChoices(day);
-  const picked = useDocument((document) =>
-    vehicles.find(({ plate }) => plate === ownSection(document).plate),
-  );
-  return (
-    <VehiclePicker
-      vehicles={vehicles}
-      day={day}
-      picked={picked}
-      onPick={(vehicle) => chooseVehicle(session, id, vehicle)}
-    />
-  );
+function MoreButton({ onPress }: Pick<ButtonProps, 'onPress'>): ReactNode {
+  const { t } = useTranslation();
+  return <Button kind="plain" label={t('details.showOptional')} onPress={onPress} />;
 }

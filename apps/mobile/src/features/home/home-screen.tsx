@@ -11,21 +11,28 @@ import { StyleSheet, View } from 'react-native';
 import { ExpiredNotice } from '../../parts/account/expired-notice.tsx';
 import { ReportCard } from '../../parts/report-card/report-card.tsx';
 import { useReportList } from '../../parts/report-card/use-report-list.ts';
+import { isUnfinished } from '../../reports/report-list.ts';
 import { useSession } from '../../session/use-session.ts';
-import { Band, HeaderButton, List, Row, Screen, Section, SPACE, Text } from '../../ui/index.ts';
+import { Band, HeaderButton, List, Row, Screen, Section, SPACE } from '../../ui/index.ts';
+import { HomeNews } from './home-news.tsx';
 import { JoinBanner } from './join-banner.tsx';
 import { LicenceInvitation } from './licence-invitation.tsx';
-import { RenewalBanner } from './renewal-banner.tsx';
+import { LapsedCoverBanner, RenewalBanner } from './renewal-banner.tsx';
 import { Tile } from './tile.tsx';
+import { UnfinishedCard } from './unfinished-card.tsx';
 
 const RECENT_REPORTS = 3;
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { account } = useSession();
+  const reports = useReportList();
+  const unfinished = reports.find(isUnfinished);
+  const recent = reports.filter((report) => report !== unfinished).slice(0, RECENT_REPORTS);
+
   return (
     <Screen
-      title={t('common.appName')}
+      title={t('home.greeting', { name: account?.fullName.split(' ')[0] })}
       headerAction={
         <HeaderButton
           icon={CircleUser}
@@ -35,7 +42,8 @@ export function HomeScreen(): ReactNode {
       }
       band={
         <Band>
-          <Text colour="onBandMuted">{t('home.greeting', { name: account.fullName })}</Text>
+          <LapsedCoverBanner />
+          {unfinished && <UnfinishedCard report={unfinished} />}
           <Tile
             main
             icon={CarFront}
@@ -47,7 +55,7 @@ export function HomeScreen(): ReactNode {
             <Row
               icon={QrCode}
               title={t('join.title')}
-              detail={t('home.joinHint')}
+              detail={unfinished ? undefined : t('home.joinHint')}
               onPress={() => router.push('/join')}
             />
           </List>
@@ -56,7 +64,7 @@ export function HomeScreen(): ReactNode {
     >
       <ExpiredNotice />
       <JoinBanner />
-      <RenewalBanner />
+      <HomeNews reports={reports} />
       <View style={styles.tiles}>
         <Tile
           icon={ShieldCheck}
@@ -71,20 +79,6 @@ export function HomeScreen(): ReactNode {
           onPress={() => router.push('/damage')}
         />
       </View>
-      <LicenceInvitation />
-      <RecentReports />
-    </Screen>
-  );
-}
-
-function RecentReports(): ReactNode {
-  const { t } = useTranslation();
-  const reports = useReportList();
-  return (
-    <Section title={t('home.recent')}>
-      {reports.slice(0, RECENT_REPORTS).map((report) => (
-        <ReportCard key={report.id} report={report} />
-      ))}
       <List>
         <Row
           icon={FileText}
@@ -93,7 +87,16 @@ function RecentReports(): ReactNode {
           onPress={() => router.push('/reports')}
         />
       </List>
-    </Section>
+      <RenewalBanner />
+      <LicenceInvitation />
+      {recent.length > 0 && (
+        <Section title={t('home.recent')}>
+          {recent.map((report) => (
+            <ReportCard key={report.id} report={report} />
+          ))}
+        </Section>
+      )}
+    </Screen>
   );
 }
 

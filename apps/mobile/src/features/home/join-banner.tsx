@@ -14,7 +14,7 @@ export function JoinBanner(): ReactNode {
     <Notice
       tone="info"
       text={t(`join.banner.${status}`)}
-      action={{ label: t('common.open'), onPress: () => router.push('/join') }}
+      action={{ label: t('common.open'), onPress: () => router.push('/join?from=banner') }}
     />
   );
 }

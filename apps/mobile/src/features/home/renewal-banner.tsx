@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { policyName, timeLeft } from '../../parts/policies/describe-policy.ts';
 import { policyPath } from '../../parts/policies/policy-path.ts';
 import { usePolicies } from '../../parts/policies/use-policies.ts';
+import { useToday } from '../../parts/use-now.ts';
 import {
   Column,
   Icon,
@@ -17,7 +18,6 @@ import {
   TONES,
   Touchable,
   useColours,
-  useToday,
   type Glyph,
   type Tone,
 } from '../../ui/index.ts';

@@ -39,9 +39,11 @@ export function Tile({ icon, title, hint, onPress, main = false }: TileProps): R
       </View>
       <Column gap="xs" fill={main}>
         <Text variant={main ? 'heading' : 'strong'}>{title}</Text>
-        <Text variant="caption" colour="muted">
-          {hint}
-        </Text>
+        {main && (
+          <Text variant="caption" colour="muted">
+            {hint}
+          </Text>
+        )}
       </Column>
       {main && <Icon glyph={ChevronRight} />}
     </Touchable>
@@ -50,7 +52,7 @@ export function Tile({ icon, title, hint, onPress, main = false }: TileProps): R
 
 const styles = StyleSheet.create({
   tile: { padding: SPACE.lg, gap: SPACE.md, borderRadius: RADIUS },
-  main: { flexDirection: 'row', alignItems: 'center', paddingVertical: SPACE.xl },
+  main: { flexDirection: 'row', alignItems: 'center' },
   mark: {
     width: 48,
     height: 48,

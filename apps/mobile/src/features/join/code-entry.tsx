@@ -1,22 +1,12 @@
-import { isSame, parseJoinCode } from '@tutanak/domain';
+import { isSame, parseJoinCode, parseJoinLink } from '@tutanak/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { admissionIn, type JoinAttempt } from '../../reports/joining.ts';
+import { StyleSheet } from 'react-native';
+import { Scanner } from '../../parts/scanner.tsx';
+import type { JoinAttempt } from '../../reports/joining.ts';
 import { useDevice } from '../../session/runtime.ts';
 import { useSession } from '../../session/use-session.ts';
-import {
-  Button,
-  FailureNotice,
-  FieldError,
-  Notice,
-  RADIUS,
-  Screen,
-  Section,
-  SPACE,
-  TextField,
-  useColours,
-} from '../../ui/index.ts';
+import { Button, FailureNotice, FieldError, Screen, Section, TextField } from '../../ui/index.ts';
 
 type Refused = Extract<JoinAttempt, { status: 'refused' }> | null;
 
@@ -43,7 +33,7 @@ export function CodeEntry({ refused }: { refused: Refused }): ReactNode {
       }
     >
       <Section title={t('join.scan')} hint={t('join.scanHint')}>
-        <Scanner refused={refused} />
+        <InviteScanner refused={refused} />
       </Section>
       <TextField
         label={t('join.code')}
@@ -60,43 +50,30 @@ export function CodeEntry({ refused }: { refused: Refused }): ReactNode {
   );
 }
 
-function Scanner({ refused }: { refused: Refused }): ReactNode {
+function InviteScanner({ refused }: { refused: Refused }): ReactNode {
   const { t } = useTranslation();
-  const colours = useColours();
-  const { QrScanner, haptics, otherApps } = useDevice();
+  const { haptics } = useDevice();
   const { joining } = useSession();
   const [strangeCode, setStrangeCode] = useState(false);
 
   function read(text: string): void {
-    const link = admissionIn(text);
-    if (!link) return setStrangeCode(true);
-    // The camera is probably still pointing at the link that was just refused.
-    if (joining.isUnderWay() || isSame(link, refused?.request)) return;
+    const link = parseJoinLink(text);
+    if (!link.ok) return setStrangeCode(true);
+    // The camera is probably still pointing at the link that is being tried, or was just refused.
+    if (joining.attempt.getState()?.status === 'trying' || isSame(link.value, refused?.request))
+      return;
     haptics.tap();
-    joining.begin(link);
+    joining.begin(link.value);
   }
 
-  const toSettings = { label: t('common.openSettings'), onPress: otherApps.openSettings };
   return (
     <>
-      <View style={[styles.viewfinder, { backgroundColor: colours.mutedTint }]}>
-        <QrScanner
-          onScan={read}
-          whenDenied={<Notice tone="neutral" text={t('join.cameraDenied')} action={toSettings} />}
-        />
-      </View>
+      <Scanner onScan={read} />
       <FieldError error={strangeCode ? t('join.notAJoinLink') : null} />
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  viewfinder: {
-    minHeight: 260,
-    justifyContent: 'center',
-    padding: SPACE.lg,
-    borderRadius: RADIUS,
-    overflow: 'hidden',
-  },
   code: { fontSize: 24, letterSpacing: 4, textAlign: 'center' },
 });

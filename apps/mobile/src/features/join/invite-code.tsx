@@ -3,27 +3,24 @@ import Share from 'lucide-react-native/icons/share-2';
 import TimerOff from 'lucide-react-native/icons/timer-off';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReport, useReportId } from '../../parts/report/use-report.ts';
+import { useDocument, useReport, useReportId } from '../../parts/report/use-report.ts';
+import { useAction } from '../../parts/use-action.ts';
+import { useFullBrightness, useKeepAwake } from '../../parts/use-display.ts';
+import { useNow } from '../../parts/use-now.ts';
 import { renewInvite } from '../../reports/commands/start.ts';
+import { heldReport } from '../../reports/document.ts';
 import { useRuntime } from '../../session/runtime.ts';
 import { useSession } from '../../session/use-session.ts';
-import {
-  Button,
-  Card,
-  EmptyState,
-  FailureNotice,
-  QrCode,
-  Section,
-  Text,
-  useNow,
-} from '../../ui/index.ts';
-import { useAction } from '../../ui/use-action.ts';
+import { Button, Card, EmptyState, FailureNotice, QrCode, Section, Text } from '../../ui/index.ts';
 
 export function InviteCode(): ReactNode {
   const { t } = useTranslation();
   const { apiUrl, device } = useRuntime();
   const { id, invite } = useReport();
   const now = useNow();
+  const isOnServer = useDocument((document) => heldReport(document) !== null);
+  useKeepAwake();
+  useFullBrightness();
   if (!invite || !isLive(invite, now)) return <Expired />;
 
   const { code, expiresAt } = invite;
@@ -43,7 +40,9 @@ export function InviteCode(): ReactNode {
           {code}
         </Text>
         <Text variant="caption" colour="muted" centred>
-          {t('invite.validUntil', { time: formatInstant(expiresAt) })}
+          {isOnServer
+            ? t('invite.validUntil', { time: formatInstant(expiresAt) })
+            : t('invite.notOnlineYet')}
         </Text>
         <Button
           kind="secondary"

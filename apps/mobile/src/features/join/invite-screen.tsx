@@ -1,52 +1,52 @@
 import { partyOf, type Party } from '@tutanak/domain';
-import { router } from 'expo-router';
+import QrCode from 'lucide-react-native/icons/qr-code';
 import UserCheck from 'lucide-react-native/icons/user-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { OnePhonePlan } from '../../parts/one-phone/one-phone-plan.tsx';
-import { SignedVersionCard } from '../../parts/one-phone/signed-version-card.tsx';
+import { SignInButton } from '../../parts/account/sign-in-button.tsx';
 import { useContinue } from '../../parts/report/navigation.ts';
+import { OnePhoneOffer } from '../../parts/report/one-phone-offer.tsx';
 import { SyncNotice } from '../../parts/report/sync-notice.tsx';
 import { useReport } from '../../parts/report/use-report.ts';
 import { useSeparation } from '../../parts/report/use-separation.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
+import { useSession } from '../../session/use-session.ts';
 import { Button, EmptyState, FailureNotice, Screen } from '../../ui/index.ts';
 import { InviteCode } from './invite-code.tsx';
 
-export const InviteScreen = withReport(InviteStep, { editing: true });
+export const InviteScreen = withReport(Invite, { step: 'other-driver' });
 
-function InviteStep(): ReactNode {
+function Invite(): ReactNode {
   const { t } = useTranslation();
+  const { account } = useSession();
   const report = useReport();
-  const goOn = useContinue('invite');
+  const goOn = useContinue('other-driver');
+  const second = partyOf(report, 'B');
+
+  if (!account) {
+    return (
+      <Screen
+        title={t('invite.title')}
+        footer={<SignInButton label={t('auth.signIn')} nextPath={`/reports/${report.id}/invite`} />}
+      >
+        <EmptyState
+          icon={QrCode}
+          title={t('signedOut.toInvite')}
+          text={t('signedOut.toInviteHint')}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
-      title={t('step.invite')}
-      footer={
-        <>
-          {!partyOf(report, 'B') && (
-            <Button
-              kind="plain"
-              label={t('onePhone.entry')}
-              onPress={() => router.push(`/reports/${report.id}/one-phone`)}
-            />
-          )}
-          <Button label={t('common.continue')} onPress={goOn} />
-        </>
-      }
+      title={t('invite.title')}
+      footer={<Button label={t('common.continue')} onPress={goOn} />}
     >
       <SyncNotice />
-      <SecondDriver />
+      {second?.verified ? <JoinedDriver driver={second} /> : <InviteCode />}
+      <OnePhoneOffer onChosen={goOn} />
     </Screen>
   );
-}
-
-function SecondDriver(): ReactNode {
-  const report = useReport();
-  const second = partyOf(report, 'B');
-  if (!second) return <InviteCode />;
-  if (report.signing) return <SignedVersionCard signing={report.signing} />;
-  return second.verified ? <JoinedDriver driver={second} /> : <OnePhonePlan />;
 }
 
 function JoinedDriver({ driver }: { driver: Party }): ReactNode {

@@ -2,28 +2,19 @@ import { MEDIA_LIMITS } from '@tutanak/domain';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FailedUploads } from '../../parts/media/failed-uploads.tsx';
 import { LeftOutMedia } from '../../parts/media/left-out-media.tsx';
 import { MediaGrid } from '../../parts/media/media-grid.tsx';
-import { useEntries } from '../../parts/media/use-entries.ts';
+import { useShots } from '../../parts/media/use-entries.ts';
 import { useContinue } from '../../parts/report/navigation.ts';
 import { SyncNotice } from '../../parts/report/sync-notice.tsx';
 import { useReport } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
-import { isInReport, type Entry } from '../../reports/entries.ts';
-import {
-  Button,
-  Card,
-  EmptyState,
-  FailureNotice,
-  Notice,
-  Screen,
-  Section,
-} from '../../ui/index.ts';
+import { Button, Card, EmptyState, Notice, Screen, Section } from '../../ui/index.ts';
 import { AddMedia } from './add-media.tsx';
 import { CameraPanel } from './camera/camera-panel.tsx';
-import { useMediaActions } from './use-media-actions.ts';
 
-export const PhotosScreen = withReport(PhotosStep, { editing: true });
+export const PhotosScreen = withReport(PhotosStep, { step: 'photos' });
 
 function PhotosStep(): ReactNode {
   const { t } = useTranslation();
@@ -61,22 +52,9 @@ function PhotosStep(): ReactNode {
   );
 }
 
-function FailedUploads(): ReactNode {
-  const { retry } = useMediaActions();
-  const failed = useEntries().filter(isWorthRetrying);
-  return (
-    <FailureNotice failure={failed[0]?.failure ?? null} onRetry={() => failed.forEach(retry)} />
-  );
-}
-
-/** A file that found the report full is swapped in instead. */
-function isWorthRetrying({ item, failure }: Entry): boolean {
-  return failure !== null && failure !== `${item.kind}_limit`;
-}
-
 function ReportMedia(): ReactNode {
   const { t } = useTranslation();
-  const entries = useEntries().filter(isInReport);
+  const entries = useShots();
   const photos = entries.filter(({ item }) => item.kind === 'photo').length;
   if (entries.length === 0)
     return <EmptyState icon={Camera} title={t('media.none')} text={t('media.noneHint')} />;

@@ -27,7 +27,7 @@ export function ReportsScreen(): ReactNode {
       header={
         <Column gap="md">
           <ObstacleNotice consequence={t('sync.maybeOutdated')} />
-          {states.length > 0 && (
+          {states.length > 1 && (
             <Inline wrap>
               <Chip
                 role="radio"

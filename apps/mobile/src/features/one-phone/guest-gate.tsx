@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import type { GateProps } from '../../parts/gate.ts';
 import { ReportIdContext } from '../../parts/report/use-report.ts';
 import { useSession } from '../../session/use-session.ts';
 import { LentScreen } from './lent-screen.tsx';
@@ -8,6 +9,8 @@ const GUEST_PAGES = [
   'identity',
   'details',
   'insurer',
+  'certificate',
+  'camera',
   'scenario/index',
   'scenario/[scenarioId]',
   'circumstances',
@@ -18,16 +21,11 @@ const GUEST_PAGES = [
   'sign',
 ].map((page) => `reports/[reportId]/${page}`);
 
-interface GuestGateProps {
-  route: { name: string; params?: { reportId?: string } };
-  children: ReactNode;
-}
-
 /**
- * Stands before every signed-in screen. While driver B holds the phone it lets only their own pages
+ * Stands before every screen. While driver B holds the phone it lets only their own pages
  * through, whether the way here was Back, a link, a notification or a restart.
  */
-export function GuestGate({ route, children }: GuestGateProps): ReactNode {
+export function GuestGate({ route, children }: GateProps): ReactNode {
   const lentId = useStore(useSession().reports.list, (index) => index.find(({ lent }) => lent)?.id);
   const isGuestPage = GUEST_PAGES.includes(route.name) && route.params?.reportId === lentId;
   if (!lentId || isGuestPage || route.name === 'emergency') return children;

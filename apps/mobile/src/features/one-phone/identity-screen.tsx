@@ -1,4 +1,4 @@
-import { maskId, parseFullName, parseNationalId, parsePassportNo } from '@tutanak/domain';
+import { parseTypedName } from '@tutanak/domain';
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,126 +7,82 @@ import { StepScreen, useChecked } from '../../parts/report/step-screen.tsx';
 import { useDocument, useEditor, useReportId } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
 import { SafetyQuestions } from '../../parts/safety/safety-questions.tsx';
-import { isLent, type Guest } from '../../reports/document.ts';
-import { guestIdEntry } from '../../reports/guest-id.ts';
-import { withGuest } from '../../reports/handover.ts';
-import { useDevice } from '../../session/runtime.ts';
-import { Card, Choice, FailureNotice, List, TextField } from '../../ui/index.ts';
-import { useAction } from '../../ui/use-action.ts';
+import { guestOf, halfTypedOf, isLent } from '../../reports/document.ts';
+import { withTypedName } from '../../reports/edits.ts';
+import { withGuest } from '../../reports/one-phone.ts';
+import { ownerOf } from '../../reports/shown-report.ts';
+import { stepsOf } from '../../reports/steps.ts';
+import { Card, Choice, List, TextField } from '../../ui/index.ts';
+import { NumberField } from './number-field.tsx';
 
-const ID_PARSERS = { national_id: parseNationalId, passport: parsePassportNo };
+export const IdentityScreen = withReport(IdentityStep, { step: 'identity' });
 
-export const IdentityScreen = withReport(IdentityStep, { editing: true });
-
+/** For a guest, and for a driver who is not signed in. */
 function IdentityStep(): ReactNode {
   const { t } = useTranslation();
   const { current, edit } = useEditor();
   const reportId = useReportId();
   const lent = useDocument(isLent);
-  const [isFirstVisit] = useState(() => !current().handover?.guest.fullName);
-  const idKind = useDocument(({ handover }) => handover?.guest.idKind ?? 'national_id');
-  const otherKind = idKind === 'passport' ? 'national_id' : 'passport';
+  const isTheirStep = useDocument((document) => stepsOf(document).includes('identity'));
+  const [answered, setAnswered] = useState(() => !lent || guestOf(current())?.fullName !== '');
+  const hasPassport = useDocument((document) => lent && guestOf(document)?.idKind === 'passport');
+  const idKind = hasPassport ? 'passport' : 'national_id';
 
-  // The fingerprint covers only the masked number, so it would not show the owner replacing it.
-  if (!lent) return <Redirect href={`/reports/${reportId}`} />;
-  const form = (
+  if (!isTheirStep) return <Redirect href={`/reports/${reportId}`} />;
+  if (!answered)
+    return <SafetyQuestions title={t('report.title')} onPassed={() => setAnswered(true)} />;
+
+  return (
     <StepScreen step="identity">
       <List>
         <Card>
           <NameField />
-          <SectionField field="phone" required />
+          <SectionField field="phone" hasNext />
           <NumberField key={idKind} idKind={idKind} />
         </Card>
-        <Choice
-          role="checkbox"
-          label={t('identity.visitor')}
-          checked={idKind === 'passport'}
-          onPress={() =>
-            edit((document) => withGuest(document, { idKind: otherKind, maskedId: '' }))
-          }
-        />
+        {lent && (
+          <Choice
+            role="checkbox"
+            label={t('identity.visitor')}
+            checked={hasPassport}
+            onPress={() =>
+              edit((document) =>
+                withGuest(document, {
+                  idKind: hasPassport ? 'national_id' : 'passport',
+                  maskedId: '',
+                }),
+              )
+            }
+          />
+        )}
       </List>
     </StepScreen>
   );
-  return isFirstVisit ? <SafetyQuestions title={t('report.title')}>{form}</SafetyQuestions> : form;
 }
 
 function NameField(): ReactNode {
   const { t } = useTranslation();
-  const { current, edit } = useEditor();
+  const { edit } = useEditor();
   const checked = useChecked();
-  const [typed, setTyped] = useState(() => current().handover?.guest.fullName ?? '');
-  const name = parseFullName(typed);
-
-  function type(text: string): void {
-    setTyped(text);
-    const parsed = parseFullName(text);
-    edit((document) => withGuest(document, { fullName: parsed.ok ? parsed.value : '' }));
-  }
+  const lent = useDocument(isLent);
+  const typed = useDocument(
+    (document) =>
+      halfTypedOf(document).fullName ??
+      (lent ? guestOf(document) : ownerOf(document))?.fullName ??
+      '',
+  );
+  const name = parseTypedName(typed);
 
   return (
     <TextField
       label={t('identity.fullName')}
       value={typed}
-      onChangeText={type}
+      onChangeText={(text) => edit((document) => withTypedName(document, text))}
       error={checked && !name.ok ? t(`mistake.${name.reason}`) : null}
       autoCapitalize="words"
-      autoComplete="off"
+      autoComplete={lent ? 'off' : 'name'}
       autoCorrect={false}
+      hasNext
     />
-  );
-}
-
-/** Write-only: the number goes to the keychain, and the report gets its masked form. */
-function NumberField({ idKind }: Pick<Guest, 'idKind'>): ReactNode {
-  const { t } = useTranslation();
-  const { keychain } = useDevice();
-  const { edit } = useEditor();
-  const entry = guestIdEntry(useReportId());
-  const checked = useChecked();
-  const saved = useDocument(({ handover }) => handover?.guest.maskedId);
-  const [typed, setTyped] = useState('');
-  const number = ID_PARSERS[idKind](typed);
-
-  function saveMasked(maskedId: string): void {
-    edit((document) => withGuest(document, { maskedId }));
-  }
-
-  const keep = useAction(async (nationalId: string) => {
-    try {
-      await keychain.set(entry, nationalId);
-    } catch (error) {
-      // Signed without its number, the report could never be claimed.
-      saveMasked('');
-      throw error;
-    }
-  });
-
-  function type(text: string): void {
-    setTyped(text);
-    const parsed = ID_PARSERS[idKind](text);
-    saveMasked(parsed.ok ? maskId(parsed.value) : '');
-    if (parsed.ok && idKind === 'national_id') keep.run(parsed.value);
-  }
-
-  return (
-    <>
-      <TextField
-        label={t(`identity.${idKind}`)}
-        value={typed}
-        onChangeText={type}
-        error={checked && !saved && !number.ok ? t(`mistake.${number.reason}`) : null}
-        hint={
-          saved && typed === ''
-            ? t('identity.saved', { number: saved })
-            : t(`identity.hint.${idKind}`)
-        }
-        inputMode={idKind === 'passport' ? 'text' : 'numeric'}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-      />
-      <FailureNotice failure={keep.failure} onRetry={() => type(typed)} />
-    </>
   );
 }

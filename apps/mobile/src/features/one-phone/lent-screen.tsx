@@ -1,25 +1,20 @@
 import { router } from 'expo-router';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
-import FilePen from 'lucide-react-native/icons/file-pen';
 import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import UserPen from 'lucide-react-native/icons/user-pen';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LanguageButton } from '../../parts/language-button.tsx';
 import { openStep } from '../../parts/report/navigation.ts';
 import { useDocument, useEditor, useReportId } from '../../parts/report/use-report.ts';
+import { useAction } from '../../parts/use-action.ts';
 import { takeBack } from '../../reports/commands/one-phone.ts';
-import { guestProgress } from '../../reports/handover.ts';
+import { guestProgress } from '../../reports/one-phone.ts';
+import { ownerOf } from '../../reports/shown-report.ts';
 import { nextStep } from '../../reports/steps.ts';
 import { useDevice } from '../../session/runtime.ts';
 import { useSession } from '../../session/use-session.ts';
 import { Button, EmptyState, FailureNotice, Screen } from '../../ui/index.ts';
-import { useAction } from '../../ui/use-action.ts';
-
-const LOOKS = {
-  unsigned: { tone: 'info', icon: UserPen },
-  changed: { tone: 'warning', icon: FilePen },
-  signed: { tone: 'success', icon: CircleCheck },
-} as const;
+import { GuestSummary } from './guest-summary.tsx';
 
 /**
  * What driver B sees in place of the owner's screens. Setting a title redraws the navigator, which
@@ -28,7 +23,7 @@ const LOOKS = {
 export const LentScreen = memo(Lent);
 
 function Lent(): ReactNode {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { screenLock } = useDevice();
   const session = useSession();
   const { current } = useEditor();
@@ -37,7 +32,9 @@ function Lent(): ReactNode {
   const signed = progress === 'signed';
 
   const unlock = useAction(async () => {
-    if (!(await screenLock.isOwner(t('lent.unlock')))) return;
+    const language = ownerOf(current()).section.language ?? i18n.language;
+    if (!(await screenLock.isOwner(t('lent.unlock', { lng: language })))) return;
+    await i18n.changeLanguage(language);
     takeBack(session, reportId);
     router.push(`/reports/${reportId}`);
     openStep(reportId, 'review');
@@ -49,11 +46,11 @@ function Lent(): ReactNode {
 
   return (
     <Screen
-      title={t('report.title')}
+      title={t(signed ? 'summary.title' : 'report.title')}
+      headerAction={<LanguageButton />}
       footer={
         <>
           <FailureNotice failure={unlock.failure} />
-          {signed && <Button kind="plain" label={t('lent.signed.open')} onPress={openOwnPart} />}
           <Button
             kind={signed ? 'primary' : 'plain'}
             icon={LockKeyhole}
@@ -65,11 +62,19 @@ function Lent(): ReactNode {
         </>
       }
     >
-      <EmptyState
-        {...LOOKS[progress]}
-        title={t(`lent.${progress}.title`)}
-        text={t(`lent.${progress}.text`)}
-      />
+      {signed ? (
+        <>
+          <GuestSummary />
+          <Button kind="plain" label={t('lent.signed.open')} onPress={openOwnPart} />
+        </>
+      ) : (
+        <EmptyState
+          tone={progress === 'changed' ? 'warning' : 'info'}
+          icon={UserPen}
+          title={t(`lent.${progress}.title`)}
+          text={t(`lent.${progress}.text`)}
+        />
+      )}
     </Screen>
   );
 }

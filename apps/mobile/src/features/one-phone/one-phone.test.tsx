@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { phone, world } from '@tutanak/test/app';
 import { SECTION_A, SECTION_B } from '@tutanak/test/samples';
 import { draftReport, signedReport } from '@tutanak/test/stages';
-import { withGuest } from '../../reports/handover.ts';
+import { withGuest } from '../../reports/one-phone.ts';
 
 async function handOver() {
   const { driverA, report } = await draftReport(world);

@@ -3,18 +3,18 @@ import {
   SIGNATURE_BOX,
   signatureDrawing,
   type Point,
-  type Signature,
+  type Strokes,
 } from '@tutanak/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
-import { Picture, RADIUS, useColours } from '../../ui/index.ts';
+import { Picture, RADIUS, SPACE, useColours } from '../../ui/index.ts';
 
 interface SignaturePadProps {
-  signature: Signature;
-  onChange: (change: (signature: Signature) => Signature) => void;
+  signature: Strokes;
+  onChange: (change: (signature: Strokes) => Strokes) => void;
 }
 
 export function SignaturePad({ signature, onChange }: SignaturePadProps): ReactNode {
@@ -60,6 +60,7 @@ export function SignaturePad({ signature, onChange }: SignaturePadProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  pad: { borderRadius: RADIUS, borderWidth: 1.5 },
+  // Clear of the edges from which a stroke is Android's Back.
+  pad: { marginHorizontal: SPACE.lg, borderRadius: RADIUS, borderWidth: 1.5 },
   line: { position: 'absolute', left: '8%', right: '8%', bottom: '22%', height: 1 },
 });

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useReportId } from '../../parts/report/use-report.ts';
+import { useAction } from '../../parts/use-action.ts';
 import { correctReport } from '../../reports/commands/start.ts';
 import { useSession } from '../../session/use-session.ts';
 import { Button, FailureNotice } from '../../ui/index.ts';
-import { useAction } from '../../ui/use-action.ts';
 
 export function CorrectButton(): ReactNode {
   const { t } = useTranslation();

@@ -1,57 +1,48 @@
-import {
-  dayInIstanbul,
-  deadlineAfter,
-  formatDay,
-  insurerRefOf,
-  isOpen,
-  otherRole,
-  partyOf,
-} from '@tutanak/domain';
+import { decisionExpectedBy, formatDay, isOpen, otherRole, partyOf } from '@tutanak/domain';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StateTag } from '../../parts/report-card/state-tag.tsx';
-import type { ShownReport } from '../../reports/shown-report.ts';
-import { Card, Column, Notice, Text, useNow } from '../../ui/index.ts';
+import { useHandInPeriod } from '../../parts/report-card/use-hand-in-period.ts';
+import { useDocument, useReport } from '../../parts/report/use-report.ts';
+import { useNow } from '../../parts/use-now.ts';
+import { Card, EmptyState, Notice, Text } from '../../ui/index.ts';
+import { VerdictNotes } from './result-card.tsx';
 import { whatNext } from './what-next.ts';
 
-export function StatusCard({ report }: { report: ShownReport }): ReactNode {
+export function StatusCard(): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
-  const next = whatNext(report, now);
-  const name = partyOf(report, otherRole(report.myRole))?.fullName;
-  const insurerRef = insurerRefOf(report);
+  const report = useReport();
+  const next = useDocument((document) => whatNext(document, now));
+  const handIn = useHandInPeriod(report.scene.occurredAt);
+  const { outcome } = report;
+  const words = t(`next.${next}`, {
+    returnObjects: true,
+    name: partyOf(report, otherRole(report.myRole))?.fullName,
+    day: 'submittedAt' in outcome ? formatDay(decisionExpectedBy(outcome.submittedAt)) : '',
+  });
+
+  if (next === 'delivery' || next === 'verdict')
+    return (
+      <Card>
+        <EmptyState tone="success" icon={CircleCheck} {...words} />
+      </Card>
+    );
+
+  const isDue = outcome.kind === 'submitting' || (isOpen(report) && next !== 'ownRecord');
   return (
     <Card>
-      <StateTag state={report.state} />
-      <Column gap="xs">
-        <Text variant="heading">{t(`next.${next}.title`, { name })}</Text>
-        <Text colour="muted">{t(`next.${next}.text`)}</Text>
-      </Column>
-      {insurerRef !== null && (
-        <Column gap="xs">
-          <Text variant="caption" colour="muted">
-            {t('report.insurerRef')}
-          </Text>
-          <Text variant="heading" selectable>
-            {insurerRef}
-          </Text>
-        </Column>
+      <Text variant="title">{words.title}</Text>
+      <Text colour="muted">{words.text}</Text>
+      {outcome.kind === 'decided' && <VerdictNotes outcome={outcome} />}
+      {isDue && (
+        <Notice
+          tone={handIn.hasPassed ? 'warning' : 'neutral'}
+          icon={CalendarClock}
+          text={handIn.text}
+        />
       )}
-      {(isOpen(report) || next === 'overdue') && <HandInPeriod report={report} now={now} />}
     </Card>
-  );
-}
-
-function HandInPeriod({ report, now }: { report: ShownReport; now: Date }): ReactNode {
-  const { t } = useTranslation();
-  const lastDay = deadlineAfter(report.scene.occurredAt);
-  const passed = lastDay < dayInIstanbul(now);
-  return (
-    <Notice
-      tone={passed ? 'warning' : 'neutral'}
-      icon={CalendarClock}
-      text={t(passed ? 'handIn.passed' : 'handIn.by', { day: formatDay(lastDay) })}
-    />
   );
 }

@@ -6,10 +6,13 @@ import Undo from 'lucide-react-native/icons/undo-2';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { openStep } from '../../parts/report/navigation.ts';
 import { useDocument, useEditor, useReport } from '../../parts/report/use-report.ts';
 import { useSeparation } from '../../parts/report/use-separation.ts';
 import { useAsk } from '../../parts/use-ask.ts';
 import { endReport, wayToEnd } from '../../reports/commands/ways-out.ts';
+import { guestOf } from '../../reports/document.ts';
+import { isOwnRecord } from '../../reports/steps.ts';
 import { useSession } from '../../session/use-session.ts';
 import { FailureNotice, List, Notice, Row, Section } from '../../ui/index.ts';
 
@@ -28,20 +31,23 @@ export function WaysOut(): ReactNode {
 
   async function end(kind: 'delete' | 'withdraw'): Promise<void> {
     const question = t(QUESTIONS[kind], { returnObjects: true });
-    const message = current().handover ? t('waysOut.withdrawUnsigned') : question.message;
+    const message =
+      kind === 'withdraw' && guestOf(current()) ? t('waysOut.withdrawUnsigned') : question.message;
     if (!(await ask({ ...question, message }))) return;
     await endReport(session, report.id, kind);
-    if (kind === 'delete') router.back();
+    if (kind === 'delete') router.dismissTo('/');
   }
 
   return (
     <Section title={t('waysOut.title')}>
       <List>
-        <Row
-          icon={Siren}
-          title={t('oneSided.entry')}
-          onPress={() => router.push(`/reports/${report.id}/one-sided`)}
-        />
+        {!isOwnRecord(current()) && (
+          <Row
+            icon={Siren}
+            title={t('alone.no_agreement.name')}
+            onPress={() => openStep(report.id, 'own-record')}
+          />
+        )}
         {!withdrawing && may(report, 'separate') && (
           <Row
             icon={UserX}

@@ -1,4 +1,5 @@
 import {
+  awaitsSending,
   instantAfter,
   missingToSubmit,
   partyOf,
@@ -6,21 +7,27 @@ import {
   type MissingPart,
 } from '@tutanak/domain';
 import type { Words } from '../../i18n/words.ts';
-import type { ShownReport } from '../../reports/shown-report.ts';
+import { guestOf, isSignedOutDraft, type ReportDocument } from '../../reports/document.ts';
+import { shownReport } from '../../reports/shown-report.ts';
+import { isOwnRecord } from '../../reports/steps.ts';
+import { waitingIn } from '../../reports/waiting.ts';
 
 export type Next = keyof Words['next'];
 
 const UPLOADS: MissingPart[] = ['photo', 'video'];
 
 /** What happens next to a report, and who is waited for, as seen by this phone's driver. */
-export function whatNext(report: ShownReport, now: Date): Next {
+export function whatNext(document: ReportDocument, now: Date): Next {
+  if (document.onePhone.stage === 'signed') return isSignedOutDraft(document) ? 'signIn' : 'signal';
+  const report = shownReport(document);
   const { outcome, myRole } = report;
   switch (outcome.kind) {
     case 'open':
-      return nextWhileOpen(report);
+      return document.ending?.kind === 'submit' ? 'submitQueued' : nextWhileOpen(document);
     case 'withdrawn':
       return outcome.by === myRole ? 'withdrawnByYou' : 'withdrawnByOther';
     case 'submitting': {
+      if (waitingIn(document).uploads.length > 0) return 'lastUploads';
       const overdueAt = instantAfter(outcome.submittedAt, SUBMISSION_OVERDUE_AFTER);
       return overdueAt < now.toISOString() ? 'overdue' : 'delivery';
     }
@@ -31,18 +38,20 @@ export function whatNext(report: ShownReport, now: Date): Next {
   }
 }
 
-function nextWhileOpen(report: ShownReport): Next {
-  const second = partyOf(report, 'B');
-  if (report.signing && !second?.verified) return report.signing.claimable ? 'claim' : 'visitor';
+function nextWhileOpen(document: ReportDocument): Next {
+  const report = shownReport(document);
+  if (isOwnRecord(document)) return 'ownRecord';
+  if (awaitsSending(report)) return 'sendSigned';
 
   const missing = missingToSubmit(report);
   const unfinished = missing
     .filter(({ part }) => part !== 'confirmation' && !UPLOADS.includes(part))
     .map(({ role }) => role);
   if (unfinished.includes(report.myRole)) return 'yourPart';
-  if (!second) return 'join';
-  if (!second.verified) return 'signatures';
+  if (guestOf(document)) return 'signatures';
+  if (!partyOf(report, 'B')?.verified) return 'join';
   if (unfinished.length > 0) return 'otherPart';
+  if (report.media.some(({ status }) => status === 'failed')) return 'failedUpload';
   if (missing.some(({ part }) => part === 'photo')) return 'uploads';
 
   const unconfirmed = missing.filter(({ part }) => part === 'confirmation').map(({ role }) => role);

@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failureCodeOf } from '../../api/failure.ts';
 import { usePolicies, useRefreshPolicies } from '../../parts/policies/use-policies.ts';
+import { useAction } from '../../parts/use-action.ts';
 import {
   Column,
   FailureNotice,
@@ -14,7 +15,6 @@ import {
   Notice,
   Text,
 } from '../../ui/index.ts';
-import { useAction } from '../../ui/use-action.ts';
 
 /** Stands in for the policies on a phone that has never had them. */
 export function AwaitingPolicies(): ReactNode {

@@ -1,12 +1,12 @@
-import type { VehicleDetails } from '@tutanak/domain';
 import { router } from 'expo-router';
 import Plus from 'lucide-react-native/icons/plus';
 import Shield from 'lucide-react-native/icons/shield';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { SavedVehicles } from '../../parts/account/saved-vehicles.tsx';
 import { useSession } from '../../session/use-session.ts';
-import { Button, Card, Column, EmptyState, Inline, Plate, Section, Text } from '../../ui/index.ts';
+import { Button, Column, EmptyState } from '../../ui/index.ts';
 
 /** Many drive a car that is insured in someone else's name. Saved, it is ready for a report. */
 export function NoPolicies({ incomplete }: { incomplete?: boolean }): ReactNode {
@@ -22,13 +22,7 @@ export function NoPolicies({ incomplete }: { incomplete?: boolean }): ReactNode 
           text={t(hasVehicles ? 'policies.mayAppear' : 'policies.noneHint')}
         />
       )}
-      {hasVehicles && (
-        <Section title={t('policies.savedVehicles')}>
-          {vehicles.map((vehicle) => (
-            <SavedVehicle key={vehicle.plate} vehicle={vehicle} />
-          ))}
-        </Section>
-      )}
+      <SavedVehicles />
       <Button
         kind={hasVehicles ? 'secondary' : 'primary'}
         icon={Plus}
@@ -36,24 +30,5 @@ export function NoPolicies({ incomplete }: { incomplete?: boolean }): ReactNode 
         onPress={() => router.push('/vehicle')}
       />
     </Column>
-  );
-}
-
-function SavedVehicle({ vehicle }: { vehicle: VehicleDetails }): ReactNode {
-  const policy = [vehicle.insurerName, vehicle.policyNo].filter(Boolean).join(' · ');
-  return (
-    <Card>
-      <Inline wrap>
-        <Plate plate={vehicle.plate} foreign={vehicle.foreignPlate} />
-        <Text variant="strong">
-          {vehicle.make} {vehicle.model}
-        </Text>
-      </Inline>
-      {policy !== '' && (
-        <Text variant="caption" colour="muted">
-          {policy}
-        </Text>
-      )}
-    </Card>
   );
 }

@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ExpiredNotice } from '../../parts/account/expired-notice.tsx';
 import { usePolicies, useRefreshPolicies } from '../../parts/policies/use-policies.ts';
+import { useToday } from '../../parts/use-now.ts';
 import {
   Column,
   Icon,
@@ -17,7 +18,6 @@ import {
   Notice,
   SPACE,
   Text,
-  useToday,
   type Glyph,
 } from '../../ui/index.ts';
 import { AwaitingPolicies, LastUpdated, NotUpdatedNotice } from './list-notices.tsx';

@@ -7,7 +7,6 @@ import {
   formatInstant,
   formatMoney,
   HOUR,
-  withVehicle,
 } from '@tutanak/domain';
 import { phone, world } from '@tutanak/test/app';
 import { driverWithPolicies } from '@tutanak/test/stages';
@@ -67,9 +66,7 @@ test('a car that is added shows in the empty list', async () => {
   await screen.findByRole('button', { name: 'Add the car that you drive' });
   const { savedDetails } = phone.session;
 
-  await act(() =>
-    savedDetails.save(withVehicle(savedDetails.get(), { ...BLANK_VEHICLE, plate: '16KLM45' })),
-  );
+  await act(() => savedDetails.change({ vehicles: [{ ...BLANK_VEHICLE, plate: '16KLM45' }] }));
 
   expect(screen.getByText('16 KLM 45')).toBeOnTheScreen();
 });

@@ -5,8 +5,9 @@ import Share from 'lucide-react-native/icons/share-2';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useOpenOrCopy } from '../../parts/use-open-or-copy.ts';
 import { useDevice } from '../../session/runtime.ts';
-import { Button, List, Row, showGoodNews, type ButtonProps } from '../../ui/index.ts';
+import { Button, List, Row, type ButtonProps } from '../../ui/index.ts';
 import { policyAsText } from './policy-as-text.ts';
 
 export function PolicyActions({ policy }: { policy: Policy }): ReactNode {
@@ -21,7 +22,7 @@ export function PolicyActions({ policy }: { policy: Policy }): ReactNode {
           icon={Phone}
           title={t('policies.callClaims')}
           detail={formatPhone(claimsPhone)}
-          onPress={() => open(`tel:${claimsPhone}`, claimsPhone)}
+          onPress={() => open(`tel:${claimsPhone}`)}
         />
       )}
       {vehicle && towPhone && (
@@ -29,7 +30,7 @@ export function PolicyActions({ policy }: { policy: Policy }): ReactNode {
           icon={Truck}
           title={t('policies.callTow')}
           detail={formatPhone(towPhone)}
-          onPress={() => open(`tel:${towPhone}`, towPhone)}
+          onPress={() => open(`tel:${towPhone}`)}
         />
       )}
       <Row
@@ -45,25 +46,6 @@ export function RenewButton({ url, kind }: { url: string; kind?: ButtonProps['ki
   const { t } = useTranslation();
   const open = useOpenOrCopy();
   return (
-    <Button
-      kind={kind}
-      icon={ExternalLink}
-      label={t('policies.renew')}
-      onPress={() => open(url, url)}
-    />
+    <Button kind={kind} icon={ExternalLink} label={t('policies.renew')} onPress={() => open(url)} />
   );
-}
-
-function useOpenOrCopy(): (url: string, address: string) => Promise<void> {
-  const { t } = useTranslation();
-  const { otherApps } = useDevice();
-  return async (url, address) => {
-    try {
-      await otherApps.open(url);
-    } catch {
-      // The phone has no dialler, or no browser.
-      await otherApps.copy(address);
-      showGoodNews(t('policies.addressCopied', { address }));
-    }
-  };
 }

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { policyPath } from '../../parts/policies/policy-path.ts';
 import { usePolicies } from '../../parts/policies/use-policies.ts';
+import { useToday } from '../../parts/use-now.ts';
 import { useDevice } from '../../session/runtime.ts';
 import {
   Band,
@@ -24,7 +25,6 @@ import {
   showGoodNews,
   Text,
   Touchable,
-  useToday,
 } from '../../ui/index.ts';
 import { AwaitingPolicies, LastUpdated, NotUpdatedNotice } from './list-notices.tsx';
 import { PolicyActions, RenewButton } from './policy-actions.tsx';

@@ -9,16 +9,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { timeLeft } from '../../parts/policies/describe-policy.ts';
-import {
-  Column,
-  SPACE,
-  Tag,
-  Text,
-  TONES,
-  useColours,
-  useToday,
-  type Tone,
-} from '../../ui/index.ts';
+import { useToday } from '../../parts/use-now.ts';
+import { Column, SPACE, Tag, Text, TONES, useColours, type Tone } from '../../ui/index.ts';
 
 const STATUS_TONES: Record<PolicyStatus, Tone> = {
   upcoming: 'info',

@@ -1,8 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Policy } from '@tutanak/domain';
 import type { FailureCode } from '../../api/failure.ts';
-import { useCurrentFailure } from '../../parts/policies/use-current-failure.ts';
 import { useAdoptPolicy } from '../../parts/policies/use-policies.ts';
+import { useCurrentFailure } from '../../parts/use-current-failure.ts';
 import { useSession } from '../../session/use-session.ts';
 
 interface ReminderSwitch {

@@ -23,6 +23,7 @@ export function useReminders(): void {
   useEffect(() => {
     if (permission !== 'granted') return;
     void notifications.replaceReminders(
+      'renewal',
       pendingReminders(list?.policies ?? [], new Date()).map(({ policy, at }) => ({
         id: policy.id,
         title: t('reminder.title'),

@@ -6,10 +6,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ExpiredNotice } from '../../parts/account/expired-notice.tsx';
 import { useServiceInfo } from '../../parts/account/use-service-info.ts';
+import { useAction } from '../../parts/use-action.ts';
 import { useAsk } from '../../parts/use-ask.ts';
-import { useRuntime } from '../../session/runtime.ts';
+import { useSession } from '../../session/use-session.ts';
 import { Button, FailureNotice, List, Notice, Row, Screen } from '../../ui/index.ts';
-import { useAction } from '../../ui/use-action.ts';
 import { retentionPeriod } from './retention-period.ts';
 import { useHasUnsentWork } from './use-has-unsent-work.ts';
 
@@ -21,11 +21,11 @@ const STAGES = [
 
 export function DeletionScreen(): ReactNode {
   const { t } = useTranslation();
-  const { auth } = useRuntime();
+  const { deletion } = useSession();
   const ask = useAsk();
   const hasUnsentWork = useHasUnsentWork();
   const periods = { days: DAYS_UNTIL_ERASURE, period: retentionPeriod(t, useServiceInfo().data) };
-  const request = useAction(() => auth.requestDeletion());
+  const request = useAction(() => deletion.send());
 
   async function confirm(): Promise<void> {
     if (await ask(t('deletion.question', { returnObjects: true }))) request.run();

@@ -1,43 +1,66 @@
-import { formatPartyField, LICENCE_FIELDS, parsePartyField } from '@tutanak/domain';
+import {
+  BLANK_DRIVER,
+  formatPartyField,
+  isSame,
+  LICENCE_FIELDS,
+  parseTypedField,
+} from '@tutanak/domain';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import Plus from 'lucide-react-native/icons/plus';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { SavedVehicles } from '../../parts/account/saved-vehicles.tsx';
 import { FieldInput } from '../../parts/fields/field-input.tsx';
 import { LicenceClassPicker } from '../../parts/fields/licence-class-picker.tsx';
+import { LicencePicture } from '../../parts/fields/licence-picture.tsx';
+import { useAsk } from '../../parts/use-ask.ts';
+import { useToday } from '../../parts/use-now.ts';
 import { useSession } from '../../session/use-session.ts';
 import { stored } from '../../storage/stored.ts';
-import { Button, Card, Screen, Section, showGoodNews } from '../../ui/index.ts';
+import { Button, Card, Screen, Section } from '../../ui/index.ts';
 
 const FIELDS = [...LICENCE_FIELDS, 'phone'] as const;
 type Field = (typeof FIELDS)[number];
-type Typed = Partial<Record<Field, string>>;
 
-/** Takes, on a quiet day, what would otherwise be typed at the roadside. */
+/** Takes, on a quiet day, what would otherwise be typed at the roadside. Each keystroke is saved. */
 export function LicenceScreen(): ReactNode {
   const { t } = useTranslation();
+  const ask = useAsk();
+  const today = useToday();
   const { savedDetails, storage } = useSession();
   const saved = useStore(savedDetails.state, ({ details }) => details.driver);
-  // Stored, so that going off to find the licence loses nothing.
-  const [form] = useState(() => stored<Typed>(storage, 'licence-form', {}));
-  const typed = useStore(form);
-  const [checked, setChecked] = useState(false);
+  // Text that does not parse yet. It is stored, so that going off to find the licence loses nothing.
+  const [form] = useState(() =>
+    stored<Partial<Record<Field, string>>>(storage, 'licence-form', {}),
+  );
+  const halfTyped = useStore(form);
+  const [checked, setChecked] = useState(() => Object.values(halfTyped).some(Boolean));
 
-  const textOf = (field: Field): string => typed[field] ?? formatPartyField(field, saved[field]);
-  const type = (field: Field, text: string): void =>
-    form.save({ ...form.getState(), [field]: text });
+  const textOf = (field: Field): string =>
+    formatPartyField(field, saved[field]) || (halfTyped[field] ?? '');
 
-  function save(): void {
-    const driver = { ...saved };
-    for (const field of FIELDS) {
-      const parsed = parsePartyField(field, textOf(field), { foreignPlate: false });
-      if (!parsed.ok || (isRequired(field) && parsed.value === '')) return setChecked(true);
-      driver[field] = parsed.value;
-    }
-    savedDetails.save({ ...savedDetails.get(), driver });
+  function type(field: Field, text: string): void {
+    const parsed = parseTypedField(field, text, { foreignPlate: false, today });
+    form.save({ ...form.getState(), [field]: parsed.ok ? '' : text });
+    savedDetails.change({ driver: { [field]: parsed.ok ? parsed.value : '' } });
+  }
+
+  // What shows must be what is used, and the first release left whole values in the form.
+  const saveWhatShows = useEffectEvent(() =>
+    FIELDS.filter((field) => halfTyped[field]).forEach((field) => type(field, textOf(field))),
+  );
+  useEffect(() => saveWhatShows(), []);
+
+  function finish(): void {
+    if (FIELDS.some((field) => halfTyped[field])) setChecked(true);
+    else router.back();
+  }
+
+  async function remove(): Promise<void> {
+    if (!(await ask(t('licence.remove', { returnObjects: true })))) return;
     form.save({});
-    showGoodNews(t('licence.saved'));
-    router.back();
+    savedDetails.change({ driver: BLANK_DRIVER });
   }
 
   function input(field: Field): ReactNode {
@@ -47,31 +70,39 @@ export function LicenceScreen(): ReactNode {
         text={textOf(field)}
         onType={(text) => type(field, text)}
         checked={checked}
-        required={isRequired(field)}
+        hasNext={field !== 'phone'}
       />
     );
   }
 
   return (
-    <Screen title={t('licence.title')} footer={<Button label={t('common.save')} onPress={save} />}>
-      <Section title={t('details.licence')} hint={t('licence.why')}>
+    <Screen
+      title={t('licence.title')}
+      footer={<Button label={t('common.done')} onPress={finish} />}
+    >
+      <Section title={t('details.licence')} hint={t('licence.savesItself')}>
         <Card>
-          {input('licenceNo')}
+          <LicencePicture />
           <LicenceClassPicker
             value={textOf('licenceClass')}
-            checked={checked}
+            checked={false}
             onPick={(name) => type('licenceClass', name)}
           />
+          {input('licenceNo')}
           {input('licenceDate')}
+          {input('phone')}
+          {!isSame(saved, BLANK_DRIVER) && (
+            <Button kind="plainDanger" label={t('licence.remove.action')} onPress={remove} />
+          )}
         </Card>
       </Section>
-      <Section title={t('licence.phone')} hint={t('licence.phoneHint')}>
-        <Card>{input('phone')}</Card>
-      </Section>
+      <SavedVehicles />
+      <Button
+        kind="secondary"
+        icon={Plus}
+        label={t('policies.addVehicle')}
+        onPress={() => router.push('/vehicle')}
+      />
     </Screen>
   );
-}
-
-function isRequired(field: Field): boolean {
-  return field !== 'phone';
 }

@@ -22,6 +22,6 @@ test('Home does not ask again once the driver has said no', async () => {
 
   await phone.restart();
 
-  await screen.findByText('Recent reports');
+  await screen.findByText('New accident report');
   expect(screen.queryByText('Have your licence ready')).not.toBeOnTheScreen();
 });

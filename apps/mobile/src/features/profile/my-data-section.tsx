@@ -5,10 +5,10 @@ import Lock from 'lucide-react-native/icons/lock';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAction } from '../../parts/use-action.ts';
 import { useDevice } from '../../session/runtime.ts';
 import { useSession } from '../../session/use-session.ts';
 import { FailureNotice, List, Row, Section } from '../../ui/index.ts';
-import { useAction } from '../../ui/use-action.ts';
 
 export function MyDataSection(): ReactNode {
   const { t } = useTranslation();

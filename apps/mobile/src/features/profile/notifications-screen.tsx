@@ -31,7 +31,7 @@ export function NotificationsScreen(): ReactNode {
   const { data: profile, error, isPending, refetch } = useProfile();
   return (
     <Screen title={t('notifications.title')}>
-      <PushInvitation />
+      <PushInvitation about="insurer" />
       {permission === 'denied' && <NotificationsBlocked text={t('notifications.denied')} />}
       {isPending && <Loading />}
       {profile ? (

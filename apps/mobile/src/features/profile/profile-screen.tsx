@@ -27,9 +27,9 @@ export function ProfileScreen(): ReactNode {
         <Band>
           <Column gap="xs">
             <Text variant="title" colour="onBand">
-              {account.fullName}
+              {account?.fullName}
             </Text>
-            <Text colour="onBandMuted">{t('profile.identity', { number: account.maskedId })}</Text>
+            <Text colour="onBandMuted">{t('profile.identity', { number: account?.maskedId })}</Text>
           </Column>
         </Band>
       }

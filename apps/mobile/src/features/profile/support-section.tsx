@@ -5,24 +5,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failureCodeOf } from '../../api/failure.ts';
 import { useServiceInfo } from '../../parts/account/use-service-info.ts';
-import { useDevice } from '../../session/runtime.ts';
-import { FailureNotice, List, Loading, Row, Section, showGoodNews } from '../../ui/index.ts';
+import { useOpenOrCopy } from '../../parts/use-open-or-copy.ts';
+import { FailureNotice, List, Loading, Row, Section } from '../../ui/index.ts';
 
 export function SupportSection(): ReactNode {
   const { t } = useTranslation();
-  const { otherApps } = useDevice();
+  const open = useOpenOrCopy();
   const { data: info, error, refetch } = useServiceInfo();
   const failure = !info && error ? failureCodeOf(error) : null;
-
-  async function reach(scheme: 'tel' | 'mailto', address: string): Promise<void> {
-    try {
-      await otherApps.open(`${scheme}:${address}`);
-    } catch {
-      // The phone has no dialler, or no mail app.
-      await otherApps.copy(address);
-      showGoodNews(t('support.copied', { address }));
-    }
-  }
 
   return (
     <Section title={t('support.title')}>
@@ -34,13 +24,13 @@ export function SupportSection(): ReactNode {
             icon={Phone}
             title={t('support.call')}
             detail={t('support.always', { phone: formatPhone(info.support.phone) })}
-            onPress={() => reach('tel', info.support.phone)}
+            onPress={() => open(`tel:${info.support.phone}`)}
           />
           <Row
             icon={Send}
             title={t('support.write')}
             detail={info.support.email}
-            onPress={() => reach('mailto', info.support.email)}
+            onPress={() => open(`mailto:${info.support.email}`)}
           />
         </List>
       )}

@@ -2,5 +2,8 @@ import { useStore } from 'zustand';
 import { useSession } from '../../session/use-session.ts';
 
 export function useHasUnsentWork(): boolean {
-  return useStore(useSession().reports.list, (reports) => reports.some(({ waiting }) => waiting));
+  const { reports, damageHistory } = useSession();
+  const inReports = useStore(reports.list, (list) => list.some(({ waiting }) => waiting));
+  const inQueries = useStore(damageHistory.state, () => damageHistory.hasUnsentChanges());
+  return inReports || inQueries;
 }

@@ -2,10 +2,14 @@ import { doubtsAbout } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { changeStep } from '../../parts/report/navigation.ts';
 import { useDocument } from '../../parts/report/use-report.ts';
+import { useAction } from '../../parts/use-action.ts';
 import { mayConfirm, maySubmit, missingToAgree } from '../../reports/agreement.ts';
 import { confirmReport, submitReport } from '../../reports/commands/agree.ts';
+import { leaveFilesOut } from '../../reports/commands/media.ts';
 import type { ReportDocument } from '../../reports/document.ts';
+import { filesNeedingChoice } from '../../reports/entries.ts';
 import { shownReport } from '../../reports/shown-report.ts';
 import { changesSinceAgreeing } from '../../reports/since-agreeing.ts';
 import { isDone } from '../../reports/steps.ts';
@@ -13,7 +17,6 @@ import { hasUnsentContent } from '../../reports/waiting.ts';
 import { useDevice } from '../../session/runtime.ts';
 import { useSession } from '../../session/use-session.ts';
 import { Button, Column, FailureNotice, Inline, Text } from '../../ui/index.ts';
-import { useAction } from '../../ui/use-action.ts';
 
 export function AgreeButtons(): ReactNode {
   const { t } = useTranslation();
@@ -25,6 +28,7 @@ export function AgreeButtons(): ReactNode {
   const confirmed = isDone(document, 'review');
   const submitting = document.ending?.kind === 'submit';
   const [missing] = missingToAgree(document);
+  const leftOut = filesNeedingChoice(document).length;
 
   const confirm = useAction(async (shown: ReportDocument) => {
     await confirmReport(session, shown);
@@ -34,7 +38,9 @@ export function AgreeButtons(): ReactNode {
   function status(): string {
     if (submitting && obstacle) return t('review.submitQueued');
     if (missing)
-      return t('review.waitingFor', { what: t(`missing.${missing.part}`), role: missing.role });
+      return t(missing.role === report.myRole ? 'review.youLack' : 'review.waitingFor', {
+        what: t(`missing.${missing.part}`),
+      });
     if (hasUnsentContent(document)) return t('review.unsent');
     if (confirmed) return t('review.bothConfirmed');
     // These two appear at the top, perhaps while the driver is reading far below.
@@ -43,6 +49,21 @@ export function AgreeButtons(): ReactNode {
     return t('review.notAnAdmission');
   }
 
+  if (leftOut > 0 && !submitting) {
+    return (
+      <>
+        <Text variant="caption" colour="warning" centred>
+          {t('media.notInReport', { number: leftOut })}
+        </Text>
+        <Button
+          kind="plain"
+          label={t('media.choose')}
+          onPress={() => changeStep(report.id, 'photos')}
+        />
+        <Button label={t('media.goOnWithout')} onPress={() => leaveFilesOut(session, report.id)} />
+      </>
+    );
+  }
   return (
     <>
       <FailureNotice failure={confirmed ? null : confirm.failure} />

@@ -1,18 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { FailedUploads } from '../../parts/media/failed-uploads.tsx';
 import { LeftOutMedia } from '../../parts/media/left-out-media.tsx';
 import { MediaGrid } from '../../parts/media/media-grid.tsx';
-import { useEntries } from '../../parts/media/use-entries.ts';
+import { useShots } from '../../parts/media/use-entries.ts';
 import { ReviewPart } from '../../parts/reading/review-part.tsx';
-import { isInReport } from '../../reports/entries.ts';
 import { Column, List, Notice, Text } from '../../ui/index.ts';
 
 export function MediaCard({ editable }: { editable: boolean }): ReactNode {
   const { t } = useTranslation();
-  const entries = useEntries().filter(isInReport);
-  const awaitsVideo = entries.some(
-    ({ item, status }) => item.kind === 'video' && status !== 'uploaded',
-  );
+  const entries = useShots();
+  const video = entries.find(({ item, status }) => item.kind === 'video' && status !== 'uploaded');
+
   return (
     <>
       <List>
@@ -23,7 +22,10 @@ export function MediaCard({ editable }: { editable: boolean }): ReactNode {
             ) : (
               <Text colour="muted">{t('media.none')}</Text>
             )}
-            {editable && awaitsVideo && <Notice tone="info" text={t('media.videoAwaited')} />}
+            {editable && <FailedUploads />}
+            {editable && video && video.status !== 'failed' && (
+              <Notice tone="info" text={t('media.videoAwaited')} />
+            )}
           </Column>
         </ReviewPart>
       </List>

@@ -2,26 +2,28 @@ import { fingerprintOf } from '@tutanak/domain';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { HandOverButton } from '../../parts/one-phone/hand-over-button.tsx';
+import { useLanguage } from '../../i18n/use-language.ts';
 import { changeStep } from '../../parts/report/navigation.ts';
 import { useDocument } from '../../parts/report/use-report.ts';
-import { missingToAgree } from '../../reports/agreement.ts';
+import { mayHandOver, maySign } from '../../reports/agreement.ts';
+import { handOver } from '../../reports/commands/one-phone.ts';
 import { isLent } from '../../reports/document.ts';
-import { guestProgress } from '../../reports/handover.ts';
+import { guestProgress } from '../../reports/one-phone.ts';
 import { shownReport } from '../../reports/shown-report.ts';
 import { changesSinceAgreeing } from '../../reports/since-agreeing.ts';
 import { needsMending } from '../../reports/steps.ts';
-import { Button, Text } from '../../ui/index.ts';
+import { useSession } from '../../session/use-session.ts';
+import { Button, Text, type ButtonProps } from '../../ui/index.ts';
 
 /** Review's footer on one phone, in place of Confirm and Submit. */
 export function SigningButtons(): ReactNode {
   const { t } = useTranslation();
+  const language = useLanguage();
+  const session = useSession();
   const document = useDocument((whole) => whole);
-  const report = shownReport(document);
-  const missing = missingToAgree(document);
-  const lent = isLent(document);
+  const { id } = document;
   const progress = guestProgress(document);
-  const signsNext = lent || progress === 'signed';
+  const signsNext = isLent(document) || progress === 'signed';
 
   function status(): string {
     if (!signsNext)
@@ -30,9 +32,26 @@ export function SigningButtons(): ReactNode {
     return t('signature.readFirst');
   }
 
-  function goOnToSign(): void {
-    if (lent && needsMending(document, 'identity')) changeStep(report.id, 'identity');
-    else router.push(`/reports/${report.id}/sign?read=${fingerprintOf(report)}`);
+  function passPhone(): void {
+    handOver(session, id, language);
+    router.dismissTo('/');
+  }
+
+  function button(): ButtonProps {
+    if (needsMending(document, 'identity'))
+      return { label: t('resume.identity'), onPress: () => changeStep(id, 'identity') };
+    if (!signsNext)
+      return {
+        label: t('onePhone.handOver'),
+        disabled: !mayHandOver(document),
+        onPress: passPhone,
+      };
+    return {
+      label: t('signature.open'),
+      disabled: !maySign(document),
+      onPress: () =>
+        router.push(`/reports/${id}/sign?read=${fingerprintOf(shownReport(document))}`),
+    };
   }
 
   return (
@@ -40,15 +59,7 @@ export function SigningButtons(): ReactNode {
       <Text variant="caption" colour="muted" centred aria-live="polite">
         {status()}
       </Text>
-      {!lent && (
-        <HandOverButton
-          kind={signsNext ? 'plain' : 'primary'}
-          disabled={missing.some(({ role }) => role === 'A')}
-        />
-      )}
-      {signsNext && (
-        <Button label={t('signature.open')} disabled={missing.length > 0} onPress={goOnToSign} />
-      )}
+      <Button {...button()} />
     </>
   );
 }

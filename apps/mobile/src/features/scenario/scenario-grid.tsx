@@ -1,5 +1,4 @@
 import { SCENARIO_GROUPS, scenarioTile, scenarioTitle, type ScenarioId } from '@tutanak/domain';
-import { useNavigation } from 'expo-router';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -22,14 +21,8 @@ import { useChosenRoad } from './use-chosen-road.ts';
 export function ScenarioGrid({ chosen }: { chosen: ScenarioId | undefined }): ReactNode {
   const { t } = useTranslation();
   const turnPage = useTurnPage();
-  const navigation = useNavigation();
   const choose = useChooseScenario();
   const road = useChosenRoad();
-
-  function open(id: ScenarioId): void {
-    // The second half of a double tap arrives while this screen is sliding away.
-    if (navigation.isFocused()) turnPage(`scenario/${id}`);
-  }
 
   return (
     <Column gap="xl">
@@ -40,7 +33,12 @@ export function ScenarioGrid({ chosen }: { chosen: ScenarioId | undefined }): Re
           </Text>
           <View style={styles.grid}>
             {ids.map((id) => (
-              <ScenarioTile key={id} id={id} selected={id === chosen} onPress={() => open(id)} />
+              <ScenarioTile
+                key={id}
+                id={id}
+                selected={id === chosen}
+                onPress={() => turnPage(`scenario/${id}`)}
+              />
             ))}
           </View>
         </Column>

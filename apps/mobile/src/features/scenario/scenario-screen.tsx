@@ -9,7 +9,7 @@ import { Screen, Section } from '../../ui/index.ts';
 import { ScenarioGrid } from './scenario-grid.tsx';
 import { ScenarioOffer } from './scenario-offer.tsx';
 
-export const ScenarioScreen = withReport(ScenarioStep, { editing: true });
+export const ScenarioScreen = withReport(ScenarioStep, { step: 'scenario' });
 
 function ScenarioStep(): ReactNode {
   const { t } = useTranslation();

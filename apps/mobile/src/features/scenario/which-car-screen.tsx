@@ -13,7 +13,7 @@ import { Questions, Unanswered } from './questions.tsx';
 import { TellingPicture } from './telling-picture.tsx';
 import { useTellingForm } from './use-telling-form.ts';
 
-export const WhichCarScreen = withReport(ScenarioInAddress, { editing: true });
+export const WhichCarScreen = withReport(ScenarioInAddress, { step: 'scenario' });
 
 function ScenarioInAddress(): ReactNode {
   const reportId = useReportId();

@@ -18,7 +18,7 @@ import { Card, Chip, Column, FieldError, Inline, Section, Text, toggled } from '
 import { DamageChips } from './damage-chips.tsx';
 import { TappableCar } from './tappable-car.tsx';
 
-export const DamageScreen = withReport(DamageStep, { editing: true });
+export const DamageScreen = withReport(DamageStep, { step: 'damage' });
 
 function DamageStep(): ReactNode {
   return (

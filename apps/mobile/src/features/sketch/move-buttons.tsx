@@ -39,6 +39,7 @@ export function MoveButtons({ placement, onPlace }: MoveButtonsProps): ReactNode
     <View style={[styles.bar, { backgroundColor: colours.card }]}>
       {MOVES.map(({ name, icon, part, by }) => (
         <Touchable
+          repeatable
           key={name}
           aria-label={t(`sketch.move.${name}`)}
           aria-valuetext={position}

@@ -18,7 +18,7 @@ import { MoveButtons } from './move-buttons.tsx';
 import { RoadChoice } from './road-choice.tsx';
 import { SketchBoard } from './sketch-board.tsx';
 
-export const SketchScreen = withReport(SketchStep, { editing: true });
+export const SketchScreen = withReport(SketchStep, { step: 'sketch' });
 
 function SketchStep(): ReactNode {
   return (

@@ -1,10 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import {
-  formatCoordinates,
   formatInstant,
   hasPlace,
   isInFuture,
   MAX_ADDRESS_LENGTH,
+  MAX_AREA_NAME_LENGTH,
+  sceneAfter,
   type Scene,
 } from '@tutanak/domain';
 import Clock from 'lucide-react-native/icons/clock';
@@ -13,7 +14,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useChecked } from '../../parts/report/step-screen.tsx';
-import { useDevice } from '../../session/runtime.ts';
+import { useDevice, useRuntime } from '../../session/runtime.ts';
 import { Button, Card, Column, FieldError, Icon, Inline, Text, TextField } from '../../ui/index.ts';
 import { findPlace, type SceneChange } from './find-place.ts';
 
@@ -29,11 +30,21 @@ interface SceneFieldsProps {
   locateAtOnce?: boolean;
 }
 
-export function SceneFields(props: SceneFieldsProps): ReactNode {
+export function SceneFields({ onChange, ...rest }: SceneFieldsProps): ReactNode {
+  const { clock } = useRuntime();
+  const props = {
+    ...rest,
+    onChange: (change: SceneChange) =>
+      onChange((scene) => sceneAfter(scene, change(scene), clock.now())),
+  };
   return (
     <Card>
       <TimeField {...props} />
       <PlaceFields {...props} />
+      <Inline gap="md">
+        <AreaField {...props} area="district" />
+        <AreaField {...props} area="province" />
+      </Inline>
     </Card>
   );
 }
@@ -45,6 +56,7 @@ function useScene<Value>(scene: LiveScene, select: (scene: Scene) => Value): Val
 function TimeField({ scene, onChange }: SceneFieldsProps): ReactNode {
   const { t, i18n } = useTranslation();
   const { DateTimePicker } = useDevice();
+  const { clock } = useRuntime();
   const [picking, setPicking] = useState(false);
   const time = useScene(scene, ({ occurredAt }) => occurredAt);
   return (
@@ -64,12 +76,13 @@ function TimeField({ scene, onChange }: SceneFieldsProps): ReactNode {
       {picking && (
         <DateTimePicker
           value={new Date(time)}
+          latest={clock.now()}
           language={i18n.language}
           onChange={(picked) => onChange(() => ({ occurredAt: picked.toISOString() }))}
           onClose={() => setPicking(false)}
         />
       )}
-      <FieldError error={isInFuture(time, new Date()) ? t('failure.time_in_future') : null} />
+      <FieldError error={isInFuture(time, clock.now()) ? t('failure.time_in_future') : null} />
     </>
   );
 }
@@ -77,12 +90,12 @@ function TimeField({ scene, onChange }: SceneFieldsProps): ReactNode {
 function PlaceFields({ scene, onChange, locateAtOnce = false }: SceneFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { location } = useDevice();
-  const position = useScene(scene, ({ coordinates }) => coordinates);
+  const hasPosition = useScene(scene, ({ coordinates }) => coordinates !== null);
   const {
     mutate: locate,
     isPending,
     data: search,
-  } = useMutation({ mutationFn: () => findPlace(location, onChange) });
+  } = useMutation({ mutationFn: () => findPlace(location, scene.current(), onChange) });
   const [locateOnOpening] = useState(locateAtOnce && !hasPlace(scene.current()));
 
   useEffect(() => {
@@ -91,11 +104,11 @@ function PlaceFields({ scene, onChange, locateAtOnce = false }: SceneFieldsProps
 
   return (
     <>
-      {position ? (
+      {hasPosition ? (
         <Inline gap="md">
           <Icon glyph={MapPin} />
           <Column fill>
-            <Text variant="strong">{formatCoordinates(position)}</Text>
+            <Text variant="strong">{t('scene.located')}</Text>
           </Column>
           <Button
             kind="plain"
@@ -137,8 +150,28 @@ function AddressField({ scene, onChange, hint }: SceneFieldsProps & { hint: stri
       maxLength={MAX_ADDRESS_LENGTH}
       autoCapitalize="words"
       multiline
-      submitBehavior="blurAndSubmit"
-      returnKeyType="done"
+      hasNext
     />
+  );
+}
+
+function AreaField({
+  scene,
+  onChange,
+  area,
+}: SceneFieldsProps & { area: 'district' | 'province' }): ReactNode {
+  const { t } = useTranslation();
+  const name = useScene(scene, (current) => current[area]);
+  return (
+    <Column fill>
+      <TextField
+        label={t(`scene.${area}`)}
+        value={name}
+        onChangeText={(typed) => onChange(() => ({ [area]: typed }))}
+        maxLength={MAX_AREA_NAME_LENGTH}
+        autoCapitalize="words"
+        hasNext={area === 'district'}
+      />
+    </Column>
   );
 }

@@ -7,7 +7,7 @@ import { shownReport } from '../../reports/shown-report.ts';
 import { useSession } from '../../session/use-session.ts';
 import { SceneFields } from './scene-fields.tsx';
 
-export const SceneScreen = withReport(SceneStep, { editing: true });
+export const SceneScreen = withReport(SceneStep, { step: 'scene' });
 
 function SceneStep(): ReactNode {
   return (

@@ -1,5 +1,4 @@
 import { blankScene, instantAfter, MINUTE, type Instant, type Scene } from '@tutanak/domain';
-import type { Device } from '../../device/device.ts';
 import { newId } from '../../device/new-id.ts';
 import type { Session } from '../../session/session.ts';
 import { stored, type Stored } from '../../storage/stored.ts';
@@ -18,8 +17,8 @@ export interface StartForm {
 }
 
 /** Takes up a form that a killed app left behind, or else begins a new one. */
-export function openStartForm({ storage, reports }: Session, device: Device): Stored<StartForm> {
-  const now = new Date();
+export function openStartForm({ storage, reports, device, clock }: Session): Stored<StartForm> {
+  const now = clock.now();
   const blank: StartForm = {
     reportId: newId(device),
     keptUntil: instantAfter(now, KEPT_FOR),

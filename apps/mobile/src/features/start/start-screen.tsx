@@ -1,36 +1,48 @@
-import { BLANK_VEHICLE, dayInIstanbul, isInFuture, parsePlate } from '@tutanak/domain';
-import { useEffect, useState, type ReactNode } from 'react';
+import {
+  ALONE_REASONS,
+  BLANK_VEHICLE,
+  dayInIstanbul,
+  isInFuture,
+  parsePartyField,
+  type Scene,
+} from '@tutanak/domain';
+import { useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useCallback, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { useLanguage } from '../../i18n/use-language.ts';
 import { FieldInput } from '../../parts/fields/field-input.tsx';
 import { useVehicleChoices, VehiclePicker } from '../../parts/fields/vehicle-picker.tsx';
 import { enterReport } from '../../parts/report/navigation.ts';
 import { SafetyQuestions } from '../../parts/safety/safety-questions.tsx';
+import { typeField } from '../../reports/commands/details.ts';
 import { startReport } from '../../reports/commands/start.ts';
-import { withSceneEdit, withTyping } from '../../reports/edits.ts';
+import { withSceneEdit } from '../../reports/edits.ts';
 import { shownReport } from '../../reports/shown-report.ts';
-import { useDevice } from '../../session/runtime.ts';
 import { useSession } from '../../session/use-session.ts';
 import type { Stored } from '../../storage/stored.ts';
-import { Button, Card, Screen, Section } from '../../ui/index.ts';
+import { Button, Card, Notice, Screen, Section } from '../../ui/index.ts';
 import type { SceneChange } from './find-place.ts';
 import { SceneFields } from './scene-fields.tsx';
 import { changeStartForm, openStartForm, type StartForm } from './start-form.ts';
 
 export function StartScreen(): ReactNode {
   const { t } = useTranslation();
-  return (
-    <SafetyQuestions title={t('start.title')}>
-      <Start />
-    </SafetyQuestions>
-  );
+  const { alone } = useLocalSearchParams();
+  const aloneBecause = ALONE_REASONS.find((reason) => reason === alone) ?? null;
+  // It was the questions that led to a record of one's own.
+  const [answered, setAnswered] = useState(aloneBecause !== null);
+
+  if (answered) return <Start aloneBecause={aloneBecause} />;
+  return <SafetyQuestions title={t('start.title')} onPassed={() => setAnswered(true)} />;
 }
 
-function Start(): ReactNode {
+function Start({ aloneBecause }: Pick<Scene, 'aloneBecause'>): ReactNode {
   const { t } = useTranslation();
-  const device = useDevice();
+  const language = useLanguage();
   const session = useSession();
-  const [form] = useState(() => openStartForm(session, device));
+  const { account, clock, known } = session;
+  const [form] = useState(() => openStartForm(session));
   const [checked, setChecked] = useState(false);
   const day = useStore(form, ({ scene }) => dayInIstanbul(scene.occurredAt));
   const pickedPlate = useStore(form, (values) => values.pickedPlate);
@@ -39,28 +51,45 @@ function Start(): ReactNode {
     pickedPlate === null ? vehicles[0] : vehicles.find(({ plate }) => plate === pickedPlate);
 
   // Leaving on purpose gives the form up. A killed app never gets here.
-  useEffect(() => () => changeStartForm(form, { keptUntil: new Date().toISOString() }), [form]);
+  useFocusEffect(
+    useCallback(
+      () => () => changeStartForm(form, { keptUntil: clock.now().toISOString() }),
+      [clock, form],
+    ),
+  );
 
   function start({ foreignPlate }: { foreignPlate: boolean }): void {
-    const { account, reports, savedDetails } = session;
     const { reportId, scene, typedPlate } = form.getState();
-    if (isInFuture(scene.occurredAt, new Date())) return;
-    if (!vehicle && !foreignPlate && !parsePlate(typedPlate).ok) return setChecked(true);
+    if (isInFuture(scene.occurredAt, clock.now())) return;
+    if (!vehicle && !foreignPlate && !parsePartyField('plate', typedPlate, { foreignPlate }).ok)
+      return setChecked(true);
 
     const section = {
-      ...savedDetails.get().driver,
+      ...known.driver(),
       ...(vehicle ?? { ...BLANK_VEHICLE, foreignPlate }),
+      language,
     };
-    startReport(session, { id: reportId, driver: account, scene, section });
-    if (!vehicle) reports.edit(reportId, (document) => withTyping(document, 'plate', typedPlate));
+    startReport(session, {
+      id: reportId,
+      driver: account,
+      scene: { ...scene, aloneBecause },
+      section,
+    });
+    if (!vehicle) typeField(session, reportId, 'plate', typedPlate);
     enterReport(reportId, 'photos');
   }
 
   return (
     <Screen
-      title={t('start.title')}
-      footer={<Button label={t('start.start')} onPress={() => start({ foreignPlate: false })} />}
+      title={t(aloneBecause ? 'step.own-record' : 'start.title')}
+      footer={
+        <Button
+          label={t(aloneBecause ? 'common.continue' : 'start.start')}
+          onPress={() => start({ foreignPlate: false })}
+        />
+      }
     >
+      {!account && <Notice tone="info" text={t('signedOut.atStart')} />}
       <Section title={t('start.vehicle')}>
         <VehiclePicker
           vehicles={vehicles}
@@ -89,12 +118,13 @@ function Start(): ReactNode {
 }
 
 function TypedPlate({ form, checked }: { form: Stored<StartForm>; checked: boolean }): ReactNode {
+  const { t } = useTranslation();
   const text = useStore(form, (values) => values.typedPlate);
   return (
     <FieldInput
       field="plate"
       text={text}
-      required
+      hint={t('start.plateHint')}
       checked={checked}
       onType={(typedPlate) => changeStartForm(form, { typedPlate, pickedPlate: '' })}
     />

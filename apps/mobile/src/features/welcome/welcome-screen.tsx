@@ -1,76 +1,63 @@
-import { router, useLocalSearchParams } from 'expo-router';
-import FileCheck from 'lucide-react-native/icons/file-check';
-import ScanSearch from 'lucide-react-native/icons/scan-search';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, type ReactNode } from 'react';
+import { formatInstant } from '@tutanak/domain';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Phone from 'lucide-react-native/icons/phone';
+import { useCallback, useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
+import { SignInButton } from '../../parts/account/sign-in-button.tsx';
+import { LanguageButton } from '../../parts/language-button.tsx';
+import { useHandInPeriod } from '../../parts/report-card/use-hand-in-period.ts';
+import type { ListedReport } from '../../reports/report-list.ts';
 import { useRuntime } from '../../session/runtime.ts';
-import { Band, Button, HeaderButton, List, Notice, Row, Screen, Text } from '../../ui/index.ts';
-import { KeepAccountScreen } from './keep-account-screen.tsx';
+import { Band, Button, List, Notice, Row, Screen, Text } from '../../ui/index.ts';
 import { WelcomePicture } from './welcome-picture.tsx';
 
 export function WelcomeScreen(): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const { auth } = useRuntime();
-  const session = useStore(auth.session);
-  const status = useStore(auth.signIn.status);
+  const { account, reports, unlockedReportId } = useStore(auth.session);
+  const unsent = useStore(reports.list);
   const justErased = useStore(auth.justErased);
-  const { code, error } = useLocalSearchParams<{ code?: string; error?: string }>();
-
-  // On Android the sheet may have closed by now, and only the deep link brings the answer.
-  useEffect(() => {
-    if (code || error) void auth.signIn.finish({ code, error });
-  }, [auth, code, error]);
-
-  useEffect(() => {
-    if (!session || session.account.deletionRequestedAt) return;
-    if (!session.tokens.expired.getState()) router.dismissTo('/');
-  }, [session]);
-
-  if (session?.account.deletionRequestedAt) {
-    return <KeepAccountScreen requestedAt={session.account.deletionRequestedAt} />;
-  }
+  const isInvited = useStore(auth.afterSignIn, () => auth.pathAfterSignIn()?.startsWith('/join/'));
+  useReturnByLink();
+  useFocusEffect(useCallback(() => unlockedReportId.setState(null), [unlockedReportId]));
 
   return (
     <Screen
       title={t('common.appName')}
-      headerAction={
-        <HeaderButton
-          label={t('auth.otherLanguage')}
-          onPress={() => i18n.changeLanguage(i18n.language === 'tr' ? 'en' : 'tr')}
-        />
-      }
+      headerAction={<LanguageButton />}
       band={
         <Band>
           <WelcomePicture />
           <Text variant="title" colour="onBand">
-            {t('auth.headline')}
+            {t(isInvited ? 'auth.invited' : 'auth.headline')}
           </Text>
-          <Text colour="onBandMuted">{t('auth.explanation')}</Text>
+          <Text colour="onBandMuted">{t(isInvited ? 'auth.invitedHint' : 'auth.explanation')}</Text>
         </Band>
       }
       footer={
         <>
-          {status === 'idle' && justErased && (
-            <Notice tone="success" text={t('deletion.received')} />
+          {!account && !isInvited && (
+            <Button label={t('auth.justCrashed')} onPress={() => router.push('/start')} />
           )}
-          {status === 'cancelled' && <Notice tone="info" text={t('auth.cancelled')} />}
-          {(status === 'refused' || status === 'unavailable') && (
-            <Notice tone="danger" text={t(`auth.${status}`)} />
-          )}
-          <Button
-            label={t(status === 'unavailable' ? 'common.retry' : 'auth.signIn')}
-            busy={status === 'working'}
-            onPress={() => auth.signIn.begin()}
+          <SignInButton
+            kind={account || isInvited ? 'primary' : 'secondary'}
+            label={t('auth.signIn')}
           />
         </>
       }
     >
+      {justErased && <Notice tone="success" text={t('deletion.received')} />}
+      {!account && unsent.map((report) => <UnsentReport key={report.id} report={report} />)}
       <List>
-        <Row icon={FileCheck} title={t('auth.prefilled')} />
-        <Row icon={WifiOff} title={t('auth.offline')} />
-        <Row icon={ScanSearch} title={t('auth.more')} />
+        <Row
+          danger
+          icon={Phone}
+          title={t('auth.emergency')}
+          onPress={() => router.push('/emergency?reason=injury')}
+        />
+        <Row icon={Landmark} title={t('auth.noPassword')} detail={t('auth.internetBanking')} />
       </List>
       <Text variant="caption" colour="muted" centred>
         {t('auth.notGovernment')}
@@ -78,4 +65,29 @@ export function WelcomeScreen(): ReactNode {
       <Button kind="plain" label={t('auth.privacy')} onPress={() => router.push('/privacy')} />
     </Screen>
   );
+}
+
+/** It shows neither name nor plate, since anyone may be holding the phone. */
+function UnsentReport({ report: { id, occurredAt } }: { report: ListedReport }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone="warning"
+      title={t('signedOut.unsent', { time: formatInstant(occurredAt) })}
+      text={useHandInPeriod(occurredAt).text}
+      action={{ label: t('signedOut.open'), onPress: () => router.push(`/reports/${id}`) }}
+    />
+  );
+}
+
+/** On Android the sheet may have closed by now, and only the deep link brings the answer. */
+function useReturnByLink(): void {
+  const { signIn } = useRuntime().auth;
+  const { code, error } = useLocalSearchParams<{ code?: string; error?: string }>();
+
+  useEffect(() => {
+    if (!code && !error) return;
+    if (signIn.isUnderWay()) void signIn.finish({ code, error });
+    else router.dismissTo('/');
+  }, [signIn, code, error]);
 }

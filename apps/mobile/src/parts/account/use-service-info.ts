@@ -6,9 +6,9 @@ import { stored } from '../../storage/stored.ts';
 
 /** Kept outside any session, so that once seen it shows with no signal and with nobody signed in. */
 export function useServiceInfo(): UseQueryResult<ServiceInfo> {
-  const { device, publicApi, queryClient } = useRuntime();
+  const { storage, publicApi, queryClient } = useRuntime();
   const [kept] = useState(() =>
-    stored<ServiceInfo | undefined>(device.storage, 'service-info', undefined),
+    stored<ServiceInfo | undefined>(storage, 'service-info', undefined),
   );
 
   async function queryFn(): Promise<ServiceInfo> {

@@ -1,11 +1,14 @@
 import {
   countCharacters,
+  dayInIstanbul,
   MAX_STATEMENT_LENGTH,
-  parsePartyField,
+  parseTypedField,
+  withDateDots,
   type PartyField,
 } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRuntime } from '../../session/runtime.ts';
 import { TextField, type TextFieldProps } from '../../ui/index.ts';
 
 type Keyboard = Partial<TextFieldProps>;
@@ -14,7 +17,7 @@ const CODE: Keyboard = { autoCapitalize: 'characters', autoCorrect: false };
 const NAME: Keyboard = { autoCapitalize: 'words', autoCorrect: false };
 const NUMBER: Keyboard = { inputMode: 'numeric' };
 // Whichever separator the decimal pad offers is accepted, and so is none.
-const DATE: Keyboard = { inputMode: 'decimal' };
+const DATE: Keyboard = { inputMode: 'decimal', shape: withDateDots };
 const NO_AUTOFILL: Keyboard = { autoComplete: 'off', importantForAutofill: 'no' };
 
 const KEYBOARDS: Record<PartyField, Keyboard> = {
@@ -46,7 +49,7 @@ const KEYBOARDS: Record<PartyField, Keyboard> = {
   otherPlate: CODE,
 };
 
-interface FieldInputProps {
+interface FieldInputProps extends Pick<TextFieldProps, 'hint' | 'hasNext'> {
   field: PartyField;
   text: string;
   onType: (text: string) => void;
@@ -67,9 +70,12 @@ export function FieldInput({
   required = false,
   foreignPlate = false,
   forGuest = false,
+  hint,
+  hasNext,
 }: FieldInputProps): ReactNode {
   const { t } = useTranslation();
-  const parsed = parsePartyField(field, text, { foreignPlate });
+  const today = dayInIstanbul(useRuntime().clock.now());
+  const parsed = parseTypedField(field, text, { foreignPlate, today });
 
   function error(): string | null {
     if (!parsed.ok)
@@ -80,7 +86,7 @@ export function FieldInput({
   const hints: Partial<Record<PartyField, string>> = {
     licenceNo: t('details.licenceNoHint'),
     licenceDate: t('details.licenceDateHint'),
-    otherPlate: t('oneSided.plateHint'),
+    otherPlate: t('alone.plateHint'),
     statement: t('circumstances.count', {
       used: countCharacters(text),
       limit: MAX_STATEMENT_LENGTH,
@@ -93,7 +99,8 @@ export function FieldInput({
       value={text}
       onChangeText={onType}
       error={error()}
-      hint={hints[field]}
+      hint={hint ?? hints[field]}
+      hasNext={hasNext}
       placeholder={KEYBOARDS[field] === DATE ? t('details.datePattern') : undefined}
       {...KEYBOARDS[field]}
       {...(forGuest && NO_AUTOFILL)}

@@ -3,7 +3,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Chip, Column, FieldError, Inline, Text } from '../../ui/index.ts';
 
-const USUAL_CLASS = 'B';
+// One alone would look as if it had been chosen.
+const USUAL_CLASSES = ['A2', 'B', 'C'];
 
 interface LicenceClassPickerProps {
   value: string;
@@ -15,12 +16,12 @@ export function LicenceClassPicker({ value, onPick, checked }: LicenceClassPicke
   const { t } = useTranslation();
   const [showAll, setShowAll] = useState(false);
   const offered = LICENCE_CLASSES.filter(
-    (name) => showAll || name === USUAL_CLASS || name === value,
+    (name) => showAll || USUAL_CLASSES.includes(name) || name === value,
   );
   return (
     <Column gap="xs">
       <Text variant="label">{t('field.licenceClass')}</Text>
-      <Inline wrap gap="md">
+      <Inline wrap>
         {offered.map((name) => (
           <Chip
             key={name}

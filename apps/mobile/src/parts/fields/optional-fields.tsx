@@ -1,33 +1,35 @@
 import type { PartyField } from '@tutanak/domain';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { halfTypedOf } from '../../reports/document.ts';
 import { fieldText } from '../../reports/edits.ts';
 import { Fold } from '../../ui/index.ts';
 import { useDocument } from '../report/use-report.ts';
-import { SectionField } from './section-field.tsx';
+import { SectionFields } from './section-field.tsx';
 
-/** Boxes of the paper form that a report can do without. What they hold is never out of sight. */
-export function OptionalFields({
-  title,
-  fields,
-}: {
+interface OptionalFieldsProps {
   title: string;
   fields: PartyField[];
-}): ReactNode {
+  /** If not, they show only while one of them needs mending. */
+  offered?: boolean;
+}
+
+/** Boxes of the paper form that a report can do without.  */
+export function OptionalFields({ title, fields, offered = true }: OptionalFieldsProps): ReactNode {
   const { t } = useTranslation();
   const given = useDocument((document) =>
     fields.flatMap((field) => fieldText(document, field) || []).join(' · '),
   );
-  const wrong = useDocument(({ halfTyped }) => fields.find((field) => field in halfTyped));
+  const wrong = useDocument((document) => fields.find((field) => field in halfTypedOf(document)));
+  const [wasWrong] = useState(wrong !== undefined);
+  if (!offered && !wasWrong) return null;
   return (
     <Fold
       title={title}
       summary={given || t('details.optional')}
       error={wrong ? t('details.mendInside', { field: t(`field.${wrong}`) }) : null}
     >
-      {fields.map((field) => (
-        <SectionField key={field} field={field} />
-      ))}
+      <SectionFields fields={fields} />
     </Fold>
   );
 }

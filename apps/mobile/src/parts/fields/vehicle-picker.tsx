@@ -43,7 +43,7 @@ export function VehiclePicker({ vehicles, day, picked, onPick }: VehiclePickerPr
             role="radio"
             label={`${formatPlate(vehicle.plate)} ${about} ${warning}`.trim()}
             checked={vehicle.plate === picked?.plate}
-            onPress={() => onPick(vehicle)}
+            onPress={() => vehicle.plate !== picked?.plate && onPick(vehicle)}
           >
             <Plate plate={vehicle.plate} foreign={vehicle.foreignPlate} />
             <Text variant="caption" colour="muted">

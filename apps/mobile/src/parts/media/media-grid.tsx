@@ -29,7 +29,7 @@ export function MediaGrid({ entries }: { entries: Entry[] }): ReactNode {
           <View style={styles.owner}>
             <RoleBadge role={entry.item.role} />
           </View>
-          <MediaStatus entry={entry} />
+          {entry.status !== 'uploaded' && <MediaStatus entry={entry} />}
         </Touchable>
       ))}
     </View>

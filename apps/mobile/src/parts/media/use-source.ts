@@ -31,7 +31,7 @@ export function usePhotoUri(
   return useQuery({
     queryKey: ['photo', reportId, item.id, path ?? size],
     queryFn: () => (path === null ? fetchOnce() : files.uriOf(path)),
-    enabled: item.kind === 'photo' && (path !== null || item.status === 'uploaded'),
+    enabled: item.kind !== 'video' && (path !== null || item.status === 'uploaded'),
     staleTime: Infinity,
     refetchInterval: ({ state }) => state.status === 'error' && RETRY_EVERY,
   });
@@ -58,7 +58,9 @@ export function useVideoSource({ item, path }: Entry): UseQueryResult<VideoPlaye
         },
       };
     },
+    // Asked anew by each screen that shows it, since the token in a thumbnail's source may have expired.
     staleTime: Infinity,
+    refetchOnMount: 'always',
     gcTime: 0,
   });
 }

@@ -12,13 +12,13 @@ interface PhoneCopy extends PolicyList {
 
 /** The phone's copy at once, and then the server's, which decides when to ask the insurer. */
 export function usePolicies(): UseQueryResult<PolicyList> {
-  const { api, queryClient } = useSession();
+  const { account, api, queryClient } = useSession();
 
   function fetchList(): Promise<PolicyList> {
     const copy = queryClient.getQueryData<PhoneCopy>(queryKey);
     return copy?.refreshOwed ? api.refreshPolicies() : api.listPolicies();
   }
-  return useQuery({ ...POLICIES_QUERY, queryFn: fetchList });
+  return useQuery({ ...POLICIES_QUERY, queryFn: fetchList, enabled: account !== null });
 }
 
 /** Has the server ask the insurer now. A failure reaches the screen through `usePolicies`. */

@@ -32,12 +32,15 @@ export function ChangeButton({ step }: { step: Step }): ReactNode {
   const { t } = useTranslation();
   const reportId = useReportId();
   return (
-    <Button
-      kind="plain"
-      label={t('common.change')}
-      spokenLabel={`${t('common.change')}: ${t(`step.${step}`)}`}
-      onPress={() => changeStep(reportId, step)}
-    />
+    // The target keeps its size, and takes no more room than a line of text.
+    <View style={{ marginVertical: -SPACE.sm }}>
+      <Button
+        kind="plain"
+        label={t('common.change')}
+        spokenLabel={`${t('common.change')}: ${t(`step.${step}`)}`}
+        onPress={() => changeStep(reportId, step)}
+      />
+    </View>
   );
 }
 

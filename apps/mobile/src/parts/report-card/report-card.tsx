@@ -13,7 +13,11 @@ export function ReportCard({ report }: { report: ListedReport }): ReactNode {
     <Touchable onPress={() => router.push(`/reports/${report.id}`)}>
       <Card>
         <Inline wrap>
-          <StateTag state={report.state} />
+          {report.isOwnRecord ? (
+            <Tag tone="neutral" label={t('step.own-record')} />
+          ) : (
+            <StateTag state={report.state} />
+          )}
           {report.waiting && (
             <Tag
               tone="neutral"

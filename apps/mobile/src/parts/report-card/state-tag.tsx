@@ -9,7 +9,8 @@ const STATE_TONES: Record<ReportState, Tone> = {
   awaiting_confirm: 'warning',
   submitting: 'info',
   submitted: 'info',
-  accepted: 'success',
+  // Green would read as "they will pay".
+  accepted: 'info',
   rejected: 'danger',
   withdrawn: 'neutral',
 };

@@ -7,11 +7,12 @@ import { useStore } from 'zustand';
 import { successorOf } from '../../reports/report-list.ts';
 import { useSession } from '../../session/use-session.ts';
 import { Button, EmptyState, FailureNotice, Loading, Screen } from '../../ui/index.ts';
+import { SignedOutReport } from '../account/signed-out-report.tsx';
 
 /** In place of a screen whose report is still being fetched, or is no longer this driver's. */
 export function AbsentReport({ reportId }: { reportId: string }): ReactNode {
   const { t } = useTranslation();
-  const { reports, syncLoop } = useSession();
+  const { reports, syncLoop, signedOutWork } = useSession();
   const gone = useStore(reports.gone, (ids) => reportId in ids);
   const ownId = useStore(reports.list, (index) => successorOf(reportId, index));
   const obstacle = useStore(syncLoop.obstacle);
@@ -21,6 +22,14 @@ export function AbsentReport({ reportId }: { reportId: string }): ReactNode {
     router.push(`/reports/${ownId}`);
   }
 
+  if (signedOutWork?.reports.get(reportId)) {
+    return (
+      <Screen title={t('report.title')}>
+        <FailureNotice failure={obstacle} onRetry={() => syncLoop.runSoon()} />
+        <SignedOutReport work={signedOutWork} reportId={reportId} />
+      </Screen>
+    );
+  }
   if (gone && ownId) {
     return (
       <Screen

@@ -1,4 +1,4 @@
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { nextStep, type Step } from '../../reports/steps.ts';
 import { useEditor, useReportId } from './use-report.ts';
 
@@ -32,10 +32,7 @@ export function useContinue(from: Step): () => void {
   const reportId = useReportId();
   const { current } = useEditor();
   const { then } = useLocalSearchParams<{ then?: string }>();
-  const navigation = useNavigation();
   return () => {
-    // The second half of a double tap arrives while this screen is sliding away.
-    if (!navigation.isFocused()) return;
     if (then === 'back') router.back();
     else openStep(reportId, nextStep(current(), from));
   };

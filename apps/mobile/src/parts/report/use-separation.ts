@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { separate } from '../../reports/commands/ways-out.ts';
 import { shownReport } from '../../reports/shown-report.ts';
 import { useSession } from '../../session/use-session.ts';
-import { useAction, type Action } from '../../ui/index.ts';
+import { useAction, type Action } from '../use-action.ts';
 import { useAsk } from '../use-ask.ts';
 import { useEditor } from './use-report.ts';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDevice } from '../../session/runtime.ts';
 import { Button, Notice } from '../../ui/index.ts';
-import { useAction } from '../../ui/use-action.ts';
+import { useAction } from '../use-action.ts';
 
 export function CallEmergencyButton(): ReactNode {
   const { t } = useTranslation();

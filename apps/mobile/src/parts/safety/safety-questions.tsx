@@ -1,103 +1,102 @@
-import { SECOND } from '@tutanak/domain';
+import type { AloneReason } from '@tutanak/domain';
 import { router } from 'expo-router';
 import Ambulance from 'lucide-react-native/icons/ambulance';
 import Car from 'lucide-react-native/icons/car';
 import Fence from 'lucide-react-native/icons/fence';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import IdCard from 'lucide-react-native/icons/id-card';
 import Landmark from 'lucide-react-native/icons/landmark';
 import ShieldOff from 'lucide-react-native/icons/shield-off';
+import SquareParking from 'lucide-react-native/icons/square-parking';
+import UserCheck from 'lucide-react-native/icons/user-check';
+import Users from 'lucide-react-native/icons/users';
 import Wine from 'lucide-react-native/icons/wine';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '../../session/use-session.ts';
 import {
+  Answer,
   Button,
   EmptyState,
   List,
-  Notice,
   Row,
   Screen,
   Section,
   useAnnouncement,
 } from '../../ui/index.ts';
 
-const DOUBLE_TAP = 0.4 * SECOND;
+interface SafetyQuestionsProps {
+  title: string;
+  /** The accident may be settled without the police. */
+  onPassed: () => void;
+}
 
 interface QuestionProps {
   title: string;
   onNo: () => void;
+  onStop: (reason: 'injury' | AloneReason) => void;
 }
 
-/** Shows its children only to a driver whose accident may be settled without the police. */
-export function SafetyQuestions({
-  title,
-  children,
-}: {
-  title: string;
-  children: ReactNode;
-}): ReactNode {
-  const [asking, setAsking] = useState<'injury' | 'police' | null>('injury');
-  if (asking === 'injury') return <InjuryQuestion title={title} onNo={() => setAsking('police')} />;
-  if (asking === 'police') return <PoliceQuestion title={title} onNo={() => setAsking(null)} />;
-  return children;
+export function SafetyQuestions({ title, onPassed }: SafetyQuestionsProps): ReactNode {
+  const { joining } = useSession();
+  const [nobodyIsInjured, setNobodyIsInjured] = useState(false);
+
+  function stop(reason: 'injury' | AloneReason): void {
+    joining.end();
+    router.push(`/emergency?reason=${reason}`);
+  }
+
+  if (nobodyIsInjured) return <PoliceQuestion title={title} onNo={onPassed} onStop={stop} />;
+  return <InjuryQuestion title={title} onNo={() => setNobodyIsInjured(true)} onStop={stop} />;
 }
 
-function InjuryQuestion({ title, onNo }: QuestionProps): ReactNode {
+function InjuryQuestion({ title, onNo, onStop }: QuestionProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Screen
-      title={title}
-      footer={
-        <>
-          <Button
-            kind="plainDanger"
-            label={t('safety.injuredYes')}
-            onPress={() => router.push('/emergency?reason=injury')}
-          />
-          <Button label={t('safety.injuredNo')} onPress={onNo} />
-        </>
-      }
-    >
-      <EmptyState icon={Ambulance} title={t('safety.injured')} text={t('safety.injuredHint')} />
+    <Screen title={title}>
+      <EmptyState icon={HeartPulse} title={t('safety.injured')} text={t('safety.injuredHint')} />
+      <Answer
+        icon={Ambulance}
+        iconColour="danger"
+        title={t('safety.injuredYes')}
+        onPress={() => onStop('injury')}
+      />
+      <Answer icon={UserCheck} title={t('safety.injuredNo')} onPress={onNo} />
     </Screen>
   );
 }
 
-function PoliceQuestion({ title, onNo }: QuestionProps): ReactNode {
+function PoliceQuestion({ title, onNo, onStop }: QuestionProps): ReactNode {
   const { t } = useTranslation();
   useAnnouncement(t('safety.police'));
-
-  // Its button lies where the last question's did, and one shaky tap must not answer both.
-  const [justShown, setJustShown] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setJustShown(false), DOUBLE_TAP);
-    return () => clearTimeout(timer);
-  }, []);
+  const needPolice = (): void => onStop('police');
 
   return (
-    <Screen
-      title={title}
-      footer={
-        <>
-          <Button
-            kind="plain"
-            label={t('safety.oneApplies')}
-            onPress={() => router.push('/emergency?reason=police')}
-          />
-          <Button label={t('safety.noneApply')} disabled={justShown} onPress={onNo} />
-        </>
-      }
-    >
+    <Screen title={title} footer={<Button label={t('safety.noneApply')} onPress={onNo} />}>
       <Section title={t('safety.police')} hint={t('safety.policeHint')}>
         <List>
-          <Row icon={IdCard} title={t('safety.noLicence')} />
-          <Row icon={Wine} title={t('safety.impaired')} />
-          <Row icon={ShieldOff} title={t('safety.uninsured')} />
-          <Row icon={Landmark} title={t('safety.publicVehicle')} />
-          <Row icon={Fence} title={t('safety.property')} />
-          <Row icon={Car} title={t('safety.oneVehicle')} />
+          <Row icon={IdCard} title={t('safety.noLicence')} onPress={needPolice} />
+          <Row icon={Wine} title={t('safety.impaired')} onPress={needPolice} />
+          <Row icon={ShieldOff} title={t('safety.uninsured')} onPress={needPolice} />
+          <Row icon={Landmark} title={t('safety.publicVehicle')} onPress={needPolice} />
+          <Row icon={Fence} title={t('safety.property')} onPress={needPolice} />
+          <Row
+            icon={Car}
+            title={t('alone.one_vehicle.name')}
+            onPress={() => onStop('one_vehicle')}
+          />
+          <Row
+            icon={Users}
+            title={t('alone.many_vehicles.name')}
+            onPress={() => onStop('many_vehicles')}
+          />
+          <Row
+            icon={SquareParking}
+            title={t('alone.owner_absent.name')}
+            onPress={() => onStop('owner_absent')}
+          />
         </List>
       </Section>
-      <Notice tone="info" text={t('safety.threeVehicles')} />
     </Screen>
   );
 }

@@ -6,4 +6,5 @@ import { ReportSync } from '../sync/report-sync.ts';
 export interface CommandContext extends SyncContext {
   reportSync: ReportSync;
   syncLoop: SyncLoop;
+  uploadLoop: SyncLoop;
 }

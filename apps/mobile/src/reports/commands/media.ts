@@ -1,11 +1,15 @@
+import type { PdfKind } from '../../api/api.ts';
+import { Failure } from '../../api/failure.ts';
+import type { Bytes } from '../../api/signed-in-client.ts';
 import { newId } from '../../device/new-id.ts';
-import { isInReport, type Entry } from '../entries.ts';
+import { filesNeedingChoice, isInReport, type Entry } from '../entries.ts';
 import {
   withMediaDeleted,
   withMediaDropped,
   withMediaOffered,
   withTransfer,
 } from '../own-media.ts';
+import { waitingIn } from '../waiting.ts';
 import type { CommandContext } from './context.ts';
 
 /** Sends a file whose upload failed, or that was left out. */
@@ -40,4 +44,42 @@ export function deleteFile(
 ): void {
   reports.edit(id, (document) => withMediaDeleted(document, item.id));
   if (path !== null) device.files.erase(path);
+}
+
+export function leaveFilesOut({ reports }: CommandContext, id: string): void {
+  reports.edit(id, (document) =>
+    filesNeedingChoice(document).reduce(
+      (current, { item }) => withTransfer(current, item.id, { kind: 'left_out' }),
+      document,
+    ),
+  );
+}
+
+/** The server draws the PDF, so it must first have the latest edits and this phone's photos. */
+export async function fetchPdf(context: CommandContext, id: string, kind: PdfKind): Promise<Bytes> {
+  const { api, reports, syncLoop } = context;
+  await syncLoop.run();
+  const document = reports.get(id);
+  if (document && waitingIn(document).work.length > 0)
+    throw new Failure(document.refusal ?? syncLoop.obstacle.getState() ?? 'busy');
+  await photosUploaded(context, id);
+  return api.downloadPdf(id, kind);
+}
+
+/** It does not wait for a video, which no PDF shows. */
+async function photosUploaded({ reports, uploadLoop }: CommandContext, id: string): Promise<void> {
+  function areAllIn(): boolean {
+    const document = reports.get(id);
+    return (
+      !document ||
+      waitingIn(document).uploads.every(({ declaration }) => declaration.kind === 'video')
+    );
+  }
+
+  if (areAllIn()) return;
+  await new Promise<void>((resolve) => {
+    const stop = reports.follow(id).subscribe(() => areAllIn() && resolve());
+    void uploadLoop.run().then(resolve).finally(stop);
+  });
+  if (!areAllIn()) throw new Failure(uploadLoop.obstacle.getState() ?? 'busy');
 }

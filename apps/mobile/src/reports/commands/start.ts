@@ -1,4 +1,4 @@
-import type { PartySection, Scene, VehicleDetails } from '@tutanak/domain';
+import type { PartySection, Scene } from '@tutanak/domain';
 import type { Draft } from '../document.ts';
 import { withPartyEdit } from '../edits.ts';
 import { newDraft } from '../new-draft.ts';
@@ -6,26 +6,19 @@ import type { CommandContext } from './context.ts';
 
 interface NewReport {
   id: string;
-  driver: Draft['driver'];
+  driver: Draft['driver'] | null;
   scene: Scene;
   section: Partial<PartySection>;
 }
 
 export function startReport(
-  { device, reports }: CommandContext,
+  context: CommandContext,
   { id, driver, scene, section }: NewReport,
 ): void {
+  const { reports } = context;
   if (reports.get(id)) return;
-  reports.create(id, { kind: 'none', draft: newDraft(device, driver, scene) });
+  reports.create(id, { kind: 'none', draft: newDraft(context, driver, scene) });
   reports.edit(id, (document) => withPartyEdit(document, section));
-}
-
-export function chooseVehicle(
-  { reports }: CommandContext,
-  id: string,
-  vehicle: VehicleDetails,
-): void {
-  reports.edit(id, (document) => withPartyEdit(document, vehicle));
 }
 
 export async function renewInvite({ api, reportSync }: CommandContext, id: string): Promise<void> {

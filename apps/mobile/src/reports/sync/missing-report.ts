@@ -1,74 +1,60 @@
-import { partyOf } from '@tutanak/domain';
+import type { GoneReason } from '@tutanak/domain';
 import { newId } from '../../device/new-id.ts';
 import type { SyncContext } from '../context.ts';
 import { copyOwnMedia } from '../copy-own-media.ts';
-import { isClosed, type ReportDocument } from '../document.ts';
+import { ownerRole, type ReportDocument } from '../document.ts';
 import { withPartyEdit } from '../edits.ts';
 import { newDraft } from '../new-draft.ts';
 import { successorOf } from '../report-list.ts';
-import { shownReport } from '../shown-report.ts';
-import { afterServerLostIt } from '../transitions.ts';
-import { hasUnsentContent } from '../waiting.ts';
+import { ownerOf, shownReport } from '../shown-report.ts';
+import { afterForgotten, withNews } from '../transitions.ts';
 
-/** All that follows when the server answers that it has no such report for this driver. */
-export async function handleMissingReport(context: SyncContext, id: string): Promise<void> {
+/**
+ * All that follows when the server has no such report for this driver. The phone erases its copy only
+ * if it is told that the report is gone on purpose. A server that was restored merely does not know it.
+ */
+export async function handleMissingReport(
+  context: SyncContext,
+  id: string,
+  gone: GoneReason | undefined,
+): Promise<void> {
   const { api, reports } = context;
   const document = reports.get(id);
-  if (document && holdsGuestsWork(document)) return sendAgain(context, document);
+  if (!document || document.ending?.kind === 'delete') return reports.remove(id);
 
-  const successorId = successorOf(id, await api.listReports());
-  if (successorId) await followDeparture(context, id, successorId);
-  else await moveIntoNewDraft(context, id);
-  reports.remove(id);
+  // The first release did not say "departed", so a driver B's own report is looked for in any case.
+  const successorId = ownerRole(document) === 'B' && successorOf(id, await api.listReports());
+  if (successorId) {
+    reports.adopt(await api.readReport(successorId));
+    return moveOwnWork(context, id, successorId);
+  }
+
+  // Nobody who deleted a draft on another phone knew what two drivers had entered on this one.
+  const holdsGuestsWork = gone === 'deleted' && reports.get(id)?.onePhone.stage !== 'off';
+  if (gone && !holdsGuestsWork) reports.remove(id);
+  else reports.update(id, afterForgotten);
 }
 
-function holdsGuestsWork(document: ReportDocument): boolean {
-  return document.unsentSigning !== null || (document.handover !== null && !isClosed(document));
+/** For a driver B whose report cannot be joined again. */
+export async function moveIntoNewDraft(context: SyncContext, lost: ReportDocument): Promise<void> {
+  const { device, reports } = context;
+  const owner = ownerOf(lost);
+  const id = newId(device);
+  reports.create(id, { kind: 'none', draft: newDraft(context, owner, shownReport(lost).scene) });
+  reports.edit(id, (document) => withPartyEdit(document, owner.section));
+  await moveOwnWork(context, lost.id, id);
 }
 
-/** It keeps its id, which the signatures name. */
-function sendAgain({ device, reports }: SyncContext, lost: ReportDocument): void {
-  const report = shownReport(lost);
-  const owner = partyOf(report, 'A');
-  if (!owner) return;
-  const draft = newDraft(device, owner, report.scene);
-  reports.edit(lost.id, (document) => afterServerLostIt(document, draft, owner.section));
-}
-
-/** The server has moved what it had of this driver's work. This moves what only the phone has. */
-async function followDeparture(context: SyncContext, leftId: string, ownId: string): Promise<void> {
-  const { api, reports } = context;
-  reports.adopt(await api.readReport(ownId));
+/** Moves what only the phone has. */
+async function moveOwnWork(context: SyncContext, leftId: string, ownId: string): Promise<void> {
+  const { reports } = context;
   await copyOwnMedia(context, leftId, ownId);
   const left = reports.get(leftId);
   if (!left) return;
   reports.edit(ownId, (own) => ({
-    ...withPartyEdit(own, left.unsent.party?.value ?? {}),
+    ...withNews(withPartyEdit(own, left.unsent.party?.value ?? {}), 'moved_out'),
     halfTyped: left.halfTyped,
     removals: [...own.removals, ...left.removals],
   }));
-}
-
-/** After a restore the phone has the only copy of this driver's part and photos. */
-async function moveIntoNewDraft(context: SyncContext, lostId: string): Promise<void> {
-  const { device, reports } = context;
-  const lost = reports.get(lostId);
-  if (!lost || !isStillWanted(lost)) return;
-  const report = shownReport(lost);
-  const party = partyOf(report, report.myRole);
-  if (!party) return;
-
-  const id = newId(device);
-  reports.create(id, { kind: 'none', draft: newDraft(device, party, report.scene) });
-  reports.edit(id, (document) => withPartyEdit(document, party.section));
-  await copyOwnMedia(context, lostId, id);
-}
-
-function isStillWanted(document: ReportDocument): boolean {
-  const { ending, media } = document;
-  const { state } = shownReport(document);
-  if (ending && ending.kind !== 'submit') return false;
-  // A draft may simply have been deleted on the driver's other phone.
-  if (state === 'draft') return media.length > 0 || hasUnsentContent(document);
-  return !isClosed(document) || state === 'submitting';
+  reports.remove(leftId);
 }

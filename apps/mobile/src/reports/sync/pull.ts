@@ -1,4 +1,4 @@
-import { failureCodeOf } from '../../api/failure.ts';
+import { Failure } from '../../api/failure.ts';
 import type { SyncContext } from '../context.ts';
 import { heldReport } from '../document.ts';
 import { handleMissingReport } from './missing-report.ts';
@@ -11,7 +11,7 @@ export async function pullReport(context: SyncContext, id: string): Promise<void
     const answer = await (held ? api.readReportIfChanged(id, held.version) : api.readReport(id));
     if (answer) reports.adopt(answer);
   } catch (error) {
-    if (!['not_found', 'report_gone'].includes(failureCodeOf(error))) throw error;
-    await handleMissingReport(context, id);
+    if (!(error instanceof Failure) || (error.code !== 'not_found' && !error.gone)) throw error;
+    await handleMissingReport(context, id, error.gone);
   }
 }

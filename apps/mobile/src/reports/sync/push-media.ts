@@ -1,7 +1,7 @@
 import { failureCodeOf, isTemporary } from '../../api/failure.ts';
 import type { SyncContext } from '../context.ts';
-import { withTransfer, type OwnMedia, type Transfer } from '../own-media.ts';
-import { afterAnswer } from '../transitions.ts';
+import { withProgress, type OwnMedia, type Transfer } from '../own-media.ts';
+import { afterAnswer, withNews } from '../transitions.ts';
 import { pullReport } from './pull.ts';
 
 /** For an item that has its slot, this only asks where its upload stands. */
@@ -13,7 +13,7 @@ export async function declareMedia(
   const { report, upload } = await api.declareMedia(reportId, own.id, own.declaration);
   const transfer: Transfer = upload ? { kind: 'sending', upload } : { kind: 'ended' };
   reports.update(reportId, (current) =>
-    withTransfer(afterAnswer(current, report), own.id, transfer),
+    withProgress(afterAnswer(current, report), own.id, transfer),
   );
 }
 
@@ -27,7 +27,7 @@ export async function pushDeclaration(
   } catch (error) {
     if (!concernsOnlyTheItem(error)) throw error;
     const transfer: Transfer = { kind: 'turned_away', reason: failureCodeOf(error) };
-    context.reports.update(reportId, (current) => withTransfer(current, own.id, transfer));
+    context.reports.update(reportId, (current) => withProgress(current, own.id, transfer));
   }
 }
 
@@ -43,6 +43,7 @@ export async function pushRemoval(
     if (!concernsOnlyTheItem(error)) throw error;
     // The item has arrived after all, or the report has closed. Either way it stays, and is shown.
     await pullReport(context, reportId);
+    reports.update(reportId, (current) => withNews(current, 'removal_too_late'));
   }
   reports.update(reportId, (current) => ({
     ...current,
@@ -51,5 +52,5 @@ export async function pushRemoval(
 }
 
 function concernsOnlyTheItem(error: unknown): boolean {
-  return !isTemporary(error) && failureCodeOf(error) !== 'not_found';
+  return !isTemporary(error) && !['not_found', 'report_gone'].includes(failureCodeOf(error));
 }

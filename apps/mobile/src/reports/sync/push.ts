@@ -1,17 +1,14 @@
+import { parsePassportNo, pick } from '@tutanak/domain';
 import { failureCodeOf, failWith, isTemporary } from '../../api/failure.ts';
 import type { SyncContext } from '../context.ts';
 import { heldReport, type ReportDocument } from '../document.ts';
-import { guestIdEntry } from '../guest-id.ts';
-import { newInvite } from '../new-draft.ts';
-import { shownReport } from '../shown-report.ts';
-import {
-  afterAnswer,
-  afterCodeClash,
-  afterSectionSaved,
-  afterWorkRefused,
-} from '../transitions.ts';
+import { forgetGuest } from '../forget-guest.ts';
+import { numberEntry } from '../number-entry.ts';
+import { afterSigningSent } from '../one-phone.ts';
+import { afterAnswer, afterSectionSaved, afterWorkRefused, withNews } from '../transitions.ts';
 import { waitingIn, type UnsentWork } from '../waiting.ts';
 import { pullReport } from './pull.ts';
+import { pushDraft, pushRejoin } from './push-draft.ts';
 import { pushEnding } from './push-ending.ts';
 import { pushDeclaration, pushRemoval } from './push-media.ts';
 
@@ -38,7 +35,9 @@ async function pushUnsentWork(context: SyncContext, document: ReportDocument): P
     // A refusal mostly means that the report has moved on, so the driver is shown how it stands.
     if (heldReport(document)) await pullReport(context, id);
     // What the driver has done meanwhile was not refused, so it gets its turn in the next round.
-    if (reports.get(id)?.seq !== document.seq) return;
+    // Nor was anything refused by a server that has merely lost the report.
+    const now = reports.get(id);
+    if (now?.seq !== document.seq || (heldReport(document) && !heldReport(now))) return;
     reports.update(id, (current) => afterWorkRefused(current, failureCodeOf(error)));
   }
 }
@@ -46,7 +45,9 @@ async function pushUnsentWork(context: SyncContext, document: ReportDocument): P
 function push(context: SyncContext, document: ReportDocument, work: UnsentWork): Promise<void> {
   switch (work.kind) {
     case 'draft':
-      return pushDraft(context, document);
+      return pushDraft(context, document.id);
+    case 'rejoin':
+      return pushRejoin(context, document);
     case 'signing':
       return pushSigning(context, document);
     case 'removal':
@@ -60,37 +61,35 @@ function push(context: SyncContext, document: ReportDocument, work: UnsentWork):
   }
 }
 
-async function pushDraft(context: SyncContext, document: ReportDocument): Promise<void> {
-  const { api, device, reports } = context;
-  const { id, server } = document;
-  if (server.kind !== 'none') return;
-  try {
-    const { scene } = shownReport(document);
-    reports.adopt(
-      await api.createDraft(id, { joinCode: server.draft.invite.code, scene, again: false }),
-    );
-  } catch (error) {
-    if (failureCodeOf(error) !== 'join_code_taken') throw error;
-    const invite = newInvite(device);
-    reports.update(id, (current) => afterCodeClash(current, invite));
-    await pushDraft(context, afterCodeClash(document, invite));
-  }
-}
-
 async function pushSigning(
-  { api, device, reports }: SyncContext,
-  { id, unsentSigning }: ReportDocument,
+  context: SyncContext,
+  { id, onePhone, media }: ReportDocument,
 ): Promise<void> {
-  if (!unsentSigning) return;
-  const { keychain } = device;
-  const entry = guestIdEntry(id);
-  const nationalId = unsentSigning.claimable
-    ? await keychain.get(entry).catch(failWith('keychain_failed'))
-    : null;
-  const answer = await api.saveSignedVersion(id, { ...unsentSigning.version, nationalId });
-  // First, so that no kill leaves the number behind. A repeat is known by its fingerprint alone.
-  await keychain.remove(entry);
-  reports.update(id, (current) => ({ ...afterAnswer(current, answer), unsentSigning: null }));
+  const { api, device, reports } = context;
+  if (onePhone.stage !== 'signed') return;
+  const { version } = onePhone;
+  const typed = await device.keychain
+    .get(numberEntry('guest', id))
+    .catch(failWith('keychain_failed'));
+  const number = parsePassportNo(typed ?? '');
+  const files = media
+    .filter((own) => version.content.media.some((item) => item.id === own.id))
+    .map((own) => ({ id: own.id, ...pick(own.declaration, ['sizeBytes', 'durationSec']) }));
+  try {
+    const answer = await api.saveSignedVersion(id, {
+      ...version,
+      guestNumber: number.ok ? number.value : null,
+      files,
+    });
+    reports.update(id, (current) => afterSigningSent(afterAnswer(current, answer)));
+  } catch (error) {
+    if (failureCodeOf(error) !== 'report_closed' && failureCodeOf(error) !== 'report_signed')
+      throw error;
+    // The report has gone to the insurer from another phone.
+    await pullReport(context, id);
+    reports.update(id, (current) => withNews(current, 'signing_too_late'));
+    await forgetGuest(context, id);
+  }
 }
 
 async function pushParty(

@@ -1,7 +1,8 @@
 import type { ReportView } from '@tutanak/domain';
 import type { SyncLoop } from '../../api/sync-loop.ts';
 import type { SyncContext } from '../context.ts';
-import { heldReport } from '../document.ts';
+import { shownReport } from '../shown-report.ts';
+import { followUp } from './follow-up.ts';
 import { pullReport } from './pull.ts';
 import { pushReport } from './push.ts';
 
@@ -20,7 +21,7 @@ export class ReportSync {
     this.#loop = loop;
   }
 
-  /** Polls the report while it is on screen and unfinished. The result stops that. */
+  /** Polls the report while it is on screen: even a verdict can be revised. The result stops that. */
   watch(id: string): () => void {
     const watch = { id };
     this.#watches.add(watch);
@@ -60,7 +61,9 @@ export class ReportSync {
     const document = this.#context.reports.get(id);
     const wanted =
       this.#doubted.has(id) || Array.from(this.#watches).some((watch) => watch.id === id);
-    if (wanted && (!document || heldReport(document))) await pullReport(this.#context, id);
+    if (wanted && (!document || document.server.kind !== 'none'))
+      await pullReport(this.#context, id);
+    await followUp(this.#context, id);
     this.#doubted.delete(id);
   }
 
@@ -68,7 +71,7 @@ export class ReportSync {
     const { api, reports } = this.#context;
     const summaries = await api.listReports();
     this.#listWanted = false;
-    reports.adoptList(summaries);
+    for (const id of reports.adoptList(summaries)) this.#doubted.add(id);
 
     // A report that the list lacks is gone, or newer than the list. Its own address tells which.
     const listed = new Set(summaries.map(({ id }) => id));
@@ -80,8 +83,7 @@ export class ReportSync {
 
   #hasEnded(id: string): boolean {
     const document = this.#context.reports.get(id);
-    const kind = document && heldReport(document)?.outcome.kind;
-    return kind === 'decided' || kind === 'withdrawn';
+    return document !== null && shownReport(document).state === 'withdrawn';
   }
 
   #inTurn<Result>(id: string, work: () => Promise<Result>): Promise<Result> {

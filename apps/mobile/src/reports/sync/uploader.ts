@@ -1,8 +1,8 @@
 import { UPLOAD_CHUNK_BYTES, type Upload } from '@tutanak/domain';
-import { Failure, failureCodeOf, isTemporary } from '../../api/failure.ts';
+import { Failure, failureCodeOf, isTemporary, type FailureCode } from '../../api/failure.ts';
 import { PublicApi } from '../../api/public-api.ts';
 import type { SyncContext } from '../context.ts';
-import { withTransfer, type OwnMedia, type Transfer } from '../own-media.ts';
+import { withProgress, type OwnMedia, type Transfer } from '../own-media.ts';
 import { waitingIn } from '../waiting.ts';
 import { declareMedia } from './push-media.ts';
 
@@ -36,14 +36,21 @@ export class Uploader {
       else await declareMedia(this.#context, reportId, own);
     } catch (error) {
       if (isTemporary(error)) throw error;
-      this.#note(next, { kind: 'failed', reason: failureCodeOf(error) });
+      await this.#giveUp(next, failureCodeOf(error));
     }
     return true;
   }
 
   async sendAll(): Promise<void> {
-    let hasMore = true;
-    while (hasMore && !this.#context.reports.isClosed) hasMore = await this.sendNext();
+    if (!this.#next()) return;
+    // A locked screen stops the app, and its uploads with it.
+    const allowSleep = this.#context.device.display.keepAwake();
+    try {
+      let hasMore = true;
+      while (hasMore && !this.#context.reports.isClosed) hasMore = await this.sendNext();
+    } finally {
+      allowSleep();
+    }
   }
 
   /** Chosen afresh for each chunk, so that a new photo overtakes a video that is under way. */
@@ -57,7 +64,7 @@ export class Uploader {
           waiting.push({ reportId, own, upload: own.transfer.upload });
       }
     }
-    return waiting.find(({ own }) => own.declaration.kind === 'photo') ?? waiting[0];
+    return waiting.find(({ own }) => own.declaration.kind !== 'video') ?? waiting[0];
   }
 
   async #sendChunk(sending: Sending, { url, offset }: Upload): Promise<void> {
@@ -80,6 +87,18 @@ export class Uploader {
     }
   }
 
+  async #giveUp(sending: Sending, reason: FailureCode): Promise<void> {
+    const { api, reports } = this.#context;
+    const { reportId, own } = sending;
+    // The report itself is missing. Declaring the file again leads the sync loop to that.
+    if (reason === 'not_found' || reason === 'report_gone')
+      return this.#note(sending, { kind: 'undeclared' });
+    // A signed report would otherwise wait a day for it.
+    if (reports.get(reportId)?.onePhone.stage === 'sent')
+      await Promise.allSettled([api.removeMedia(reportId, own.id)]);
+    this.#note(sending, { kind: 'failed', reason });
+  }
+
   async #readChunk(
     { path, declaration }: OwnMedia,
     offset: number,
@@ -94,6 +113,6 @@ export class Uploader {
   }
 
   #note({ reportId, own }: Sending, transfer: Transfer): void {
-    this.#context.reports.update(reportId, (document) => withTransfer(document, own.id, transfer));
+    this.#context.reports.update(reportId, (document) => withProgress(document, own.id, transfer));
   }
 }

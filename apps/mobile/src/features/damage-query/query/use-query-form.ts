@@ -9,7 +9,7 @@ import {
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { FailureCode } from '../../../api/failure.ts';
-import { useCurrentFailure } from '../../../parts/policies/use-current-failure.ts';
+import { useCurrentFailure } from '../../../parts/use-current-failure.ts';
 import { useSession } from '../../../session/use-session.ts';
 import { damageQueryKey } from '../result/use-damage-query.ts';
 

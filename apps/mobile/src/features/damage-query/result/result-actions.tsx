@@ -6,11 +6,11 @@ import Share from 'lucide-react-native/icons/share-2';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useCurrentFailure } from '../../../parts/policies/use-current-failure.ts';
+import { useAction } from '../../../parts/use-action.ts';
+import { useCurrentFailure } from '../../../parts/use-current-failure.ts';
 import { useDevice } from '../../../session/runtime.ts';
 import { useSession } from '../../../session/use-session.ts';
 import { Button, FailureNotice, Notice, showGoodNews, SPACE } from '../../../ui/index.ts';
-import { useAction } from '../../../ui/use-action.ts';
 import { useDamageWording } from '../use-damage-wording.ts';
 
 export function ResultActions({ query }: { query: DamageQuery }): ReactNode {

@@ -3,6 +3,8 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useDocument } from '../../../parts/report/use-report.ts';
+import { isLent } from '../../../reports/document.ts';
 import {
   FailureNotice,
   Icon,
@@ -25,6 +27,8 @@ interface CameraControlsProps {
 export function CameraControls({ shooting, doneLabel, onDone }: CameraControlsProps): ReactNode {
   const { t } = useTranslation();
   const { busy, failure, pickFromGallery } = shooting;
+  // The gallery is the owner's.
+  const lent = useDocument(isLent);
   return (
     <BottomPanel>
       <FailureNotice failure={failure} />
@@ -32,7 +36,7 @@ export function CameraControls({ shooting, doneLabel, onDone }: CameraControlsPr
         <SideButton
           icon={Images}
           label={t('media.gallery')}
-          disabled={busy}
+          disabled={busy || lent}
           onPress={pickFromGallery}
         />
         <ShutterButton shooting={shooting} />
@@ -51,7 +55,7 @@ function ShutterButton({ shooting }: { shooting: Shooting }): ReactNode {
   const colour = ready ? colours.primary : colours.line;
   return (
     <Touchable
-      aria-label={kind === 'photo' ? t('media.shutter') : videoLabel}
+      aria-label={kind === 'video' ? videoLabel : t('media.shutter')}
       disabled={!ready}
       onPress={pressShutter}
       style={[styles.ring, { borderColor: colour }]}

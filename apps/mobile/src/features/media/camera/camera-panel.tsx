@@ -1,8 +1,9 @@
-import { MAX_VIDEO_SECONDS, type MediaKind } from '@tutanak/domain';
+import { isDocument, MAX_VIDEO_SECONDS, type MediaKind } from '@tutanak/domain';
 import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView } from 'react-native';
+import { useKeepAwake } from '../../../parts/use-display.ts';
 import { Band, Column, Inline, Tag, Text, useAnnouncement } from '../../../ui/index.ts';
 import { CameraControls } from './camera-controls.tsx';
 import { SUGGESTED_SHOTS, useShooting, type Shooting } from './use-shooting.ts';
@@ -18,10 +19,11 @@ interface CameraPanelProps {
 /** A whole screen: what to shoot, the camera's picture, and the shutter. */
 export function CameraPanel({ title, firstKind, doneLabel, onDone }: CameraPanelProps): ReactNode {
   const shooting = useShooting(firstKind, onDone);
+  useKeepAwake();
   return (
     <>
       <Stack.Screen options={{ title }} />
-      <ScrollView bounces={false} contentContainerStyle={styles.content}>
+      <ScrollView bounces={false}>
         <Suggestion shooting={shooting} />
         <Viewfinder shooting={shooting} />
       </ScrollView>
@@ -39,6 +41,7 @@ function Suggestion({ shooting }: { shooting: Shooting }): ReactNode {
     const seconds = Math.max(Math.ceil(MAX_VIDEO_SECONDS - (secondsRecorded ?? 0)), 0);
     return <Prompt text={t('media.videoShot')} counter={t('media.secondsLeft', { seconds })} />;
   }
+  if (isDocument(kind)) return <Prompt text={t(`documents.shot.${kind}`)} />;
   if (!shot) return <Prompt text={t('media.anyShot')} />;
   const counter = t('media.position', { number: shotIndex + 1, total: SUGGESTED_SHOTS.length });
   return <Prompt text={t(`media.shot.${shot}`)} counter={counter} />;
@@ -65,5 +68,3 @@ function Prompt({ text, counter }: { text: string; counter?: string }): ReactNod
     </Band>
   );
 }
-
-const styles = StyleSheet.create({ content: { flexGrow: 1 } });

@@ -1,3 +1,4 @@
+import { MEDIA_KINDS } from '@tutanak/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +13,7 @@ function Camera(): ReactNode {
   return (
     <CameraPanel
       title={t('media.camera')}
-      firstKind={kind === 'video' ? 'video' : 'photo'}
+      firstKind={MEDIA_KINDS.find((each) => each === kind) ?? 'photo'}
       doneLabel={t('common.done')}
       onDone={() => router.back()}
     />

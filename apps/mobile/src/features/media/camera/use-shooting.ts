@@ -1,12 +1,12 @@
-import type { MediaKind } from '@tutanak/domain';
+import { isDocument, type MediaKind } from '@tutanak/domain';
 import { useNavigation, usePreventRemove } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type { FailureCode } from '../../../api/failure.ts';
 import type { Shutter } from '../../../device/camera.tsx';
 import { useEditor, useReportId } from '../../../parts/report/use-report.ts';
+import { useAction } from '../../../parts/use-action.ts';
 import { useDevice } from '../../../session/runtime.ts';
 import { useSession } from '../../../session/use-session.ts';
-import { useAction } from '../../../ui/use-action.ts';
 
 export const SUGGESTED_SHOTS = ['scene', 'otherSide', 'ownDamage', 'otherDamage'] as const;
 
@@ -27,10 +27,10 @@ export interface Shooting {
   pickFromGallery: () => void;
 }
 
-/** One visit to the camera. It ends by itself after the last suggested shot, or the video it was for. */
+/** One visit to the camera. It ends by itself after the last suggested shot, or the one thing it was for. */
 export function useShooting(firstKind: MediaKind, onDone: () => void): Shooting {
   const { location, haptics } = useDevice();
-  const { mediaIntake } = useSession();
+  const { mediaIntake, clock } = useSession();
   const { current } = useEditor();
   const navigation = useNavigation();
   const reportId = useReportId();
@@ -44,7 +44,7 @@ export function useShooting(firstKind: MediaKind, onDone: () => void): Shooting 
   const { run, busy, failure } = useAction(async (work: () => void | Promise<void>) => work());
 
   // No shot waits for a fix. Asking now gives the phone a recent one by the time of the shot.
-  useEffect(() => void location.current().catch(() => null), [location]);
+  useEffect(() => void location.current({ mayAsk: false }).catch(() => null), [location]);
 
   // iOS discards a recording whose camera is taken away, so Back stops and keeps it instead.
   const allowLeaving = usePreventRemove(recording, () => shutter?.stop());
@@ -57,7 +57,7 @@ export function useShooting(firstKind: MediaKind, onDone: () => void): Shooting 
 
   function nextShot(): void {
     setShotIndex(shotIndex + 1);
-    if (shotIndex + 1 === SUGGESTED_SHOTS.length) finish();
+    if (isDocument(kind) || shotIndex + 1 === SUGGESTED_SHOTS.length) finish();
   }
 
   function changeKind(next: MediaKind): void {
@@ -68,12 +68,12 @@ export function useShooting(firstKind: MediaKind, onDone: () => void): Shooting 
   async function capture(from: Shutter): Promise<void> {
     mediaIntake.requireRoom(reportId, kind);
     haptics.tap();
-    const takenAt = new Date().toISOString();
+    const takenAt = clock.now().toISOString();
     const [file, coordinates] = await Promise.all([
       from.capture(),
       location.recent().catch(() => null),
     ]);
-    await mediaIntake.add(reportId, file, { takenAt, coordinates });
+    await mediaIntake.add(reportId, { ...file, kind }, { takenAt, coordinates });
   }
 
   async function record(from: Shutter): Promise<void> {
@@ -104,6 +104,10 @@ export function useShooting(firstKind: MediaKind, onDone: () => void): Shooting 
         mediaIntake.requireRoom(reportId, next);
         changeKind(next);
       }),
-    pickFromGallery: () => run(() => mediaIntake.pickFromGallery(reportId)),
+    pickFromGallery: () =>
+      run(async () => {
+        await mediaIntake.pickFromGallery(reportId, kind);
+        if (isDocument(kind)) finish();
+      }),
   };
 }

@@ -1,14 +1,15 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { Image } from 'expo-image';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { failureCodeOf } from '../../../api/failure.ts';
+import type { VideoSource } from '../../../device/video-player.tsx';
 import { nameOf } from '../../../parts/media/media-status.tsx';
 import { usePhotoUri, useVideoSource } from '../../../parts/media/use-source.ts';
 import type { Entry } from '../../../reports/entries.ts';
 import { useDevice } from '../../../session/runtime.ts';
-import { FailureNotice, SPACE, Text } from '../../../ui/index.ts';
+import { FailureNotice, Notice, SPACE, Text } from '../../../ui/index.ts';
 import { Zoomable } from './zoomable.tsx';
 
 export function FullMedia({ entry }: { entry: Entry }): ReactNode {
@@ -20,7 +21,7 @@ export function FullMedia({ entry }: { entry: Entry }): ReactNode {
       </Text>
     );
   }
-  return entry.item.kind === 'photo' ? <FullPhoto entry={entry} /> : <FullVideo entry={entry} />;
+  return entry.item.kind !== 'video' ? <FullPhoto entry={entry} /> : <FullVideo entry={entry} />;
 }
 
 /** The thumbnail stands in until the photo itself is here. */
@@ -50,9 +51,23 @@ function FullPhoto({ entry }: { entry: Entry }): ReactNode {
 }
 
 function FullVideo({ entry }: { entry: Entry }): ReactNode {
+  const { t } = useTranslation();
   const { VideoPlayer } = useDevice();
   const source = useVideoSource(entry);
-  return source.data ? <VideoPlayer source={source.data} /> : <Fetching query={source} />;
+  const [unplayable, setUnplayable] = useState<VideoSource>();
+
+  if (source.data && source.data === unplayable) {
+    return (
+      <View style={styles.failure}>
+        <Notice tone="danger" text={t('media.cannotPlay')} />
+      </View>
+    );
+  }
+  return source.data ? (
+    <VideoPlayer source={source.data} onError={() => setUnplayable(source.data)} />
+  ) : (
+    <Fetching query={source} />
+  );
 }
 
 function Fetching({ query }: { query: UseQueryResult }): ReactNode {

@@ -1,4 +1,4 @@
-import { formatCoordinates, formatInstant } from '@tutanak/domain';
+import { formatInstant } from '@tutanak/domain';
 import { router, Stack, useLocalSearchParams } from 'expo-router';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -8,9 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MediaStatus, nameOf } from '../../../parts/media/media-status.tsx';
 import { useEntries } from '../../../parts/media/use-entries.ts';
-import { useDocument } from '../../../parts/report/use-report.ts';
 import { withReport } from '../../../parts/report/with-report.tsx';
-import { isLent } from '../../../reports/document.ts';
 import type { Entry } from '../../../reports/entries.ts';
 import {
   Button,
@@ -33,7 +31,6 @@ function Viewer(): ReactNode {
   const { t } = useTranslation();
   const { mediaId } = useLocalSearchParams<{ mediaId: string }>();
   const entries = useEntries();
-  const lent = useDocument(isLent);
   const index = entries.findIndex(({ item }) => item.id === mediaId);
   const [previous, entry, next] = [entries[index - 1], entries[index], entries[index + 1]];
 
@@ -49,7 +46,8 @@ function Viewer(): ReactNode {
   }
   return (
     <>
-      <Stack.Screen options={{ title: nameOf(t, entry) }} />
+      {/* Panning a zoomed photo must not be taken for swiping back. */}
+      <Stack.Screen options={{ title: nameOf(t, entry), fullScreenGestureEnabled: false }} />
       <View style={styles.stage}>
         <FullMedia key={mediaId} entry={entry} />
         {previous && (
@@ -69,7 +67,7 @@ function Viewer(): ReactNode {
       </View>
       <BottomPanel>
         <Caption entry={entry} />
-        {!lent && <EntryActions entry={entry} />}
+        <EntryActions entry={entry} />
       </BottomPanel>
     </>
   );
@@ -81,20 +79,13 @@ function show({ item }: Entry): void {
 
 function Caption({ entry }: { entry: Entry }): ReactNode {
   const { t } = useTranslation();
-  const { role, takenAt, coordinates } = entry.item;
+  const { role, takenAt } = entry.item;
   return (
     <Inline gap="md">
       <RoleBadge role={role} />
       <Column gap="xs" fill>
         <Text variant="strong">{takenAt ? formatInstant(takenAt) : t('media.fromGallery')}</Text>
-        <Inline gap="md" wrap>
-          <MediaStatus entry={entry} />
-          {coordinates && (
-            <Text variant="caption" colour="muted">
-              {formatCoordinates(coordinates)}
-            </Text>
-          )}
-        </Inline>
+        {entry.status !== 'uploaded' && <MediaStatus entry={entry} />}
       </Column>
     </Inline>
   );

@@ -1,6 +1,7 @@
 import { parseEmail } from '@tutanak/domain';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAction } from '../../../parts/use-action.ts';
 import { useSession } from '../../../session/use-session.ts';
 import {
   Button,
@@ -12,7 +13,6 @@ import {
   Text,
   TextField,
 } from '../../../ui/index.ts';
-import { useAction } from '../../../ui/use-action.ts';
 import { useAdoptProfile, useProfile } from '../use-profile.ts';
 import { useSendCode } from './use-send-code.ts';
 

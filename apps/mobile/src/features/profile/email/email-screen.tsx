@@ -1,3 +1,4 @@
+import { EMAIL_CODE, instantAfter, MINUTE, type Instant } from '@tutanak/domain';
 import { useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { useSession } from '../../../session/use-session.ts';
@@ -5,25 +6,36 @@ import { stored } from '../../../storage/stored.ts';
 import { AddressStep } from './address-step.tsx';
 import { CodeStep } from './code-step.tsx';
 
-const NOT_BEGUN = { address: '', codeSent: false };
+interface Progress {
+  address: string;
+  codeSentAt: Instant | null;
+}
+
+const NOT_BEGUN: Progress = { address: '', codeSentAt: null };
 
 export function EmailScreen(): ReactNode {
-  const { storage } = useSession();
+  const { storage, clock } = useSession();
   // Stored, because Android may kill the app while its user fetches the code.
   const [progress] = useState(() => stored(storage, 'new-email', NOT_BEGUN));
-  const { address, codeSent } = useStore(progress);
+  const [openedAt] = useState(clock.now);
+  const { address, codeSentAt } = useStore(progress);
+  const codeIsLive =
+    codeSentAt !== null &&
+    instantAfter(codeSentAt, EMAIL_CODE.minutes * MINUTE) > openedAt.toISOString();
 
-  return codeSent ? (
+  return codeIsLive ? (
     <CodeStep
       address={address}
-      onChangeAddress={() => progress.save({ address, codeSent: false })}
+      onChangeAddress={() => progress.save({ address, codeSentAt: null })}
       onVerified={() => progress.save(NOT_BEGUN)}
     />
   ) : (
     <AddressStep
       typed={address}
-      onType={(typed) => progress.save({ address: typed, codeSent: false })}
-      onCodeSent={(sentTo) => progress.save({ address: sentTo, codeSent: true })}
+      onType={(typed) => progress.save({ address: typed, codeSentAt: null })}
+      onCodeSent={(sentTo) =>
+        progress.save({ address: sentTo, codeSentAt: clock.now().toISOString() })
+      }
     />
   );
 }

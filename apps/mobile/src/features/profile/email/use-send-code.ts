@@ -1,6 +1,6 @@
 import { useLanguage } from '../../../i18n/use-language.ts';
+import { useAction, type Action } from '../../../parts/use-action.ts';
 import { useSession } from '../../../session/use-session.ts';
-import { useAction, type Action } from '../../../ui/use-action.ts';
 
 export function useSendCode(onSent: (email: string) => void): Action<string> {
   const { api } = useSession();

@@ -1,0 +1,1 @@
+export { CertificateScreen as default } from '../../../../features/driver-and-vehicle/certificate-screen.tsx';

@@ -1,0 +1,1 @@
+export { OtherDriverScreen as default } from '../../../../features/join/other-driver-screen.tsx';

@@ -1,0 +1,1 @@
+export { OwnRecordScreen as default } from '../../../../features/own-record/own-record-screen.tsx';

@@ -1,1 +1,0 @@
-export { JoinScreen as default } from '../../../features/join/join-screen.tsx';

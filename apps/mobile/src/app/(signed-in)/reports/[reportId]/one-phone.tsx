@@ -1,1 +1,0 @@
-export { OnePhoneScreen as default } from '../../../../features/one-phone/one-phone-screen.tsx';

@@ -1,1 +1,0 @@
-export { OneSidedScreen as default } from '../../../../features/overview/one-sided-screen.tsx';

@@ -1,1 +1,0 @@
-export { ReceiptScreen as default } from '../../../../features/one-phone/receipt-screen.tsx';
