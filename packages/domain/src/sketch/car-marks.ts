@@ -49,7 +49,9 @@ function movementMarks({ account, placement, colours }: SketchedCar): Shape[] {
   const tail = trail.at(-1) ?? ORIGIN;
   // A word that stays upright needs more room behind a vehicle that lies across the sketch.
   const clearance = 11 + Math.abs(turned({ x: tagReach(text) - 6, y: 0 }, placement.heading).y);
-  const place = turned({ x: tail.x, y: bumper + tail.y + clearance }, rotation);
+  const beyond = turned({ x: tail.x, y: bumper + tail.y + clearance }, rotation);
+  const hasRoom = Math.abs(inSight(beyond, placement).y) > bumper + clearance - CLEAR_OF_BUMPER;
+  const place = hasRoom ? beyond : { x: -struckSide(account) * TO_ROADSIDE, y: bumper / 2 };
   return [arrow, uprightInSight(place, placement, tag(text))];
 }
 
@@ -94,14 +96,17 @@ function signPlace({ account, placement }: SketchedCar): Point {
   return { x: near.x + aside.x, y: halfLength + near.y + aside.y };
 }
 
-/** Puts shapes upright at a point, or as near to it as they can be without leaving the sketch. */
 function uprightInSight(point: Point, placement: CarPlacement, shapes: Shape[]): Shape {
+  return group({ ...inSight(point, placement), rotation: -placement.heading }, shapes);
+}
+
+/** The nearest point at which a mark is not cut off by the edge of the sketch. */
+function inSight(point: Point, placement: CarPlacement): Point {
   const offset = turned(point, placement.heading);
-  const inSight = (axis: 'x' | 'y'): number => {
+  const held = (axis: 'x' | 'y'): number => {
     const margin = EDGE_MARGIN[axis];
     const wanted = placement[axis] + offset[axis];
     return Math.min(Math.max(wanted, margin), SKETCH_SIZE - margin) - placement[axis];
   };
-  const rotation = -placement.heading;
-  return group({ ...turned({ x: inSight('x'), y: inSight('y') }, rotation), rotation }, shapes);
+  return turned({ x: held('x'), y: held('y') }, -placement.heading);
 }
