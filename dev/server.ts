@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND } from '@tutanak/domain';
 import { startDueWork } from '../apps/server/src/due-work.ts';
 import { API_URL, HOST, PORTS, PREVIEW_URL } from './addresses.ts';
-import { sendVerdict, verdictOn } from './insurer/verdicts.ts';
+import { revisionOf, sendVerdict, verdictOn } from './insurer/verdicts.ts';
 import { buildDevServer, devServices } from './services.ts';
 
 const VERDICT_DELAY = 8 * SECOND;
@@ -12,8 +12,10 @@ const dataDir = join(import.meta.dirname, '../.data');
 const services = devServices({ dataDir, publicUrl: API_URL, logLevel: 'warn' });
 
 services.insurer.on('received', async (submission) => {
-  await sleep(VERDICT_DELAY);
-  await sendVerdict(services.settings, verdictOn(submission));
+  for (const verdict of [verdictOn(submission), revisionOf(submission)]) {
+    await sleep(VERDICT_DELAY);
+    if (verdict) await sendVerdict(services.settings, verdict);
+  }
 });
 services.mailer.on('sent', ({ to, subject, text }) =>
   console.log(`Mail to ${to}: ${subject}\n${text}`),

@@ -18,6 +18,19 @@ export function verdictOn({ reportId, parties }: InsurerReport): Callback {
   return { insurerRef, status: 'accepted', faultShares: { A: 0, B: 0, [blamed.role]: 100 } };
 }
 
+/** Plays an objection that succeeds, for a report whose statement asks for it. */
+export function revisionOf(report: InsurerReport): Callback | null {
+  if (!report.parties.some(({ section }) => /tiraz|objection/i.test(section.statement)))
+    return null;
+  const first = verdictOn(report);
+  return {
+    ...first,
+    status: 'accepted',
+    reason: 'İtiraz üzerine kamera kaydı incelendi.',
+    faultShares: first.faultShares?.A === 50 ? { A: 0, B: 100 } : { A: 50, B: 50 },
+  };
+}
+
 /** Calls the server's real callback endpoint, signed as an insurer would sign it. */
 export function sendVerdict(
   { publicUrl, callbackSecret }: Pick<Settings, 'publicUrl' | 'callbackSecret'>,

@@ -1,4 +1,12 @@
-import { act, cleanup, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  cleanup,
+  fireEvent,
+  render,
+  screen,
+  userEvent,
+  waitFor,
+} from '@testing-library/react-native';
 import { ExpoRoot, router } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
 import {
@@ -12,7 +20,7 @@ import type { World } from '../support/world.ts';
 let touches = 0;
 
 function touchElsewhere() {
-  return { nativeEvent: { pageX: 0, pageY: 100 * touches++ } };
+  return { timeStamp: 0, nativeEvent: { pageX: 0, pageY: 100 * touches++ } };
 }
 
 /** The real app with its real routes, on a stand-in device. It speaks English. */
@@ -64,20 +72,17 @@ export class Phone {
 
   /** Presses the control that has this name, or else starts with it, once it is enabled. */
   async tap(name: string | RegExp, role = 'button') {
-  await fireEvent.press(await this.#find(name, role), touchElsewhere());
-}
+    await fireEvent.press(await this.#find(name, role), touchElsewhere());
+  }
 
-/** Two quick taps on one spot. The second lands on `next`, if the first has brought that there. */
-async doubleTap(name: string, next = name) {
-  const touch = touchElsewhere();
-  const control = await this.#find(name, 'button');
-  const clock = jest.spyOn(performance, 'now').mockReturnValue(performance.now());
-  await fireEvent.press(control, touch);
-  await fireEvent.press(await this.#find(next, 'button'), touch);
-  clock.mockRestore();
-}
+  /** Two quick taps on one spot. The second lands on `next`, if the first has brought that there. */
+  async doubleTap(name: string, next = name) {
+    const touch = touchElsewhere();
+    await fireEvent.press(await this.#find(name, 'button'), touch);
+    await fireEvent.press(await this.#find(next, 'button'), touch);
+  }
 
-#find(name: string | RegExp, role: string) {
+  #find(name: string | RegExp, role: string) {
     const start = typeof name === 'string' ? new RegExp(`^${RegExp.escape(name)}`) : name;
     return waitFor(
       () =>

@@ -83,12 +83,12 @@ export class SimulatedPhone {
   driver: Driver;
   name: string;
   reportId: string;
-  readonly #serverUrl: string;
+  readonly serverUrl: string;
   #round: Promise<unknown> | null = null;
   #upload: Promise<unknown> | null = null;
 
   constructor(serverUrl: string) {
-    this.#serverUrl = serverUrl;
+    this.serverUrl = serverUrl;
   }
 
   static async signedIn(server: Partial<World>, name: string) {
@@ -134,7 +134,7 @@ export class SimulatedPhone {
 
   launch(account: Account | null) {
     this.device.network.fetch = this.signal.fetch;
-    this.session = createSession(createConnection(this.device, this.#serverUrl), account);
+    this.session = createSession(createConnection(this.device, this.serverUrl), account);
   }
 
   /** The new life gets a copy of the disk, so nothing that the old one still does can reach it. */
@@ -198,7 +198,11 @@ export class SimulatedPhone {
     if (freeSlots(this.shown.media, kind, this.role) === 0) return;
     const file = await SAMPLES[kind === 'video' ? kind : 'photo']();
     const stamp = { takenAt: null, coordinates: null };
-    await this.session.mediaIntake.add(this.reportId, this.device.files.capture(file), stamp);
+    await this.session.mediaIntake.add(
+      this.reportId,
+      { ...this.device.files.capture(file), kind },
+      stamp,
+    );
     this.did.kept.add(file.declaration.sha256);
   }
 

@@ -1,5 +1,4 @@
 import { MAX_VIDEO_SECONDS, SECOND } from '@tutanak/domain';
-import { Image } from 'expo-image';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CameraProps, Shutter } from '../../../apps/mobile/src/device/camera.tsx';

@@ -21,8 +21,8 @@ interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 // Shared by all controls, because the second tap lands on whatever the first one brought there.
 let lastTap = { at: -Infinity, x: 0, y: 0 };
 
-function isSecondTap({ nativeEvent }: GestureResponderEvent): boolean {
-  const tap = { at: performance.now(), x: nativeEvent.pageX, y: nativeEvent.pageY };
+function isSecondTap({ nativeEvent, timeStamp }: GestureResponderEvent): boolean {
+  const tap = { at: timeStamp, x: nativeEvent.pageX, y: nativeEvent.pageY };
   const isNear = Math.hypot(tap.x - lastTap.x, tap.y - lastTap.y) < MIN_TARGET / 2;
   if (isNear && tap.at - lastTap.at < DOUBLE_TAP_MS) return true;
   lastTap = tap;

@@ -1,6 +1,8 @@
 import type { Drawing, LabelShape, PathShape, Shape } from '@tutanak/domain';
 import type { Block, Pdf } from './blocks.ts';
-import { text } from './text.ts';
+import { printable } from './fonts.ts';
+import type { TextStyle } from './style.ts';
+import { text, textWidth } from './text.ts';
 
 /** A drawing of the domain as vectors, scaled to the width that it is given. */
 export function picture(drawing: Drawing): Block {
@@ -44,7 +46,12 @@ function drawPath(pdf: Pdf, { d, fill, stroke, strokeWidth = 1, dash, opacity }:
 // So wide that no label wraps.
 const LABEL_ROOM = 10_000;
 
-function drawLabel(pdf: Pdf, { text: words, x, y, size, fill }: LabelShape): void {
-  const line = text(words, { font: 'bold', size, colour: fill, align: 'center' })(pdf, LABEL_ROOM);
+function drawLabel(
+  pdf: Pdf,
+  { text: words, x, y, size, fill, maxWidth = Infinity }: LabelShape,
+): void {
+  const style: TextStyle = { font: 'bold', size, colour: fill, align: 'center' };
+  const fit = Math.min(1, maxWidth / textWidth(pdf, printable(words), style));
+  const line = text(words, { ...style, size: size * fit })(pdf, LABEL_ROOM);
   line.draw(x - LABEL_ROOM / 2, y - line.height / 2);
 }

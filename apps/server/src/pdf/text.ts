@@ -68,7 +68,7 @@ function measureLine(pdf: Pdf, line: Line, width: number, style: TextStyle): Mea
   };
 }
 
-function textWidth(pdf: Pdf, content: string, style: TextStyle): number {
+export function textWidth(pdf: Pdf, content: string, style: TextStyle): number {
   return sum(runsOf(content).map((run) => runWidth(pdf, run, style)));
 }
 

@@ -33,7 +33,17 @@ export const WITNESS_LIMITS = { name: 80, phone: 30, address: 200 } as const;
 export type Witness = Record<keyof typeof WITNESS_LIMITS, string>;
 
 // In these two, and in the section, a text that has not been given is the empty string.
-export const BLANK_DRIVER = {
+export interface DriverDetails {
+  licenceNo: string;
+  licenceClass: string;
+  licenceDate: string;
+  licencePlace: string;
+  phone: string;
+  email: string;
+  address: string;
+}
+
+export const BLANK_DRIVER: DriverDetails = {
   licenceNo: '',
   licenceClass: '',
   licenceDate: '',
@@ -42,9 +52,30 @@ export const BLANK_DRIVER = {
   email: '',
   address: '',
 };
-export type DriverDetails = typeof BLANK_DRIVER;
 
-export const BLANK_VEHICLE = {
+export interface VehicleDetails {
+  plate: string;
+  foreignPlate: boolean;
+  plateCountry: string;
+  greenCardNo: string;
+  make: string;
+  model: string;
+  chassisNo: string;
+  vehicleUse: string;
+  /** Null until the insurer or the driver has said. It is then drawn as a car. */
+  vehicleKind: VehicleKind | null;
+  trailerPlate: string;
+  /** Empty for an insurer that was typed by name. */
+  insurerCode: string;
+  insurerName: string;
+  policyNo: string;
+  policyholder: string;
+  agencyNo: string;
+  policyStart: string;
+  policyEnd: string;
+}
+
+export const BLANK_VEHICLE: VehicleDetails = {
   plate: '',
   foreignPlate: false,
   plateCountry: '',
@@ -53,10 +84,8 @@ export const BLANK_VEHICLE = {
   model: '',
   chassisNo: '',
   vehicleUse: '',
-  /** Null until the insurer or the driver has said. It is then drawn as a car. */
-  vehicleKind: null as VehicleKind | null,
+  vehicleKind: null,
   trailerPlate: '',
-  /** Empty for an insurer that was typed by name. */
   insurerCode: '',
   insurerName: '',
   policyNo: '',
@@ -65,7 +94,6 @@ export const BLANK_VEHICLE = {
   policyStart: '',
   policyEnd: '',
 };
-export type VehicleDetails = typeof BLANK_VEHICLE;
 
 /** The section that each driver writes about themselves. */
 export interface PartySection extends DriverDetails, VehicleDetails {

@@ -37,6 +37,8 @@ export interface LabelShape extends Point {
   text: string;
   size: number;
   fill: string;
+  /** For a user's own text. The PDF, which can measure it, makes it smaller to fit. */
+  maxWidth?: number;
 }
 
 /** Its shapes are scaled, turned clockwise by `rotation` degrees, and then moved to its point. */

@@ -7,7 +7,7 @@ const TEXT_SIZE = 11;
 
 // A drawing cannot measure text, so this allows for a name in capitals.
 function widthOf(letters: string[]): number {
-  return letters.reduce((width, letter) => width + (/[mw…]/i.test(letter) ? 11 : 7), 0);
+  return letters.reduce((width, letter) => width + (/[mw]/i.test(letter) ? 11 : 7), 0);
 }
 
 /** The street's name, in a corner, since nobody has said which arm of a junction bears it. */
@@ -21,7 +21,7 @@ export function streetPlate(addressText: string): Shape[] {
   return [
     group({ x: 6, y: SKETCH_SIZE - 15 }, [
       path(`M0 -9 H${width} V9 H0 Z`, { fill: WHITE, stroke: INK, strokeWidth: 0.8 }),
-      label(shown.join(''), { x: width / 2, y: 0 }, TEXT_SIZE, INK),
+      { ...label(shown.join(''), { x: width / 2, y: 0 }, TEXT_SIZE, INK), maxWidth: width },
     ]),
   ];
 }

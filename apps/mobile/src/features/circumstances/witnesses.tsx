@@ -1,11 +1,11 @@
-import { MAX_WITNESSES, parseLine, WITNESS_LIMITS, type Witness } from '@tutanak/domain';
+import { isSame, MAX_WITNESSES, parseLine, WITNESS_LIMITS, type Witness } from '@tutanak/domain';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDocument, useEditor } from '../../parts/report/use-report.ts';
 import { withPartyEdit } from '../../reports/edits.ts';
 import { ownSection } from '../../reports/shown-report.ts';
-import { Button, Column, Fold, Inline, Text, TextField } from '../../ui/index.ts';
+import { Button, Column, Fold, Inline, Notice, Text, TextField } from '../../ui/index.ts';
 
 const NOBODY: Witness = { name: '', phone: '', address: '' };
 const PARTS = Object.keys(NOBODY) as (keyof Witness)[];
@@ -27,10 +27,22 @@ function WitnessForms({ given }: { given: Witness[] }): ReactNode {
   const { edit } = useEditor();
   const [forms, setForms] = useState(given.length > 0 ? given : [NOBODY]);
 
+  const [removed, setRemoved] = useState<{ witness: Witness; index: number } | null>(null);
+
   function change(next: Witness[]): void {
     setForms(next);
     const witnesses = next.filter((witness) => PARTS.some((part) => witness[part] !== ''));
     edit((document) => withPartyEdit(document, { witnesses }));
+  }
+
+  function remove(witness: Witness, index: number): void {
+    setRemoved(isSame(witness, NOBODY) ? null : { witness, index });
+    change(forms.filter((_, at) => at !== index));
+  }
+
+  function putBack(witness: Witness, index: number): void {
+    setRemoved(null);
+    change([...forms.slice(0, index), witness, ...forms.slice(index)]);
   }
 
   function type(index: number, part: keyof Witness, text: string): void {
@@ -54,7 +66,7 @@ function WitnessForms({ given }: { given: Witness[] }): ReactNode {
               kind="plainDanger"
               label={t('common.remove')}
               spokenLabel={`${t('common.remove')}: ${t('witness.numbered', { number: index + 1 })}`}
-              onPress={() => change(forms.filter((_, at) => at !== index))}
+              onPress={() => remove(witness, index)}
             />
           </Inline>
           {PARTS.map((part) => (
@@ -72,6 +84,16 @@ function WitnessForms({ given }: { given: Witness[] }): ReactNode {
           ))}
         </Column>
       ))}
+      {removed && forms.length < MAX_WITNESSES && (
+        <Notice
+          tone="neutral"
+          text={t('witness.removed')}
+          action={{
+            label: t('witness.undo'),
+            onPress: () => putBack(removed.witness, removed.index),
+          }}
+        />
+      )}
       {forms.length < MAX_WITNESSES && (
         <Button
           kind="secondary"

@@ -58,7 +58,7 @@ test('an identity number in an error is not even stored', async () => {
 async function syncWithBug() {
   const { report } = await draftReport(world);
   await phone.signIn('ayse', `/reports/${report.id}`);
-  await screen.findByText('Your steps');
+  await screen.findByText('All steps');
   const { api, syncLoop } = phone.session;
   api.readReportIfChanged = () => undefined.version;
   await syncLoop.run();

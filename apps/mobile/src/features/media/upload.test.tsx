@@ -9,10 +9,10 @@ import {
   sampleVideo,
   uploadMedia,
 } from '@tutanak/test/media';
-import { joinedReport } from '@tutanak/test/stages';
+import { completedReport, joinedReport } from '@tutanak/test/stages';
 
 async function openPhotosAsB() {
-  const stage = await joinedReport(world);
+  const stage = await completedReport(world);
   await phone.signIn('burak', `/reports/${stage.report.id}/photos`);
   await screen.findByText('No photos or video');
   return stage;
@@ -76,12 +76,13 @@ test('a video that the other driver drops stays on its owner’s phone, and can 
 
 test('a failed upload can be tried again', async () => {
   await interruptedVideo();
-  world.services.settings.minFreeDiskBytes = Number.MAX_SAFE_INTEGER;
+  jest.spyOn(phone.device.files, 'read').mockRejectedValue(new Error('unreadable'));
   phone.device.goOnline();
-  await findTile('Video, Driver B, Failed');
-  world.services.settings.minFreeDiskBytes = 0;
+  await phone.tap(/Video could not be uploaded/);
+  phone.device.files.read.mockRestore();
 
   await phone.tap(/Try again/);
+  await phone.goBack();
 
   expect(await findTile('Video, Driver B, Uploaded')).toBeOnTheScreen();
 });
@@ -137,4 +138,61 @@ test('the player is given the other driver’s video', async () => {
   await waitFor(() => expect(phone.device.playing).not.toBeNull());
   const { uri, headers } = phone.device.playing;
   expect(video.bytes.equals(await (await fetch(uri, { headers })).bytes())).toBe(true);
+});
+
+test('at ten photos the gallery gives the limit, and does not open', async () => {
+  const { driverA, report } = await openPhotosAsB();
+  await uploadPhotos(driverA, report, 10);
+  await screen.findByText('10 of 10 photos');
+  const gallery = jest.spyOn(phone.device.gallery, 'pick');
+
+  await phone.tap('Choose from the gallery');
+
+  expect(await screen.findByText(/at most 10 photos/)).toBeOnTheScreen();
+  expect(gallery).not.toHaveBeenCalled();
+});
+
+async function photoLeftOut() {
+  const stage = await openPhotosAsB();
+  phone.device.goOffline();
+  await pickFromGallery(await samplePhoto());
+  await findTile(/Photo 1/);
+  await uploadPhotos(stage.driverA, stage.report, 10);
+  phone.device.goOnline();
+  await screen.findByText(/The report lacks 1 of your files/);
+  return stage;
+}
+
+test('a driver chooses about a photo that was left out before they can confirm', async () => {
+  const { report } = await photoLeftOut();
+  await phone.restart(`/reports/${report.id}/review`);
+  await screen.findByText('Go on without them');
+  expect(screen.queryByText('Confirm')).toBeNull();
+
+  await phone.tap('Go on without them');
+
+  expect(await screen.findByRole('button', { name: 'Confirm', disabled: false })).toBeOnTheScreen();
+});
+
+test('a photo that was left out can be shared after the report has closed', async () => {
+  const { driverA, driverB, report } = await photoLeftOut();
+  await driverA.submit(await driverA.confirm(await driverB.confirm(await driverB.read(report))));
+  await screen.findByText('Your report has been sent');
+
+  await phone.tap(/Photo 11/);
+  await phone.tap('Save or share');
+
+  await waitFor(() => expect(phone.device.handedOut).toHaveLength(1));
+});
+
+test('Review says that a refused video has failed, and why', async () => {
+  const { report } = await openPhotosAsB();
+  const video = await sampleVideo();
+  await pickFromGallery({ ...video, bytes: Buffer.from('not a video') });
+  await findTile(/Video.*Failed/);
+
+  await phone.restart(`/reports/${report.id}/review`);
+
+  expect(await screen.findByText(/not a supported photo or video/)).toBeOnTheScreen();
+  expect(screen.queryByText(/still on its way/)).toBeNull();
 });

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
 import { useDevice } from '../../session/runtime.ts';
 
@@ -6,9 +6,11 @@ import { useDevice } from '../../session/runtime.ts';
 const PATH_IN_THE_APP = /^\/\w/;
 
 export function useNotificationTaps(): void {
+  // The plain `router` is not ready yet when a tap has launched the app.
+  const router = useRouter();
   const { notifications } = useDevice();
   useEffect(
     () => notifications.onTap((path) => PATH_IN_THE_APP.test(path) && router.push(path)),
-    [notifications],
+    [notifications, router],
   );
 }

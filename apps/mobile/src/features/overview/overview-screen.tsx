@@ -14,6 +14,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LeftOutMedia } from '../../parts/media/left-out-media.tsx';
 import { PushInvitation } from '../../parts/notifications/push-invitation.tsx';
+import { StateTag } from '../../parts/report-card/state-tag.tsx';
 import { Vehicles } from '../../parts/report-card/vehicles.tsx';
 import { SharePdfButton } from '../../parts/report/share-pdf-button.tsx';
 import { SyncNotice } from '../../parts/report/sync-notice.tsx';
@@ -41,6 +42,8 @@ function Overview(): ReactNode {
   const { id, outcome, origin, signing, state, scene, formerDriver } = report;
   const isUnsent = useDocument(({ onePhone }) => onePhone.stage === 'signed');
   const open = isOpen(report);
+  // Above a share of the fault, "Accepted" would read as "they will pay".
+  const showsState = !open && !isUnsent && state !== 'accepted';
   const isWithInsurers = 'submittedAt' in outcome && state !== 'rejected';
 
   return (
@@ -52,6 +55,7 @@ function Overview(): ReactNode {
             {[formatInstant(scene.occurredAt), describePlace(scene)].filter(Boolean).join(' · ')}
           </Text>
           <Vehicles vehicles={summarise(report).vehicles} />
+          {showsState && <StateTag state={state} />}
         </Band>
       }
       footer={<MainButton />}

@@ -17,8 +17,47 @@ test('fault shares appear with how to object', async () => {
 
   await phone.signIn('burak', `/reports/${report.id}`);
 
-  expect(await screen.findByText('100%')).toBeOnTheScreen();
+  expect(await screen.findByText('Your share of the fault: 100%')).toBeOnTheScreen();
   expect(screen.getByText(/You may object once/)).toBeOnTheScreen();
+});
+
+async function openVerdict(name, faultShares) {
+  const { report } = await submittedReport(world);
+  await world.sendVerdict(report, { status: 'accepted', faultShares });
+  await phone.signIn(name, `/reports/${report.id}`);
+  return report;
+}
+
+test('a driver who is not at fault calls the other driver’s insurer', async () => {
+  const report = await openVerdict('ayse', { A: 0, B: 100 });
+
+  await phone.tap('Call the other driver’s insurer');
+
+  expect(phone.device.handedOut).toEqual([`tel:${report.outcome.phones.B.claimsPhone}`]);
+});
+
+test('an insurer that gives no phone numbers is still named', async () => {
+  const { insurer } = world.services;
+  const submit = insurer.submitReport.bind(insurer);
+  insurer.submitReport = async (...parts) => ({ ...(await submit(...parts)), phones: undefined });
+
+  await openVerdict('ayse', { A: 0, B: 100 });
+
+  expect(
+    await screen.findByText(/Allianz Sigorta · its claims line is on its website/),
+  ).toBeOnTheScreen();
+});
+
+test('a driver is reminded before the time to object ends', async () => {
+  const report = await openVerdict('burak', { A: 0, B: 100 });
+
+  await phone.tap('Remind me before then', 'switch');
+
+  await waitFor(() =>
+    expect(phone.device.notifications.scheduled.report).toMatchObject([
+      { title: 'The time to object is ending', path: `/reports/${report.id}` },
+    ]),
+  );
 });
 
 test('the PDF goes to the share sheet', async () => {
@@ -34,7 +73,7 @@ test('the PDF goes to the share sheet', async () => {
 test('a draft that is deleted offline is deleted on the server later', async () => {
   const { driverA, report } = await draftReport(world);
   await phone.signIn('ayse', `/reports/${report.id}`);
-  await screen.findByText('Your steps');
+  await screen.findByText('All steps');
   phone.device.goOffline();
   await phone.tap('Delete the draft');
   await screen.findByText('No reports yet');

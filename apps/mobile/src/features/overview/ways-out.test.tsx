@@ -64,8 +64,8 @@ test('a driver who leaves is led to their own report', async () => {
 
 test('a withdrawal made offline takes effect on reconnecting', async () => {
   const { report } = await completedReport(world);
-  await phone.signIn('burak', `/reports/${report.id}`);
-  await screen.findByText('Your steps');
+  await phone.signIn('ayse', `/reports/${report.id}`);
+  await screen.findByText('All steps');
   phone.device.goOffline();
   await phone.tap('Withdraw the report');
 
@@ -91,7 +91,9 @@ test('an expired code is renewed and sent as a link', async () => {
 test('the plate of a driver who left is on the server before the one-sided PDF is made', async () => {
   const { driverA, report } = await draftReport(world);
   await phone.signIn('ayse', `/reports/${report.id}`);
-  await phone.tap('The other driver refuses or has left');
+  await phone.tap('We cannot agree, or they have left');
+  await screen.findByText('Why can the other driver not take part?');
+  await phone.tap('We cannot agree, or they have left');
   await phone.fill('The other vehicle’s plate', '34 kk 9');
 
   await phone.tap('Get the one-sided PDF');
@@ -113,6 +115,17 @@ test('a driver who had started a report too brings its photo along', async () =>
   await waitFor(async () => {
     expect((await driverA.read(report)).media).toMatchObject([{ role: 'B', status: 'uploaded' }]);
   });
+});
+
+test('a rejected report that has been corrected leads to its copy, and is not corrected again', async () => {
+  const { driverB, report } = await rejectedReport(world);
+  await driverB.correct(report);
+  await phone.signIn('ayse');
+
+  await phone.tap(/Rejected/);
+
+  expect(await screen.findByText('Open the corrected report')).toBeOnTheScreen();
+  expect(screen.queryByText('Correct and send again')).toBeNull();
 });
 
 test('a rejected report leads to its corrected copy', async () => {

@@ -4,7 +4,7 @@ import { phone, world } from '@tutanak/test/app';
 import { driverWithPolicies } from '@tutanak/test/stages';
 
 const scheduled = (reminders) =>
-  waitFor(() => expect(phone.device.notifications.reminders).toMatchObject(reminders));
+  waitFor(() => expect(phone.device.notifications.scheduled.renewal).toMatchObject(reminders));
 
 const thirtyDaysBefore = (endDate) => hourInIstanbul(addDays(endDate, -30), 10);
 
@@ -65,7 +65,7 @@ test('opening the app with no signal never cancels the notification', async () =
   await phone.restart('/policies');
 
   await screen.findByText(/could not be updated/);
-  expect(replaceReminders).not.toHaveBeenCalledWith([]);
+  expect(replaceReminders).not.toHaveBeenCalledWith('renewal', []);
 });
 
 test('signing out cancels the notification', async () => {
@@ -100,7 +100,7 @@ test('tapping the notification opens the policy, whatever its id looks like', as
   await scheduled([{ id: policy.id }]);
 
   const { notifications } = phone.device;
-  await act(() => notifications.tap(notifications.reminders[0].path));
+  await act(() => notifications.tap(notifications.scheduled.renewal[0].path));
 
   expect(await screen.findByText(policy.policyNo)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { HOUR } from '@tutanak/domain';
 import { mailedCode } from '@tutanak/test/account';
 import { phone, world } from '@tutanak/test/app';
 import { submittedReport } from '@tutanak/test/stages';
@@ -124,4 +125,17 @@ describe('signing out with unsent work', () => {
     const ayse = await world.signIn('ayse');
     await waitFor(async () => expect(await ayse.list()).toMatchObject([{ id }]));
   });
+});
+
+test('an abandoned code gives way to the address once it has expired', async () => {
+  await phone.signIn('ayse', '/profile/email');
+  await phone.fill('Your e-mail address', 'ayse@example.com');
+  await phone.tap('Send a code');
+  await screen.findByLabelText('Six-digit code');
+
+  phone.device.clockAhead = HOUR;
+  world.passTime(HOUR);
+  await phone.restart('/profile/email');
+
+  expect(await screen.findByDisplayValue('ayse@example.com')).toBeOnTheScreen();
 });

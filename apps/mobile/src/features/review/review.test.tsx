@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { phone, world } from '@tutanak/test/app';
-import { completedReport } from '@tutanak/test/stages';
+import { completedReport, draftReport } from '@tutanak/test/stages';
 
 async function openReview(change = {}) {
   const stage = await completedReport(world);
@@ -10,11 +10,13 @@ async function openReview(change = {}) {
 }
 
 test('a doubt leads to the place where it is mended', async () => {
-  await openReview({ licenceDate: '2051-05-12' });
+  await openReview({ policyStart: '2020-01-01', policyEnd: '2021-01-01' });
 
-  await phone.tap(/The licence of driver A is dated after the accident/);
+  await phone.tap(/The policy of car A did not cover/);
 
-  expect(await screen.findByDisplayValue('12.05.2051')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('This policy did not cover the date of the accident.'),
+  ).toBeOnTheScreen();
 });
 
 test('a doubt keeps nobody from confirming', async () => {
@@ -47,4 +49,37 @@ test('a witness who is added shows in the review', async () => {
   await phone.tap('Continue');
 
   expect(await screen.findByText('Deniz Sınama, 0532 12')).toBeOnTheScreen();
+});
+
+test('while driver B is missing, Review shows how to bring them in', async () => {
+  const { report } = await draftReport(world);
+  await phone.signIn('ayse', `/reports/${report.id}/review`);
+
+  await phone.tap('Bring in the other driver');
+
+  expect(await screen.findByText('How will the other driver take part?')).toBeOnTheScreen();
+});
+
+async function removeFirstOfTwoWitnesses() {
+  await openReview({ witnesses: ['Bir', 'İki'].map((name) => ({ name, phone: '', address: '' })) });
+  await phone.tap('Change: Circumstances');
+  await phone.tap('Witnesses');
+  await phone.doubleTap('Remove: Witness 1');
+}
+
+test('a double tap removes one witness', async () => {
+  await removeFirstOfTwoWitnesses();
+
+  expect(screen.getByLabelText('Witness’s name')).toHaveDisplayValue('İki');
+});
+
+test('removing a witness can be undone', async () => {
+  await removeFirstOfTwoWitnesses();
+
+  await phone.tap(/Undo/);
+
+  expect(screen.getAllByLabelText('Witness’s name').map(({ props }) => props.value)).toEqual([
+    'Bir',
+    'İki',
+  ]);
 });

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { HOUR } from '@tutanak/domain';
+import { DAY, HOUR } from '@tutanak/domain';
 import { phone } from '@tutanak/test/app';
 
 async function openStartScreen(name) {
@@ -70,4 +70,48 @@ test('a plate typed before the report exists survives a kill', async () => {
   await phone.answerSafetyQuestions();
 
   expect(await screen.findByDisplayValue('16 KL')).toBeOnTheScreen();
+});
+
+test('a double tap on "None of these apply" starts no report', async () => {
+  await phone.signIn('ayse', '/start');
+  await phone.tap('No, nobody is injured');
+
+  await phone.doubleTap('None of these apply', 'Start the report');
+
+  expect(phone.session.reports.list.getState()).toEqual([]);
+});
+
+test('a rough position fills nothing in, and says why', async () => {
+  phone.device.location.current = async () => 'approximate';
+
+  await openStartScreen('ayse');
+
+  expect(await screen.findByText(/only a rough position/)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Place of the accident')).toHaveDisplayValue('');
+});
+
+test('the phone’s position is dropped from an accident of nine days ago', async () => {
+  await openStartScreen('ayse');
+  await screen.findByText('Your location is attached');
+  await phone.tap('Change the date and time');
+
+  phone.device.datePicker.onChange(new Date(Date.now() - 9 * DAY));
+
+  expect(await screen.findByText('Use my location')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Only one vehicle is involved', 'Tell your kasko insurer'],
+  ['Three or more vehicles are involved', 'Fill in paper forms'],
+  ['A vehicle has no traffic insurance', 'Call 112 for the police'],
+])('"%s" says what to do, and leads to a record of one’s own', async (situation, advice) => {
+  await phone.open('/start');
+  await phone.tap('No, nobody is injured');
+  await phone.tap(situation);
+  await screen.findByText(advice);
+
+  await phone.tap('Keep my own record');
+  await phone.tap('Continue');
+
+  expect(phone.session.reports.list.getState()).toMatchObject([{ isOwnRecord: true }]);
 });

@@ -21,7 +21,7 @@ test('a sign-in that could not reach the server offers a retry', async () => {
   phone.device.goOnline();
   await phone.tap('Try again');
 
-  expect(await screen.findByText('Hello, Ayşe Deneme')).toBeOnTheScreen();
+  expect(await screen.findByText('New accident report')).toBeOnTheScreen();
 });
 
 test('a sign-in finishes from the deep link after the app was killed', async () => {
@@ -33,7 +33,7 @@ test('a sign-in finishes from the deep link after the app was killed', async () 
 
   await phone.restart(`/welcome${deepLink.search}`);
 
-  expect(await screen.findByText('Hello, Ayşe Deneme')).toBeOnTheScreen();
+  expect(await screen.findByText('New accident report')).toBeOnTheScreen();
 });
 
 test('the refresh token is in the keychain and nowhere else', async () => {
@@ -51,7 +51,7 @@ test('an expired access token is refreshed unnoticed', async () => {
 
   await phone.tap('My reports');
 
-  expect(await screen.findByRole('radio', { name: 'Draft' })).toBeOnTheScreen();
+  expect(await screen.findByText('Draft')).toBeOnTheScreen();
 });
 
 test('a keychain that fails once at launch is not a sign-out', async () => {
@@ -61,7 +61,7 @@ test('a keychain that fails once at launch is not a sign-out', async () => {
 
   await phone.restart();
 
-  expect(await screen.findByText('Draft')).toBeOnTheScreen();
+  expect(await screen.findByText('You have an unfinished report')).toBeOnTheScreen();
   expect(screen.queryByText('Sign in again')).not.toBeOnTheScreen();
 });
 
@@ -92,5 +92,5 @@ test('signing in again catches up with what changed meanwhile', async () => {
 
   await phone.tap('Sign in with e-Government');
 
-  await waitFor(() => expect(phone.device.notifications.reminders).toHaveLength(1));
+  await waitFor(() => expect(phone.device.notifications.scheduled.renewal).toHaveLength(1));
 });

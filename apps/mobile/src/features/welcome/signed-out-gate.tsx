@@ -1,4 +1,4 @@
-import { router, useFocusEffect, usePathname } from 'expo-router';
+import { useFocusEffect, usePathname, useRouter } from 'expo-router';
 import { memo, useCallback, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import type { GateProps } from '../../parts/gate.ts';
@@ -51,6 +51,7 @@ function ReportLock({ reportId, children }: { reportId: string; children: ReactN
 
 function ToWelcome(): null {
   const { auth } = useRuntime();
+  const router = useRouter();
   const path = usePathname();
   useFocusEffect(
     useCallback(() => {

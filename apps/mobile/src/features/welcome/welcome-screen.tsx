@@ -1,5 +1,5 @@
 import { formatInstant } from '@tutanak/domain';
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Phone from 'lucide-react-native/icons/phone';
 import { useCallback, useEffect, type ReactNode } from 'react';
@@ -82,12 +82,13 @@ function UnsentReport({ report: { id, occurredAt } }: { report: ListedReport }):
 
 /** On Android the sheet may have closed by now, and only the deep link brings the answer. */
 function useReturnByLink(): void {
+  const { dismissTo } = useRouter();
   const { signIn } = useRuntime().auth;
   const { code, error } = useLocalSearchParams<{ code?: string; error?: string }>();
 
   useEffect(() => {
     if (!code && !error) return;
     if (signIn.isUnderWay()) void signIn.finish({ code, error });
-    else router.dismissTo('/');
-  }, [signIn, code, error]);
+    else dismissTo('/');
+  }, [dismissTo, signIn, code, error]);
 }

@@ -1,4 +1,4 @@
-import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
+import { useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
 import { useCallback, type ComponentType } from 'react';
 import { useStore } from 'zustand';
 import { isClosed } from '../../reports/shown-report.ts';
@@ -22,6 +22,7 @@ export function withReport(
 ): ComponentType {
   return function ReportScreen() {
     const { reportId } = useLocalSearchParams<{ reportId: string }>();
+    const router = useRouter();
     const { reports, reportSync, joining } = useSession();
     const isHere = useStore(reports.follow(reportId), (document) => document !== null);
     const closed = useStore(
@@ -38,7 +39,7 @@ export function withReport(
     useFocusEffect(
       useCallback(() => {
         if (editing && closed) router.dismissTo(`/reports/${reportId}`);
-      }, [closed, reportId]),
+      }, [closed, reportId, router]),
     );
 
     if (!isHere) return <AbsentReport reportId={reportId} />;
