@@ -10,7 +10,7 @@ const LAYERS = {
     'navigation', 'features', 'parts', 'session', 'reports', 'ui', 'i18n', 'api', 'storage', 'device',
   ],
   'apps/mobile/src/features': [],
-  'apps/mobile/src/parts': ['report', 'account', 'policies'],
+  'apps/mobile/src/parts': ['report', 'report-card', 'account', 'policies'],
   'apps/mobile/src/reports': ['sync'],
   'apps/server/src': [
     'account', 'backup',

@@ -35,6 +35,8 @@ test('only these routes answer without a sign-in', async ({ world }) => {
     'GET /.well-known/assetlinks.json',
     'GET /join/:reportId/:code',
     'GET /claim/:reportId',
+    'GET /privacy',
+    'GET /delete-account',
     'GET /verify/:fingerprint',
     'POST /v1/auth/sign-ins',
     'GET /auth/callback',

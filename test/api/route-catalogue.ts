@@ -51,6 +51,8 @@ export const CATALOGUE: Record<string, Preparation> = {
     return { params: { reportId: report.id, code: report.invite.code } };
   },
   'GET /claim/:reportId': aboutReport(signedReport),
+  'GET /privacy': async () => ({}),
+  'GET /delete-account': async () => ({}),
   'GET /verify/:fingerprint': async (world) => {
     const { report } = await confirmedReport(world);
     return { params: { fingerprint: fingerprintOf(report) } };

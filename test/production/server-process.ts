@@ -6,7 +6,8 @@ export async function startServer(
   env: Record<string, string>,
   [program, ...parameters] = [process.execPath, 'apps/server/src/main.ts'],
 ) {
-  const child = spawn(program, parameters, { env });
+  // CI names a folder that holds only what a deployment installs.
+  const child = spawn(program, parameters, { env, cwd: process.env.SERVER_INSTALL });
   const ended = once(child, 'close').then(([exitCode]) => exitCode);
   const listening = Promise.withResolvers<string>();
   let output = '';

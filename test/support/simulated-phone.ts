@@ -163,7 +163,7 @@ export class SimulatedPhone {
     });
   }
 
-  start(section = SECTION_A) {
+  start(section = SECTION_A, change = {}) {
     this.reportId = randomUUID();
     Object.assign(this.did, { scene: sampleScene(), party: section });
     startReport(this.session, {
@@ -171,6 +171,7 @@ export class SimulatedPhone {
       driver: this.session.account,
       scene: this.did.scene,
       section,
+      ...change,
     });
   }
 

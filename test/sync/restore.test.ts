@@ -97,3 +97,23 @@ test('a user who first signed in since the backup gets their work back', async (
 
   expect(await phone.reportsOnServer()).toMatchObject([{ parties: [{ section: SECTION_A }] }]);
 });
+
+test('a driver who was removed since the backup is out again, and sees nothing newer', async ({
+  world,
+  simulation,
+  phoneA,
+  phoneB,
+}) => {
+  const backup = await world.backUp();
+  await phoneA.driver.separate(phoneA.shown);
+  phoneA.writeStatement('Yedekten sonra.');
+  await phoneA.catchUp();
+
+  await simulation.restore(world, backup);
+  await new Simulation([phoneA]).catchUp();
+
+  expect((await simulation.read()).parties).toMatchObject([
+    { section: { statement: 'Yedekten sonra.' } },
+  ]);
+  await expect(phoneB.readFromServer()).rejects.toThrow('report_gone');
+});

@@ -1,13 +1,12 @@
 import { BLANK_SECTION, DAY, HOUR, MINUTE } from '@tutanak/domain';
 import { pdfImages } from '@tutanak/test/pdf';
-import { sampleScene, SECTION_B } from '@tutanak/test/samples';
+import { sampleScene, SECTION_A, SECTION_B } from '@tutanak/test/samples';
 import { SimulatedPhone } from '@tutanak/test/simulated-phone';
 import { expect } from 'vitest';
 import { bringAlong } from '../../apps/mobile/src/reports/commands/bring-along.ts';
 import { typeField } from '../../apps/mobile/src/reports/commands/details.ts';
 import { fetchPdf } from '../../apps/mobile/src/reports/commands/media.ts';
 import { endReport } from '../../apps/mobile/src/reports/commands/ways-out.ts';
-import { withSceneEdit } from '../../apps/mobile/src/reports/edits.ts';
 import { prefilledSection } from '../../apps/mobile/src/reports/joining.ts';
 import { ownSection } from '../../apps/mobile/src/reports/shown-report.ts';
 import { changesSinceAgreeing } from '../../apps/mobile/src/reports/since-agreeing.ts';
@@ -182,10 +181,11 @@ test.for([
   async ([, error], { phoneA }) => {
     phoneA.device.now = () => Date.now() + error;
     await phoneA.killAndRelaunch();
-    phoneA.start();
-    phoneA.edit((document) =>
-      withSceneEdit(document, { occurredAt: phoneA.session.clock.now().toISOString() }),
-    );
+    const suggestedTime = phoneA.session.clock.now().toISOString();
+    phoneA.start(SECTION_A, {
+      suggestedTime,
+      scene: { ...sampleScene(), occurredAt: suggestedTime },
+    });
 
     await phoneA.catchUp();
 

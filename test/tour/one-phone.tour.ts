@@ -59,6 +59,7 @@ test('the owner edits after the guest has signed', async ({ newPhone }) => {
   await fillInAsGuest(ayse);
   await sign(ayse, t('signature.sign'));
   await ayse.tap(t('lent.takeBack'));
+  await ayse.tap(t('signature.voiding.action'));
   await ayse.tap(`${t('common.change')}: ${t('step.circumstances')}`);
   await ayse.type(t('field.statement'), 'Yol ıslaktı.');
   await ayse.tap(t('common.continue'));

@@ -14,6 +14,7 @@ const USAGE = `Usage: npm run admin -- <command>
   retry <report id>         Send one again now
   reject <report id> <why>  Give one up. Both drivers read why, and can correct it.
   sign-out <identity no>    End all of a user's sign-ins
+  delete <identity no>      Ask for an account's deletion, for a user who no longer has the app
   check-media               Check every file against its hash. Phones send lost ones again.
   re-encrypt                Move every identity number to the newest key
   allow-erasure             Let an erasure go on that was held because it looked too large

@@ -14,6 +14,7 @@ import { eraseDueFiles } from './report-store/erasure.ts';
 import type { Services } from './services.ts';
 import { Deliveries } from './submissions/deliver.ts';
 import { tellOfOverdueSubmissions } from './submissions/overdue.ts';
+import { eraseUnmatchedVerdicts } from './submissions/verdicts.ts';
 
 // A job that keeps failing, on a full disk for one, must not flood the log and the monitor.
 const PAUSE_AFTER = { done: SECOND / 4, failed: 10 * SECOND };
@@ -25,6 +26,7 @@ const JOBS: Job[] = [
   tellOfOverdueSubmissions,
   eraseNextAccount,
   eraseReportsPastRetention,
+  eraseUnmatchedVerdicts,
   eraseDueFiles,
   sendDuePushes,
   sendDueMails,

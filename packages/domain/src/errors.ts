@@ -24,6 +24,7 @@ export const ERROR_STATUS = {
   report_not_arrived: 404,
   own_report: 409,
   report_closed: 409,
+  original_accepted: 409,
   report_incomplete: 409,
   stale_revision: 409,
   not_a_draft: 409,

@@ -50,7 +50,7 @@ export default {
     title: { tr: 'Ruhsat', en: 'Registration certificate' },
     scan: { tr: 'Ruhsatı okut', en: 'Scan the certificate' },
     scanHint: {
-      tr: 'Araç başkasının da olsa bilgileri ve poliçesi dolar',
+      tr: 'Araç başkasının olsa da araç ve poliçe bilgileri otomatik gelir',
       en: 'It fills in the car and its policy, whoever owns it',
     },
     heading: {

@@ -72,7 +72,7 @@ export default {
       en: 'That code is in use. Try again.',
     },
     join_code_invalid: {
-      tr: 'Bu davet geçerli değil. Kodu elle yazdıysanız QR kodu okutun: o, diğer telefon çevrimdışıyken de çalışır.',
+      tr: 'Bu davet geçerli değil. Kodu elle yazdıysanız QR kodu okutun. QR kod, diğer telefon çevrimdışıyken de çalışır.',
       en: 'This invitation is not valid, or no longer. If you typed the code, scan the QR code instead: that works even while the other phone is offline.',
     },
     join_attempts_exceeded: {
@@ -195,6 +195,10 @@ export default {
     email_refused: {
       tr: 'Bu adres e-posta kabul etmiyor. Adresi kontrol edin.',
       en: 'That address does not take e-mail. Check it.',
+    },
+    original_accepted: {
+      tr: 'Sigorta şirketi ilk tutanağı sonradan kabul etti. Bu düzeltmeyi göndermeniz gerekmiyor.',
+      en: 'The insurer has since accepted the first report, so this correction is not needed.',
     },
   } satisfies Record<FailureCode, Bilingual>,
 };

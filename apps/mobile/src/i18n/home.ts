@@ -19,7 +19,7 @@ export default {
       en: 'Accident of {{accident}} · due by {{day}}',
     },
     wasDue: {
-      tr: '{{accident}} tarihli kaza · süre {{day}} günü doldu',
+      tr: '{{accident}} tarihli kaza · süre {{day}} tarihinde doldu',
       en: 'Accident of {{accident}} · was due by {{day}}',
     },
   },

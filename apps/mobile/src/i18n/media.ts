@@ -7,7 +7,7 @@ export default {
     },
     shot: {
       scene: { tr: 'İki araç ve yol', en: 'Both cars with the road' },
-      otherSide: { tr: 'Aynısı, karşı taraftan', en: 'The same, from the other side' },
+      otherSide: { tr: 'Bir de karşı taraftan çekin', en: 'The same, from the other side' },
       ownDamage: { tr: 'Aracınızın hasarı ve plakası', en: 'Your car’s damage and plate' },
       otherDamage: { tr: 'Diğer aracın hasarı ve plakası', en: 'The other car’s damage and plate' },
     },
@@ -129,7 +129,7 @@ export default {
       tr: '{{number}} dosyanız tutanağa girmedi: tutanak doldu ya da diğer sürücü çıkardı.',
       en: 'The report lacks {{number}} of your files: it was full, or the other driver dropped them.',
     },
-    choose: { tr: 'Hangilerinin gireceğini seç', en: 'Choose which go in' },
+    choose: { tr: 'Eklenecek dosyaları seç', en: 'Choose which go in' },
     goOnWithout: { tr: 'Bunlar olmadan devam et', en: 'Go on without them' },
   },
 };

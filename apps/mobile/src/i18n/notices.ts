@@ -21,5 +21,12 @@ export default {
         en: 'The last day to object to the decision is {{day}}.',
       },
     },
+    signIn: {
+      title: { tr: 'Tutanağınız henüz gönderilmedi', en: 'Your report has not been sent yet' },
+      body: {
+        tr: 'Göndermek için uygulamayı açıp giriş yapın.',
+        en: 'To send it, open the app and sign in.',
+      },
+    },
   },
 };

@@ -4,8 +4,8 @@ export default {
     cancel: {
       title: { tr: 'İki telefonla devam edilsin mi?', en: 'Go on with two phones?' },
       message: {
-        tr: 'Diğer sürücünün bu telefona yazdıkları silinir.',
-        en: 'What the other driver entered on this phone is deleted.',
+        tr: 'Diğer sürücünün bu telefona yazdıkları ve varsa imzası silinir.',
+        en: 'What the other driver entered on this phone is deleted, with any signature.',
       },
       action: { tr: 'İki telefonla devam et', en: 'Go on with two phones' },
     },
@@ -27,8 +27,8 @@ export default {
     signed: {
       title: { tr: 'Bu özetin fotoğrafını çekin', en: 'Photograph this summary' },
       text: {
-        tr: 'İmzanız alındı. Sonra telefonu sahibine verin. Tutanak değişirse imzanız geçersiz olur.',
-        en: 'You have signed. Then give the phone back. Any change to the report voids your signature.',
+        tr: 'İmzanız alındı. Fotoğrafı çektikten sonra telefonu sahibine verin. Tutanak değişirse imzanız geçersiz olur.',
+        en: 'You have signed. Take the photo, and give the phone back. Any change to the report voids your signature.',
       },
       open: { tr: 'Tutanağa dön', en: 'Back to the report' },
     },
@@ -57,11 +57,11 @@ export default {
       en: 'It is masked in the report. Only the insurers get it in full.',
     },
     ownerHint: {
-      tr: 'Tutanak yalnızca bu numarayla yeniden açılır ve gönderilir.',
-      en: 'Only this number can reopen the report, and send it.',
+      tr: 'e-Devlet’e girdiğiniz kendi numaranız olmalı. Tutanak yalnızca bu numarayla açılır ve gönderilir.',
+      en: 'It must be your own, as you use it for e-Government. Only this number can reopen the report, and send it.',
     },
     ownersNumber: {
-      tr: 'Bu, telefon sahibinin numarasına benziyor. Kendi numaranızı yazın.',
+      tr: 'Bu, telefon sahibinin kimlik numarasına benziyor. Kendi numaranızı yazın.',
       en: 'That looks like the number of this phone’s owner. Enter your own.',
     },
     itIsMine: { tr: 'Bu benim numaram, kontrol et', en: 'It is my own: check it' },
@@ -118,6 +118,14 @@ export default {
       title: { tr: 'İmzalamadan çıkılsın mı?', en: 'Leave without signing?' },
       message: { tr: 'Çizdiğiniz imza silinir.', en: 'What you have drawn is discarded.' },
       action: { tr: 'Çık', en: 'Leave' },
+    },
+    voiding: {
+      title: { tr: 'Tutanak değiştirilsin mi?', en: 'Change what they have signed?' },
+      message: {
+        tr: 'Her değişiklik diğer sürücünün imzasını geçersiz kılar. Yeniden imzalaması gerekir.',
+        en: 'Any change voids the other driver’s signature. They will have to sign again.',
+      },
+      action: { tr: 'Tutanağı değiştir', en: 'Change the report' },
     },
   },
   summary: {

@@ -182,6 +182,27 @@ export default {
         en: 'It does not go to the insurers by itself. Get its PDF, and hand that in.',
       },
     },
+    yourSignature: {
+      title: { tr: 'Diğer sürücü imzaladı', en: 'The other driver has signed' },
+      text: {
+        tr: 'Ayrılmış olsa bile tutanağı imzalayıp gönderebilirsiniz.',
+        en: 'You can sign and send the report, even if they have left.',
+      },
+    },
+    corrected: {
+      title: { tr: 'Bu tutanak reddedildi', en: 'This report was rejected' },
+      text: {
+        tr: 'Yerini düzeltilmiş bir kopyası aldı.',
+        en: 'A corrected copy has taken its place.',
+      },
+    },
+    rejectedForGuest: {
+      title: { tr: 'Bu tutanak reddedildi', en: 'This report was rejected' },
+      text: {
+        tr: 'Diğer sürücü tutanağı düzeltebilir. Sonra ikinizin de yeniden onaylaması gerekir.',
+        en: 'The other driver can correct it. You then both agree to it afresh.',
+      },
+    },
   },
   handIn: {
     by: {
@@ -209,8 +230,8 @@ export default {
       en: 'The other driver withdrew the report. Your part and your photos were moved to this one, which is your own.',
     },
     signed: {
-      tr: 'Tutanak diğer sürücünün telefonunda imzalandı. Kendi telefonunuzda yazdıklarınız burada saklanıyor.',
-      en: 'The report was signed on the other driver’s phone. What you had written on your own is kept here.',
+      tr: 'İmzalanan tutanakta yer almayan bilgileriniz ve fotoğraflarınız burada saklanıyor.',
+      en: 'What you had entered beyond the signed report is kept here.',
     },
     openSigned: { tr: 'İmzalanan tutanağı aç', en: 'Open the signed report' },
   },
@@ -249,7 +270,7 @@ export default {
       action: { tr: 'Diğer sürücüyü çıkar', en: 'Remove the other driver' },
     },
     leave: {
-      title: { tr: 'Tutanaktan ayrılacak mısınız?', en: 'Leave this report?' },
+      title: { tr: 'Tutanaktan ayrılmak istiyor musunuz?', en: 'Leave this report?' },
       message: {
         tr: 'Bu tutanağı artık göremezsiniz. Bölümünüz ve fotoğraflarınız size ait yeni bir tutanağa taşınır.',
         en: 'You can no longer see it. Your part and your photos move to a new report of your own.',
@@ -349,7 +370,7 @@ export default {
         tr: 'Destek ekibimize bildirilir ve tutanağa not düşülür.',
         en: 'Our support team is told, and the report gets a note saying so.',
       },
-      action: { tr: 'Bu ben değilim', en: 'This was not me' },
+      action: { tr: 'Ben imzalamadım', en: 'This was not me' },
     },
     received: {
       tr: 'Bu tutanağı imzalamadığınızı destek ekibimize bildirdiniz. Sigorta şirketinize de haber verin.',

@@ -2,7 +2,7 @@ export default {
   alone: {
     title: { tr: 'Ne yapmalısınız?', en: 'What to do' },
     why: { tr: 'Diğer sürücü neden katılamıyor?', en: 'Why can the other driver not take part?' },
-    keepRecord: { tr: 'Kendi kaydımı tut', en: 'Keep my own record' },
+    keepRecord: { tr: 'Kendi beyanımı hazırla', en: 'Keep my own record' },
     recordHint: {
       tr: 'Yine de fotoğrafları, yeri, saati ve beyanınızı kaydedip PDF olarak alabilirsiniz.',
       en: 'You can still keep the photos, the place, the time and your account, and get them as a PDF.',
@@ -23,7 +23,10 @@ export default {
       },
     },
     owner_absent: {
-      name: { tr: 'Park hâlindeki aracın sahibi yok', en: 'A parked car’s owner is not here' },
+      name: {
+        tr: 'Park hâlindeki aracın sahibi burada değil',
+        en: 'A parked car’s owner is not here',
+      },
       title: { tr: 'Not bırakın ve polise bildirin', en: 'Leave a note, and tell the police' },
       text: {
         tr: 'Bilgilerinizi yazılı olarak aracın camına bırakın ve kazayı gecikmeden polise bildirin.',
@@ -70,10 +73,12 @@ export default {
         en: 'Go on without the other driver?',
       },
       message: {
-        tr: 'Adı ve plakası kaydınızda kalır. Bu telefona yazdığı diğer bilgiler silinir.',
-        en: 'Their name and plate stay in your record. The rest of what they entered is deleted.',
+        tr: 'Adı ve plakası kaydınızda kalır. Bu telefona yazdığı diğer bilgiler ve varsa imzası silinir.',
+        en: 'Their name and plate stay in your record. The rest of what they entered is deleted, with any signature.',
       },
       action: { tr: 'Onsuz devam et', en: 'Go on without them' },
     },
+    goOn: { tr: 'Beyanıma ekleme yap', en: 'Add to my record' },
+    otherIsHere: { tr: 'Diğer sürücü geldi', en: 'The other driver is here now' },
   },
 };

@@ -129,5 +129,17 @@ export default {
       tr: 'Ortak tutanak sizin için sona erdi. Yazdıklarınız ve fotoğraflarınız sizde kaldı.',
       en: 'The joint report has ended for you. You keep your own part and photos.',
     },
+    other_phone_is_back: {
+      tr: 'Diğer sürücü tutanağı kendi telefonundan açtı. İki telefonla da devam edebilirsiniz.',
+      en: 'The other driver has the report on their own phone. You can also go on with two phones.',
+    },
+    file_not_sent: {
+      tr: 'Bir dosyanız yüklenemedi; tutanak onsuz gidiyor. Dosyayı sigorta şirketinize kendiniz iletebilirsiniz.',
+      en: 'One of your files could not be uploaded, so the report goes without it. You can hand it to your insurer yourself.',
+    },
+    clock_was_wrong: {
+      tr: 'Telefonunuzun saati yanlıştı; imzalanan tutanaktaki tarih ve saat hatalı olabilir. Doğrusunu sigorta şirketinize bildirin.',
+      en: 'Your phone’s clock was wrong, so the time in the signed report may be too. Tell your insurer the right one.',
+    },
   },
 };

@@ -56,7 +56,7 @@ export default {
       tr: '{{number}} · kimliği doğrulanmadı',
       en: '{{number}} · identity not verified',
     },
-    enlargeSketch: { tr: 'Krokiyi büyüt ve açıkla', en: 'Enlarge and explain the sketch' },
+    enlargeSketch: { tr: 'Krokiyi ve açıklamasını göster', en: 'Enlarge and explain the sketch' },
   },
   missing: {
     place: { tr: 'Kaza yeri', en: 'Place of the accident' },

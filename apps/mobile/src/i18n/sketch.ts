@@ -36,7 +36,7 @@ export default {
       turnRight: { tr: 'Sağa döndür', en: 'Turn right' },
     },
     legend: {
-      tr: 'Ok gidiş yönünü, yıldız çarpışma noktasını gösterir. P: park, R: geri gidiş. Işık ve levhalar, harfini taşıdığı sürücünün beyanıdır.',
+      tr: 'Ok gidiş yönünü, yıldız çarpışma noktasını gösterir. P: park, R: geri gidiş. Işık ve levhalar, üzerinde harfi bulunan sürücünün beyanına göredir.',
       en: 'An arrow is the direction of travel, and the star the impact. P: parking, R: moving back, Duruyor: standing. A light or sign is as stated by the driver whose letter it bears.',
     },
     absent: {

@@ -16,7 +16,7 @@ export default {
     otherLanguage: { tr: 'English', en: 'Türkçe' },
     cancelled: { tr: 'Giriş iptal edildi', en: 'Sign-in cancelled' },
     refused: {
-      tr: 'e-Devlet girişi onaylamadı. Yeniden giriş yapabilirsiniz.',
+      tr: 'e-Devlet girişiniz onaylanmadı. Yeniden giriş yapabilirsiniz.',
       en: 'e-Government did not approve the sign-in. You can sign in again.',
     },
     unavailable: {

@@ -1,4 +1,4 @@
-import { REPORT_WORDING, type InOneLanguage } from '@tutanak/domain';
+import { PRIVACY_WORDING, REPORT_WORDING, type InOneLanguage } from '@tutanak/domain';
 import circumstances from './circumstances.ts';
 import common from './common.ts';
 import crash from './crash.ts';
@@ -14,7 +14,6 @@ import onePhone from './one-phone.ts';
 import overview from './overview.ts';
 import ownRecord from './own-record.ts';
 import policies from './policies.ts';
-import privacy from './privacy.ts';
 import profile from './profile.ts';
 import report from './report.ts';
 import review from './review.ts';
@@ -43,7 +42,7 @@ export const APP_WORDING = {
   ...overview,
   ...ownRecord,
   ...policies,
-  ...privacy,
+  ...PRIVACY_WORDING,
   ...profile,
   ...report,
   ...review,

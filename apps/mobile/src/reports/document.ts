@@ -22,7 +22,9 @@ export interface Draft {
   scene: Scene;
   invite: Invite;
   createdAt: Instant;
-  /** `Clock.offset` at the start. If that proves wrong, so were the draft's times. */
+  /** The accident's time as the phone offered it. Any other was set by the driver. */
+  suggestedTime: Instant | null;
+  /** `Clock.offset` at the start. If that proves wrong, so were the times that the phone gave. */
   clockOffset: number;
 }
 
@@ -69,6 +71,9 @@ export type News =
   | 'removal_too_late'
   | 'signing_too_late'
   | 'other_driver_left'
+  | 'other_phone_is_back'
+  | 'file_not_sent'
+  | 'clock_was_wrong'
   | 'moved_out';
 
 /** All that the phone keeps about one report. transitions.ts and one-phone.ts change its states. */
@@ -88,6 +93,8 @@ export interface ReportDocument {
   /** The ids of items that were deleted or dropped here, until the server has heard of it. */
   removals: string[];
   onePhone: OnePhone;
+  /** The phone's clock proved wrong when a signature had already fixed the report's times. */
+  clockWasWrong?: true;
   ending: Ending | null;
   /** Why the server would not take the work. None of it is sent again until the driver acts. */
   refusal: FailureCode | null;

@@ -1,6 +1,12 @@
-import { isDocument, removalRefusal, type MediaItem, type MediaStatus } from '@tutanak/domain';
+import {
+  isDocument,
+  removalRefusal,
+  type MediaItem,
+  type MediaKind,
+  type MediaStatus,
+} from '@tutanak/domain';
 import type { FailureCode } from '../api/failure.ts';
-import { isLent, type ReportDocument } from './document.ts';
+import { guestOf, isLent, type ReportDocument } from './document.ts';
 import { guestProgress } from './one-phone.ts';
 import { asPendingItem, type OwnMedia } from './own-media.ts';
 import { isClosed, shownReport } from './shown-report.ts';
@@ -27,6 +33,11 @@ export function isInReport({ status }: Entry): boolean {
 
 export function filesNeedingChoice(document: ReportDocument): Entry[] {
   return isClosed(document) ? [] : entriesOf(document).filter(({ needsChoice }) => needsChoice);
+}
+
+/** A guest who has signed is about to hand the phone back, so their papers no longer open. */
+export function mayView(document: ReportDocument, kind: MediaKind): boolean {
+  return !(isDocument(kind) && isLent(document) && guestOf(document)?.signed);
 }
 
 /** Whether the phone's owner may take it out of the report, or off the phone. */

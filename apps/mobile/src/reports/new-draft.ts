@@ -16,6 +16,7 @@ export function newDraft(maker: Maker, driver: Draft['driver'] | null, scene: Sc
     scene,
     invite: newInvite(maker),
     createdAt: maker.clock.now().toISOString(),
+    suggestedTime: null,
     clockOffset: maker.clock.offset,
   };
 }

@@ -2,15 +2,18 @@ import {
   BLANK_SECTION,
   contentOf,
   fingerprintOf,
+  isSame,
   partyOf,
   pick,
   signedVersionOf,
+  type DriversReport,
   type ReportContent,
+  type ReportView,
   type Signature,
   type SignedVersion,
 } from '@tutanak/domain';
 import { guestOf, isLent, type Guest, type ReportDocument } from './document.ts';
-import type { OwnMedia } from './own-media.ts';
+import { withMediaDropped, type OwnMedia } from './own-media.ts';
 import { shownReport } from './shown-report.ts';
 
 // Every change to a document's `onePhone`. docs/architecture.md draws them.
@@ -25,12 +28,33 @@ const NEW_GUEST: Guest = {
 };
 
 /** A guest begins with what the report already holds of driver B. */
+function guestFrom(report: DriversReport): Guest {
+  const second = partyOf(report, 'B');
+  if (!second) return NEW_GUEST;
+  const guest = { ...NEW_GUEST, ...pick(second, ['fullName', 'section']) };
+  return second.verified ? { ...guest, idKind: 'account', maskedId: second.maskedId } : guest;
+}
+
 export function afterChoosingOnePhone(document: ReportDocument): ReportDocument {
   if (document.onePhone.stage !== 'off') return document;
-  const second = partyOf(shownReport(document), 'B');
-  const guest = { ...NEW_GUEST, ...(second && pick(second, ['fullName', 'section'])) };
-  if (second?.verified) Object.assign(guest, { idKind: 'account', maskedId: second.maskedId });
-  return { ...document, onePhone: { stage: 'with_owner', guest } };
+  const report = shownReport(document);
+  // What B's own phone never uploaded must not keep its slots.
+  const neverArrived = report.media.filter(
+    ({ role, status }) => role === 'B' && status !== 'uploaded',
+  );
+  const freed = neverArrived.reduce((current, { id }) => withMediaDropped(current, id), document);
+  return { ...freed, onePhone: { stage: 'with_owner', guest: guestFrom(report) } };
+}
+
+/** Until a guest has entered something here, they follow what driver B does on their own phone. */
+export function withGuestInStep(
+  document: ReportDocument,
+  known: ReportView,
+  report: ReportView,
+): ReportDocument {
+  return isSame(guestOf(document), guestFrom(known))
+    ? withGuest(document, guestFrom(report))
+    : document;
 }
 
 export function afterPassingTo(

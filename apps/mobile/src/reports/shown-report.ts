@@ -117,9 +117,7 @@ function overlayGuest(
   guest: Guest,
 ): DriversReport {
   const { fullName, maskedId, section } = guest;
-  const earlier = partyOf(report, 'B');
-  const isSamePerson =
-    !earlier?.verified || (guest.idKind === 'account' && earlier.maskedId === maskedId);
+  const isSamePerson = partyOf(report, 'B')?.maskedId === maskedId;
   const papers = document.media
     .filter(({ ofGuest }) => ofGuest)
     .map((own) => asPendingItem(document, own));
@@ -133,7 +131,12 @@ function overlayGuest(
     parties: [
       ...report.parties
         .filter(({ role }) => role === 'A')
-        .map((owner) => ({ ...owner, confirmedAt: null })),
+        // What the owner noted of an earlier driver is not this one's to see.
+        .map((owner) => ({
+          ...owner,
+          section: { ...owner.section, otherPlate: '' },
+          confirmedAt: null,
+        })),
       { role: 'B', fullName, maskedId, section, verified: false, confirmedAt: null },
     ],
     media: [...report.media.filter(isKept), ...papers],

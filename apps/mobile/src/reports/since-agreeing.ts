@@ -1,4 +1,4 @@
-import { changesBetween, type ContentChange, type ReportContent } from '@tutanak/domain';
+import { changesBetween, partyOf, type ContentChange, type ReportContent } from '@tutanak/domain';
 import { guestOf, isLent, type ReportDocument } from './document.ts';
 import { shownReport } from './shown-report.ts';
 import { isDone } from './steps.ts';
@@ -12,6 +12,17 @@ interface Agreed {
 export function lastAgreed(document: ReportDocument): Agreed | null {
   const { confirmed } = document;
   if (confirmed && !isLent(document)) return { by: 'confirming', content: confirmed };
+  // A guest is shown it only if they were in it, as in the report that this one corrects.
+  const guest = guestOf(document);
+  if (
+    confirmed &&
+    guest &&
+    !guest.signed &&
+    partyOf(confirmed, 'B')?.maskedId === guest.maskedId &&
+    shownReport(document).origin?.kind === 'correction'
+  ) {
+    return { by: 'signing', content: confirmed };
+  }
   const signed = isLent(document) ? guestOf(document)?.signed : shownReport(document).signing;
   return signed ? { by: 'signing', content: signed.content } : null;
 }

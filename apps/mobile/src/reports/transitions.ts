@@ -4,14 +4,23 @@ import {
   hasConfirmed,
   isOpen,
   isSame,
+  may,
   partyOf,
   pick,
   type Account,
+  type DriversReport,
   type ReportView,
 } from '@tutanak/domain';
 import type { FailureCode } from '../api/failure.ts';
-import type { Change, Draft, Ending, News, ReportDocument } from './document.ts';
-import { awaitingSending } from './one-phone.ts';
+import {
+  guestOf,
+  type Change,
+  type Draft,
+  type Ending,
+  type News,
+  type ReportDocument,
+} from './document.ts';
+import { awaitingSending, withGuestInStep } from './one-phone.ts';
 import { withFilesAsKnown, withLostFilesOffered } from './own-media.ts';
 
 // Every change to a document's `seq`, `server`, `ending`, `refusal` and `news`.
@@ -138,7 +147,12 @@ function withConsequences(
   }
 
   const hasLeft = report.formerDriver !== null && !isSame(report.formerDriver, known.formerDriver);
-  const told = hasLeft ? withNews(document, 'other_driver_left') : document;
+  const hasJoined = partyOf(report, 'B')?.verified && !partyOf(known, 'B')?.verified;
+  const isOnOwnPhone = hasJoined || (hasConfirmed(report, 'B') && !hasConfirmed(known, 'B'));
+
+  let told = withGuestInStep(document, known, report);
+  if (hasLeft) told = withNews(told, 'other_driver_left');
+  if (isOnOwnPhone && guestOf(told)) told = withNews(told, 'other_phone_is_back');
   const isOvertaken = ending?.kind === 'submit' && ending.revision !== report.revision;
   return isOvertaken ? withNews({ ...told, ending: null }, 'submit_cancelled_by_other') : told;
 }
@@ -149,7 +163,8 @@ function afterRestore(
   known: ReportView,
   report: ReportView,
 ): ReportDocument {
-  if (knowsMoreOfInsurer(known, report)) return afterForgotten(document);
+  if (knowsMoreOfInsurer(known, report) || holdsRemovedDriver(known, report))
+    return afterForgotten(document);
   const { ending, onePhone } = document;
   const restored = withFilesAsKnown(withNextSeq(holding(document, report)), known, report);
   if (onePhone.stage === 'sent' && !report.signing)
@@ -164,6 +179,17 @@ function afterRestore(
   if (known.state === 'withdrawn') return afterAskingFor(resent, { kind: 'withdraw' });
   const wasSubmitting = ending?.kind === 'submit' || known.state === 'submitting';
   return wasSubmitting ? withNews({ ...resent, ending: null }, 'submit_undone_by_restore') : resent;
+}
+
+/** Parting gives a report a new code. A restore may bring back the old one, and its driver. */
+export function holdsRemovedDriver(known: DriversReport, restored: ReportView): boolean {
+  const isAnother = partyOf(restored, 'B')?.maskedId !== partyOf(known, 'B')?.maskedId;
+  return (
+    known.myRole === 'A' &&
+    may(restored, 'separate') &&
+    isAnother &&
+    restored.invite?.code !== known.invite?.code
+  );
 }
 
 /** No phone can send a reference or a verdict again, so it keeps them until the server has caught up. */

@@ -47,13 +47,13 @@ export class Auth {
   openAfterSignIn(path: string): void {
     this.afterSignIn.save({
       path,
-      until: instantAfter(this.#connection.clock.now(), LINK_KEPT_FOR),
+      until: instantAfter(this.#phoneTime(), LINK_KEPT_FOR),
     });
   }
 
   pathAfterSignIn(): string | null {
     const link = this.afterSignIn.getState();
-    return link && link.until > this.#connection.clock.now().toISOString() ? link.path : null;
+    return link && link.until > this.#phoneTime() ? link.path : null;
   }
 
   /** Unsent work stays in the user's own storage until they sign in again. */
@@ -95,6 +95,11 @@ export class Auth {
     this.#account.save(account);
     this.#switchTo(session);
     this.justErased.setState(false);
+  }
+
+  /** Not the corrected clock, which may jump as the sign-in brings the server's first answer. */
+  #phoneTime(): Instant {
+    return new Date(this.#connection.device.now()).toISOString();
   }
 
   #finishErasure(): void {

@@ -3,7 +3,6 @@ import { failWith } from '../api/failure.ts';
 import type { Storage } from '../device/storage.ts';
 import type { CommandContext } from '../reports/commands/context.ts';
 import type { ReportDocument } from '../reports/document.ts';
-import { withOwner } from '../reports/edits.ts';
 import { numberEntry } from '../reports/number-entry.ts';
 import { ReportStore } from '../reports/report-store.ts';
 import { ownerOf } from '../reports/shown-report.ts';
@@ -54,8 +53,11 @@ export class SignedOutWork {
           .get(numberEntry('owner', id))
           .catch(failWith('keychain_failed'));
         const parsed = parseNationalId(number ?? '');
-        if (!parsed.ok) this.reports.update(id, (current) => withOwner(current, { maskedId: '' }));
-        else if ((await api.checkIdentity(parsed.value)).isMine) await this.moveIn(document);
+        // A keychain that gives nothing leaves only the masked number to go by.
+        const isMine = parsed.ok
+          ? (await api.checkIdentity(parsed.value)).isMine
+          : ownerOf(document).maskedId === this.#account.maskedId;
+        if (isMine) await this.moveIn(document);
         else this.refuse(document);
       }
     }
@@ -76,8 +78,10 @@ export class SignedOutWork {
 
     reports.add(afterSignIn({ ...document, media }, this.#account));
     if (!reports.get(id)) return;
-    if (known.driver().licenceNo === '')
-      known.remember({ driver: driverDetailsOf(ownerOf(document).section) });
+    const given = Object.entries(driverDetailsOf(ownerOf(document).section)).filter(
+      ([, value]) => value !== '',
+    );
+    known.remember({ driver: Object.fromEntries(given) });
     await this.#erase(id);
     syncLoop.runSoon();
   }

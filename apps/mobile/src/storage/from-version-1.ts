@@ -131,6 +131,7 @@ function draftOf({ scene, invite, createdAt, parties: [driver] }: Report): objec
     scene: { ...scene, ...NEW_IN_SCENE },
     invite,
     createdAt,
+    suggestedTime: null,
     clockOffset: 0,
     isSignedOut: false,
     driver: { fullName: driver?.fullName, maskedId: driver?.maskedId },

@@ -7,6 +7,7 @@ import { test } from '@tutanak/test/server-test';
 import {
   completedReport,
   confirmedReport,
+  draftReport,
   driverWithPolicies,
   signedReport,
   submittedReport,
@@ -116,4 +117,14 @@ describe('erasing an account', () => {
       { fullName: 'Burak Örnek', nationalId: expect.any(String) },
     ]);
   });
+});
+
+test('a phone that still holds an erased account’s draft is told that it is gone', async ({
+  world,
+}) => {
+  const { driverA, report } = await draftReport(world);
+
+  await eraseAccount(world, driverA);
+
+  await expect((await world.signIn('ayse')).read(report)).rejects.toThrow('report_gone');
 });

@@ -90,6 +90,14 @@ test('sign-out ends a user’s sign-ins', async ({ world }) => {
   await expect(ayse.list()).rejects.toMatchObject({ code: 'unauthenticated' });
 });
 
+test('delete asks for an account’s deletion', async ({ world }) => {
+  await world.signIn('ayse');
+
+  await admin(world, 'delete', IDENTITIES.ayse.nationalId);
+
+  expect((await world.signIn('ayse')).session.account.deletionRequestedAt).not.toBeNull();
+});
+
 test('check-media names a file whose bytes have changed', async ({ world }) => {
   const { driverA, report } = await draftReport(world);
   const photo = await addPhoto(driverA, report);
@@ -111,4 +119,17 @@ test('after re-encrypt the old key can go', async ({ world }) => {
     { nationalId: '11111111110' },
     { nationalId: '22222222220' },
   ]);
+});
+
+test('check-media takes back a file that has been put right', async ({ world }) => {
+  const { driverA, report } = await draftReport(world);
+  const photo = await addPhoto(driverA, report);
+  const path = mediaPath(world.services, report.id, photo.id);
+  writeFileSync(path, '');
+  await expect(admin(world, 'check-media')).rejects.toThrow(photo.id);
+
+  writeFileSync(path, photo.bytes);
+  await admin(world, 'check-media');
+
+  expect((await driverA.read(report)).media).toMatchObject([{ status: 'uploaded' }]);
 });

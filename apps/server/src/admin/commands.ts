@@ -1,5 +1,10 @@
+import { randomUUID } from 'node:crypto';
+import { DAYS_UNTIL_ERASURE } from '@tutanak/domain';
 import { eq } from 'drizzle-orm';
+import { requestDeletion } from '../account/deletion.ts';
 import { allowErasure } from '../account/retention.ts';
+import type { User } from '../auth/users.ts';
+import { listChoice } from '../backup/deletion-list.ts';
 import { uploadedFilesIn } from '../backup/take-backup.ts';
 import { transact } from '../db/database.ts';
 import { sessions } from '../db/schema/sessions.ts';
@@ -54,10 +59,16 @@ export const COMMANDS = {
   },
 
   'sign-out'(services, words) {
-    const user = findUser(services, words.join(''));
-    if (!user) throw new Error('No user has that identity number.');
+    const user = requireUser(services, words);
     const { changes } = services.db.delete(sessions).where(eq(sessions.userId, user.id)).run();
+    // A restore ends the sign-ins of everyone on this list again.
+    listChoice(services, user.id, user.deletionRequestedAt !== null);
     return `Sign-ins ended: ${changes}`;
+  },
+
+  delete(services, words) {
+    requestDeletion(services, requireUser(services, words).id, randomUUID());
+    return `The account will be erased after ${DAYS_UNTIL_ERASURE} days, unless its user signs in and keeps it.`;
   },
 
   async 'check-media'(services) {
@@ -75,3 +86,9 @@ export const COMMANDS = {
   'allow-erasure': (services) =>
     `Reports from before ${allowErasure(services)} will now be erased.`,
 } satisfies Record<string, Command>;
+
+function requireUser(services: Services, words: string[]): User {
+  const user = findUser(services, words.join(''));
+  if (!user) throw new Error('No user has that identity number.');
+  return user;
+}

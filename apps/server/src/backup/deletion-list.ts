@@ -1,5 +1,13 @@
 import { hash } from 'node:crypto';
-import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  renameSync,
+  rmSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import type { Instant } from '@tutanak/domain';
 import { eq } from 'drizzle-orm';
@@ -24,9 +32,10 @@ export function listChoice(
 ): void {
   const choice: Choice = { wantsDeletion, at: now().toISOString() };
   mkdirSync(join(settings.dataDir, DELETION_LIST), { recursive: true });
-  writeFileSync(join(settings.dataDir, DELETION_LIST, fileNameOf(userId)), JSON.stringify(choice), {
-    flush: true,
-  });
+  // Written elsewhere first, so that a full disk leaves no half-written entry in the list.
+  const draft = join(settings.dataDir, 'choice.part');
+  writeFileSync(draft, JSON.stringify(choice), { flush: true });
+  renameSync(draft, join(settings.dataDir, DELETION_LIST, fileNameOf(userId)));
 }
 
 export function applyChoicesSince({ db, settings }: Services, since: Instant): void {

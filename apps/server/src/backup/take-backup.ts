@@ -33,7 +33,10 @@ export async function takeBackup(
   now: () => Date,
 ): Promise<Backup> {
   await mkdir(backupDir, { recursive: true });
-  const lastGood = backupsNewestFirst(backupDir).find(isComplete);
+  const tomorrow = folderAt(backupDir, instantAfter(now(), DAY));
+  const lastGood = backupsNewestFirst(backupDir).find(
+    (folder) => folder < tomorrow && isComplete(folder),
+  );
   try {
     // A driver may delete a photo between the database's copy and the photo's. Then begin again,
     // which is quick, since whatever has been copied is only linked.
@@ -48,6 +51,9 @@ export async function takeBackup(
     // The last good one stays however old it seems, since the clock may be wrong.
     const oldestKept = folderAt(backupDir, instantAfter(now(), -KEPT_FOR));
     await eraseBackups(backupDir, (folder) => folder < oldestKept && folder !== lastGood);
+    // One that was taken while the clock was ahead would otherwise stay until that date.
+    if (lastGood && backup.missing.length === 0)
+      await eraseBackups(backupDir, (folder) => folder > tomorrow);
     forgetChoicesBefore(dataDir, instantAfter(now(), -2 * KEPT_FOR));
     return backup;
   } finally {
@@ -74,7 +80,7 @@ async function copyData(dataDir: string, backupDir: string, at: Instant): Promis
 
   const backups = backupsNewestFirst(backupDir);
   const missing = [];
-  for (const { reportId, mediaId, sizeBytes, sha256 } of uploadedFilesIn(target)) {
+  for (const { reportId, mediaId, sizeBytes, sha256, status } of uploadedFilesIn(target)) {
     const file = join('reports', reportId, mediaId);
     const [source, copy] = [join(dataDir, file), join(target, file)];
     await mkdir(dirname(copy), { recursive: true });
@@ -84,7 +90,9 @@ async function copyData(dataDir: string, backupDir: string, at: Instant): Promis
       .find((path) => hasSize(path, sizeBytes));
     if (earlier) await link(earlier, copy);
     else await copyIfIntact(source, copy, sha256);
-    if (!existsSync(copy) || !hasSize(source, sizeBytes)) missing.push(file);
+    // A file that is known to be lost fails no more backups, and its earlier copy is carried on.
+    if (status === 'uploaded' && (!existsSync(copy) || !hasSize(source, sizeBytes)))
+      missing.push(file);
   }
   if (missing.length > 0) await writeFile(join(target, MISSING_LIST), missing.join('\n'));
   return { folder, missing };
@@ -105,10 +113,10 @@ function copyDatabase(dataDir: string, target: string): void {
 /** Plain SQL, because drizzle would hold all of the millions of rows in memory. */
 export function* uploadedFilesIn(
   dataDir: string,
-): Generator<MediaKey & Pick<MediaItem, 'sizeBytes' | 'sha256'>> {
+): Generator<MediaKey & Pick<MediaItem, 'sizeBytes' | 'sha256' | 'status'>> {
   const db = new Sqlite(join(dataDir, DATABASE_FILE), { readonly: true });
-  const query = `SELECT report_id AS reportId, id AS mediaId, size_bytes AS sizeBytes, sha256
-    FROM media WHERE status = 'uploaded'`;
+  const query = `SELECT report_id AS reportId, id AS mediaId, size_bytes AS sizeBytes, sha256, status
+    FROM media WHERE uploaded_at IS NOT NULL`;
   yield* db.prepare<[], MediaKey & MediaItem>(query).iterate();
   db.close();
 }

@@ -8,6 +8,7 @@ export interface Page {
   /** Set large, to be read out or compared: a join code or a fingerprint. */
   code?: string;
   paragraphs: Bilingual[];
+  sections?: Pick<Page, 'title' | 'paragraphs'>[];
   links?: { label: string; href: string }[];
 }
 
@@ -17,13 +18,14 @@ const STYLE = `
   header { padding: 16px 20px; background: #4a1942; color: #fff; font-weight: 600 }
   main { max-width: 30rem; margin: auto; padding: 8px 20px 32px }
   h1 { font-size: 1.4rem; line-height: 1.25 }
+h2 { margin-top: 2rem; font-size: 1.15rem }
   small { display: block; font-size: .9rem; font-weight: 400; color: light-dark(#5f5663, #b7adbb) }
   code, a { display: block; margin: 12px 0; padding: 14px; border-radius: 10px; text-align: center }
   code { background: light-dark(#fff, #221c25); font-size: 1.5rem; overflow-wrap: anywhere }
   a { background: #5b1f52; color: #fff; font-weight: 600; text-decoration: none }`;
 
 export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
-  const { title, code, paragraphs, links = [] } = page;
+  const { title, code, paragraphs, sections = [], links = [] } = page;
   return reply.type('text/html; charset=utf-8').send(`<!doctype html>
 <html lang="tr">
 <meta name="viewport" content="width=device-width, initial-scale=1">
@@ -34,10 +36,15 @@ export function sendPage(reply: FastifyReply, page: Page): FastifyReply {
 <main>
   <h1>${bilingual(title)}</h1>
   ${code ? `<code>${escapeHtml(code)}</code>` : ''}
-  ${paragraphs.map((text) => `<p>${bilingual(text)}</p>`).join('')}
+  ${prose(paragraphs)}
+${sections.map((section) => `<h2>${bilingual(section.title)}</h2>${prose(section.paragraphs)}`).join('')}
   ${links.map(({ label, href }) => `<a href="${escapeHtml(href)}">${escapeHtml(label)}</a>`).join('')}
 </main>
 </html>`);
+}
+
+function prose(paragraphs: Bilingual[]): string {
+  return paragraphs.map((text) => `<p>${bilingual(text)}</p>`).join('');
 }
 
 function bilingual({ tr, en }: Bilingual): string {

@@ -64,3 +64,14 @@ test('Android is told which app may open our links', async ({ world }) => {
     sha256_cert_fingerprints: world.services.settings.phoneApp.androidFingerprints,
   });
 });
+
+test.for(['/privacy', '/delete-account'])(
+  '%s gives anyone the operator’s periods and address',
+  async (path, { world }) => {
+    const page = await world.http.get(path).text();
+
+    expect(page).toContain('kept for 10 years');
+    expect(page).toContain('after 14 days');
+    expect(page).toContain(`mailto:${world.services.settings.support.email}`);
+  },
+);

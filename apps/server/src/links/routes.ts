@@ -4,9 +4,10 @@ import { reportParams, type ReportParams } from '../http/validation.ts';
 import { joinCode } from '../reports/schemas.ts';
 import type { Services } from '../services.ts';
 import { APP_SCHEME, storesOf, type AppIdentity } from './app-identity.ts';
+import { deletionPage, privacyPage } from './legal-pages.ts';
 import { BROKEN_LINK_PAGE, CLAIM_PAGE, JOIN_PAGE } from './pages.ts';
 
-/** The pages behind the app's links, and the files that let a phone open those links in the app. */
+/** The public pages, and the files that let a phone open the app's links in the app. */
 export async function linkRoutes(app: FastifyInstance, { settings }: Services): Promise<void> {
   const { phoneApp } = settings;
 
@@ -28,6 +29,9 @@ export async function linkRoutes(app: FastifyInstance, { settings }: Services): 
       return sendPage(reply, { ...CLAIM_PAGE, links: linksTo(phoneApp, `claim/${reportId}`) });
     },
   );
+
+  app.get('/privacy', (_request, reply) => sendPage(reply, privacyPage(settings)));
+  app.get('/delete-account', (_request, reply) => sendPage(reply, deletionPage(settings)));
 
   if (phoneApp.appleTeamId) {
     app.get('/.well-known/apple-app-site-association', () => appleAssociation(phoneApp));

@@ -2,6 +2,7 @@ import {
   brokenLimit,
   freeSlots,
   isOpen,
+  may,
   noSlotRefusal,
   removalRefusal,
   wasSignedFor,
@@ -79,6 +80,7 @@ export function removeItem(services: Services, userId: string, key: MediaKey): R
   if (
     item &&
     report.state === 'submitting' &&
+    may(report, 'editOwnPart') &&
     item.status !== 'uploaded' &&
     isUploadedBy(report, item)
   ) {

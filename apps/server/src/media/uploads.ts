@@ -1,6 +1,9 @@
-import type { MediaItem } from '@tutanak/domain';
+import { insurerRefOf, type MediaItem } from '@tutanak/domain';
 import { Refusal } from '../http/refusal.ts';
+import { raiseAlert } from '../monitoring/report-failure.ts';
 import { eraseMediaFiles, partialPath } from '../report-store/files.ts';
+import { addToHistory } from '../report-store/history.ts';
+import { loadReport } from '../report-store/load.ts';
 import { recordUploadProgress, requireItem, type MediaKey } from '../report-store/media-rows.ts';
 import type { Services } from '../services.ts';
 import { sendIfNoFileIsAwaited } from '../submissions/queue.ts';
@@ -76,4 +79,12 @@ async function finish(services: Services, key: MediaKey, item: MediaItem): Promi
   const uploadedAt = item.uploadedAt ?? services.now().toISOString();
   recordUploadProgress(services, key, { status: 'uploaded', uploadedAt, durationSec });
   sendIfNoFileIsAwaited(services, key.reportId);
+  if (item.uploadedAt === null && insurerRefOf(loadReport(services, key.reportId)) !== null) {
+    addToHistory(services, key.reportId, `file ${key.mediaId} arrived after the delivery`);
+    raiseAlert(
+      services,
+      'file_after_delivery',
+      `The insurer lacks file ${key.mediaId} of report ${key.reportId}.`,
+    );
+  }
 }

@@ -3,9 +3,10 @@ import { cutOff, isErasureHeld } from '../account/retention.ts';
 import { lastBackupTime } from '../backup/backup-folders.ts';
 import { InsurerError } from '../insurer/insurer-error.ts';
 import { raiseAlert } from '../monitoring/report-failure.ts';
-import { freeDiskBytes } from '../report-store/files.ts';
+import { isDiskLow } from '../report-store/files.ts';
 import type { Services } from '../services.ts';
-import { undeliveredSubmissions } from '../submissions/queue.ts';
+import { oldestStuckSubmission } from '../submissions/queue.ts';
+import { unmatchedReference } from '../submissions/verdicts.ts';
 
 const REPEAT_AFTER = HOUR;
 const BACKUP_OVERDUE_AFTER = 36 * HOUR;
@@ -25,15 +26,19 @@ const ALERTS: Record<string, (services: Services, now: Date) => string | null> =
   },
 
   submission_stuck(services, now) {
-    const [oldest] = undeliveredSubmissions(services, 1);
+    const oldest = oldestStuckSubmission(services, now);
     const isStuck = oldest && oldest.submittedAt <= instantAfter(now, -SUBMISSION_OVERDUE_AFTER);
     return isStuck ? `The submission of report ${oldest.reportId} is overdue.` : null;
   },
 
-  disk_low: (services) =>
-    freeDiskBytes(services) < services.settings.minFreeDiskBytes
-      ? 'Uploads wait for disk space.'
-      : null,
+  verdict_unmatched(services, now) {
+    const insurerRef = unmatchedReference(services, now);
+    return insurerRef
+      ? `No report has the reference ${insurerRef}, for which a verdict has come.`
+      : null;
+  },
+
+  disk_low: (services) => (isDiskLow(services) ? 'Uploads wait for disk space.' : null),
 
   backup_overdue: (services, now) =>
     now.getTime() - lastBackupTime(services).getTime() > BACKUP_OVERDUE_AFTER

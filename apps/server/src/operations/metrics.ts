@@ -7,7 +7,7 @@ import { mails, pushes } from '../db/schema/notices.ts';
 import { submissions } from '../db/schema/submissions.ts';
 import { freeDiskBytes } from '../report-store/files.ts';
 import type { Services } from '../services.ts';
-import { isUndelivered, undeliveredSubmissions } from '../submissions/queue.ts';
+import { isUndelivered, oldestStuckSubmission } from '../submissions/queue.ts';
 
 /** Prometheus's page, on an address of its own that the proxy does not pass on. */
 export function buildMetricsServer(services: Services): FastifyInstance {
@@ -37,7 +37,7 @@ export function buildMetricsServer(services: Services): FastifyInstance {
   gauge('mails_waiting', 'Mails in the queue.', () => db.$count(mails));
   gauge('pushes_waiting', 'Pushes in the queue.', () => db.$count(pushes, isNull(pushes.ticket)));
   gauge('oldest_undelivered_seconds', 'How long the oldest undelivered report has waited.', () => {
-    const [oldest] = undeliveredSubmissions(services, 1);
+    const oldest = oldestStuckSubmission(services, now());
     return oldest ? secondsSince(oldest.submittedAt) : 0;
   });
   gauge('disk_free_bytes', 'Free space in DATA_DIR.', () => freeDiskBytes(services));

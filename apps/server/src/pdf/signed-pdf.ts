@@ -25,8 +25,8 @@ const FILES_MISSING = {
 
 const NOTES: Record<SigningNote, Bilingual> = {
   clock_wrong: {
-    tr: 'Telefonun saati ileriydi; kaza ve imza zamanı hatalı olabilir.',
-    en: 'The phone’s clock was ahead, so the times of the accident and the signing may be wrong.',
+    tr: 'Telefonun saati yanlıştı; kaza ve imza zamanı hatalı olabilir.',
+    en: 'The phone’s clock was wrong, so the times of the accident and the signing may be wrong.',
   },
   guest_number_missing: {
     tr: 'Sürücü B’nin kimlik numarası iletilememiştir.',

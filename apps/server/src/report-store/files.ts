@@ -77,3 +77,7 @@ export function freeDiskBytes({ settings }: Services): number {
   const { bavail, bsize } = statfsSync(settings.dataDir);
   return bavail * bsize;
 }
+
+export function isDiskLow(services: Services): boolean {
+  return freeDiskBytes(services) < services.settings.minFreeDiskBytes;
+}

@@ -4,6 +4,7 @@ import { eq, type SQL } from 'drizzle-orm';
 import { goneReports } from '../db/schema/erasures.ts';
 import { parties } from '../db/schema/reports.ts';
 import type { Services } from '../services.ts';
+import { reportExists } from './load.ts';
 
 /** Call it before these parties' rows are deleted. */
 export function markGone(
@@ -21,12 +22,24 @@ export function markGone(
 }
 
 export function whyGone(
-  { db }: Services,
+  services: Services,
   reportId: string,
   userId: string,
 ): GoneReason | undefined {
-  const rows = db.select().from(goneReports).where(isAbout(reportId)).all();
-  return rows.findLast((row) => row.userId === userId)?.reason;
+  const rows = services.db.select().from(goneReports).where(isAbout(reportId)).all();
+  // A row loses its user when their account is erased. They may come back, with a phone that still has the report.
+  const isTheirs = (row: (typeof rows)[number]): boolean =>
+    row.userId === userId || (row.userId === null && !reportExists(services, reportId));
+  return rows.findLast(isTheirs)?.reason;
+}
+
+export function formerUserIds({ db }: Services, reportId: string): string[] {
+  return db
+    .select()
+    .from(goneReports)
+    .where(isAbout(reportId))
+    .all()
+    .flatMap(({ userId }) => userId ?? []);
 }
 
 export function onceExisted({ db }: Services, reportId: string): boolean {

@@ -15,12 +15,20 @@ export async function checkStoredFile(
   key: MediaKey,
   sha256: string,
 ): Promise<'intact' | 'lost'> {
-  if (await isFileIntact(mediaPath(services, key.reportId, key.mediaId), sha256)) return 'intact';
+  const isIntact = await isFileIntact(mediaPath(services, key.reportId, key.mediaId), sha256);
+  const item = findItem(services, key);
   // Its driver may have deleted it while it was being read.
-  if (!findItem(services, key)) return 'intact';
-  transact(services.db, () => {
-    addToHistory(services, key.reportId, `file ${key.mediaId} is lost or damaged`);
-    recordUploadProgress(services, key, { status: 'failed' });
-  });
-  return 'lost';
+  if (!item) return 'intact';
+
+  if (isIntact !== (item.status === 'uploaded')) {
+    transact(services.db, () => {
+      addToHistory(
+        services,
+        key.reportId,
+        `file ${key.mediaId} is ${isIntact ? 'back' : 'lost or damaged'}`,
+      );
+      recordUploadProgress(services, key, { status: isIntact ? 'uploaded' : 'failed' });
+    });
+  }
+  return isIntact ? 'intact' : 'lost';
 }

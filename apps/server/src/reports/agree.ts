@@ -4,9 +4,10 @@ import { Refusal, requirePermission } from '../http/refusal.ts';
 import { queueNotice } from '../notices/queue.ts';
 import { recordOutcome, recordProgress, updateParty } from '../report-store/changes.ts';
 import { addToHistory } from '../report-store/history.ts';
-import { viewReport } from '../report-store/load.ts';
+import { loadReport, reportExists, viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { queueSubmission } from '../submissions/queue.ts';
+import { keepUnsignedWork } from './guest.ts';
 import { sendAsSigned } from './send-as-signed.ts';
 
 export function confirmReport(
@@ -44,8 +45,11 @@ export function submitReport(
     requirePermission(report, 'submit');
 
     if (report.signing && awaitsSending(report)) {
+      keepUnsignedWork(services, report, 'A', report.signing.content);
       return { ...sendAsSigned(services, report, report.signing), myRole: report.myRole };
     }
+
+    if (correctsAcceptedReport(services, report)) throw new Refusal('original_accepted');
 
     const submittedAt = services.now().toISOString();
     queueSubmission(services, reportId, submittedAt);
@@ -53,6 +57,15 @@ export function submitReport(
     const submitting = recordOutcome(services, reportId, { kind: 'submitting', submittedAt });
     return { ...submitting, myRole: report.myRole };
   });
+}
+
+/** A rejection can be revised while its correction is being made. */
+function correctsAcceptedReport(services: Services, { origin }: ReportView): boolean {
+  return (
+    origin?.kind === 'correction' &&
+    reportExists(services, origin.reportId) &&
+    loadReport(services, origin.reportId).state === 'accepted'
+  );
 }
 
 function viewRevision(

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import type { Origin, Report, Role } from '@tutanak/domain';
+import { isDocument, type Origin, type Report, type Role } from '@tutanak/domain';
 import { media } from '../db/schema/media.ts';
 import { parties } from '../db/schema/reports.ts';
 import { recordOutcome, recordProgress } from '../report-store/changes.ts';
@@ -61,6 +61,8 @@ function copyParty(
   // A file that never arrived, or that the disk has lost, is still on its owner's phone.
   const arrived = source.media
     .filter((item) => item.role === role && item.status === 'uploaded')
+    // Nothing proves that whoever signs the copy is the same guest, so a guest's papers stay behind.
+    .filter(({ kind }) => party.verified || !isDocument(kind))
     .filter(({ id }) => existsSync(mediaPath(services, source.id, id)));
   if (arrived.length === 0) return;
   db.insert(media)

@@ -53,3 +53,10 @@ describe('correcting', () => {
     await expect(driverA.correct(report)).rejects.toMatchObject({ code: 'report_quota_exceeded' });
   });
 });
+
+test('a driver who has left the correction cannot start a second one', async ({ world }) => {
+  const { driverB, report } = await rejectedReport(world);
+  await driverB.separate(await driverB.correct(report));
+
+  await expect(driverB.correct(report)).rejects.toThrow('not_allowed');
+});

@@ -5,6 +5,7 @@ import {
   type Report,
   type ReportContent,
   type ReportView,
+  type Role,
 } from '@tutanak/domain';
 import { and, eq } from 'drizzle-orm';
 import { loadUser } from '../auth/users.ts';
@@ -34,8 +35,8 @@ export function seatGuest(
   const joinedUserId = userIdOfParty(services, reportId, 'B');
   if (joinedUserId && loadUser(services, joinedUserId).nationalIdHash !== guestIdHash) {
     moveOutSecondDriver(services, report, 'removed');
-  } else if (joinedUserId && !isWhollySigned(report, signed)) {
-    copyOwnWork(services, report, 'B', { kind: 'departure', reportId, because: 'signed' });
+  } else if (joinedUserId) {
+    keepUnsignedWork(services, report, 'B', signed);
   }
 
   const party = { ...guest, reportId, verified: false };
@@ -46,12 +47,24 @@ export function seatGuest(
     .run();
 }
 
-function isWhollySigned(report: Report, signed: ReportContent): boolean {
-  const filesOfB = report.media.filter(({ role }) => role === 'B');
-  return (
-    isSame(partyOf(report, 'B')?.section, partyOf(signed, 'B')?.section) &&
-    filesOfB.every(({ id }) => signed.media.some((item) => item.id === id))
-  );
+/** What a driver has in the report beyond what was signed goes into a report of their own. */
+export function keepUnsignedWork(
+  services: Services,
+  report: Report,
+  role: Role,
+  signed: ReportContent,
+): void {
+  const isWhollySigned =
+    isSame(partyOf(report, role)?.section, partyOf(signed, role)?.section) &&
+    report.media.every(
+      (item) => item.role !== role || signed.media.some(({ id }) => id === item.id),
+    );
+  if (!isWhollySigned)
+    copyOwnWork(services, report, role, {
+      kind: 'departure',
+      reportId: report.id,
+      because: 'signed',
+    });
 }
 
 /** A typed number may be a stranger's. So a report shows in an account only if the name matches too. */

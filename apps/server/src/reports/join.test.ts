@@ -123,3 +123,10 @@ test('the link of a deleted draft is no longer valid', async ({ world }) => {
 
   await expect(driverB.scan(report)).rejects.toMatchObject({ code: 'join_code_invalid' });
 });
+
+test('a record of one’s own admits nobody', async ({ world }) => {
+  const { driverA, driverB, report } = await draftReport(world);
+  await driverA.saveScene(report, { aloneBecause: 'no_agreement' });
+
+  await expect(driverB.scan(report)).rejects.toThrow('join_code_invalid');
+});

@@ -106,10 +106,10 @@ function takeSecondPlace(services: Services, userId: string, report: Report): vo
   if (guest) eraseSecondDriver(services, report);
   addParty(services, userId, report.id, 'B');
   // What A kept of an earlier driver is not this one's to see.
-  updateReport(services, report.id, {
-    formerDriver: null,
-    scene: { ...report.scene, aloneBecause: null },
-  });
+  updateReport(services, report.id, { formerDriver: null });
+  const first = partyOf(report, 'A');
+  if (first)
+    updateParty(services, report.id, 'A', { section: { ...first.section, otherPlate: '' } });
 }
 
 /** The caller's own open report of the same accident, which the scanned report's driver A has joined. */
@@ -142,6 +142,7 @@ function holderOfCode({ db }: Services, code: string): string | undefined {
 
 function admits(services: Services, reportId: string, code: string): boolean {
   const report = loadReport(services, reportId);
-  const { invite } = report;
+  const { invite, scene } = report;
+  if (scene.aloneBecause) return false;
   return invite?.code === code && isLive(invite, services.now()) && !partyOf(report, 'B')?.verified;
 }

@@ -19,6 +19,7 @@ import { Refusal, requirePermission } from '../http/refusal.ts';
 import { recordEdit, updateReport } from '../report-store/changes.ts';
 import { viewReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
+import { eraseSecondDriver } from './separation.ts';
 
 const raiseSeq = prepared((db) =>
   db
@@ -62,6 +63,9 @@ export function saveScene(
     if (!admitEdit(services, report, 'scene', write)) return report;
     if (isInFuture(write.value.occurredAt, services.now())) throw new Refusal('time_in_future');
 
+    // A correction holds its earlier guest, who has no place in a record of one's own.
+    if (write.value.aloneBecause && partyOf(report, 'B')?.verified === false && !report.signing)
+      eraseSecondDriver(services, report);
     updateReport(services, reportId, { scene: write.value });
     return { ...recordEdit(services, reportId), myRole: report.myRole };
   });

@@ -1,6 +1,6 @@
 import {
+  BLANK_SECTION,
   partyOf,
-  pick,
   type DepartureReason,
   type FormerDriver,
   type Party,
@@ -60,9 +60,9 @@ export function moveOutSecondDriver(
 }
 
 function whatIsKeptOf(party: Party | undefined): FormerDriver | null {
-  return party
-    ? { fullName: party.fullName, ...pick(party.section, ['plate', 'insurerName', 'policyNo']) }
-    : null;
+  if (!party) return null;
+  const { insurerName, policyNo } = party.role === 'A' ? party.section : BLANK_SECTION;
+  return { fullName: party.fullName, plate: party.section.plate, insurerName, policyNo };
 }
 
 export function eraseSecondDriver(services: Services, { id: reportId, media }: Report): void {

@@ -54,6 +54,7 @@ export const signedVersionWrite = Joi.object({
   signedAt: instant,
   guestIdKind: oneOf(GUEST_ID_KINDS),
   // An identity number has a passport number's form too.
+  clockWasWrong: Joi.boolean().optional(),
   guestNumber: parsedBy(parsePassportNo).allow(null),
   files: Joi.array()
     .max(MOST_FILES)

@@ -27,10 +27,11 @@ import { signedVersions } from '../db/schema/signed-versions.ts';
 import { Refusal } from '../http/refusal.ts';
 import { recordEdit, updateReport } from '../report-store/changes.ts';
 import { addToHistory } from '../report-store/history.ts';
-import { loadReport, userIdOfParty, viewReport } from '../report-store/load.ts';
+import { loadReport, viewReport } from '../report-store/load.ts';
 import { seatGuest, showReportsToGuest } from '../reports/guest.ts';
 import { sendAsSigned } from '../reports/send-as-signed.ts';
 import type { Services } from '../services.ts';
+import { joinedGuestId, recoverGuestsFiles } from './joined-guest.ts';
 
 type SignedParty = ReportContent['parties'][number];
 
@@ -48,7 +49,7 @@ export async function saveSignedVersion(
     db,
     settings: { identityKeys },
   } = services;
-  const number = await guestNumberOf(services, userId, reportId, write);
+  const number = await guestNumberOf(services, userId, write);
   const sends = isSentBySigning(write);
   const guestNumberEncrypted =
     number && sends ? await encryptNationalId(identityKeys, number) : null;
@@ -63,6 +64,7 @@ export async function saveSignedVersion(
     if ('submittedAt' in report.outcome) throw new Refusal('report_closed');
 
     seatGuest(services, report, checkedGuest(report, write), write.content, guestIdHash);
+    recoverGuestsFiles(services, write);
     expectFiles(services, loadReport(services, reportId), write);
     db.insert(signedVersions)
       .values({ reportId, guestIdHash, guestNumberEncrypted, signatures: write.signatures })
@@ -82,10 +84,9 @@ export async function saveSignedVersion(
 async function guestNumberOf(
   services: Services,
   userId: string,
-  reportId: string,
   write: SignedVersionWrite,
 ): Promise<string | null> {
-  const joinedUserId = write.guestIdKind === 'account' && userIdOfParty(services, reportId, 'B');
+  const joinedUserId = joinedGuestId(services, write);
   const number = joinedUserId ? await nationalIdOf(services, joinedUserId) : write.guestNumber;
   if (!number || maskId(number) !== partyOf(write.content, 'B')?.maskedId) return null;
   return number === (await nationalIdOf(services, userId)) ? null : number;
@@ -93,11 +94,12 @@ async function guestNumberOf(
 
 function notesOn(
   { now }: Services,
-  { content, signedAt }: SignedVersion,
+  { content, signedAt, clockWasWrong }: SignedVersionWrite,
   guestNumber: string | null,
 ): SigningNote[] {
   const notes: SigningNote[] = [];
-  if (isInFuture(laterOf(signedAt, content.scene.occurredAt), now())) notes.push('clock_wrong');
+  if (clockWasWrong || isInFuture(laterOf(signedAt, content.scene.occurredAt), now()))
+    notes.push('clock_wrong');
   if (guestNumber === null) notes.push('guest_number_missing');
   return notes;
 }

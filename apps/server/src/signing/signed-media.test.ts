@@ -51,3 +51,13 @@ test('another picture cannot take a signed photo’s place', async ({ world }) =
 
   await expect(uploadMedia(driverA, report, forged)).rejects.toThrow('media_hash_mismatch');
 });
+
+test('the operator hears of a photo that arrives after the report has gone', async ({ world }) => {
+  const { driverA, report } = await signedAheadOf(world, photo);
+  world.passTime(DAY);
+  await world.runDueWork();
+
+  await uploadMedia(driverA, report, photo);
+
+  expect(world.alerts()).toContain('file_after_delivery');
+});

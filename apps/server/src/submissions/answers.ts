@@ -1,4 +1,4 @@
-import { ROLES, type Verdict } from '@tutanak/domain';
+import { ROLES, withNumbersMasked, type Verdict } from '@tutanak/domain';
 import { transact } from '../db/database.ts';
 import type { SubmissionAnswer } from '../insurer/insurer-client.ts';
 import { queueNotice } from '../notices/queue.ts';
@@ -16,7 +16,7 @@ export function recordAnswer(
   answer: SubmissionAnswer,
 ): boolean {
   return transact(services.db, () => {
-    const { outcome } = loadReport(services, reportId);
+    const { outcome, parties } = loadReport(services, reportId);
     if (outcome.kind !== 'submitting') return false;
     const { submittedAt } = outcome;
     const insurerRef = answer.kind === 'received' ? answer.insurerRef : null;
@@ -33,7 +33,7 @@ export function recordAnswer(
       const decidedAt = services.now().toISOString();
       const verdict: Verdict = {
         status: 'rejected',
-        reason: answer.reason,
+        reason: withNumbersMasked(answer.reason, parties),
         faultShares: null,
         decidedAt,
       };

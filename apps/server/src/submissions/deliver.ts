@@ -6,18 +6,21 @@ import {
   redact,
   SECOND,
   toError,
+  withNumbersMasked,
   type Instant,
 } from '@tutanak/domain';
 import { lte, sql } from 'drizzle-orm';
 import { prepared, transact } from '../db/database.ts';
 import { submissions } from '../db/schema/submissions.ts';
 import { InsurerError } from '../insurer/insurer-error.ts';
-import { reportFailure } from '../monitoring/report-failure.ts';
+import { raiseAlert, reportFailure } from '../monitoring/report-failure.ts';
+import { isDiskLow } from '../report-store/files.ts';
 import { addToHistory } from '../report-store/history.ts';
+import { loadReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
 import { recordAnswer } from './answers.ts';
 import { assembleSubmission } from './assemble.ts';
-import { updateSubmission, type QueuedSubmission } from './queue.ts';
+import { awaitsFiles, updateSubmission, waitForFiles, type QueuedSubmission } from './queue.ts';
 
 const RETRY_DELAYS = { first: 5 * SECOND, longest: 10 * MINUTE };
 const LONGEST_ASKED_DELAY = 6 * HOUR;
@@ -81,8 +84,25 @@ export class Deliveries {
 async function deliver(services: Services, queued: QueuedSubmission): Promise<void> {
   const { reportId } = queued;
   try {
-    const submission = await assembleSubmission(services, reportId);
-    recordAnswer(services, reportId, await services.insurer.submitReport(submission));
+    // The files are late through our own fault.
+    if (isDiskLow(services) && awaitsFiles(loadReport(services, reportId)))
+      return waitForFiles(services, reportId);
+
+    const answer = await services.insurer.submitReport(
+      await assembleSubmission(services, reportId),
+    );
+    if (!recordAnswer(services, reportId, answer) && answer.kind === 'received') {
+      addToHistory(
+        services,
+        reportId,
+        `the insurer received it all the same, as ${answer.insurerRef}`,
+      );
+      raiseAlert(
+        services,
+        'delivered_after_rejection',
+        `The insurer has report ${reportId}, which its drivers see as rejected.`,
+      );
+    }
   } catch (error) {
     recordFailure(services, queued, toError(error));
   }
@@ -97,7 +117,12 @@ function recordFailure(services: Services, queued: QueuedSubmission, error: Erro
   transact(db, () => {
     if (!queued.lastFailure?.startsWith(cause))
       addToHistory(services, reportId, `not delivered: ${cause}`);
-    updateSubmission(services, reportId, { lastFailure: `${cause} ${answer?.body ?? ''}`.trim() });
+    updateSubmission(services, reportId, {
+      lastFailure: withNumbersMasked(
+        `${cause} ${answer?.body ?? ''}`.trim(),
+        loadReport(services, reportId).parties,
+      ),
+    });
     // Counted from now, or a report that timed out would come straight back to the queue's head.
     bookNextAttempt(
       services,

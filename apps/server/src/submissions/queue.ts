@@ -5,7 +5,7 @@ import {
   type Instant,
   type Report,
 } from '@tutanak/domain';
-import { and, eq, gt, isNotNull } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte, or, type SQL } from 'drizzle-orm';
 import { submissions } from '../db/schema/submissions.ts';
 import { loadReport } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
@@ -20,14 +20,27 @@ export function queueSubmission({ db }: Services, reportId: string, submittedAt:
 
 export const isUndelivered = isNotNull(submissions.nextAttemptAt);
 
+/** One that only waits for a phone's files is nothing that an operator can mend. */
+export function oldestStuckSubmission(services: Services, now: Date): QueuedSubmission | undefined {
+  const hasBeenDue = or(
+    gt(submissions.attempts, 0),
+    lte(submissions.nextAttemptAt, now.toISOString()),
+  );
+  return undeliveredSubmissions(services, 1, hasBeenDue)[0];
+}
+
 /** Oldest first. */
-export function undeliveredSubmissions({ db }: Services, limit: number): QueuedSubmission[] {
+export function undeliveredSubmissions(
+  { db }: Services,
+  limit: number,
+  which?: SQL,
+): QueuedSubmission[] {
   // The comparison makes SQLite search the index of undelivered ones.
   const { submittedAt } = submissions;
   return db
     .select()
     .from(submissions)
-    .where(and(isUndelivered, gt(submittedAt, '')))
+    .where(and(isUndelivered, gt(submittedAt, ''), which))
     .orderBy(submittedAt)
     .limit(limit)
     .all();
@@ -53,11 +66,16 @@ export const LONGEST_WAIT_FOR_FILES = DAY;
 
 /** A signed report reaches the server ahead of its files. It goes when they are in, or else without them. */
 export function queueWhenFilesArrive(services: Services, report: Report): void {
-  queueSubmission(
-    services,
-    report.id,
-    instantAfter(services.now(), awaitsFiles(report) ? LONGEST_WAIT_FOR_FILES : 0),
-  );
+  queueSubmission(services, report.id, services.now().toISOString());
+  if (awaitsFiles(report)) waitForFiles(services, report.id);
+}
+
+export function waitForFiles(services: Services, reportId: string): void {
+  const nextAttemptAt = instantAfter(services.now(), LONGEST_WAIT_FOR_FILES);
+  updateSubmission(services, reportId, {
+    nextAttemptAt,
+    lastFailure: 'It waits for files from the phone. A retry sends it without them.',
+  });
 }
 
 /** Call it when a file of a report has arrived, or has failed for good. */
@@ -78,7 +96,7 @@ export function sendIfNoFileIsAwaited(services: Services, reportId: string): voi
   );
 }
 
-function awaitsFiles({ media }: Report): boolean {
+export function awaitsFiles({ media }: Report): boolean {
   return media.some(({ status }) => status === 'pending' || status === 'uploading');
 }
 

@@ -1,6 +1,16 @@
-import { isSame, ROLES, type Outcome, type Verdict } from '@tutanak/domain';
-import { eq, sql } from 'drizzle-orm';
+import {
+  DAY,
+  HOUR,
+  instantAfter,
+  isSame,
+  ROLES,
+  withNumbersMasked,
+  type Outcome,
+  type Verdict,
+} from '@tutanak/domain';
+import { and, eq, lte, sql } from 'drizzle-orm';
 import { transact } from '../db/database.ts';
+import { eraseForGood } from '../db/erase-for-good.ts';
 import { submissions, verdicts } from '../db/schema/submissions.ts';
 import { queueNotice } from '../notices/queue.ts';
 import { recordOutcome } from '../report-store/changes.ts';
@@ -19,7 +29,7 @@ export function recordVerdict(
   transact(db, () => {
     const { changes } = db
       .insert(verdicts)
-      .values({ insurerRef, webhookId, verdict })
+      .values({ insurerRef, webhookId, verdict, unmatchedSince: services.now().toISOString() })
       .onConflictDoNothing()
       .run();
     const submission = db
@@ -44,6 +54,7 @@ export function verdictsOn({ db }: Services, insurerRef: string): Verdict[] {
 
 /** Makes the latest decision the report's outcome. */
 export function applyVerdicts(services: Services, reportId: string, insurerRef: string): void {
+  matchVerdicts(services, reportId, insurerRef);
   const decisions = verdictsOn(services, insurerRef).filter(
     (verdict, index, all) => !saySame(verdict, all[index - 1]),
   );
@@ -66,6 +77,37 @@ export function applyVerdicts(services: Services, reportId: string, insurerRef: 
     `verdict: ${verdict.status} ${JSON.stringify(verdict.faultShares)}`,
   );
   queueNotice(services, 'verdict', reportId, ROLES);
+}
+
+/** Only the report can tell which words of a reason are its drivers' numbers. */
+function matchVerdicts(services: Services, reportId: string, insurerRef: string): void {
+  const { db } = services;
+  const { parties } = loadReport(services, reportId);
+  const hasReference = eq(verdicts.insurerRef, insurerRef);
+  for (const { webhookId, verdict } of db.select().from(verdicts).where(hasReference).all()) {
+    const reason = verdict.reason && withNumbersMasked(verdict.reason, parties);
+    db.update(verdicts)
+      .set({ verdict: { ...verdict, reason }, unmatchedSince: null })
+      .where(and(hasReference, eq(verdicts.webhookId, webhookId)))
+      .run();
+  }
+}
+
+// A verdict may overtake its acknowledgement, but not by an hour.
+const UNMATCHED = { alertAfter: HOUR, keptFor: 7 * DAY };
+
+export function unmatchedReference({ db }: Services, now: Date): string | undefined {
+  return db
+    .select()
+    .from(verdicts)
+    .where(lte(verdicts.unmatchedSince, instantAfter(now, -UNMATCHED.alertAfter)))
+    .get()?.insurerRef;
+}
+
+export function eraseUnmatchedVerdicts({ db }: Services, now: Date): void {
+  const isDue = lte(verdicts.unmatchedSince, instantAfter(now, -UNMATCHED.keptFor));
+  if (db.select().from(verdicts).where(isDue).get())
+    eraseForGood(db, () => db.delete(verdicts).where(isDue).run());
 }
 
 function saySame(one: Verdict, other: Verdict | undefined): boolean {

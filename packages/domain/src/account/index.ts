@@ -5,3 +5,5 @@ export * from './email-code.ts';
 export * from './profile.ts';
 export * from './saved-details.ts';
 export * from './session.ts';
+
+export * from './privacy-wording.ts';

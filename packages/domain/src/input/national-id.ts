@@ -22,6 +22,14 @@ export function maskId(number: string): string {
   return number.slice(0, 2) + '*'.repeat(number.length - 4) + number.slice(-2);
 }
 
+/** An insurer's text may quote a driver's number in full. */
+export function withNumbersMasked(text: string, people: { maskedId: string }[]): string {
+  return text.replace(/[a-z\d]{5,}/gi, (word) => {
+    const masked = maskId(word.toUpperCase());
+    return people.some(({ maskedId }) => maskedId === masked) ? masked : word;
+  });
+}
+
 function sum(numbers: number[]): number {
   return numbers.reduce((total, number) => total + number, 0);
 }

@@ -4,5 +4,3 @@ export * from './policy.ts';
 export * from './reminder.ts';
 export * from './renewal.ts';
 export * from './vehicle-kind.ts';
-
-export * from './who-pays.ts';

@@ -16,3 +16,4 @@ export * from './signed-version.ts';
 export * from './state.ts';
 export * from './vehicles.ts';
 export * from './wording.ts';
+export * from './who-pays.ts';

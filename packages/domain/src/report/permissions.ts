@@ -21,7 +21,8 @@ const RULES = {
   delete: ({ state }) => (state === 'draft' ? null : 'not_a_draft'),
 
   withdraw(report) {
-    if (report.myRole !== 'A') return 'not_allowed';
+    // A driver B who claimed a signed version in the first release cannot leave it, so may withdraw it.
+    if (report.myRole !== 'A' && !(report.signing && isVerified(report))) return 'not_allowed';
     return isOpen(report) ? null : 'report_closed';
   },
 
@@ -49,6 +50,10 @@ const RULES = {
   },
 
   correct: (report) => (report.state === 'rejected' && isVerified(report) ? null : 'not_allowed'),
+
+  /** Like a correction, it makes a copy, but of the driver's own work alone. */
+  goOnAlone: (report) =>
+    report.state === 'withdrawn' && isVerified(report) ? null : 'not_allowed',
 
   /** "This was not me". */
   dispute: (report) => (report.signing && !isVerified(report) ? null : 'not_allowed'),

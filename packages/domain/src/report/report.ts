@@ -65,7 +65,7 @@ export type Origin =
   | { kind: 'correction'; reportId: string }
   | { kind: 'departure'; reportId: string; because?: DepartureReason };
 
-export type DepartureReason = 'left' | 'removed' | 'withdrawn' | 'signed';
+export type DepartureReason = 'left' | 'removed' | 'withdrawn' | 'signed' | 'went_on';
 
 /** What a driver keeps of one who is no longer in the report. */
 export interface FormerDriver {

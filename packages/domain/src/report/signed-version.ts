@@ -32,6 +32,7 @@ export interface SignedVersion {
 export interface SignedVersionWrite extends SignedVersion {
   /** The guest's identity or passport number. */
   guestNumber: string | null;
+  clockWasWrong?: boolean;
   /** The signed files that this phone holds, and will upload. */
   files: Pick<MediaItem, 'id' | 'sizeBytes' | 'durationSec'>[];
 }

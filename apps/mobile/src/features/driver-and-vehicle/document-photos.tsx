@@ -6,7 +6,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDocument, useReportId } from '../../parts/report/use-report.ts';
 import { isLent } from '../../reports/document.ts';
-import { entriesOf, isInReport } from '../../reports/entries.ts';
+import { entriesOf, isInReport, mayView } from '../../reports/entries.ts';
 import { Icon, List, Row, Section } from '../../ui/index.ts';
 
 export function DocumentPhotos(): ReactNode {
@@ -33,20 +33,19 @@ function DocumentRow({ kind }: { kind: DocumentKind }): ReactNode {
         .find(({ item }) => item.kind === kind)?.item.id,
   );
 
+  const opens = useDocument((document) => mayView(document, kind));
+  const camera = `/reports/${reportId}/camera?kind=${kind}`;
+
   if (!mediaId)
     return (
-      <Row
-        icon={Camera}
-        title={t(`documents.add.${kind}`)}
-        onPress={() => router.push(`/reports/${reportId}/camera?kind=${kind}`)}
-      />
+      <Row icon={Camera} title={t(`documents.add.${kind}`)} onPress={() => router.push(camera)} />
     );
   return (
     <Row
       leading={<Icon glyph={CircleCheck} colour="success" />}
       title={t(`media.name.${kind}`)}
       detail={t('documents.added')}
-      onPress={() => router.push(`/reports/${reportId}/media/${mediaId}`)}
+      onPress={() => router.push(opens ? `/reports/${reportId}/media/${mediaId}` : camera)}
     />
   );
 }

@@ -79,7 +79,7 @@ test('Welcome names an invitation that was just opened', async () => {
 test('whoever signs in a month after a link was opened lands at Home', async () => {
   await phone.open(`/join/${randomUUID()}/ABC123`);
   await screen.findByText(/You have been invited/);
-  world.passTime(30 * DAY);
+  phone.device.clockAhead = 30 * DAY;
   await phone.kill();
 
   await phone.signIn('cem');

@@ -10,6 +10,7 @@ import { useContinue } from '../../parts/report/navigation.ts';
 import { SyncNotice } from '../../parts/report/sync-notice.tsx';
 import { useReport } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
+import { useSession } from '../../session/use-session.ts';
 import { Button, Card, EmptyState, Notice, Screen, Section } from '../../ui/index.ts';
 import { AddMedia } from './add-media.tsx';
 import { CameraPanel } from './camera/camera-panel.tsx';
@@ -54,6 +55,7 @@ function PhotosStep(): ReactNode {
 
 function ReportMedia(): ReactNode {
   const { t } = useTranslation();
+  const { account } = useSession();
   const entries = useShots();
   const photos = entries.filter(({ item }) => item.kind === 'photo').length;
   if (entries.length === 0)
@@ -65,7 +67,7 @@ function ReportMedia(): ReactNode {
         hint={t('media.countHint')}
       >
         <MediaGrid entries={entries} />
-        {entries.some(({ status }) => status !== 'uploaded') && (
+        {account && entries.some(({ status }) => status !== 'uploaded') && (
           <Notice tone="info" text={t('media.awaited')} />
         )}
       </Section>

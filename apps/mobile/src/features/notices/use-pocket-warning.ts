@@ -13,15 +13,23 @@ const WARN_AFTER = 2 * MINUTE;
 export function usePocketWarning(): void {
   const { t } = useTranslation();
   const { network, notifications, now } = useDevice();
-  const { reports } = useSession();
+  const { account, reports } = useSession();
   const { permission } = useNotificationPermission();
 
   useEffect(() => {
     if (permission !== 'granted') return undefined;
 
+    function idsToSend(): string[] {
+      return reports.list
+        .getState()
+        .flatMap(({ id, waiting, isOwnRecord, deleted }) =>
+          waiting && !isOwnRecord && !deleted ? id : [],
+        );
+    }
+
     function warnOf(reportIds: string[]): void {
       const at = instantAfter(new Date(now()), WARN_AFTER);
-      const words = t('reminders.pocket', { returnObjects: true });
+      const words = t(account ? 'reminders.pocket' : 'reminders.signIn', { returnObjects: true });
       void notifications.replaceReminders(
         'pocket',
         reportIds.map((id) => ({ id, ...words, path: `/reports/${id}`, at })),
@@ -30,7 +38,7 @@ export function usePocketWarning(): void {
 
     warnOf([]);
     const stops = [
-      network.onLeaving(() => warnOf(reports.waitingIds().slice(0, 1))),
+      network.onLeaving(() => warnOf(idsToSend().slice(0, 1))),
       network.onChanceToSync(() => AppState.currentState !== 'background' && warnOf([])),
       // A request that was under way may still get through.
       reports.list.subscribe(
@@ -39,5 +47,5 @@ export function usePocketWarning(): void {
       ),
     ];
     return () => stops.forEach((stop) => stop());
-  }, [network, notifications, now, permission, reports, t]);
+  }, [account, network, notifications, now, permission, reports, t]);
 }

@@ -7,11 +7,14 @@ import { StepScreen, useChecked } from '../../parts/report/step-screen.tsx';
 import { useDocument, useEditor, useReportId } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
 import { SafetyQuestions } from '../../parts/safety/safety-questions.tsx';
+import { useAction } from '../../parts/use-action.ts';
+import { keepNumber } from '../../reports/commands/identity.ts';
 import { guestOf, halfTypedOf, isLent } from '../../reports/document.ts';
 import { withTypedName } from '../../reports/edits.ts';
 import { withGuest } from '../../reports/one-phone.ts';
 import { ownerOf } from '../../reports/shown-report.ts';
 import { stepsOf } from '../../reports/steps.ts';
+import { useSession } from '../../session/use-session.ts';
 import { Card, Choice, List, TextField } from '../../ui/index.ts';
 import { NumberField } from './number-field.tsx';
 
@@ -21,12 +24,20 @@ export const IdentityScreen = withReport(IdentityStep, { step: 'identity' });
 function IdentityStep(): ReactNode {
   const { t } = useTranslation();
   const { current, edit } = useEditor();
+  const session = useSession();
   const reportId = useReportId();
   const lent = useDocument(isLent);
   const isTheirStep = useDocument((document) => stepsOf(document).includes('identity'));
   const [answered, setAnswered] = useState(() => !lent || guestOf(current())?.fullName !== '');
   const hasPassport = useDocument((document) => lent && guestOf(document)?.idKind === 'passport');
   const idKind = hasPassport ? 'passport' : 'national_id';
+
+  const switchKind = useAction(async () => {
+    await keepNumber(session, reportId, '');
+    edit((document) =>
+      withGuest(document, { idKind: hasPassport ? 'national_id' : 'passport', maskedId: '' }),
+    );
+  });
 
   if (!isTheirStep) return <Redirect href={`/reports/${reportId}`} />;
   if (!answered)
@@ -45,14 +56,7 @@ function IdentityStep(): ReactNode {
             role="checkbox"
             label={t('identity.visitor')}
             checked={hasPassport}
-            onPress={() =>
-              edit((document) =>
-                withGuest(document, {
-                  idKind: hasPassport ? 'national_id' : 'passport',
-                  maskedId: '',
-                }),
-              )
-            }
+            onPress={switchKind.run}
           />
         )}
       </List>

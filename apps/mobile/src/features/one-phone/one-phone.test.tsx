@@ -1,8 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { phone, world } from '@tutanak/test/app';
-import { SECTION_A, SECTION_B } from '@tutanak/test/samples';
+import { sampleSignature, SECTION_A, SECTION_B } from '@tutanak/test/samples';
 import { draftReport, signedReport } from '@tutanak/test/stages';
 import { IDENTITIES } from '../../../../../dev/identities.ts';
+import { signReport } from '../../reports/commands/one-phone.ts';
 import { withGuest } from '../../reports/one-phone.ts';
 
 async function handOver() {
@@ -154,4 +155,19 @@ test('an old claim link leads a guest to their reports, where they can disown on
   await phone.tap('This was not me');
 
   expect(await screen.findByText(/You have told our support team/)).toBeOnTheScreen();
+});
+
+test('the owner is asked before any change that would void the guest’s signature', async () => {
+  const report = await handOver();
+  await reviewAsGuest(report);
+  await act(() => signReport(phone.session, report.id, sampleSignature(3)));
+  await phone.restart();
+  await phone.tap('I have my phone back');
+  await screen.findByText('Go on to sign');
+  expect(screen.queryByText('Change')).toBeNull();
+
+  await phone.tap('Change the report');
+
+  expect(phone.device.questions).toHaveLength(1);
+  expect(await screen.findByLabelText('Change: Circumstances')).toBeOnTheScreen();
 });

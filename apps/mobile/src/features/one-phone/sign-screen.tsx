@@ -79,13 +79,11 @@ function Sign(): ReactNode {
   const signature = typedName === null ? drawnSignature(strokes) : typedSignature(typedName, name);
 
   // A stroke that begins near the screen's edge is Android's Back.
-  const allowLeaving = usePreventRemove(strokes.length > 0, () => void askToLeave());
-
-  async function askToLeave(): Promise<void> {
+  const allowLeaving = usePreventRemove(strokes.length > 0, async ({ repeat }) => {
     if (!(await ask(t('signature.leave', { returnObjects: true })))) return;
-    allowLeaving();
-    router.back();
-  }
+    setStrokes([]);
+    repeat();
+  });
 
   function sign(): void {
     if (!signature) return setChecked(true);

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { SignInButton } from '../../parts/account/sign-in-button.tsx';
+import { CopyButton } from '../../parts/report/copy-button.tsx';
 import { openStep } from '../../parts/report/navigation.ts';
 import { SharePdfButton } from '../../parts/report/share-pdf-button.tsx';
 import { useDocument } from '../../parts/report/use-report.ts';
@@ -14,7 +15,6 @@ import { shownReport } from '../../reports/shown-report.ts';
 import { stepToResume } from '../../reports/steps.ts';
 import { useSession } from '../../session/use-session.ts';
 import { Button } from '../../ui/index.ts';
-import { CorrectButton } from './correct-button.tsx';
 
 /** The one thing to do next. */
 export function MainButton(): ReactNode {
@@ -37,7 +37,7 @@ export function MainButton(): ReactNode {
         onPress={() => router.push(`/reports/${correctionId}`)}
       />
     );
-  if (may(report, 'correct')) return <CorrectButton />;
+  if (may(report, 'correct')) return <CopyButton label={t('waysOut.correct')} />;
   if (!isOpen(report)) return <SharePdfButton pdf="report" kind="primary" />;
   if (awaitsSending(report))
     return (

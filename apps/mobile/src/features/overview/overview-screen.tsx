@@ -20,6 +20,8 @@ import { SharePdfButton } from '../../parts/report/share-pdf-button.tsx';
 import { SyncNotice } from '../../parts/report/sync-notice.tsx';
 import { useDocument, useReport } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
+import { wayToEnd } from '../../reports/commands/ways-out.ts';
+import { guestProgress } from '../../reports/one-phone.ts';
 import { Band, List, Row, Screen, Text } from '../../ui/index.ts';
 import { Dispute } from './dispute.tsx';
 import { FormerDriverCard } from './former-driver-card.tsx';
@@ -41,6 +43,8 @@ function Overview(): ReactNode {
   const report = useReport();
   const { id, outcome, origin, signing, state, scene, formerDriver } = report;
   const isUnsent = useDocument(({ onePhone }) => onePhone.stage === 'signed');
+  const guestHasSigned = useDocument(guestProgress) === 'signed';
+  const hasWayOut = useDocument(wayToEnd) !== null;
   const open = isOpen(report);
   // Above a share of the fault, "Accepted" would read as "they will pay".
   const showsState = !open && !isUnsent && state !== 'accepted';
@@ -73,7 +77,7 @@ function Overview(): ReactNode {
       {isWithInsurers && <WhatToDo />}
       {outcome.kind === 'decided' && <Objection verdict={outcome.verdict} />}
       {formerDriver && !partyOf(report, 'B') && <FormerDriverCard driver={formerDriver} />}
-      {open && !awaitsSending(report) ? (
+      {open && !awaitsSending(report) && !guestHasSigned ? (
         <TaskList />
       ) : (
         <List>
@@ -87,10 +91,10 @@ function Overview(): ReactNode {
       {signing && !sentSigning(report) && <SharePdfButton pdf="signed" kind="secondary" />}
       <NotIncluded />
       <LeftOutMedia />
-      {(open || state === 'withdrawn') && <WaysOut />}
+      {(open || hasWayOut || state === 'withdrawn') && <WaysOut />}
       {may(report, 'dispute') && <Dispute />}
       {!open && !isUnsent && <Timeline timeline={report.timeline} />}
-      {state === 'rejected' && <SharePdfButton pdf="report" kind="secondary" />}
+      {may(report, 'correct') && <SharePdfButton pdf="report" kind="secondary" />}
     </Screen>
   );
 }

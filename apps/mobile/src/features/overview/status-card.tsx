@@ -3,9 +3,12 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useHandInPeriod } from '../../parts/report-card/use-hand-in-period.ts';
 import { useDocument, useReport } from '../../parts/report/use-report.ts';
 import { useNow } from '../../parts/use-now.ts';
+import { correctionOf } from '../../reports/report-list.ts';
+import { useSession } from '../../session/use-session.ts';
 import { Card, EmptyState, Notice, Text } from '../../ui/index.ts';
 import { VerdictNotes } from './result-card.tsx';
 import { whatNext } from './what-next.ts';
@@ -14,7 +17,11 @@ export function StatusCard(): ReactNode {
   const { t } = useTranslation();
   const now = useNow();
   const report = useReport();
-  const next = useDocument((document) => whatNext(document, now));
+  const isCorrected = useStore(
+    useSession().reports.list,
+    (list) => correctionOf(report.id, list) !== undefined,
+  );
+  const next = useDocument((document) => whatNext(document, now, { isCorrected }));
   const handIn = useHandInPeriod(report.scene.occurredAt);
   const { outcome } = report;
   const words = t(`next.${next}`, {

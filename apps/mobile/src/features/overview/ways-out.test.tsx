@@ -136,3 +136,26 @@ test('a rejected report leads to its corrected copy', async () => {
 
   expect(await screen.findByText(/corrected copy of a rejected report/)).toBeOnTheScreen();
 });
+
+test('a driver who has withdrawn goes on with a record of their own', async () => {
+  const { driverA, report } = await completedReport(world);
+  await driverA.withdraw(report);
+  await phone.signIn('ayse', `/reports/${report.id}/own-record`);
+
+  await phone.tap('Add to my record');
+
+  expect(await screen.findByText('All steps')).toBeOnTheScreen();
+  expect(screen.getByText('Burak Örnek')).toBeOnTheScreen();
+});
+
+test('a record of one’s own becomes a joint report when the other driver turns up', async () => {
+  const { driverA, driverB, report } = await draftReport(world);
+  await driverA.saveScene(report, { aloneBecause: 'owner_absent' });
+  await phone.signIn('ayse', `/reports/${report.id}/own-record`);
+
+  await phone.tap('The other driver is here now');
+  await phone.tap('On their own phone');
+
+  await waitFor(async () => expect((await driverA.read(report)).scene.aloneBecause).toBeNull());
+  expect((await driverB.scan(report)).myRole).toBe('B');
+});

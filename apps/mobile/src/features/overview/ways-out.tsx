@@ -41,7 +41,7 @@ export function WaysOut(): ReactNode {
   return (
     <Section title={t('waysOut.title')}>
       <List>
-        {!isOwnRecord(current()) && (
+        {!isOwnRecord(current()) && report.state !== 'submitting' && (
           <Row
             icon={Siren}
             title={t('alone.no_agreement.name')}

@@ -1,6 +1,7 @@
 import {
   awaitsSending,
   instantAfter,
+  may,
   missingToSubmit,
   partyOf,
   SUBMISSION_OVERDUE_AFTER,
@@ -8,6 +9,7 @@ import {
 } from '@tutanak/domain';
 import type { Words } from '../../i18n/words.ts';
 import { guestOf, isSignedOutDraft, type ReportDocument } from '../../reports/document.ts';
+import { guestProgress } from '../../reports/one-phone.ts';
 import { shownReport } from '../../reports/shown-report.ts';
 import { isOwnRecord } from '../../reports/steps.ts';
 import { waitingIn } from '../../reports/waiting.ts';
@@ -17,7 +19,7 @@ export type Next = keyof Words['next'];
 const UPLOADS: MissingPart[] = ['photo', 'video'];
 
 /** What happens next to a report, and who is waited for, as seen by this phone's driver. */
-export function whatNext(document: ReportDocument, now: Date): Next {
+export function whatNext(document: ReportDocument, now: Date, { isCorrected = false } = {}): Next {
   if (document.onePhone.stage === 'signed') return isSignedOutDraft(document) ? 'signIn' : 'signal';
   const report = shownReport(document);
   const { outcome, myRole } = report;
@@ -34,7 +36,9 @@ export function whatNext(document: ReportDocument, now: Date): Next {
     case 'submitted':
       return 'verdict';
     case 'decided':
-      return outcome.verdict.status;
+      if (outcome.verdict.status === 'accepted') return 'accepted';
+      if (isCorrected) return 'corrected';
+      return may(report, 'correct') ? 'rejected' : 'rejectedForGuest';
   }
 }
 
@@ -48,7 +52,8 @@ function nextWhileOpen(document: ReportDocument): Next {
     .filter(({ part }) => part !== 'confirmation' && !UPLOADS.includes(part))
     .map(({ role }) => role);
   if (unfinished.includes(report.myRole)) return 'yourPart';
-  if (guestOf(document)) return 'signatures';
+  if (guestOf(document))
+    return guestProgress(document) === 'signed' ? 'yourSignature' : 'signatures';
   if (!partyOf(report, 'B')?.verified) return 'join';
   if (unfinished.length > 0) return 'otherPart';
   if (report.media.some(({ status }) => status === 'failed')) return 'failedUpload';

@@ -1,11 +1,12 @@
-import { isOpen, needsPolice, partyOf, type AloneReason } from '@tutanak/domain';
+import { isOpen, may, needsPolice, partyOf, type AloneReason } from '@tutanak/domain';
 import Siren from 'lucide-react-native/icons/siren';
 import SquareParking from 'lucide-react-native/icons/square-parking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignInButton } from '../../parts/account/sign-in-button.tsx';
 import { SectionField } from '../../parts/fields/section-field.tsx';
-import { changeStep } from '../../parts/report/navigation.ts';
+import { CopyButton } from '../../parts/report/copy-button.tsx';
+import { changeStep, openStep } from '../../parts/report/navigation.ts';
 import { SharePdfButton } from '../../parts/report/share-pdf-button.tsx';
 import { SyncNotice } from '../../parts/report/sync-notice.tsx';
 import { useDocument, useEditor, useReportId } from '../../parts/report/use-report.ts';
@@ -15,10 +16,21 @@ import { useAction } from '../../parts/use-action.ts';
 import { useAsk } from '../../parts/use-ask.ts';
 import { keepOwnRecord } from '../../reports/commands/ways-out.ts';
 import { guestOf, type ReportDocument } from '../../reports/document.ts';
+import { guestProgress } from '../../reports/one-phone.ts';
 import { isClosed, shownReport } from '../../reports/shown-report.ts';
-import { needsMending, type Step } from '../../reports/steps.ts';
+import { isOwnRecord, needsMending, type Step } from '../../reports/steps.ts';
 import { useSession } from '../../session/use-session.ts';
-import { Answer, Card, FailureNotice, List, Row, Screen, Section } from '../../ui/index.ts';
+import {
+  Answer,
+  Button,
+  Card,
+  FailureNotice,
+  List,
+  Notice,
+  Row,
+  Screen,
+  Section,
+} from '../../ui/index.ts';
 import { WindscreenNote } from './windscreen-note.tsx';
 
 const MORE_STEPS: Step[] = ['scene', 'photos', 'details', 'damage'];
@@ -32,6 +44,8 @@ function OwnRecord(): ReactNode {
   const reportId = useReportId();
   const open = !useDocument(isClosed);
   const reason = useDocument(reasonToShow);
+  const isAlone = useDocument(isOwnRecord);
+  const mayGoOn = useDocument((document) => may(shownReport(document), 'goOnAlone'));
   if (!reason) return <WhyAlone />;
 
   return (
@@ -73,7 +87,15 @@ function OwnRecord(): ReactNode {
             </List>
           </>
         )}
+        {mayGoOn && <CopyButton label={t('alone.goOn')} kind="secondary" />}
       </Section>
+      {open && isAlone && (
+        <Button
+          kind="plain"
+          label={t('alone.otherIsHere')}
+          onPress={() => openStep(reportId, 'other-driver')}
+        />
+      )}
     </Screen>
   );
 }
@@ -91,6 +113,7 @@ function WhyAlone(): ReactNode {
   const session = useSession();
   const { current } = useEditor();
 
+  const guestHasSigned = useDocument(guestProgress) === 'signed';
   const choose = useAction(async (reason: AloneReason) => {
     const { id } = current();
     if (
@@ -104,6 +127,13 @@ function WhyAlone(): ReactNode {
 
   return (
     <Screen title={t('step.own-record')}>
+      {guestHasSigned && (
+        <Notice
+          tone="success"
+          {...t('next.yourSignature', { returnObjects: true })}
+          action={{ label: t('resume.review'), onPress: () => openStep(current().id, 'review') }}
+        />
+      )}
       <Section title={t('alone.why')}>
         <Answer
           icon={SquareParking}

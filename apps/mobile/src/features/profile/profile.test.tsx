@@ -80,7 +80,7 @@ test('the privacy notice opens from Welcome, with the operator’s retention per
 
   await phone.tap('Privacy notice');
 
-  expect(await screen.findByText(/Submitted reports are kept for 8 years/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Reports are kept for 8 years/)).toBeOnTheScreen();
 });
 
 test('the export goes to the share sheet as JSON', async () => {

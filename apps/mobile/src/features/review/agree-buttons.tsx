@@ -2,14 +2,11 @@ import { doubtsAbout } from '@tutanak/domain';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { changeStep } from '../../parts/report/navigation.ts';
 import { useDocument } from '../../parts/report/use-report.ts';
 import { useAction } from '../../parts/use-action.ts';
 import { mayConfirm, maySubmit, missingToAgree } from '../../reports/agreement.ts';
 import { confirmReport, submitReport } from '../../reports/commands/agree.ts';
-import { leaveFilesOut } from '../../reports/commands/media.ts';
 import type { ReportDocument } from '../../reports/document.ts';
-import { filesNeedingChoice } from '../../reports/entries.ts';
 import { shownReport } from '../../reports/shown-report.ts';
 import { changesSinceAgreeing } from '../../reports/since-agreeing.ts';
 import { isDone } from '../../reports/steps.ts';
@@ -28,7 +25,6 @@ export function AgreeButtons(): ReactNode {
   const confirmed = isDone(document, 'review');
   const submitting = document.ending?.kind === 'submit';
   const [missing] = missingToAgree(document);
-  const leftOut = filesNeedingChoice(document).length;
 
   const confirm = useAction(async (shown: ReportDocument) => {
     await confirmReport(session, shown);
@@ -49,21 +45,6 @@ export function AgreeButtons(): ReactNode {
     return t('review.notAnAdmission');
   }
 
-  if (leftOut > 0 && !submitting) {
-    return (
-      <>
-        <Text variant="caption" colour="warning" centred>
-          {t('media.notInReport', { number: leftOut })}
-        </Text>
-        <Button
-          kind="plain"
-          label={t('media.choose')}
-          onPress={() => changeStep(report.id, 'photos')}
-        />
-        <Button label={t('media.goOnWithout')} onPress={() => leaveFilesOut(session, report.id)} />
-      </>
-    );
-  }
   return (
     <>
       <FailureNotice failure={confirmed ? null : confirm.failure} />

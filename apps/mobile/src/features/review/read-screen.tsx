@@ -12,7 +12,7 @@ function Read(): ReactNode {
   const report = useReport();
   return (
     <Screen title={t('report.title')}>
-      <WholeReport report={report} />
+      <WholeReport report={report} readOnly />
     </Screen>
   );
 }

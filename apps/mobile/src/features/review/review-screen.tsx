@@ -1,72 +1,59 @@
-import { isOpen, partyOf } from '@tutanak/domain';
-import UserPlus from 'lucide-react-native/icons/user-plus';
-import type { ReactNode } from 'react';
+import { isOpen } from '@tutanak/domain';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PushInvitation } from '../../parts/notifications/push-invitation.tsx';
-import { changeStep } from '../../parts/report/navigation.ts';
 import { OnePhoneOffer } from '../../parts/report/one-phone-offer.tsx';
 import { SyncNotice } from '../../parts/report/sync-notice.tsx';
-import { useDocument, useReport } from '../../parts/report/use-report.ts';
+import { useDocument } from '../../parts/report/use-report.ts';
 import { withReport } from '../../parts/report/with-report.tsx';
+import { useAsk } from '../../parts/use-ask.ts';
 import { missingToAgree } from '../../reports/agreement.ts';
-import { guestOf } from '../../reports/document.ts';
-import { Button, Notice, Screen, Text } from '../../ui/index.ts';
-import { AgreeButtons } from './agree-buttons.tsx';
+import { guestOf, isLent } from '../../reports/document.ts';
+import { guestProgress } from '../../reports/one-phone.ts';
+import { shownReport } from '../../reports/shown-report.ts';
+import { Button, Notice, Screen } from '../../ui/index.ts';
 import { ChangeList } from './change-list.tsx';
 import { DoubtList } from './doubt-list.tsx';
 import { MissingList } from './missing-list.tsx';
-import { SigningButtons } from './signing-buttons.tsx';
+import { ReviewButtons } from './review-buttons.tsx';
 import { WholeReport } from './whole-report.tsx';
 
 export const ReviewScreen = withReport(Review, { step: 'review' });
 
 function Review(): ReactNode {
   const { t } = useTranslation();
-  const report = useReport();
-  const onOnePhone = useDocument((document) => guestOf(document) !== null);
-  const waitsForOther = useDocument((document) =>
-    missingToAgree(document).some(({ role }) => role !== report.myRole),
-  );
+  const ask = useAsk();
+  const document = useDocument((whole) => whole);
+  const [wantsChange, setWantsChange] = useState(false);
+  const report = shownReport(document);
+  const onOnePhone = guestOf(document) !== null;
+  const waitsForOther =
+    !onOnePhone && missingToAgree(document).some(({ role }) => role !== report.myRole);
+  const guardsSignature = !isLent(document) && guestProgress(document) === 'signed' && !wantsChange;
+  const question = t('signature.voiding', { returnObjects: true });
 
   return (
-    <Screen title={t('step.review')} footer={isOpen(report) && <Buttons onOnePhone={onOnePhone} />}>
+    <Screen title={t('step.review')} footer={isOpen(report) && <ReviewButtons />}>
       <SyncNotice />
       <ChangeList />
-      <WholeReport report={report}>
+      <WholeReport report={report} readOnly={guardsSignature}>
         <DoubtList />
         <MissingList />
-        {waitsForOther && !onOnePhone && (
-          <>
-            <PushInvitation about="otherDriver" />
-            <OnePhoneOffer />
-          </>
-        )}
+        {waitsForOther && <PushInvitation about="otherDriver" />}
+        <OnePhoneOffer />
       </WholeReport>
+      {guardsSignature && (
+        <Button
+          kind="plain"
+          label={question.action}
+          onPress={() => ask(question).then(setWantsChange)}
+        />
+      )}
       <Notice
         tone="info"
         title={t(onOnePhone ? 'signature.meaningTitle' : 'review.meaningTitle')}
         text={t('review.meaning')}
       />
     </Screen>
-  );
-}
-
-function Buttons({ onOnePhone }: { onOnePhone: boolean }): ReactNode {
-  const { t } = useTranslation();
-  const report = useReport();
-  if (onOnePhone) return <SigningButtons />;
-  if (partyOf(report, 'B')?.verified) return <AgreeButtons />;
-
-  return (
-    <>
-      <Text variant="caption" colour="muted" centred aria-live="polite">
-        {t('missing.second_driver')}
-      </Text>
-      <Button
-        icon={UserPlus}
-        label={t('resume.other-driver')}
-        onPress={() => changeStep(report.id, 'other-driver')}
-      />
-    </>
   );
 }

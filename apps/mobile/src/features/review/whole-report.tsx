@@ -13,12 +13,13 @@ import { SketchPart } from './sketch-part.tsx';
 
 interface WholeReportProps {
   report: ShownReport;
+  readOnly?: boolean;
   /** Goes right after the sketch and the two accounts. */
   children?: ReactNode;
 }
 
-export function WholeReport({ report, children }: WholeReportProps): ReactNode {
-  const writer = isOpen(report) && !awaitsSending(report) ? report.holderRole : null;
+export function WholeReport({ report, readOnly, children }: WholeReportProps): ReactNode {
+  const writer = isOpen(report) && !readOnly && !awaitsSending(report) ? report.holderRole : null;
   const lent = useDocument(isLent);
 
   return (

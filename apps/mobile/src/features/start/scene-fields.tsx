@@ -93,14 +93,15 @@ function PlaceFields({ scene, onChange, locateAtOnce = false }: SceneFieldsProps
   const hasPosition = useScene(scene, ({ coordinates }) => coordinates !== null);
   const {
     mutate: locate,
+    isIdle,
     isPending,
     data: search,
   } = useMutation({ mutationFn: () => findPlace(location, scene.current(), onChange) });
   const [locateOnOpening] = useState(locateAtOnce && !hasPlace(scene.current()));
 
   useEffect(() => {
-    if (locateOnOpening) locate();
-  }, [locateOnOpening, locate]);
+    if (locateOnOpening && isIdle) locate();
+  }, [isIdle, locateOnOpening, locate]);
 
   return (
     <>

@@ -11,6 +11,7 @@ export interface StartForm {
   reportId: string;
   keptUntil: Instant;
   scene: Scene;
+  suggestedTime?: Instant;
   /** The plate of the vehicle that was picked, `''` for another vehicle, or null before any pick. */
   pickedPlate: string | null;
   typedPlate: string;
@@ -23,6 +24,7 @@ export function openStartForm({ storage, reports, device, clock }: Session): Sto
     reportId: newId(device),
     keptUntil: instantAfter(now, KEPT_FOR),
     scene: blankScene(now.toISOString()),
+    suggestedTime: now.toISOString(),
     pickedPlate: null,
     typedPlate: '',
   };

@@ -59,7 +59,7 @@ function Start({ aloneBecause }: Pick<Scene, 'aloneBecause'>): ReactNode {
   );
 
   function start({ foreignPlate }: { foreignPlate: boolean }): void {
-    const { reportId, scene, typedPlate } = form.getState();
+    const { reportId, scene, suggestedTime, typedPlate } = form.getState();
     if (isInFuture(scene.occurredAt, clock.now())) return;
     if (!vehicle && !foreignPlate && !parsePartyField('plate', typedPlate, { foreignPlate }).ok)
       return setChecked(true);
@@ -73,6 +73,7 @@ function Start({ aloneBecause }: Pick<Scene, 'aloneBecause'>): ReactNode {
       id: reportId,
       driver: account,
       scene: { ...scene, aloneBecause },
+      suggestedTime,
       section,
     });
     if (!vehicle) typeField(session, reportId, 'plate', typedPlate);

@@ -57,7 +57,7 @@ function ToWelcome(): null {
     useCallback(() => {
       if (LINKS_THAT_SURVIVE_SIGN_IN.test(path)) auth.openAfterSignIn(path);
       router.dismissTo('/');
-    }, [auth, path]),
+    }, [auth, path, router]),
   );
   return null;
 }

@@ -1,8 +1,8 @@
 import { formatInstant } from '@tutanak/domain';
-import { router, useFocusEffect, useLocalSearchParams, useRouter } from 'expo-router';
+import { router, useLocalSearchParams, useRouter } from 'expo-router';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Phone from 'lucide-react-native/icons/phone';
-import { useCallback, useEffect, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { SignInButton } from '../../parts/account/sign-in-button.tsx';
@@ -16,12 +16,11 @@ import { WelcomePicture } from './welcome-picture.tsx';
 export function WelcomeScreen(): ReactNode {
   const { t } = useTranslation();
   const { auth } = useRuntime();
-  const { account, reports, unlockedReportId } = useStore(auth.session);
+  const { account, reports } = useStore(auth.session);
   const unsent = useStore(reports.list);
   const justErased = useStore(auth.justErased);
   const isInvited = useStore(auth.afterSignIn, () => auth.pathAfterSignIn()?.startsWith('/join/'));
   useReturnByLink();
-  useFocusEffect(useCallback(() => unlockedReportId.setState(null), [unlockedReportId]));
 
   return (
     <Screen
@@ -68,14 +67,30 @@ export function WelcomeScreen(): ReactNode {
 }
 
 /** It shows neither name nor plate, since anyone may be holding the phone. */
-function UnsentReport({ report: { id, occurredAt } }: { report: ListedReport }): ReactNode {
+function UnsentReport({
+  report: { id, occurredAt, isOwnRecord },
+}: {
+  report: ListedReport;
+}): ReactNode {
   const { t } = useTranslation();
+  const { auth } = useRuntime();
+  const handIn = useHandInPeriod(occurredAt);
+  const time = formatInstant(occurredAt);
+
+  function reopen(): void {
+    auth.session.getState().unlockedReportId.setState(null);
+    router.push(`/reports/${id}`);
+  }
+
+  const action = { label: t('signedOut.open'), onPress: reopen };
+  if (isOwnRecord)
+    return <Notice tone="info" title={t('step.own-record')} text={time} action={action} />;
   return (
     <Notice
       tone="warning"
-      title={t('signedOut.unsent', { time: formatInstant(occurredAt) })}
-      text={useHandInPeriod(occurredAt).text}
-      action={{ label: t('signedOut.open'), onPress: () => router.push(`/reports/${id}`) }}
+      title={t('signedOut.unsent', { time })}
+      text={handIn.text}
+      action={action}
     />
   );
 }

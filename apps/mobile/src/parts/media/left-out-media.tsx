@@ -1,9 +1,7 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { filesNeedingChoice, isInReport } from '../../reports/entries.ts';
-import { Card, Notice, Section } from '../../ui/index.ts';
-import { useDocument, useReportId } from '../report/use-report.ts';
+import { isInReport } from '../../reports/entries.ts';
+import { Card, Section } from '../../ui/index.ts';
 import { MediaGrid } from './media-grid.tsx';
 import { useEntries } from './use-entries.ts';
 
@@ -18,25 +16,5 @@ export function LeftOutMedia(): ReactNode {
         <MediaGrid entries={entries} />
       </Section>
     </Card>
-  );
-}
-
-/** Says that files are out of the report, until their owner has swapped them in or let them go. */
-export function LeftOutNotice(): ReactNode {
-  const { t } = useTranslation();
-  const reportId = useReportId();
-  const count = useDocument((document) => filesNeedingChoice(document).length);
-  const firstId = useDocument((document) => filesNeedingChoice(document)[0]?.item.id);
-  if (count === 0) return null;
-
-  return (
-    <Notice
-      tone="warning"
-      text={t('media.notInReport', { number: count })}
-      action={{
-        label: t('media.choose'),
-        onPress: () => router.push(`/reports/${reportId}/media/${firstId}`),
-      }}
-    />
   );
 }

@@ -1,30 +1,39 @@
-import { hasConfirmed, partyOf } from '@tutanak/domain';
+import { hasConfirmed } from '@tutanak/domain';
 import BatteryLow from 'lucide-react-native/icons/battery-low';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { chooseOnePhone } from '../../reports/commands/one-phone.ts';
+import { heldReport } from '../../reports/document.ts';
 import { useSession } from '../../session/use-session.ts';
-import { List, Row } from '../../ui/index.ts';
-import { useReport } from './use-report.ts';
+import { Button, List, Row } from '../../ui/index.ts';
+import { changeStep } from './navigation.ts';
+import { useDocument, useReport } from './use-report.ts';
 
-/** For driver A, when the phone of a driver B who has joined is dead or has no signal. */
+/** For driver A, once B has joined: the way to one phone if B's dies, and the way back. */
 export function OnePhoneOffer({ onChosen }: { onChosen?: () => void }): ReactNode {
   const { t } = useTranslation();
   const session = useSession();
   const report = useReport();
-  if (
-    report.myRole !== 'A' ||
-    !partyOf(report, 'B')?.verified ||
-    report.signing ||
-    hasConfirmed(report, 'B')
-  )
-    return null;
+  const stage = useDocument(({ onePhone }) => onePhone.stage);
+  const hasJoined = useDocument((document) =>
+    heldReport(document)?.parties.some(({ role, verified }) => role === 'B' && verified),
+  );
+  if (report.myRole !== 'A' || !hasJoined || report.signing) return null;
 
   function choose(): void {
     chooseOnePhone(session, report.id);
     onChosen?.();
   }
 
+  if (stage === 'with_owner')
+    return (
+      <Button
+        kind="plain"
+        label={t('onePhone.cancel.action')}
+        onPress={() => changeStep(report.id, 'other-driver')}
+      />
+    );
+  if (stage !== 'off' || hasConfirmed(report, 'B')) return null;
   return (
     <List>
       <Row

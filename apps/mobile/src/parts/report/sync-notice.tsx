@@ -6,7 +6,7 @@ import { isClosed } from '../../reports/shown-report.ts';
 import { hasUnsentContent } from '../../reports/waiting.ts';
 import { useSession } from '../../session/use-session.ts';
 import { FailureNotice, Notice } from '../../ui/index.ts';
-import { LeftOutNotice } from '../media/left-out-media.tsx';
+import { LeftOutNotice } from './left-out-notice.tsx';
 import { ObstacleNotice } from './obstacle-notice.tsx';
 import { useDocument, useReportId } from './use-report.ts';
 

@@ -1,4 +1,4 @@
-import type { PartySection, Scene } from '@tutanak/domain';
+import type { Instant, PartySection, Scene } from '@tutanak/domain';
 import type { Draft } from '../document.ts';
 import { withPartyEdit } from '../edits.ts';
 import { newDraft } from '../new-draft.ts';
@@ -8,16 +8,20 @@ interface NewReport {
   id: string;
   driver: Draft['driver'] | null;
   scene: Scene;
+  suggestedTime?: Instant | null;
   section: Partial<PartySection>;
 }
 
 export function startReport(
   context: CommandContext,
-  { id, driver, scene, section }: NewReport,
+  { id, driver, scene, suggestedTime = null, section }: NewReport,
 ): void {
   const { reports } = context;
   if (reports.get(id)) return;
-  reports.create(id, { kind: 'none', draft: newDraft(context, driver, scene) });
+  reports.create(id, {
+    kind: 'none',
+    draft: { ...newDraft(context, driver, scene), suggestedTime },
+  });
   reports.edit(id, (document) => withPartyEdit(document, section));
 }
 

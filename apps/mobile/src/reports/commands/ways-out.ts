@@ -1,6 +1,5 @@
 import {
   formatPlate,
-  isOpen,
   MAX_OTHER_VEHICLES_LENGTH,
   may,
   partyOf,
@@ -21,7 +20,7 @@ import type { CommandContext } from './context.ts';
 export function wayToEnd(document: ReportDocument): 'delete' | 'withdraw' | null {
   const report = shownReport(document);
   if (document.ending?.kind === 'withdraw') return null;
-  if (isSignedOutDraft(document) && isOpen(report)) return 'delete';
+  if (isSignedOutDraft(document)) return 'delete';
   if (may(report, 'delete')) return 'delete';
   return may(report, 'withdraw') ? 'withdraw' : null;
 }
@@ -53,12 +52,17 @@ export async function keepOwnRecord(
     const report = shownReport(document);
     // While both are in the report it may still be agreed, so it is left as it is.
     if (isClosed(document) || partyOf(report, 'B')?.verified) return document;
-    return withSceneEdit(withOtherDriverNoted(document, report.formerDriver), { aloneBecause });
+    // A correction holds its earlier guest.
+    const guest = partyOf(report, 'B');
+    const other = guest
+      ? { fullName: guest.fullName, plate: guest.section.plate }
+      : report.formerDriver;
+    return withSceneEdit(withOtherDriverNoted(document, other), { aloneBecause });
   });
 }
 
 export function asJointReport(document: ReportDocument): ReportDocument {
-  return withSceneEdit(withPartyEdit(document, { otherPlate: '' }), { aloneBecause: null });
+  return withSceneEdit(document, { aloneBecause: null });
 }
 
 /** A guest who walks off unsigned leaves only their name and plate. */
@@ -79,6 +83,7 @@ function withOtherDriverNoted(
 ): ReportDocument {
   if (!other || ownSection(document).otherPlate !== '') return document;
   const note = [formatPlate(other.plate), other.fullName].filter(Boolean).join(', ');
+  if (note === '') return document;
   return withPartyEdit(document, { otherPlate: note.slice(0, MAX_OTHER_VEHICLES_LENGTH).trim() });
 }
 

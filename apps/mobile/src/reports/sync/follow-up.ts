@@ -1,7 +1,8 @@
 import { contentOf, isOpen } from '@tutanak/domain';
 import type { SyncContext } from '../context.ts';
-import { heldReport } from '../document.ts';
+import { guestOf, heldReport } from '../document.ts';
 import { forgetGuest } from '../forget-guest.ts';
+import { isAnythingWaiting } from '../waiting.ts';
 
 /** What an answer leaves to do that a pure transition cannot. */
 export async function followUp(context: SyncContext, id: string): Promise<void> {
@@ -10,7 +11,10 @@ export async function followUp(context: SyncContext, id: string): Promise<void> 
   const report = document && heldReport(document);
   if (!document || !report) return;
 
-  if (document.onePhone.stage === 'sent' && report.state !== 'submitting')
+  const isSettled =
+    !isOpen(report) && report.state !== 'submitting' && !isAnythingWaiting(document);
+  const guestCameTooLate = guestOf(document) !== null && !isOpen(report);
+  if (guestCameTooLate || (document.onePhone.stage === 'sent' && isSettled))
     await forgetGuest(context, id);
 
   // In a correction, each driver is shown what differs from the report that was rejected.

@@ -5,11 +5,10 @@ import { guestOf, heldReport, type ReportDocument } from '../document.ts';
 import { withSceneEdit } from '../edits.ts';
 import { newInvite } from '../new-draft.ts';
 import { shownReport } from '../shown-report.ts';
-import { withDraft } from '../transitions.ts';
+import { holdsRemovedDriver, withDraft, withNews } from '../transitions.ts';
 import { moveIntoNewDraft } from './missing-report.ts';
 
-// A time this close to the start was the phone's suggestion, and not the driver's own.
-const SUGGESTED_WITHIN = 45 * MINUTE;
+const WORTH_NOTING = 15 * MINUTE;
 
 /** Brings the report into being on the server: for the first time, or after the server has lost it. */
 export async function pushDraft(
@@ -25,11 +24,14 @@ export async function pushDraft(
   if (!document || heldReport(document)) return;
 
   const { code } = newInvite(context, anotherCode ?? document.joinCode);
-  const again = document.server.kind === 'forgotten' || document.onePhone.stage === 'signed';
+  const again = document.server.kind === 'forgotten' || bearsSignature(document);
   try {
-    reports.adopt(
-      await api.createDraft(id, { joinCode: code, scene: shownReport(document).scene, again }),
-    );
+    const known = shownReport(document);
+    const answer = await api.createDraft(id, { joinCode: code, scene: known.scene, again });
+    // Whoever was removed must be out again before any newer work is sent.
+    const mustPart =
+      document.server.kind === 'forgotten' && holdsRemovedDriver(document.server.report, answer);
+    reports.adopt(mustPart ? await api.separate(id) : answer);
   } catch (error) {
     if (failureCodeOf(error) !== 'join_code_taken') throw error;
     await pushDraft(context, id, newInvite(context).code);
@@ -52,21 +54,29 @@ export async function pushRejoin(context: SyncContext, document: ReportDocument)
   }
 }
 
-/** What a guest has signed stays as it is. The server then notes the wrong clock. */
+function bearsSignature(document: ReportDocument): boolean {
+  return 'version' in document.onePhone || Boolean(guestOf(document)?.signed);
+}
+
+/** What a guest has signed stays as it is, and the wrong clock is only noted. */
 function withClockCorrected(document: ReportDocument, clockOffset: number): ReportDocument {
-  const { server, onePhone } = document;
+  const { server } = document;
   if (server.kind !== 'none' || server.draft.clockOffset === clockOffset) return document;
-  if ('version' in onePhone || guestOf(document)?.signed) return document;
+  const error = clockOffset - server.draft.clockOffset;
+  if (bearsSignature(document)) {
+    return Math.abs(error) > WORTH_NOTING
+      ? withNews({ ...document, clockWasWrong: true }, 'clock_was_wrong')
+      : document;
+  }
 
   const { createdAt, invite } = server.draft;
-  const corrected = (at: Instant): Instant =>
-    instantAfter(at, clockOffset - server.draft.clockOffset);
+  const corrected = (at: Instant): Instant => instantAfter(at, error);
   const draft = withDraft(document, {
     clockOffset,
     createdAt: corrected(createdAt),
     invite: { ...invite, expiresAt: corrected(invite.expiresAt) },
   });
   const { occurredAt } = shownReport(document).scene;
-  if (occurredAt < instantAfter(createdAt, -SUGGESTED_WITHIN)) return draft;
+  if (occurredAt !== server.draft.suggestedTime) return draft;
   return withSceneEdit(draft, { occurredAt: corrected(occurredAt) });
 }

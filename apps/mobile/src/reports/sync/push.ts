@@ -63,7 +63,7 @@ function push(context: SyncContext, document: ReportDocument, work: UnsentWork):
 
 async function pushSigning(
   context: SyncContext,
-  { id, onePhone, media }: ReportDocument,
+  { id, onePhone, media, clockWasWrong }: ReportDocument,
 ): Promise<void> {
   const { api, device, reports } = context;
   if (onePhone.stage !== 'signed') return;
@@ -80,6 +80,7 @@ async function pushSigning(
       ...version,
       guestNumber: number.ok ? number.value : null,
       files,
+      clockWasWrong,
     });
     reports.update(id, (current) => afterSigningSent(afterAnswer(current, answer)));
   } catch (error) {

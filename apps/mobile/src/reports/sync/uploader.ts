@@ -3,6 +3,7 @@ import { Failure, failureCodeOf, isTemporary, type FailureCode } from '../../api
 import { PublicApi } from '../../api/public-api.ts';
 import type { SyncContext } from '../context.ts';
 import { withProgress, type OwnMedia, type Transfer } from '../own-media.ts';
+import { withNews } from '../transitions.ts';
 import { waitingIn } from '../waiting.ts';
 import { declareMedia } from './push-media.ts';
 
@@ -94,8 +95,10 @@ export class Uploader {
     if (reason === 'not_found' || reason === 'report_gone')
       return this.#note(sending, { kind: 'undeclared' });
     // A signed report would otherwise wait a day for it.
-    if (reports.get(reportId)?.onePhone.stage === 'sent')
+    if (reports.get(reportId)?.onePhone.stage === 'sent') {
       await Promise.allSettled([api.removeMedia(reportId, own.id)]);
+      reports.update(reportId, (document) => withNews(document, 'file_not_sent'));
+    }
     this.#note(sending, { kind: 'failed', reason });
   }
 

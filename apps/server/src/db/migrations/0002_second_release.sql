@@ -30,13 +30,15 @@ CREATE TABLE `__new_verdicts` (
 	`insurer_ref` text NOT NULL,
 	`webhook_id` text DEFAULT '' NOT NULL,
 	`verdict` text NOT NULL,
+	`unmatched_since` text,
 	PRIMARY KEY(`insurer_ref`, `webhook_id`)
 );
 --> statement-breakpoint
-INSERT INTO `__new_verdicts`("insurer_ref", "webhook_id", "verdict") SELECT "insurer_ref", '', "verdict" FROM `verdicts`;--> statement-breakpoint
+INSERT INTO `__new_verdicts`("insurer_ref", "verdict") SELECT "insurer_ref", "verdict" FROM `verdicts`;--> statement-breakpoint
 DROP TABLE `verdicts`;--> statement-breakpoint
 ALTER TABLE `__new_verdicts` RENAME TO `verdicts`;--> statement-breakpoint
 PRAGMA foreign_keys=ON;--> statement-breakpoint
+CREATE INDEX `verdicts_unmatched` ON `verdicts` (`unmatched_since`);--> statement-breakpoint
 ALTER TABLE `damage_queries` ADD `note` text DEFAULT '' NOT NULL;--> statement-breakpoint
 ALTER TABLE `policy_lists` ADD `refresh_failed` integer DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE `policy_lists` ADD `incomplete` integer DEFAULT false NOT NULL;--> statement-breakpoint

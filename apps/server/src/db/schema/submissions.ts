@@ -36,6 +36,11 @@ export const verdicts = sqliteTable(
     /** A callback that is sent again has the same one. */
     webhookId: text().notNull().default(''),
     verdict: text({ mode: 'json' }).$type<Verdict>().notNull(),
+    /** Null once a report has this reference. */
+    unmatchedSince: text(),
   },
-  (table) => [primaryKey({ columns: [table.insurerRef, table.webhookId] })],
+  (table) => [
+    primaryKey({ columns: [table.insurerRef, table.webhookId] }),
+    index('verdicts_unmatched').on(table.unmatchedSince),
+  ],
 );

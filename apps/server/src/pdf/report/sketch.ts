@@ -26,7 +26,7 @@ const DIAGRAM_HEIGHT = 170;
 const SKETCH = { tr: 'Kaza krokisi', en: 'Sketch' };
 
 const LEGEND = {
-  tr: 'Ok: gidiş yönü · Yıldız: çarpışma noktası · P: park · R: geri gidiş · Işık ve levha: harfini taşıdığı sürücünün beyanı · Ölçekli değildir.',
+  tr: 'Ok: gidiş yönü · Yıldız: çarpışma noktası · P: park · R: geri gidiş · Işık ve levha: üzerinde harfi bulunan sürücünün beyanı · Ölçekli değildir.',
   en: 'Arrow: direction of travel · Star: point of impact · P: parked · R: moving back · Duruyor: standing · Light or sign: as stated by the driver whose letter it bears · Not to scale.',
 };
 

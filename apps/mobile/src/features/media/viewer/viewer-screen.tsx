@@ -7,9 +7,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MediaStatus, nameOf } from '../../../parts/media/media-status.tsx';
-import { useEntries } from '../../../parts/media/use-entries.ts';
+import { useDocument } from '../../../parts/report/use-report.ts';
 import { withReport } from '../../../parts/report/with-report.tsx';
-import type { Entry } from '../../../reports/entries.ts';
+import { entriesOf, mayView, type Entry } from '../../../reports/entries.ts';
 import {
   Button,
   Column,
@@ -30,7 +30,8 @@ export const ViewerScreen = withReport(Viewer);
 function Viewer(): ReactNode {
   const { t } = useTranslation();
   const { mediaId } = useLocalSearchParams<{ mediaId: string }>();
-  const entries = useEntries();
+  const document = useDocument((whole) => whole);
+  const entries = entriesOf(document).filter(({ item }) => mayView(document, item.kind));
   const index = entries.findIndex(({ item }) => item.id === mediaId);
   const [previous, entry, next] = [entries[index - 1], entries[index], entries[index + 1]];
 

@@ -1,6 +1,6 @@
-import type { FaultShare } from '../report/report.ts';
+import type { InsurerPolicy, PolicyList } from '../policy/policy.ts';
 import type { Day } from '../time.ts';
-import type { InsurerPolicy, PolicyList } from './policy.ts';
+import type { FaultShare } from './report.ts';
 
 /** A driver's list holds only their own policies, so nothing is known of a borrowed car's kasko. */
 export type Kasko = 'has' | 'none' | 'unknown';
