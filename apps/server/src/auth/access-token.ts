@@ -31,6 +31,8 @@ export function accessTokenReader({ settings, now }: Services): (token: string) 
     requiredClaims: ['aud', 'exp', 'sid'],
     // It would go by the machine's clock, not by the one that was handed in.
     ignoreExpiration: true,
+    // A phone sends the same token hundreds of times.
+    cache: 20_000,
   });
 
   function claimsOf(token: string): { sid: string; exp: number } {

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
 import { prepared } from '../db/database.ts';
 import { sessions } from '../db/schema/sessions.ts';
@@ -25,9 +25,9 @@ declare module 'fastify' {
 
 const sessionUser = prepared((db) =>
   db
-    .select({ id: users.id, deletionRequestedAt: users.deletionRequestedAt })
+    .select({ id: sessions.userId, awaitsErasure: isNotNull(users.id) })
     .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(users, and(eq(users.id, sessions.userId), isNotNull(users.deletionRequestedAt)))
     .where(eq(sessions.id, sql.placeholder('sessionId')))
     .prepare(),
 );
@@ -36,17 +36,18 @@ export function requireSignIn(app: FastifyInstance, services: Services): void {
   const sessionIdIn = accessTokenReader(services);
 
   app.decorateRequest('caller');
-  app.addHook('onRequest', async (request, reply) => {
+  app.addHook('onRequest', (request, reply, done) => {
     const token = request.headers.authorization?.replace(/^Bearer /i, '') ?? '';
     const sessionId = sessionIdIn(token);
 
     // The session is looked up too, so that a sign-out or a deletion request takes effect at once.
     const user = sessionUser(services.db).get({ sessionId });
     if (!user) throw new Refusal('unauthenticated');
-    if (user.deletionRequestedAt && !request.routeOptions.config.duringDeletion) {
+    if (user.awaitsErasure && !request.routeOptions.config.duringDeletion) {
       throw new Refusal('deletion_pending');
     }
     request.caller = { userId: user.id, sessionId };
     reply.header('cache-control', 'private, no-store');
+    done();
   });
 }

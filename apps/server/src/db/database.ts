@@ -13,6 +13,9 @@ export const DATABASE_FILE = 'tutanak.sqlite';
 // Waiting for a lock blocks every request, so give up early and let the phone try again.
 const LOCK_TIMEOUT_MS = 250;
 
+// A report in use touches a dozen pages, and its phones come back every two seconds.
+const CACHE_KB = 128_000;
+
 export function openDatabase(dataDir: string): Database {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   const client = new Sqlite(join(dataDir, DATABASE_FILE), { timeout: LOCK_TIMEOUT_MS });
@@ -21,6 +24,8 @@ export function openDatabase(dataDir: string): Database {
   client.pragma('synchronous = FULL');
   // Otherwise erased rows stay readable in the file's free pages.
   client.pragma('secure_delete = ON');
+  client.pragma(`cache_size = -${CACHE_KB}`);
+
   const db = drizzle({ client, casing: 'snake_case' });
 
   // With foreign keys on, a migration that rebuilds a table would delete its child rows.
@@ -35,9 +40,16 @@ export function openDatabase(dataDir: string): Database {
   return db;
 }
 
+const transaction = prepared((db) => db.$client.transaction((work: () => unknown) => work()));
+
 /** Runs `work` as one durable write. It must be synchronous: an await would outlive the commit. */
 export function transact<Result>(db: Database, work: () => Result): Result {
-  return db.$client.transaction(work).immediate();
+  return transaction(db).immediate(work) as Result;
+}
+
+/** Several reads then take SQLite's file locks once, and not once each. */
+export function readTogether<Result>(db: Database, reads: () => Result): Result {
+  return transaction(db).deferred(reads) as Result;
 }
 
 /** For due work. It reads first, since a delete takes the write lock even when it finds nothing. */

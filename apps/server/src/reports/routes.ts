@@ -1,6 +1,7 @@
 import type { JoinRequest, NewDraft, PartySection, Scene, SectionWrite } from '@tutanak/domain';
 import type { FastifyInstance } from 'fastify';
 import { loadUser } from '../auth/users.ts';
+import { readTogether } from '../db/database.ts';
 import { reportParams, type ReportParams } from '../http/validation.ts';
 import { loadReport, requireParty } from '../report-store/load.ts';
 import type { Services } from '../services.ts';
@@ -38,7 +39,8 @@ export async function reportRoutes(app: FastifyInstance, services: Services): Pr
       const etag = `"${version}"`;
       reply.header('etag', etag);
       if (headers['if-none-match'] === etag) return reply.status(304).send();
-      return reply.send({ ...loadReport(services, params.reportId), myRole: role });
+      const report = readTogether(services.db, () => loadReport(services, params.reportId));
+      return reply.send({ ...report, myRole: role });
     },
   );
 

@@ -9,8 +9,7 @@ import {
   type Verdict,
 } from '@tutanak/domain';
 import { and, eq, lte, sql } from 'drizzle-orm';
-import { transact } from '../db/database.ts';
-import { eraseForGood } from '../db/erase-for-good.ts';
+import { deleteIfAny, transact } from '../db/database.ts';
 import { submissions, verdicts } from '../db/schema/submissions.ts';
 import { queueNotice } from '../notices/queue.ts';
 import { recordOutcome } from '../report-store/changes.ts';
@@ -105,9 +104,7 @@ export function unmatchedReference({ db }: Services, now: Date): string | undefi
 }
 
 export function eraseUnmatchedVerdicts({ db }: Services, now: Date): void {
-  const isDue = lte(verdicts.unmatchedSince, instantAfter(now, -UNMATCHED.keptFor));
-  if (db.select().from(verdicts).where(isDue).get())
-    eraseForGood(db, () => db.delete(verdicts).where(isDue).run());
+  deleteIfAny(db, verdicts, lte(verdicts.unmatchedSince, instantAfter(now, -UNMATCHED.keptFor)));
 }
 
 function saySame(one: Verdict, other: Verdict | undefined): boolean {

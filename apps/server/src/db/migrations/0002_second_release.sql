@@ -25,6 +25,8 @@ DROP TABLE `kept_reports`;--> statement-breakpoint
 DROP INDEX `submissions_by_time`;--> statement-breakpoint
 ALTER TABLE `submissions` ADD `last_failure` text;--> statement-breakpoint
 CREATE INDEX `undelivered_by_time` ON `submissions` (`submitted_at`) WHERE next_attempt_at IS NOT NULL;--> statement-breakpoint
+DROP INDEX `parties_by_user`;--> statement-breakpoint
+CREATE INDEX `parties_by_user` ON `parties` (`user_id`,`report_id`,`role`);--> statement-breakpoint
 PRAGMA foreign_keys=OFF;--> statement-breakpoint
 CREATE TABLE `__new_verdicts` (
 	`insurer_ref` text NOT NULL,
@@ -49,4 +51,6 @@ CREATE INDEX `reports_by_age` ON `reports` (`created_at`);--> statement-breakpoi
 ALTER TABLE `signed_versions` ADD `guest_number_encrypted` text;--> statement-breakpoint
 CREATE INDEX `signed_versions_by_guest` ON `signed_versions` (`claimant_hash`);--> statement-breakpoint
 ALTER TABLE `users` ADD `deletion_receipt` text;--> statement-breakpoint
-CREATE INDEX `users_by_deletion_receipt` ON `users` (`deletion_receipt`);
+CREATE UNIQUE INDEX `users_awaiting_erasure` ON `users` (`id`) WHERE deletion_requested_at IS NOT NULL;--> statement-breakpoint
+CREATE INDEX `users_by_deletion_receipt` ON `users` (`deletion_receipt`);--> statement-breakpoint
+CREATE INDEX `media_by_report` ON `media` (`report_id`);

@@ -1,5 +1,5 @@
 import type { Coordinates, MediaKind, MediaStatus, Role } from '@tutanak/domain';
-import { integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, integer, primaryKey, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { reports } from './reports.ts';
 
 export const media = sqliteTable(
@@ -19,7 +19,11 @@ export const media = sqliteTable(
     coordinates: text({ mode: 'json' }).$type<Coordinates>(),
     uploadedAt: text(),
   },
-  (table) => [primaryKey({ columns: [table.reportId, table.id] })],
+  (table) => [
+    primaryKey({ columns: [table.reportId, table.id] }),
+    // It keeps a report's items in the order of their arrival, which spares each read a sort.
+    index('media_by_report').on(table.reportId),
+  ],
 );
 
 /** Remembered so that a late or repeated declaration does not bring a removed item back. */

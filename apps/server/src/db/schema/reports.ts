@@ -54,7 +54,7 @@ export const parties = sqliteTable(
   },
   (table) => [
     primaryKey({ columns: [table.reportId, table.role] }),
-    index('parties_by_user').on(table.userId, table.reportId),
+    index('parties_by_user').on(table.userId, table.reportId, table.role),
   ],
 );
 

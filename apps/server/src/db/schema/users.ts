@@ -1,5 +1,6 @@
 import { PUSH_TOPICS, type Language, type PushTopic, type SavedDetails } from '@tutanak/domain';
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 
 export const users = sqliteTable(
   'users',
@@ -22,6 +23,10 @@ export const users = sqliteTable(
     deletionReceipt: text(),
   },
   (table) => [
+    // Each request asks this of its user. So few are in it that it stays in the processor's cache.
+    uniqueIndex('users_awaiting_erasure')
+      .on(table.id)
+      .where(sql`deletion_requested_at IS NOT NULL`),
     index('users_by_deletion_request').on(table.deletionRequestedAt),
     index('users_by_deletion_receipt').on(table.deletionReceipt),
   ],
