@@ -7,7 +7,7 @@ export const MARK = 'zqxjv';
 type Path = string[];
 
 /** Puts `json` at a place in a request, such as body.scene.layout. With none it removes the key. */
-export interface BadValue {
+interface BadValue {
   path: Path;
   json?: string;
 }

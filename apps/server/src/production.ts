@@ -14,7 +14,7 @@ import { readSettings, type ProductionSettings } from './settings/read-settings.
 
 const AUTH_PROVIDERS = { edevlet: edevletProvider, oidc: oidcProvider };
 
-export function refuseToStart(faults: string): never {
+function refuseToStart(faults: string): never {
   console.error(`The server cannot start with these settings (see .env.example):\n\n${faults}`);
   process.exit(1);
 }

@@ -13,7 +13,7 @@ export interface Reminder {
   at: Instant;
 }
 
-export type ReminderGroup = 'renewal' | 'report' | 'signed_out' | 'pocket';
+type ReminderGroup = 'renewal' | 'report' | 'signed_out' | 'pocket';
 
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 

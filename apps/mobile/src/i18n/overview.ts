@@ -332,8 +332,8 @@ export default {
     callKasko: { tr: 'Kasko şirketini ara', en: 'Call your kasko insurer' },
     callOther: { tr: 'Diğer sürücüyü ara', en: 'Call the other driver' },
     noNumber: {
-      tr: 'hasar hattı şirketin internet sitesinde yazar',
-      en: 'its claims line is on its website',
+      tr: 'Hasar hattı, şirketin internet sitesinde yazar',
+      en: 'Its claims line is on its website',
     },
     copyReference: { tr: 'Dosya numarasını kopyala', en: 'Copy the insurer’s reference' },
     garage: { tr: 'Servise götürülecekler', en: 'What to take to the garage' },

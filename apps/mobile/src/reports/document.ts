@@ -51,7 +51,7 @@ export interface Guest extends Pick<Party, 'fullName' | 'maskedId' | 'section'> 
 }
 
 /** Two drivers sharing this phone. Nothing of the guest's leaves it until both have signed. */
-export type OnePhone =
+type OnePhone =
   | { stage: 'off' }
   | { stage: 'with_owner' | 'with_guest'; guest: Guest }
   /** A version that is `sent` is kept until the insurer has it, in case the server is restored. */

@@ -20,7 +20,9 @@ export type PolicyAnswer = (InsurerPolicy | null)[];
 
 const text = Joi.string().max(200);
 const code = text.custom(compactCode);
-const branch = text.custom((name) => BRANCHES.find((known) => known === name) ?? 'other');
+const branch = text.custom(
+  (name) => BRANCHES.find((known) => known === name.trim().toLowerCase()) ?? 'other',
+);
 
 /** Lira on the wire, whole kuruş here. */
 const money = Joi.number()
@@ -37,7 +39,7 @@ const insuredVehicle = Joi.object({
   chassisNo: orNull(code),
   make: text,
   model: text,
-  year: Joi.number().integer(),
+  year: Joi.number().integer().prefs({ convert: true }),
   kind: orDropped(oneOf(VEHICLE_KINDS)),
 });
 

@@ -1,7 +1,7 @@
 import type { Instant } from '@tutanak/domain';
 import { Counter, Histogram, Registry } from 'prom-client';
 
-export type OutsideService = 'sign_in' | 'insurer' | 'mail' | 'push';
+type OutsideService = 'sign_in' | 'insurer' | 'mail' | 'push';
 
 interface Streak {
   service: OutsideService;

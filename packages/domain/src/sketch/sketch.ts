@@ -14,7 +14,7 @@ import { streetPlate } from './street-plate.ts';
 type Driver = Pick<Party, 'role' | 'section'>;
 type Ground = Pick<Scene, 'layout' | 'road' | 'addressText'>;
 
-export interface Sketched {
+interface Sketched {
   scene: Ground;
   parties: Driver[];
 }

@@ -9,10 +9,7 @@ import { OUTLINE_LENGTH, outlineOf } from './outlines.ts';
 // Here the origin is the middle of the vehicle and its nose is up, in the units of the sketch.
 
 /** As much of a driver's section as decides how their vehicle is drawn. */
-export type CarAccount = Pick<
-  PartySection,
-  'scenario' | 'circumstances' | 'impactPoint' | 'vehicleKind'
->;
+type CarAccount = Pick<PartySection, 'scenario' | 'circumstances' | 'impactPoint' | 'vehicleKind'>;
 
 export interface SketchedCar {
   account: CarAccount;

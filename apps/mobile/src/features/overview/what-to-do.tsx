@@ -96,9 +96,7 @@ interface CallRowProps {
 function CallRow({ icon, title, whom, phone }: CallRowProps): ReactNode {
   const { t } = useTranslation();
   const open = useOpenOrCopy();
-  const detail = [whom, phone ? formatPhone(phone) : t('toDo.noNumber')]
-    .filter(Boolean)
-    .join(' · ');
+  const detail = [whom, phone ? formatPhone(phone) : t('toDo.noNumber')].filter(Boolean).join('\n');
   return (
     <Row
       icon={icon}

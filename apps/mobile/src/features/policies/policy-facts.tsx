@@ -36,7 +36,7 @@ export function PolicyFacts({ policy }: { policy: Policy }): ReactNode {
           title={t('policies.coverages')}
           facts={coverages.map(({ name, limitKurus }) => ({
             label: name,
-            // A service such as towing has no sum, and "0,00 ₺" would read as no cover.
+            // A service such as towing has no sum, and "0 ₺" would read as no cover.
             value: limitKurus === 0 ? t('policies.included') : amount(limitKurus),
           }))}
         />

@@ -2,7 +2,7 @@ import { SCENARIO_GROUPS, scenarioTile, scenarioTitle, type ScenarioId } from '@
 import PencilLine from 'lucide-react-native/icons/pencil-line';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useLanguage } from '../../i18n/use-language.ts';
 import { useTurnPage } from '../../parts/report/navigation.ts';
 import {
@@ -67,13 +67,15 @@ interface ScenarioTileProps {
 function ScenarioTile({ id, selected, onPress }: ScenarioTileProps): ReactNode {
   const title = scenarioTitle(id, useLanguage());
   const { card, primary } = useColours();
+  // With large text, one to a line.
+  const flexBasis = useWindowDimensions().fontScale > 1.5 ? '100%' : '45%';
   const colour = selected ? primary : card;
   return (
     <Touchable
       aria-label={title}
       aria-selected={selected}
       onPress={onPress}
-      style={[styles.tile, { backgroundColor: colour, borderColor: colour }]}
+      style={[styles.tile, { flexBasis, backgroundColor: colour, borderColor: colour }]}
     >
       <ScenarioPicture id={id} />
       <View style={styles.caption}>
@@ -87,6 +89,6 @@ function ScenarioTile({ id, selected, onPress }: ScenarioTileProps): ReactNode {
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.md },
-  tile: { flexBasis: '45%', flexGrow: 1, borderRadius: RADIUS, borderWidth: 2, overflow: 'hidden' },
+  tile: { flexGrow: 1, borderRadius: RADIUS, borderWidth: 2, overflow: 'hidden' },
   caption: { flexGrow: 1, justifyContent: 'center', padding: SPACE.sm },
 });

@@ -64,7 +64,9 @@ function TimeField({ scene, onChange }: SceneFieldsProps): ReactNode {
       <Inline gap="md">
         <Icon glyph={Clock} />
         <Column fill>
-          <Text variant="strong">{formatInstant(time)}</Text>
+          <Text variant="strong" maxFontSizeMultiplier={1.7}>
+            {formatInstant(time)}
+          </Text>
         </Column>
         <Button
           kind="plain"

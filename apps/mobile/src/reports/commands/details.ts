@@ -60,10 +60,7 @@ export function markPlateAsForeign(
 }
 
 /** A guest is shown none of the owner's. */
-export function knownVehicles(
-  { known }: CommandContext,
-  document: ReportDocument,
-): VehicleDetails[] {
+function knownVehicles({ known }: CommandContext, document: ReportDocument): VehicleDetails[] {
   return isLent(document)
     ? []
     : known.vehicles(dayInIstanbul(shownReport(document).scene.occurredAt));
