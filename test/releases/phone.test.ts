@@ -8,6 +8,7 @@ import {
 } from '../../apps/mobile/src/reports/commands/one-phone.ts';
 import { heldReport, newDocument } from '../../apps/mobile/src/reports/document.ts';
 import { fieldText, withPartyEdit } from '../../apps/mobile/src/reports/edits.ts';
+import { Simulation } from '../sync/simulation.ts';
 import { REPORTS, test, updatedPhone } from './release-test.ts';
 
 /** Each adds the phone number that an edited report needs. Burak confirms over HTTP, and the phone's driver confirms and submits. */
@@ -167,4 +168,17 @@ test('on a phone that was handed over, both can go on to sign', async ({ world }
     fullName: 'Burak Örnek',
     section: { plate: '06ORN202' },
   });
+});
+
+test('a signing that was unsent survives a restore', async ({ world }) => {
+  const backup = await world.backUp();
+  const phone = await updatedPhone(world, 'ayse', REPORTS.signingUnsent);
+  const { fingerprint } = phone.shown.signing;
+  await phone.catchUp();
+
+  await world.restore(backup);
+  await phone.signIn(world, 'ayse');
+  await new Simulation([phone]).catchUp();
+
+  expect((await phone.readFromServer()).signing.fingerprint).toBe(fingerprint);
 });

@@ -9,6 +9,7 @@ import { downloadPdf, pdfText } from '@tutanak/test/pdf';
 import { sampleReport } from '@tutanak/test/samples';
 import Sqlite from 'better-sqlite3';
 import { expect } from 'vitest';
+import { successorOf } from '../../apps/mobile/src/reports/report-list.ts';
 import { DATABASE_FILE } from '../../apps/server/src/db/database.ts';
 import { REPORTS, shapeOf, test, writeServerData } from './release-test.ts';
 
@@ -148,4 +149,19 @@ test('a backup of that release restores', async ({ world }) => {
   expect((await open(world, 'awaitingConfirm')).report.lostVersions).toMatchObject([
     { after: version },
   ]);
+});
+
+test('what A added after signing is kept when the signed version is sent', async ({ world }) => {
+  const { ayse, report } = await open(world, 'signed');
+
+  await ayse.submit(await ayse.saveParty(report, { statement: 'Sonradan ekledim.' }));
+
+  const kept = await ayse.read({ id: successorOf(report.id, await ayse.list()) });
+  expect(kept.parties[0].section.statement).toBe('Sonradan ekledim.');
+});
+
+test('a driver B who claimed a signed version can still withdraw it', async ({ world }) => {
+  const { report } = await open(world, 'signedAndClaimed');
+
+  expect((await (await world.signIn('burak')).withdraw(report)).state).toBe('withdrawn');
 });

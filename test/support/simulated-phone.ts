@@ -1,11 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import {
   freeSlots,
-  isOpen,
   may,
   removalRefusal,
   UPLOAD_CHUNK_BYTES,
-  type Account,
   type MediaKind,
   type PartySection,
   type ReportView,
@@ -40,17 +38,12 @@ import {
   isInReport,
   type Entry,
 } from '../../apps/mobile/src/reports/entries.ts';
-import { ownSection, shownReport } from '../../apps/mobile/src/reports/shown-report.ts';
+import { ownSection } from '../../apps/mobile/src/reports/shown-report.ts';
 import { stepsOf } from '../../apps/mobile/src/reports/steps.ts';
-import { createConnection } from '../../apps/mobile/src/session/connection.ts';
-import { createSession, type Session } from '../../apps/mobile/src/session/session.ts';
 import { IDENTITIES, type TestIdentity } from '../../dev/identities.ts';
-import { BadSignal, type RequestOutcome } from './bad-signal.ts';
-import { TestDevice } from './device/test-device.ts';
-import { Driver } from './driver.ts';
 import { samplePhoto, sampleVideo } from './media.ts';
 import { sampleScene, sampleSignature, SECTION_A, SECTION_B } from './samples.ts';
-import type { World } from './world.ts';
+import { ScreenlessPhone } from './screenless-phone.ts';
 
 const SECTIONS = { A: SECTION_A, B: SECTION_B };
 const SAMPLES = {
@@ -58,11 +51,8 @@ const SAMPLES = {
   video: () => sampleVideo({ sizeBytes: 1.25 * UPLOAD_CHUNK_BYTES }),
 };
 
-/**
- * The app's real session and commands, with no screens and one report in view. No timer runs: a
- * test says when it syncs, and over what signal.
- */
-export class SimulatedPhone {
+/** A phone with a driver, who acts through the same commands as the screens do. */
+export class SimulatedPhone extends ScreenlessPhone {
   /** What its driver did, remembered apart from the app. */
   readonly did = {
     party: null as PartySection | null,
@@ -76,92 +66,6 @@ export class SimulatedPhone {
     /** How the driver last asked for each report to end, by its id. */
     endings: new Map<string, 'submit' | 'withdraw' | 'delete'>(),
   };
-  readonly signal = new BadSignal();
-  device = new TestDevice(null);
-  session: Session;
-  /** The same person with a perfect connection, to read what the server really holds. */
-  driver: Driver;
-  name: string;
-  reportId: string;
-  readonly serverUrl: string;
-  #round: Promise<unknown> | null = null;
-  #upload: Promise<unknown> | null = null;
-
-  constructor(serverUrl: string) {
-    this.serverUrl = serverUrl;
-  }
-
-  static async signedIn(server: Partial<World>, name: string) {
-    const phone = new SimulatedPhone(server.url);
-    // An hour that passes for the server passes for the phone too.
-    if (server.services) phone.device.now = () => server.services.now().getTime();
-    await phone.signIn(server, name);
-    return phone;
-  }
-
-  get document() {
-    return this.session.reports.get(this.reportId);
-  }
-
-  get shown() {
-    return shownReport(this.document);
-  }
-
-  get role() {
-    return this.shown.myRole;
-  }
-
-  get canAct() {
-    return this.document !== null && isOpen(this.shown);
-  }
-
-  get isSignedOut() {
-    return this.session.tokens.expired.getState();
-  }
-
-  readFromServer() {
-    return this.driver.read({ id: this.reportId });
-  }
-
-  async signIn(server: Pick<World, 'signIn'>, name: string) {
-    this.name = name;
-    const { session } = await server.signIn(name);
-    this.driver = await server.signIn(name);
-    this.session?.stop();
-    this.launch(session.account);
-    await this.session.tokens.keep(session);
-  }
-
-  launch(account: Account | null) {
-    this.device.network.fetch = this.signal.fetch;
-    this.session = createSession(createConnection(this.device, this.serverUrl), account);
-  }
-
-  /** The new life gets a copy of the disk, so nothing that the old one still does can reach it. */
-  async killAndRelaunch() {
-    const copy = this.device.copy();
-    await this.signal.settleAll('late');
-    this.device = copy;
-    this.launch(this.session.account);
-  }
-
-  /** Keeps syncing and uploading, while the next requests have these outcomes. */
-  async syncOverBadSignal(outcomes: RequestOutcome[]) {
-    for (const outcome of outcomes) {
-      this.#round ??= this.#runRound().finally(() => (this.#round = null));
-      this.#upload ??= this.#uploadNext().finally(() => (this.#upload = null));
-      await this.signal.settleNext(outcome);
-    }
-  }
-
-  /** A round and every upload, with a good signal. */
-  catchUp() {
-    return this.signal.whileClear(async () => {
-      await Promise.all([this.#round, this.#upload]);
-      await this.#runRound();
-      while (await this.#uploadNext());
-    });
-  }
 
   start(section = SECTION_A, change = {}) {
     this.reportId = randomUUID();
@@ -234,7 +138,6 @@ export class SimulatedPhone {
   }
 
   confirm() {
-    if (filesNeedingChoice(this.document).length > 0) this.#goOnWithoutFiles();
     if (mayConfirm(this.document)) {
       this.did.confirmed.push(this.shown);
       // The driver has read any news on the way to this button.
@@ -297,37 +200,17 @@ export class SimulatedPhone {
     this.did.endings.set(this.reportId, 'submit');
   }
 
-  async reportsOnServer() {
-    return Array.fromAsync(await this.driver.list(), (summary) => this.driver.read(summary));
-  }
-
-  /** As on opening the app at Home with a good signal. */
-  async catchUpWithAll() {
-    await this.signal.whileClear(() => this.session.reportSync.refreshList());
-    await this.catchUp();
-  }
-
-  /** Only without those that were rightly left out, so that a lost one still shows. */
-  #goOnWithoutFiles() {
+  /** It excuses only those that found no slot, so that a lost one still shows. */
+  goOnWithoutFiles() {
+    const ids = filesNeedingChoice(this.document).map(({ item }) => item.id);
+    if (ids.length === 0) return;
     for (const { id, transfer } of this.document.media)
-      if (transfer.kind === 'turned_away') this.did.droppedIds.add(id);
+      if (ids.includes(id) && transfer.kind !== 'ended') this.did.droppedIds.add(id);
     leaveFilesOut(this.session, this.reportId);
   }
 
   #chooseFile(choice: number, isCandidate: (entry: Entry) => unknown) {
     const candidates = entriesOf(this.document).filter(isCandidate);
     return candidates[choice % candidates.length];
-  }
-
-  async #runRound() {
-    const { reportSync, syncLoop } = this.session;
-    const stopWatching = this.document && reportSync.watch(this.reportId);
-    await syncLoop.run();
-    stopWatching?.();
-  }
-
-  /** False when there is nothing to send, or the request failed. */
-  #uploadNext() {
-    return this.session.uploader.sendNext().catch(() => false);
   }
 }

@@ -102,9 +102,13 @@ function covers(seen: ReportView, report: ReportView) {
   const media = seen.media.filter(
     ({ id, status }) => status === 'uploaded' || report.media.some((item) => item.id === id),
   );
-  return (
-    seen.revision === report.revision && fingerprintOf({ ...seen, media }) === fingerprintOf(report)
-  );
+  // A restore gives the same content a new revision.
+  const isSameRevision =
+    seen.revision === report.revision ||
+    report.lostVersions.some(
+      ({ after, before }) => seen.version <= after && report.revision === before,
+    );
+  return isSameRevision && fingerprintOf({ ...seen, media }) === fingerprintOf(report);
 }
 
 function isFileOf({ sha256 }: MediaItem, bytes: Uint8Array | undefined) {

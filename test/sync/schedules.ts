@@ -8,7 +8,14 @@ type Action =
   | { kind: 'shoot'; role: Role; argument: MediaKind }
   | { kind: 'deleteFile' | 'dropAwaitedFile' | 'offerFileAgain'; role: Role; argument: number }
   | {
-      kind: 'confirm' | 'submit' | 'withdraw' | 'separate' | 'bringAlong' | 'signOnOnePhone';
+      kind:
+        | 'confirm'
+        | 'submit'
+        | 'goOnWithoutFiles'
+        | 'withdraw'
+        | 'separate'
+        | 'bringAlong'
+        | 'signOnOnePhone';
       role: Role;
     };
 
@@ -41,6 +48,7 @@ const anyStep = weighted(
   [3, step('dropAwaitedFile', { argument: choice })],
   [3, step('offerFileAgain', { argument: choice })],
   [3, step('confirm')],
+  [1, step('goOnWithoutFiles')],
   [1, step('submit')],
   [50, step('badSignal', { outcomes: fc.array(outcome, { minLength: 1, maxLength: 3 }) })],
   [5, step('lateRequestsArrive')],

@@ -85,6 +85,8 @@ export class Simulation {
   /** It compares nothing afterwards, since the server may be delivering the report just then. */
   async agreeAndSubmit() {
     await this.catchUp();
+    for (const phone of this.phones) phone.goOnWithoutFiles();
+    await this.catchUp();
     for (const phone of this.phones) phone.confirm();
     await this.catchUp();
     for (const phone of this.phones) phone.submit();

@@ -136,7 +136,7 @@ export function withFilesAsKnown(
 ): ReportDocument {
   const wasListed = (id: string): boolean => known.media.some((item) => item.id === id);
   const goesAgain = ({ id, transfer }: OwnMedia): boolean =>
-    wasListed(id) && transfer.kind !== 'left_out';
+    transfer.kind === 'turned_away' || (wasListed(id) && transfer.kind !== 'left_out');
   const media = document.media.map((own): OwnMedia =>
     goesAgain(own) ? { ...own, transfer: { kind: 'undeclared' } } : own,
   );

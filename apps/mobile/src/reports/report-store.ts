@@ -93,10 +93,12 @@ export class ReportStore {
   /** Gives the ids of the documents that are behind the server's list. Their entries follow them. */
   adoptList(summaries: ReportSummary[]): string[] {
     const list = this.list.getState();
-    // The server may have written its list before it heard of a deletion.
-    const newer = newerEntries(list, summaries).filter(({ id }) => !this.gone.getState()[id]);
+    const newer = newerEntries(list, summaries);
     const listedIds = new Set(list.map(({ id }) => id));
-    const behind = newer.filter(({ id }) => listedIds.has(id) && this.get(id));
+    // One that is gone here may be back, or the list may be from before it went. Its own address tells which.
+    const behind = newer.filter(
+      ({ id }) => this.gone.getState()[id] || (listedIds.has(id) && this.get(id)),
+    );
     const others = newer.filter((entry) => !behind.includes(entry));
     if (others.length > 0) this.#storeList(withEntries(list, others));
     return behind.map(({ id }) => id);

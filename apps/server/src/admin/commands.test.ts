@@ -133,3 +133,14 @@ test('check-media takes back a file that has been put right', async ({ world }) 
 
   expect((await driverA.read(report)).media).toMatchObject([{ status: 'uploaded' }]);
 });
+
+test('the operator hears when the insurer takes a report just as it is rejected', async ({
+  world,
+}) => {
+  const { report } = await submittingReport(world);
+  world.services.insurer.once('received', () => admin(world, 'reject', report.id, 'Vazgeçildi.'));
+
+  await world.runDueWork();
+
+  expect(world.alerts()).toEqual(['delivered_after_rejection']);
+});

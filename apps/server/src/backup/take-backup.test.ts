@@ -104,3 +104,14 @@ test('a backup that fails leaves nothing behind', async ({ world }) => {
 
   expect(readdirSync(backupDirOf(world))).toEqual([]);
 });
+
+test('a backup taken while the clock was ahead goes once the clock is right', async ({ world }) => {
+  await world.backUp();
+  world.passTime(1000 * DAY);
+  const misdated = await world.backUp();
+
+  world.passTime(-1000 * DAY);
+  await world.backUp();
+
+  expect(existsSync(misdated)).toBe(false);
+});

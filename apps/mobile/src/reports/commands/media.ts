@@ -46,10 +46,11 @@ export function deleteFile(
   if (path !== null) device.files.erase(path);
 }
 
+/** The server is told too, so that no late request gives one of them a slot. */
 export function leaveFilesOut({ reports }: CommandContext, id: string): void {
   reports.edit(id, (document) =>
     filesNeedingChoice(document).reduce(
-      (current, { item }) => withTransfer(current, item.id, { kind: 'left_out' }),
+      (current, { item }) => withMediaDropped(current, item.id),
       document,
     ),
   );
