@@ -24,7 +24,8 @@ export default {
   // No screen differs by platform, so only the acceptance checks run twice.
   projects: [project(ios, ['**/*.test.tsx']), project(android, ['**/acceptance/*.test.tsx'])],
   maxWorkers: Math.min(availableParallelism(), 4),
-  testTimeout: 60_000,
+  testSequencer: '<rootDir>/test/app/sequencer.mjs',
+testTimeout: 60_000,
   // A worker holds a server and its PDF thread, which can take more than half a second to end.
   workerGracefulExitTimeout: 5000,
 };

@@ -6,7 +6,8 @@ export default defineConfig({
     include: ['{apps,packages,dev,test}/**/*.test.ts'],
     // Each test has a server and a database of its own, so files can share their loaded modules.
     isolate: false,
-    maxWorkers: Math.min(availableParallelism(), 4),
+    // One more than there are cores, since each waits for its disk and sockets part of the time.
+    maxWorkers: Math.min(availableParallelism() + 1, 4),
     testTimeout: 30_000,
   },
 });

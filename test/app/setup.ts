@@ -9,6 +9,9 @@ jest.mock('react-native-keyboard-controller', () =>
 // jest-expo has replaced these with stubs.
 Object.assign(globalThis, globalThis.outsideJest.webGlobals);
 
+// React records a stack for each element, and jest asks for a hundred frames of it.
+Error.stackTraceLimit = 8;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 beforeEach(() => {

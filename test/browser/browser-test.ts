@@ -40,7 +40,7 @@ export const test = base.extend<Fixtures>({
       const context = await browser.newContext({
         baseURL: previewUrl,
         viewport: LOOK.viewport,
-        deviceScaleFactor: 2,
+        deviceScaleFactor: base.info().project.name === 'tour' ? 2 : 1,
         locale: LOOK.language,
         colorScheme: LOOK.scheme,
         permissions: ['clipboard-read', 'clipboard-write'],
