@@ -9,7 +9,7 @@ export default defineConfig({
   globalSetup: './test/browser/export-preview.ts',
   timeout: 90_000,
   expect: { timeout: 20_000 },
-  workers: 3,
+  workers: 2,
   reporter: 'list',
   use: { actionTimeout: 20_000, launchOptions: { executablePath } },
   projects: [

@@ -61,13 +61,17 @@ export class Phone {
     await this.open(path);
   }
 
-  /** Opens the app, signs in from Welcome, and goes on to `path` as a link would. */
+  /** Signs in from Welcome. With a `path`, the app opens there, as from a link, and is signed in already. */
   async signIn(name: string, path?: string) {
     this.device.identity = name;
+    if (path) {
+      this.runtime = createRuntime(this.device, this.#world.url);
+      await this.runtime.auth.signIn.begin();
+      return this.restart(path);
+    }
     await this.open();
     await this.tap('Sign in with e-Government');
     await screen.findByText('New accident report');
-    if (path) await this.restart(path);
   }
 
   /** Presses the control that has this name, or else starts with it, once it is enabled. */
