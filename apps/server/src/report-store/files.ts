@@ -1,15 +1,6 @@
 import { createHash } from 'node:crypto';
-import {
-  closeSync,
-  createReadStream,
-  fsyncSync,
-  linkSync,
-  mkdirSync,
-  openSync,
-  rmSync,
-  statfsSync,
-} from 'node:fs';
-import { rm } from 'node:fs/promises';
+import { closeSync, fsyncSync, linkSync, mkdirSync, openSync, rmSync, statfsSync } from 'node:fs';
+import { open, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { MEGABYTE } from '@tutanak/domain';
 import type { Services } from '../services.ts';
@@ -68,8 +59,14 @@ function syncFolder(path: string): void {
 
 export async function sha256OfFile(path: string): Promise<string> {
   const hash = createHash('sha256');
-  for await (const piece of createReadStream(path, { highWaterMark: MEGABYTE }))
-    hash.update(piece as Buffer);
+  // One buffer for the whole file. A stream's many would wait for the garbage collector.
+  const buffer = Buffer.allocUnsafe(MEGABYTE / 4);
+  await using file = await open(path);
+  let { bytesRead } = await file.read(buffer);
+  while (bytesRead > 0) {
+    hash.update(buffer.subarray(0, bytesRead));
+    ({ bytesRead } = await file.read(buffer));
+  }
   return hash.digest('hex');
 }
 
