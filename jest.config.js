@@ -25,7 +25,7 @@ export default {
   projects: [project(ios, ['**/*.test.tsx']), project(android, ['**/acceptance/*.test.tsx'])],
   maxWorkers: Math.min(availableParallelism(), 4),
   testSequencer: '<rootDir>/test/app/sequencer.mjs',
-testTimeout: 60_000,
+  testTimeout: 60_000,
   // A worker holds a server and its PDF thread, which can take more than half a second to end.
   workerGracefulExitTimeout: 5000,
 };

@@ -47,8 +47,8 @@ async function deploy() {
   const env = {
     ...requiredEnvironment(),
     // Each test starts the server anew, and most of that is compiling.
-NODE_COMPILE_CACHE: join(import.meta.dirname, '../../node_modules/.cache/node'),
-NODE_EXTRA_CA_CERTS: join(folder, 'loopback.pem'),
+    NODE_COMPILE_CACHE: join(import.meta.dirname, '../../node_modules/.cache/node'),
+    NODE_EXTRA_CA_CERTS: join(folder, 'loopback.pem'),
     PUBLIC_URL: proxy.url,
     PORT: '0',
     METRICS_PORT: '0',
